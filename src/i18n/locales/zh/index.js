@@ -1,0 +1,9 @@
+export { default as account } from './account.json';
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as companies } from './companies.json';
+export { default as home } from './home.json';
+export { default as learning } from './learning.json';
+export { default as monitoring } from './monitoring.json';
+export { default as reports } from './reports.json';
+export { default as search } from './search.json';

@@ -1,0 +1,9 @@
+export { durations, radii, sizes, spacing } from './metrics';
+export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
+export { darkTheme, lightTheme } from './themes';
+export {
+  fontAssets,
+  fontFamilies,
+  getTextStyle,
+  typography,
+} from './typography';

@@ -1,0 +1,11 @@
+export {
+  formatDate,
+  formatDateTime,
+  formatRelativeDateTime,
+  formatTime,
+} from './dates';
+export { formatExactMoney, formatMoney } from './money';
+export { formatCount, formatPercent, UNKNOWN_VALUE } from './numbers';
+export { containsChinese } from './text';
+export { getTradeName } from './tradeName';
+export { useFormatters } from './useFormatters';
