@@ -1,0 +1,70 @@
+"""Stand-ins for the external systems. Each records what it was asked to send."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+
+from diligo.adapters.clock import SystemClock
+from diligo.adapters.mail import Mail, MailError
+from diligo.adapters.push import PushError
+from diligo.adapters.sms import SmsError
+
+
+@dataclass
+class FakeClock:
+    """Stands still at start_time, or follows the system clock without one. Can be advanced."""
+
+    start_time: datetime | None = None
+    offset: timedelta = timedelta()
+
+    def get_time(self) -> datetime:
+        return (self.start_time or SystemClock().get_time()) + self.offset
+
+    def advance(self, duration: timedelta) -> None:
+        self.offset += duration
+
+
+@dataclass
+class FakeMailSender:
+    messages: list[Mail] = field(default_factory=list)
+    is_failing: bool = False
+
+    def send(self, mail: Mail) -> None:
+        if self.is_failing:
+            raise MailError("FakeMailSender.is_failing is set")
+        self.messages.append(mail)
+
+
+@dataclass(frozen=True)
+class SentSms:
+    phone: str
+    text: str
+
+
+@dataclass
+class FakeSmsSender:
+    messages: list[SentSms] = field(default_factory=list)
+    is_failing: bool = False
+
+    def send(self, phone: str, text: str) -> None:
+        if self.is_failing:
+            raise SmsError("FakeSmsSender.is_failing is set")
+        self.messages.append(SentSms(phone, text))
+
+
+@dataclass(frozen=True)
+class SentPush:
+    user_id: str
+    text: str
+    data: dict[str, str]
+
+
+@dataclass
+class FakePushSender:
+    messages: list[SentPush] = field(default_factory=list)
+    is_failing: bool = False
+
+    def send(self, user_id: str, text: str, data: Mapping[str, str]) -> None:
+        if self.is_failing:
+            raise PushError("FakePushSender.is_failing is set")
+        self.messages.append(SentPush(user_id, text, dict(data)))

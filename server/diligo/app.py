@@ -1,0 +1,47 @@
+"""The FastAPI application factory."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from diligo import health
+from diligo.context import Adapters, Context
+from diligo.database import create_database_engine
+from diligo.errors import ErrorResponse, register_error_handlers
+from diligo.settings import Settings
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.context = Context(settings, adapters, create_database_engine(settings))
+    app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    return app
+
+
+def create_api() -> FastAPI:
+    """Return the routes without a context, which is all that the OpenAPI file needs."""
+    app = FastAPI(
+        title="Diligo",
+        version=version("diligo"),
+        lifespan=lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        openapi_url=None,
+        telemetry={"auto_configure": False},
+    )
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    register_error_handlers(app)
+    app.include_router(health.router)
+    return app
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.context.engine.dispose()

@@ -1,0 +1,34 @@
+"""What a request handler or a job needs from its process."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import Engine
+from sqlmodel import Session
+
+from diligo.adapters.clock import Clock
+from diligo.adapters.mail import MailSender
+from diligo.adapters.push import PushSender
+from diligo.adapters.sms import SmsSender
+from diligo.adapters.storage import FileStorage
+from diligo.settings import Settings
+
+
+@dataclass(frozen=True)
+class Adapters:
+    """The external systems. sms and push are None when the operator has not configured them."""
+
+    clock: Clock
+    mail: MailSender
+    storage: FileStorage
+    sms: SmsSender | None = None
+    push: PushSender | None = None
+
+
+@dataclass(frozen=True)
+class Context:
+    settings: Settings
+    adapters: Adapters
+    engine: Engine
+
+    def open_session(self) -> Session:
+        return Session(self.engine, expire_on_commit=False)

@@ -1,0 +1,87 @@
+"""Errors that the API reports as {"code", "detail"}."""
+
+import logging
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from diligo.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    detail: str
+
+
+class ApiError(Exception):
+    """A refusal. The app chooses the user's text from code; detail is technical."""
+
+    status_code = 400
+
+    def __init__(self, code: str, detail: str) -> None:
+        super().__init__(detail)
+        self.code = code
+        self.detail = detail
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+
+
+class ConflictError(ApiError):
+    status_code = 409
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+
+
+class RateLimitError(ApiError):
+    status_code = 429
+
+
+class UnavailableError(ApiError):
+    status_code = 503
+
+
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(error.status_code, error.code, error.detail)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        problems = [f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in error.errors()]
+        return create_error_response(422, "invalid_request", "; ".join(problems))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = HTTP_ERROR_CODES.get(error.status_code, "bad_request")
+        response = create_error_response(error.status_code, code, error.detail)
+        response.headers.update(error.headers or {})
+        return response
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
+        error_number = error.orig.args[0] if error.orig else None
+        detail = f"The database call failed with error {error_number}"
+        logger.error(detail)
+        return create_error_response(503, "database_unavailable", detail)
+
+
+def create_error_response(status_code: int, code: str, detail: str) -> JSONResponse:
+    return JSONResponse({"code": code, "detail": detail}, status_code)
