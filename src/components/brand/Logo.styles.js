@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,3 @@
+export const createStyles = () => ({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

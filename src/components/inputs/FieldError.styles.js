@@ -1,0 +1,4 @@
+export const createStyles = () => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  message: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  clearButton: { marginHorizontal: -spacing.md },
+});

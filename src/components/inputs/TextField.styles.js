@@ -1,0 +1,3 @@
+export const createStyles = () => ({
+  field: { gap: 6 },
+});

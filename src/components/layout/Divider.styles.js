@@ -1,0 +1,3 @@
+export const createStyles = ({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.borderDefault },
+});

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import { UNKNOWN_VALUE } from '../../utils';
+import { AppText } from '../text/AppText';
+import { createStyles } from './FactsStrip.styles';
+
+export function FactsStrip({ facts, onHero = false, style }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.strip, style]}>
+      {facts.map(({ label, value }, index) => (
+        <View
+          key={label}
+          style={[
+            styles.fact,
+            index > 0 && styles.divided,
+            onHero && styles.onHero,
+          ]}
+        >
+          <AppText
+            variant="micro"
+            color={onHero ? 'heroTextSecondary' : 'textSecondary'}
+          >
+            {label}
+          </AppText>
+          <AppText
+            variant="bodyStrong"
+            color={onHero ? 'heroText' : 'textPrimary'}
+          >
+            {value ?? UNKNOWN_VALUE}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+export const createStyles = ({ radii }) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.chip,
+  },
+});

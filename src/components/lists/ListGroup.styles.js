@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  divider: { marginHorizontal: spacing.card },
+});

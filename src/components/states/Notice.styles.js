@@ -1,0 +1,11 @@
+export const createStyles = ({ radii, spacing }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 10,
+    borderRadius: radii.input,
+  },
+  texts: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,5 @@
+export const createStyles = ({ spacing }) => ({
+  list: { gap: spacing.sm },
+  card: { flexDirection: 'row', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+});
