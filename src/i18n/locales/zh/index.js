@@ -5,5 +5,6 @@ export { default as companies } from './companies.json';
 export { default as home } from './home.json';
 export { default as learning } from './learning.json';
 export { default as monitoring } from './monitoring.json';
+export { default as navigation } from './navigation.json';
 export { default as reports } from './reports.json';
 export { default as search } from './search.json';

@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  ...expo,
+  platforms: [...expo.platforms, 'web'],
+  icon: '../assets/icon.png',
+  android: { package: expo.android.package },
+  // Config plugins affect native builds only, which use the production entry.
+  plugins: [],
+};

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import App from '../src/App';
+import { createPhoneServices } from '../src/services/phoneServices';
+import { getDevApiUrl } from './apiUrl';
+import { browserFiles } from './services/browserFiles';
+import { fakeBilling } from './services/fakeBilling';
+import { fakePush } from './services/fakePush';
+
+const browserServices = { files: browserFiles, push: fakePush };
+
+const services = {
+  ...createPhoneServices({
+    apiUrl: process.env.EXPO_PUBLIC_API_URL || getDevApiUrl(),
+    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+  }),
+  ...(Platform.OS === 'web' && browserServices),
+  billing: fakeBilling,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,3 @@
+export const fakeBilling = {
+  getEntitlements: async () => ['dev-fake-entitlement'],
+};

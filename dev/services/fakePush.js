@@ -1,0 +1,7 @@
+export const fakePush = {
+  register: async () => ({
+    status: 'granted',
+    platform: 'android',
+    token: 'dev-fake-push-token',
+  }),
+};

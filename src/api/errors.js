@@ -1,0 +1,17 @@
+import { AxiosError } from 'axios';
+
+export const NETWORK_ERROR = { status: null, code: 'network_error' };
+export const TIMEOUT_ERROR = { status: null, code: 'timeout' };
+export const CANCELLED_ERROR = { status: null, code: 'cancelled' };
+
+/** Converts an axios error to `{status, code}`; no response has status null. */
+export function toApiError({ code, response }) {
+  if (response) {
+    return {
+      status: response.status,
+      code: response.data?.code ?? 'http_error',
+    };
+  }
+  if (code === AxiosError.ERR_CANCELED) return CANCELLED_ERROR;
+  return code === AxiosError.ETIMEDOUT ? TIMEOUT_ERROR : NETWORK_ERROR;
+}

@@ -1,0 +1,23 @@
+/** Creates the `services` prop of `App`, with a Jest mock for each function. */
+export function createFakeServices(httpAdapter) {
+  const savedFileIds = new Set();
+  return {
+    apiUrl: 'https://api.example.test',
+    httpAdapter,
+    billing: { getEntitlements: jest.fn(async () => []) },
+    crashReporting: {
+      setUserId: jest.fn(),
+      reportError: jest.fn(),
+      reportApiFailure: jest.fn(),
+    },
+    files: {
+      exists: jest.fn(async ({ id }) => savedFileIds.has(id)),
+      save: jest.fn(async ({ id }) => savedFileIds.add(id)),
+      open: jest.fn(async () => {}),
+      share: jest.fn(async () => {}),
+      remove: jest.fn(async id => savedFileIds.delete(id)),
+      clear: jest.fn(async () => savedFileIds.clear()),
+    },
+    push: { register: jest.fn(async () => ({ status: 'unavailable' })) },
+  };
+}
