@@ -87,6 +87,12 @@ def is_database_migrated(connection: sa.Connection) -> bool:
     return current_revision == ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()
 
 
+def describe_database_error(error: sa.exc.DBAPIError) -> str:
+    """Return the error's number without the server's message, which can quote a row's values."""
+    error_number = error.orig.args[0] if error.orig and error.orig.args else None
+    return f"The database call failed with error {error_number}"
+
+
 def _execute_on_server(database_url: str, statement_template: str) -> None:
     url = sa.make_url(database_url)
     engine = sa.create_engine(url.set(database=""), poolclass=sa.NullPool)

@@ -8,6 +8,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
+from diligo.database import describe_database_error
 from diligo.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -77,8 +78,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
-        error_number = error.orig.args[0] if error.orig else None
-        detail = f"The database call failed with error {error_number}"
+        detail = describe_database_error(error)
         logger.error(detail)
         return create_error_response(503, "database_unavailable", detail)
 

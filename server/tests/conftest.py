@@ -11,6 +11,8 @@ from sqlmodel import SQLModel
 from dev.fakes import FakeClock, FakeMailSender, FakePushSender, FakeSmsSender
 from diligo.adapters.storage import DirectoryStorage
 from diligo.app import create_app
+from diligo.auth.models import User
+from diligo.auth.tokens import issue_token
 from diligo.context import Adapters
 from diligo.database import create_database, create_database_engine, drop_database, migrate_database
 from diligo.settings import DatabaseSettings, Settings
@@ -92,3 +94,49 @@ def session(context):
 def anonymous_client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def create_user(context):
+    def create(**fields):
+        user = User(**{"language": "en", "created_at": START_TIME, **fields})
+        with context.open_session() as session:
+            session.add(user)
+            session.commit()
+        return user
+
+    return create
+
+
+@pytest.fixture
+def create_client(app, context):
+    """Return a factory of clients that are signed in as the given user."""
+
+    def create(user):
+        with context.open_session() as session:
+            token = issue_token(session, context, user.id)
+            session.commit()
+        return TestClient(app, headers={"Authorization": f"Bearer {token}"})
+
+    return create
+
+
+@pytest.fixture
+def user(create_user):
+    return create_user(email="officer@example.com", report_email="officer@example.com")
+
+
+@pytest.fixture
+def other_user(create_user):
+    return create_user(email="other@example.com", report_email="other@example.com")
+
+
+@pytest.fixture
+def client(create_client, user):
+    with create_client(user) as client:
+        yield client
+
+
+@pytest.fixture
+def other_client(create_client, other_user):
+    return create_client(other_user)

@@ -11,6 +11,19 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "code_usage",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "subject_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column("code_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("day", "subject_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "companies",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column(
@@ -234,6 +247,40 @@ def upgrade() -> None:
         op.f("ix_party_links_party_identifier"), "party_links", ["party_identifier"], unique=False
     )
     op.create_table(
+        "sign_in_challenges",
+        sa.Column(
+            "identifier_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column("requested_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("resend_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "code_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=True,
+        ),
+        sa.Column("code_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("identifier_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_sign_in_challenges_code_expires_at"),
+        "sign_in_challenges",
+        ["code_expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sign_in_challenges_requested_at"),
+        "sign_in_challenges",
+        ["requested_at"],
+        unique=False,
+    )
+    op.create_table(
         "sources",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=False),
@@ -264,3 +311,25 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_table(
+        "access_tokens",
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_access_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_access_tokens_expires_at"), "access_tokens", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)

@@ -1,0 +1,58 @@
+"""The scheduled jobs.
+
+Every worker process runs every job, so a job must be idempotent and claim the rows it works on.
+"""
+
+import logging
+from collections.abc import Callable, Iterator, Sequence
+from contextlib import contextmanager
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.background import BackgroundScheduler
+from sqlalchemy.exc import OperationalError
+
+from diligo.auth.jobs import delete_expired_credentials
+from diligo.context import Context
+from diligo.database import describe_database_error
+
+logger = logging.getLogger(__name__)
+
+Job = Callable[[Context], object]
+
+SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
+    (delete_expired_credentials, timedelta(hours=1)),
+)
+
+
+@contextmanager
+def run_scheduler(
+    context: Context, jobs: Sequence[tuple[Job, timedelta]] = SCHEDULED_JOBS
+) -> Iterator[None]:
+    """Run each job now and then at its interval. Leaving waits for the running jobs."""
+    scheduler = BackgroundScheduler(
+        timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+    )
+    for job, interval in jobs:
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=(job, context),
+            name=job.__name__,
+            seconds=interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+
+
+def run_job(job: Job, context: Context) -> None:
+    """Run job and log its failure. The next interval retries it."""
+    try:
+        job(context)
+    except OperationalError as error:
+        logger.error("Job %s failed: %s", job.__name__, describe_database_error(error))
+    except Exception:
+        logger.exception("Job %s failed", job.__name__)
