@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { SearchScreen } from '../features/search/screens/SearchScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -9,6 +10,11 @@ export function HomeStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen
+        name="Search"
+        component={SearchScreen}
+        options={{ animation: 'fade' }}
+      />
     </Stack.Navigator>
   );
 }

@@ -11,14 +11,10 @@ const STATUS_TONES = {
   unknown: 'neutral',
 };
 
-/**
- * Renders the status tag, then a sibling tag for `warning`, which is a
- * `companyStatus` translation key or the source's own wording.
- */
+/** Renders the status tag, then a sibling tag for the `warning` text. */
 export function CompanyStatusTag({ status, warning, style }) {
   const { t } = useTranslation();
   const knownStatus = status in STATUS_TONES ? status : 'unknown';
-  const warningLabels = t('companyStatus', { returnObjects: true });
   return (
     <>
       <Tag
@@ -27,12 +23,7 @@ export function CompanyStatusTag({ status, warning, style }) {
         style={style}
       />
       {warning ? (
-        <Tag
-          label={warningLabels[warning] ?? warning}
-          tone="medium"
-          icon={TriangleAlert}
-          style={style}
-        />
+        <Tag label={warning} tone="medium" icon={TriangleAlert} style={style} />
       ) : null}
     </>
   );

@@ -1,0 +1,4 @@
+export const createStyles = ({ spacing }) => ({
+  content: { paddingTop: spacing.sm },
+  banner: { marginTop: spacing.sm },
+});

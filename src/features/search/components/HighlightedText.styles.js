@@ -1,0 +1,3 @@
+export const createStyles = ({ colors }) => ({
+  match: { backgroundColor: colors.brandSubtle },
+});

@@ -1,0 +1,8 @@
+export const createStyles = ({ spacing }) => ({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+});

@@ -1,0 +1,16 @@
+import { api } from '../../api';
+
+export const { useSearchCompanyPagesInfiniteQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    searchCompanyPages: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: lastPage => lastPage.nextCursor,
+      },
+      query: ({ queryArg, pageParam }) => ({
+        url: '/companies',
+        params: { query: queryArg, cursor: pageParam ?? undefined },
+      }),
+    }),
+  }),
+});
