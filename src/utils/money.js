@@ -18,13 +18,13 @@ const CURRENCIES = {
 
 const SCALES = {
   en: [
-    { exponent: 12, suffix: 'T', minimumDecimals: 1 },
-    { exponent: 9, suffix: 'B', minimumDecimals: 1 },
     { exponent: 6, suffix: 'M', minimumDecimals: 1 },
+    { exponent: 9, suffix: 'B', minimumDecimals: 1 },
+    { exponent: 12, suffix: 'T', minimumDecimals: 1 },
   ],
   zh: [
-    { exponent: 8, suffix: '亿', minimumDecimals: 0 },
     { exponent: 4, suffix: '万', minimumDecimals: 0 },
+    { exponent: 8, suffix: '亿', minimumDecimals: 0 },
   ],
 };
 
@@ -39,14 +39,16 @@ function formatExactDigits(magnitude) {
 }
 
 function formatCompactDigits(magnitude, language) {
-  const scale = SCALES[language].find(({ exponent }) =>
-    magnitude.shiftedBy(-exponent).precision(6).isGreaterThanOrEqualTo(1),
-  );
-  if (!scale) {
-    return formatExactDigits(magnitude);
+  let digits = formatExactDigits(magnitude);
+  // Comparing the rounded value promotes 999.999M to 1.0B.
+  let rounded = magnitude;
+  for (const { exponent, suffix, minimumDecimals } of SCALES[language]) {
+    if (rounded.shiftedBy(-exponent).isLessThan(1)) break;
+    const scaled = magnitude.shiftedBy(-exponent).decimalPlaces(2);
+    digits = formatDigits(scaled, minimumDecimals) + suffix;
+    rounded = scaled.shiftedBy(exponent);
   }
-  const scaled = magnitude.shiftedBy(-scale.exponent).decimalPlaces(2);
-  return formatDigits(scaled, scale.minimumDecimals) + scale.suffix;
+  return digits;
 }
 
 function formatAmount(amount, currency, language, formatMagnitude) {

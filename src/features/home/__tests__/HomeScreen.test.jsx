@@ -1,0 +1,81 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+
+import { endSession } from '../../../store/sessionThunks';
+import { renderScreen } from '../../../testing';
+import { useRecentList } from '../../../hooks/useRecentList';
+import { useRecordCompanyView } from '../hooks/useRecentCompanies';
+import { HomeScreen } from '../screens/HomeScreen';
+
+const COMPANY = {
+  creditCode: '91330108MA2XK7LY4Q',
+  name: '杭州澜屿精密科技有限公司',
+};
+const EMPTY_MESSAGE = 'Search a company to begin';
+
+function HistoryRecorder() {
+  const { addItem } = useRecentList('recent-searches');
+  useRecordCompanyView(COMPANY);
+  useEffect(() => addItem({ id: '沈知远' }), [addItem]);
+  return null;
+}
+
+async function recordHistory() {
+  const { store } = await renderScreen(HistoryRecorder);
+  return store;
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+test('a new account sees the empty message', async () => {
+  await renderScreen(HomeScreen);
+  expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+});
+
+test('the search box opens Search', async () => {
+  const { onNavigate } = await renderScreen(HomeScreen);
+  await pressButton('Company, credit code or person');
+  expect(onNavigate).toHaveBeenCalledWith('Search', undefined);
+});
+
+test('a recent search opens Search with its query', async () => {
+  await recordHistory();
+  const { onNavigate } = await renderScreen(HomeScreen);
+  await pressButton('沈知远');
+  expect(onNavigate).toHaveBeenCalledWith('Search', { query: '沈知远' });
+});
+
+test('a viewed company opens offline', async () => {
+  await recordHistory();
+  const { onNavigate } = await renderScreen(HomeScreen, { isOnline: false });
+  await pressButton(new RegExp(COMPANY.name));
+  expect(onNavigate).toHaveBeenCalledWith('CompanyProfile', {
+    creditCode: COMPANY.creditCode,
+  });
+});
+
+test('cleared history stays cleared after a restart', async () => {
+  await recordHistory();
+  await renderScreen(HomeScreen);
+  await pressButton('Clear recent searches');
+  await pressButton('Clear recently viewed companies');
+  await renderScreen(HomeScreen);
+  expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+});
+
+test('signing out clears the history', async () => {
+  const store = await recordHistory();
+  await act(() => store.dispatch(endSession()));
+  await renderScreen(HomeScreen);
+  expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+});
+
+test('offline, Home explains that search needs a connection', async () => {
+  await renderScreen(HomeScreen, { isOnline: false });
+  expect(
+    await screen.findByText(/Search needs a connection/),
+  ).toBeOnTheScreen();
+});
