@@ -35,7 +35,7 @@ export function getLabel(label, language = i18n.language) {
 }
 
 function getStatusKey(status) {
-  if (!Number.isInteger(status) || status === 0) {
+  if (status === null) {
     return 'network';
   }
   return status >= 500 ? 'server' : `http_${status}`;
@@ -49,7 +49,7 @@ export function getErrorMessage(error, namespace = 'common') {
   return i18n.t([
     `${namespace}:errors.${error?.code}`,
     `common:errors.${error?.code}`,
-    `common:errors.${error?.status === undefined ? 'unknown' : getStatusKey(error.status)}`,
+    `common:errors.${getStatusKey(error?.status)}`,
     'common:errors.unknown',
   ]);
 }

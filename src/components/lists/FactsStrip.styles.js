@@ -1,6 +1,6 @@
 export const createStyles = ({ colors, spacing }) => ({
   strip: { flexDirection: 'row', gap: spacing.xs },
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: '31%', gap: 1 },
+  fact: { flex: 1, gap: 1 },
   divided: {
     paddingLeft: spacing.md,
     borderLeftWidth: 1,

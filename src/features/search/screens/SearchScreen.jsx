@@ -128,7 +128,7 @@ export function SearchScreen({ navigation, route }) {
     return (
       <EmptyState
         icon={SearchX}
-        tone="neutral"
+        tone="info"
         title={t('empty.title', { query })}
         message={t('empty.message')}
         style={styles.message}
