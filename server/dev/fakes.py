@@ -28,10 +28,11 @@ class FakeClock:
 class FakeMailSender:
     messages: list[Mail] = field(default_factory=list)
     is_failing: bool = False
+    failing_recipients: set[str] = field(default_factory=set)
 
     def send(self, mail: Mail) -> None:
-        if self.is_failing:
-            raise MailError("FakeMailSender.is_failing is set")
+        if self.is_failing or mail.recipient in self.failing_recipients:
+            raise MailError("FakeMailSender is set to fail")
         self.messages.append(mail)
 
 

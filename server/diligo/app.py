@@ -5,22 +5,28 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from anyio import CapacityLimiter
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from diligo import health
+from diligo.accounts.router import router as accounts_router
+from diligo.auth.router import router as auth_router
+from diligo.body_limit import JsonBodyLimitMiddleware
 from diligo.context import Adapters, Context
 from diligo.database import create_database_engine
 from diligo.errors import ErrorResponse, register_error_handlers
+from diligo.lifecycle import run_process_resources
 from diligo.settings import Settings
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
+CODE_DELIVERY_THREAD_COUNT = 8
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.context = Context(settings, adapters, create_database_engine(settings))
     app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.code_delivery_limiter = CapacityLimiter(CODE_DELIVERY_THREAD_COUNT)
     return app
 
 
@@ -35,13 +41,15 @@ def create_api() -> FastAPI:
         openapi_url=None,
         telemetry={"auto_configure": False},
     )
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(JsonBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     register_error_handlers(app)
     app.include_router(health.router)
+    app.include_router(auth_router)
+    app.include_router(accounts_router)
     return app
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    app.state.context.engine.dispose()
+    with run_process_resources(app.state.context):
+        yield

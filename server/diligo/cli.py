@@ -1,23 +1,54 @@
-"""The `diligo` command."""
+"""The `diligo` command. Each command imports what it needs, which keeps start-up quick."""
 
 import json
+from typing import Annotated
 
 import typer
 
-from diligo.app import create_api
-from diligo.database import create_database_engine, migrate_database
-from diligo.settings import DatabaseSettings
+from diligo.auth.commands import users_app
+from diligo.command_errors import ErrorReportingGroup
 
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app = typer.Typer(
+    cls=ErrorReportingGroup,
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(users_app, name="users")
 
 
 @app.command("migrate")
 def run_migrations() -> None:
     """Bring the database's schema up to date."""
+    from diligo.database import create_database_engine, migrate_database
+    from diligo.settings import DatabaseSettings
+
     migrate_database(create_database_engine(DatabaseSettings()))
+
+
+@app.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(help="The address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535, help="The port to listen on.")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="The number of API processes.")] = 1,
+) -> None:
+    """Serve the API."""
+    from diligo.production import run_server
+
+    run_server(host, port, workers)
+
+
+@app.command("worker")
+def run_scheduled_jobs() -> None:
+    """Run the scheduled jobs until stopped."""
+    from diligo.production import run_worker
+
+    run_worker()
 
 
 @app.command("openapi")
 def print_openapi() -> None:
     """Print the API's OpenAPI description."""
+    from diligo.app import create_api
+
     typer.echo(json.dumps(create_api().openapi(), ensure_ascii=False, indent=2))

@@ -82,6 +82,14 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.error(detail)
         return create_error_response(503, "database_unavailable", detail)
 
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
+        # Starlette raises the error again, and uvicorn logs its stack.
+        route_template = getattr(request.scope.get("route"), "path", "(unknown route)")
+        logger.error("%s %s failed", request.method, route_template)
+        return create_error_response(500, "internal_error", "The server's log has the cause")
+
 
 def create_error_response(status_code: int, code: str, detail: str) -> JSONResponse:
-    return JSONResponse({"code": code, "detail": detail}, status_code)
+    headers = {"WWW-Authenticate": "Bearer"} if status_code == 401 else None
+    return JSONResponse({"code": code, "detail": detail}, status_code, headers)

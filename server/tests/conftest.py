@@ -9,6 +9,7 @@ from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 
 from dev.fakes import FakeClock, FakeMailSender, FakePushSender, FakeSmsSender
+from dev.settings import DEFAULT_DATABASE_URL
 from diligo.adapters.storage import DirectoryStorage
 from diligo.app import create_app
 from diligo.auth.models import User
@@ -17,8 +18,6 @@ from diligo.context import Adapters
 from diligo.database import create_database, create_database_engine, drop_database, migrate_database
 from diligo.settings import DatabaseSettings, Settings
 from tests.constants import START_TIME
-
-DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/diligo_dev"
 
 
 @pytest.fixture(scope="session")

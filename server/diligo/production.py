@@ -1,0 +1,96 @@
+"""The production entry: settings from the environment, and the real adapters."""
+
+import logging
+import signal
+import ssl
+import tempfile
+import threading
+
+import uvicorn
+from fastapi import FastAPI
+
+from diligo.adapters.clock import SystemClock
+from diligo.adapters.sms_gateway import HttpSmsSender
+from diligo.adapters.smtp import SmtpMailSender
+from diligo.adapters.storage import DirectoryStorage
+from diligo.app import create_app
+from diligo.command_errors import CommandError
+from diligo.context import Adapters, Context
+from diligo.database import create_database_engine
+from diligo.lifecycle import run_process_resources
+from diligo.logs import configure_logging
+from diligo.settings import Settings
+from diligo.worker import run_scheduler
+
+logger = logging.getLogger(__name__)
+
+
+def create_production_adapters(settings: Settings) -> Adapters:
+    sms = None
+    if settings.sms_gateway_url:
+        secret = settings.sms_gateway_token
+        token = secret.get_secret_value() if secret else None
+        sms = HttpSmsSender(str(settings.sms_gateway_url), token, settings.sms_timeout_seconds)
+    return Adapters(
+        clock=SystemClock(),
+        mail=SmtpMailSender(settings),
+        storage=DirectoryStorage(settings.storage_directory),
+        sms=sms,
+    )
+
+
+def load_settings() -> Settings:
+    """Read the settings, and check the paths that they name."""
+    settings = Settings()
+    try:
+        settings.storage_directory.mkdir(parents=True, exist_ok=True)
+        tempfile.TemporaryFile(dir=settings.storage_directory).close()
+    except OSError as error:
+        raise CommandError(f"STORAGE_DIRECTORY is not a writable directory: {error}") from error
+    try:
+        ssl.create_default_context(cafile=settings.smtp_ca_file)
+    except OSError as error:
+        raise CommandError(f"SMTP_CA_FILE is not a PEM certificate file: {error}") from error
+    return settings
+
+
+def create_production_context() -> Context:
+    settings = load_settings()
+    return Context(settings, create_production_adapters(settings), create_database_engine(settings))
+
+
+def create_production_app() -> FastAPI:
+    """The factory that each API process calls."""
+    configure_logging()
+    settings = Settings()
+    return create_app(settings, create_production_adapters(settings))
+
+
+def run_server(host: str, port: int, worker_count: int) -> None:
+    settings = load_settings()
+    configure_logging()
+    logger.info("Starting %d API processes on %s port %d", worker_count, host, port)
+    uvicorn.run(
+        "diligo.production:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        forwarded_allow_ips=settings.forwarded_allow_ips,
+        # A path names the company that a user looks at.
+        access_log=False,
+        log_config=None,
+        server_header=False,
+    )
+
+
+def run_worker() -> None:
+    """Run the scheduled jobs until SIGINT or SIGTERM, then let the running ones finish."""
+    context = create_production_context()
+    configure_logging()
+    stop_event = threading.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda _number, _frame: stop_event.set())
+    with run_process_resources(context), run_scheduler(context):
+        logger.info("The worker is running")
+        stop_event.wait()
