@@ -202,6 +202,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.Column("as_of", sa.Date(), nullable=False),
+        sa.Column("is_snapshot", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running",
+                "applied",
+                "refused",
+                "failed",
+                name="runstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_company_id", sa.Integer(), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("counts", sa.JSON(), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_import_runs_source_id_dimension_as_of"),
+        "import_runs",
+        ["source_id", "dimension", "as_of"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_import_runs_status"), "import_runs", ["status"], unique=False)
+    op.create_table(
         "party_links",
         sa.Column("company_id", sa.Integer(), nullable=False),
         sa.Column("record_id", sa.BigInteger(), nullable=False),
@@ -245,6 +284,146 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_party_links_party_identifier"), "party_links", ["party_identifier"], unique=False
+    )
+    op.create_table(
+        "pending_rows",
+        sa.Column(
+            "digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "company_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "credit_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=18),
+            nullable=True,
+        ),
+        sa.Column(
+            "organization_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=9),
+            nullable=True,
+        ),
+        sa.Column("stock_code", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("normalized_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("rows", sa.JSON(), nullable=False),
+        sa.PrimaryKeyConstraint("digest"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_pending_rows_run_id"), "pending_rows", ["run_id"], unique=False)
+    op.create_table(
+        "record_sources",
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "item_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("as_of", sa.Date(), nullable=False),
+        sa.Column("first_run_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "party_identifier",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.PrimaryKeyConstraint("dimension", "company_id", "item_id", "source_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "registry_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.Column(
+            "item_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("added", "changed", "removed", name="changekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "removal_reason",
+            sa.Enum(
+                "resolved",
+                "unpublished",
+                "replaced",
+                name="removalreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(length=300), nullable=False),
+        sa.Column("event_date", sa.Date(), nullable=True),
+        sa.Column("values_before", sa.JSON(), nullable=False),
+        sa.Column("values_after", sa.JSON(), nullable=False),
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column("as_of", sa.Date(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("processed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_registry_changes_processed_at"), "registry_changes", ["processed_at"], unique=False
+    )
+    op.create_table(
+        "search_entries",
+        sa.Column("company_id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("static_rank", sa.SmallInteger(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column("core_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column("legal_rep", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column("aliases", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        "ix_search_entries_legal_rep", "search_entries", ["legal_rep", "static_rank"], unique=False
+    )
+    op.create_index(
+        op.f("ix_search_entries_static_rank"), "search_entries", ["static_rank"], unique=False
+    )
+    op.create_table(
+        "search_postings",
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
+        sa.Column("static_rank", sa.SmallInteger(), nullable=False),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("token", "static_rank", "company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "search_token_frequencies",
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
+        sa.Column("company_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("token"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
     )
     op.create_table(
         "sign_in_challenges",
@@ -333,3 +512,129 @@ def upgrade() -> None:
         op.f("ix_access_tokens_expires_at"), "access_tokens", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "report_usage",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("report_count", sa.Integer(), nullable=False),
+        sa.Column("mail_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_report_usage_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "day"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "reports",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "idempotency_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=255),
+            nullable=True,
+        ),
+        sa.Column(
+            "request_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column("claimable_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "lease_token",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column("expired_lease_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("full", name="reportkind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "company_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=18),
+            nullable=False,
+        ),
+        sa.Column("company_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column("groups", sa.JSON(), nullable=False),
+        sa.Column(
+            "language",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=2),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "generating",
+                "ready",
+                "emailed",
+                "failed",
+                name="reportstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "mail_state",
+            sa.Enum("pending", "sent", "failed", name="mailstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("email_to", sqlmodel.sql.sqltypes.AutoString(length=254), nullable=False),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
+        sa.Column("risk_score", sa.Integer(), nullable=True),
+        sa.Column(
+            "risk_level",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=16),
+            nullable=True,
+        ),
+        sa.Column(
+            "file_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=100),
+            nullable=True,
+        ),
+        sa.Column("error", sqlmodel.sql.sqltypes.AutoString(length=255), nullable=True),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("queued_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ready_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_reports_user_id_idempotency_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_reports_claimable_at"), "reports", ["claimable_at"], unique=False)
+    op.create_index(op.f("ix_reports_file_key"), "reports", ["file_key"], unique=False)
+    op.create_table(
+        "report_snapshots",
+        sa.Column(
+            "report_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("content", mysql.LONGTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_snapshots_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )

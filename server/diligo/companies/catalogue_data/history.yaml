@@ -5,11 +5,12 @@ change_history:
   identity_fields: [changed_on, change_item, value_after]
   title_field: change_item
   date_field: changed_on
+  preview_fields: [value_before, value_after]
   fields:
-    change_item: {type: text, en: Change item, zh: 变更事项}
-    value_before: {type: text, en: Value before, zh: 变更前}
-    value_after: {type: text, en: Value after, zh: 变更后}
-    changed_on: {type: date, en: Changed, zh: 变更日期}
+    change_item: {type: text, en: Item changed, zh: 变更事项}
+    value_before: {type: text, en: Before, zh: 变更前}
+    value_after: {type: text, en: After, zh: 变更后}
+    changed_on: {type: date, en: Changed on, zh: 变更日期}
 
 equity_changes:
   label: {en: Equity transfers, zh: 股权变更}
@@ -18,12 +19,13 @@ equity_changes:
   identity_fields: [shareholder, changed_on]
   title_field: shareholder
   date_field: changed_on
+  preview_fields: [ratio_before, ratio_after]
   fields:
     shareholder: {type: party, en: Shareholder, zh: 股东}
-    ratio_before: {type: percent, en: Ratio before, zh: 变更前股权比例}
-    ratio_after: {type: percent, en: Ratio after, zh: 变更后股权比例}
-    changed_on: {type: date, en: Changed, zh: 股权变更日期}
-    published_on: {type: date, en: Published, zh: 公示日期}
+    ratio_before: {type: percent, en: Stake before, zh: 变更前股权比例}
+    ratio_after: {type: percent, en: Stake after, zh: 变更后股权比例}
+    changed_on: {type: date, en: Changed on, zh: 股权变更日期}
+    published_on: {type: date, en: Published on, zh: 公示日期}
 
 former_names:
   label: {en: Former names, zh: 曾用名}
@@ -32,10 +34,11 @@ former_names:
   identity_fields: [former_name, valid_to]
   title_field: former_name
   date_field: valid_to
+  preview_fields: [valid_from]
   fields:
     former_name: {type: text, en: Former name, zh: 曾用名}
     valid_from: {type: date, en: Valid from, zh: 起始日期}
-    valid_to: {type: date, en: Valid to, zh: 截止日期}
+    valid_to: {type: date, en: Valid until, zh: 截止日期}
 
 former_legal_representatives:
   label: {en: Former legal representatives, zh: 历史法定代表人}
@@ -44,10 +47,11 @@ former_legal_representatives:
   identity_fields: [representative, term_ended_on]
   title_field: representative
   date_field: term_ended_on
+  preview_fields: [appointed_on]
   fields:
-    representative: {type: party, en: Representative, zh: 姓名}
-    appointed_on: {type: date, en: Appointed, zh: 任职日期}
-    term_ended_on: {type: date, en: Term ended, zh: 卸任日期}
+    representative: {type: party, en: Name, zh: 姓名}
+    appointed_on: {type: date, en: Appointed on, zh: 任职日期}
+    term_ended_on: {type: date, en: Left office on, zh: 卸任日期}
 
 former_shareholders:
   label: {en: Former shareholders, zh: 历史股东}
@@ -56,12 +60,13 @@ former_shareholders:
   identity_fields: [shareholder, exited_on]
   title_field: shareholder
   date_field: exited_on
+  preview_fields: [share_ratio, subscribed_capital]
   fields:
     shareholder: {type: party, en: Shareholder, zh: 股东名称}
-    share_ratio: {type: percent, en: Share ratio, zh: 退出前持股比例}
+    share_ratio: {type: percent, en: Last stake, zh: 退出前持股比例}
     subscribed_capital: {type: money, en: Subscribed capital, zh: 认缴出资额}
-    joined_on: {type: date, en: Joined, zh: 参股日期}
-    exited_on: {type: date, en: Exited, zh: 退出日期}
+    joined_on: {type: date, en: Joined on, zh: 参股日期}
+    exited_on: {type: date, en: Exited on, zh: 退出日期}
 
 former_officers:
   label: {en: Former officers, zh: 历史主要人员}
@@ -70,11 +75,12 @@ former_officers:
   identity_fields: [officer, position, term_ended_on]
   title_field: officer
   date_field: term_ended_on
+  preview_fields: [position]
   fields:
-    officer: {type: party, en: Officer, zh: 姓名}
+    officer: {type: party, en: Name, zh: 姓名}
     position: {type: text, en: Position, zh: 职务}
-    appointed_on: {type: date, en: Appointed, zh: 任职日期}
-    term_ended_on: {type: date, en: Term ended, zh: 卸任日期}
+    appointed_on: {type: date, en: Appointed on, zh: 任职日期}
+    term_ended_on: {type: date, en: Left office on, zh: 卸任日期}
 
 former_outbound_investments:
   label: {en: Former outbound investments, zh: 历史对外投资}
@@ -83,12 +89,14 @@ former_outbound_investments:
   identity_fields: [investee, exited_on]
   title_field: investee
   date_field: exited_on
+  status_field: registration_status
+  preview_fields: [share_ratio, subscribed_capital]
   fields:
     investee: {type: party, en: Investee, zh: 被投资企业}
-    share_ratio: {type: percent, en: Share ratio, zh: 退出前持股比例}
+    share_ratio: {type: percent, en: Last stake, zh: 退出前持股比例}
     subscribed_capital: {type: money, en: Subscribed capital, zh: 认缴出资额}
     registration_status: {type: text, en: Registration status, zh: 登记状态}
-    exited_on: {type: date, en: Exited, zh: 退出日期}
+    exited_on: {type: date, en: Exited on, zh: 退出日期}
 
 removed_dishonest_debtors:
   label: {en: Removed dishonest-debtor listings, zh: 历史失信被执行人}
@@ -97,14 +105,16 @@ removed_dishonest_debtors:
   identity_fields: [case_number]
   title_field: case_number
   date_field: removed_on
+  status_field: performance_status
+  preview_fields: [amount, court]
   fields:
     case_number: {type: text, en: Case number, zh: 案号}
-    court: {type: text, en: Court, zh: 执行法院}
-    conduct: {type: text, en: Conduct, zh: 失信行为}
-    performance_status: {type: text, en: Performance status, zh: 履行情况}
-    amount: {type: money, en: Amount, zh: 涉案金额}
-    published_on: {type: date, en: Published, zh: 发布日期}
-    removed_on: {type: date, en: Removed, zh: 移出日期}
+    court: {type: text, en: Enforcing court, zh: 执行法院}
+    conduct: {type: text, en: Dishonest conduct, zh: 失信行为}
+    performance_status: {type: text, en: Performance, zh: 履行情况}
+    amount: {type: money, en: Amount involved, zh: 涉案金额}
+    published_on: {type: date, en: Published on, zh: 发布日期}
+    removed_on: {type: date, en: Removed on, zh: 移出日期}
 
 closed_enforcements:
   label: {en: Closed enforcements, zh: 历史被执行人}
@@ -113,12 +123,15 @@ closed_enforcements:
   identity_fields: [case_number]
   title_field: case_number
   date_field: removed_on
+  status_field: status
+  preview_fields: [amount, court]
   fields:
     case_number: {type: text, en: Case number, zh: 案号}
-    court: {type: text, en: Court, zh: 执行法院}
-    amount: {type: money, en: Amount, zh: 执行标的}
-    filed_on: {type: date, en: Filed, zh: 立案日期}
-    removed_on: {type: date, en: Removed, zh: 移出日期}
+    court: {type: text, en: Enforcing court, zh: 执行法院}
+    amount: {type: money, en: Amount under enforcement, zh: 执行标的}
+    filed_on: {type: date, en: Filed on, zh: 立案日期}
+    status: {type: text, en: Status, zh: 执行状态}
+    removed_on: {type: date, en: Removed on, zh: 移出日期}
 
 removed_abnormal_operations:
   label: {en: Removed abnormal-operation listings, zh: 历史经营异常}
@@ -127,12 +140,13 @@ removed_abnormal_operations:
   identity_fields: [listed_on, listing_reason]
   title_field: listing_reason
   date_field: removed_on
+  preview_fields: [listed_on, removal_reason]
   fields:
-    listing_reason: {type: text, en: Listing reason, zh: 列入原因}
-    authority: {type: text, en: Authority, zh: 列入决定机关}
-    listed_on: {type: date, en: Listed, zh: 列入日期}
-    removal_reason: {type: text, en: Removal reason, zh: 移出原因}
-    removed_on: {type: date, en: Removed, zh: 移出日期}
+    listing_reason: {type: text, en: Reason for listing, zh: 列入原因}
+    authority: {type: text, en: Listing authority, zh: 列入决定机关}
+    listed_on: {type: date, en: Listed on, zh: 列入日期}
+    removal_reason: {type: text, en: Reason for removal, zh: 移出原因}
+    removed_on: {type: date, en: Removed on, zh: 移出日期}
 
 removed_serious_violations:
   label: {en: Removed serious violations, zh: 历史严重违法}
@@ -141,12 +155,13 @@ removed_serious_violations:
   identity_fields: [listed_on, listing_reason]
   title_field: listing_reason
   date_field: removed_on
+  preview_fields: [listed_on, removal_reason]
   fields:
-    listing_reason: {type: text, en: Listing reason, zh: 列入原因}
-    authority: {type: text, en: Authority, zh: 列入决定机关}
-    listed_on: {type: date, en: Listed, zh: 列入日期}
-    removal_reason: {type: text, en: Removal reason, zh: 移出原因}
-    removed_on: {type: date, en: Removed, zh: 移出日期}
+    listing_reason: {type: text, en: Reason for listing, zh: 列入原因}
+    authority: {type: text, en: Listing authority, zh: 列入决定机关}
+    listed_on: {type: date, en: Listed on, zh: 列入日期}
+    removal_reason: {type: text, en: Reason for removal, zh: 移出原因}
+    removed_on: {type: date, en: Removed on, zh: 移出日期}
 
 removed_administrative_penalties:
   label: {en: Penalties no longer published, zh: 历史行政处罚}
@@ -155,14 +170,15 @@ removed_administrative_penalties:
   identity_fields: [authority, decision_number]
   title_field: decision_number
   date_field: removed_on
+  preview_fields: [violation, amount, authority]
   fields:
     decision_number: {type: text, en: Decision number, zh: 决定书文号}
     violation: {type: text, en: Violation, zh: 违法事实}
     penalty: {type: text, en: Penalty, zh: 处罚结果}
-    amount: {type: money, en: Amount, zh: 罚款金额}
-    authority: {type: text, en: Authority, zh: 处罚机关}
-    decided_on: {type: date, en: Decided, zh: 处罚日期}
-    removed_on: {type: date, en: Removed, zh: 停止公示日期}
+    amount: {type: money, en: Fine, zh: 罚款金额}
+    authority: {type: text, en: Issuing authority, zh: 处罚机关}
+    decided_on: {type: date, en: Decision date, zh: 处罚日期}
+    removed_on: {type: date, en: Publication ended on, zh: 停止公示日期}
 
 lifted_consumption_restrictions:
   label: {en: Lifted high-consumption restrictions, zh: 历史限制高消费}
@@ -171,13 +187,14 @@ lifted_consumption_restrictions:
   identity_fields: [case_number, restricted_person]
   title_field: case_number
   date_field: removed_on
+  preview_fields: [restricted_person, applicant]
   fields:
     case_number: {type: text, en: Case number, zh: 案号}
-    restricted_person: {type: party, en: Restricted person, zh: 限消对象}
+    restricted_person: {type: party, en: Restricted party, zh: 限消对象}
     applicant: {type: party, en: Applicant, zh: 申请人}
-    court: {type: text, en: Court, zh: 执行法院}
-    published_on: {type: date, en: Published, zh: 发布日期}
-    removed_on: {type: date, en: Removed, zh: 解除日期}
+    court: {type: text, en: Enforcing court, zh: 执行法院}
+    published_on: {type: date, en: Published on, zh: 发布日期}
+    removed_on: {type: date, en: Lifted on, zh: 解除日期}
 
 lifted_equity_freezes:
   label: {en: Lifted equity freezes, zh: 历史股权冻结}
@@ -186,14 +203,17 @@ lifted_equity_freezes:
   identity_fields: [notice_number, holder, target_company]
   title_field: notice_number
   date_field: removed_on
+  status_field: status
+  preview_fields: [holder, target_company, amount]
   fields:
-    notice_number: {type: text, en: Notice number, zh: 执行通知书文号}
-    holder: {type: party, en: Holder, zh: 被执行人}
-    target_company: {type: party, en: Target company, zh: 冻结股权标的企业}
-    amount: {type: money, en: Amount, zh: 股权数额}
-    court: {type: text, en: Court, zh: 执行法院}
+    notice_number: {type: text, en: Enforcement notice number, zh: 执行通知书文号}
+    holder: {type: party, en: Debtor, zh: 被执行人}
+    target_company: {type: party, en: Equity held in, zh: 冻结股权标的企业}
+    amount: {type: money, en: Equity frozen, zh: 股权数额}
+    court: {type: text, en: Enforcing court, zh: 执行法院}
     frozen_from: {type: date, en: Frozen from, zh: 冻结开始日期}
-    removed_on: {type: date, en: Removed, zh: 解除日期}
+    status: {type: text, en: Status, zh: 状态}
+    removed_on: {type: date, en: Lifted on, zh: 解除日期}
 
 released_equity_pledges:
   label: {en: Released equity pledges, zh: 历史股权出质}
@@ -202,11 +222,14 @@ released_equity_pledges:
   identity_fields: [registration_number]
   title_field: registration_number
   date_field: removed_on
+  status_field: status
+  preview_fields: [pledgor, pledgee, amount]
   fields:
     registration_number: {type: text, en: Registration number, zh: 登记编号}
     pledgor: {type: party, en: Pledgor, zh: 出质人}
     pledgee: {type: party, en: Pledgee, zh: 质权人}
-    target_company: {type: party, en: Target company, zh: 出质股权标的企业}
-    amount: {type: money, en: Amount, zh: 出质股权数额}
-    registered_on: {type: date, en: Registered, zh: 登记日期}
-    removed_on: {type: date, en: Removed, zh: 注销日期}
+    target_company: {type: party, en: Equity held in, zh: 出质股权标的企业}
+    amount: {type: money, en: Equity pledged, zh: 出质股权数额}
+    registered_on: {type: date, en: Registered on, zh: 登记日期}
+    status: {type: text, en: Status, zh: 状态}
+    removed_on: {type: date, en: Released on, zh: 注销日期}
