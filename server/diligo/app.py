@@ -12,10 +12,12 @@ from diligo import health
 from diligo.accounts.router import router as accounts_router
 from diligo.auth.router import router as auth_router
 from diligo.body_limit import JsonBodyLimitMiddleware
+from diligo.companies.router import router as companies_router
 from diligo.context import Adapters, Context
 from diligo.database import create_database_engine
 from diligo.errors import ErrorResponse, register_error_handlers
 from diligo.lifecycle import run_process_resources
+from diligo.search.router import router as search_router
 from diligo.settings import Settings
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -44,6 +46,8 @@ def create_api() -> FastAPI:
     app.add_middleware(JsonBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     register_error_handlers(app)
     app.include_router(health.router)
+    app.include_router(search_router)
+    app.include_router(companies_router)
     app.include_router(auth_router)
     app.include_router(accounts_router)
     return app

@@ -115,3 +115,10 @@ def get_visible_dimensions() -> dict[str, Dimension]:
         for key, dimension in get_catalogue().items()
         if dimension.origin == "imported" or get_history_origins(key)
     }
+
+
+@cache
+def get_score_rules() -> dict[str, ScoreRule]:
+    """Return the score's inputs by dimension key, in the order of the breakdown."""
+    rules = {key: item.score for key, item in get_catalogue().items() if item.score}
+    return dict(sorted(rules.items(), key=lambda item: item[1].order))

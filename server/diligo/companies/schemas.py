@@ -9,6 +9,7 @@ from diligo.companies.models import CompanyRole, CompanyStatus, RemovalReason
 from diligo.schemas import ApiModel, LocalizedText
 
 RiskLevel = Literal["low", "medium", "high", "incomplete"]
+CoverageState = Literal["current", "stale", "unchecked"]
 
 
 class FieldDescription(ApiModel):
@@ -73,7 +74,7 @@ class ScoreComponent(ApiModel):
     record_count: int
     weight: int
     points: int
-    coverage_state: Literal["current", "stale", "unchecked"]
+    coverage_state: CoverageState
 
 
 class LitigationRoles(ApiModel):

@@ -1,0 +1,140 @@
+"""Reads a company's records as a dimension shows them."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from datetime import date, datetime
+from typing import Any
+
+import sqlalchemy as sa
+from sqlmodel import Session, col
+
+from diligo.adapters.clock import get_calendar_date
+from diligo.companies.catalogue import Dimension, get_catalogue, get_history_origins
+from diligo.companies.listings import select_page_ids
+from diligo.companies.models import Company, DimensionRecord, PartyLink, RemovalReason, Source
+from diligo.companies.normalization import normalize_text
+from diligo.companies.parties import resolve_company_names
+from diligo.companies.schemas import Record
+from diligo.errors import NotFoundError
+from diligo.schemas import Page
+
+PAGE_SIZE = 20
+
+RecordRow = sa.Row[Any]
+
+
+def list_records(
+    session: Session,
+    company_id: int,
+    dimension: Dimension,
+    cursor: str | None = None,
+    page_size: int = PAGE_SIZE,
+) -> Page[Record]:
+    record_ids, next_cursor = select_page_ids(session, company_id, dimension, cursor, page_size)
+    records = load_records(session, {dimension.key: record_ids})
+    return Page(items=records[dimension.key], next_cursor=next_cursor)
+
+
+def get_record(session: Session, company_id: int, dimension: Dimension, item_id: str) -> Record:
+    """Return a record, also one removed from dimension since the caller listed it."""
+    origin_keys = [origin.key for origin in get_history_origins(dimension.key)]
+    is_own_record = col(DimensionRecord.dimension) == dimension.key
+    record_id = session.scalar(
+        sa.select(col(DimensionRecord.id))
+        .where(
+            col(DimensionRecord.company_id) == company_id,
+            col(DimensionRecord.item_id) == item_id,
+            is_own_record
+            | col(DimensionRecord.dimension).in_(origin_keys)
+            & col(DimensionRecord.removed_at).is_not(None),
+        )
+        .order_by(is_own_record.desc())
+    )
+    if record_id is None:
+        raise NotFoundError("record_not_found", f"itemId names no record of {dimension.key}")
+    return load_records(session, {dimension.key: [record_id]})[dimension.key][0]
+
+
+def load_records(session: Session, record_ids: Mapping[str, list[int]]) -> dict[str, list[Record]]:
+    """Return the records of record_ids, by dimension key and in order, in two queries."""
+    all_ids = [record_id for ids in record_ids.values() for record_id in ids]
+    statement = (
+        sa.select(
+            DimensionRecord,
+            col(Source.name).label("source_name"),
+            col(Company.credit_code).label("own_credit_code"),
+            col(PartyLink.party_name),
+            col(PartyLink.party_identifier),
+        )
+        .join(Source, col(Source.id) == DimensionRecord.source_id)
+        .join(Company, col(Company.id) == DimensionRecord.company_id)
+        .outerjoin(
+            PartyLink,
+            (col(PartyLink.company_id) == DimensionRecord.company_id)
+            & (col(PartyLink.record_id) == DimensionRecord.id),
+        )
+        .where(col(DimensionRecord.id).in_(all_ids))
+    )
+    rows = {row.id: row for row in session.connection().execute(statement)}
+    links = _resolve_links(session, rows.values())
+    return {
+        key: [_build_record(get_catalogue()[key], rows[id_], links[id_]) for id_ in ids]
+        for key, ids in record_ids.items()
+    }
+
+
+def get_removal_date(
+    dimension: Dimension, payload: Mapping[str, Any], removed_at: datetime, reason: RemovalReason
+) -> date:
+    """Return the source's removal date, otherwise the day on which the removal was seen."""
+    rule = dimension.resolution
+    if reason == RemovalReason.RESOLVED and rule and rule.date_field in payload:
+        return date.fromisoformat(payload[rule.date_field])
+    return get_calendar_date(removed_at)
+
+
+def _resolve_links(session: Session, rows: Iterable[RecordRow]) -> dict[int, dict[str, str]]:
+    """Return credit codes by record id and party field. A company does not link to itself."""
+    parties = [
+        (row, key, normalize_text(row.payload[key]))
+        for row in rows
+        for key, field in get_catalogue()[row.dimension].fields.items()
+        if field.type == "party" and key in row.payload
+    ]
+    credit_codes = resolve_company_names(session, {name for _, _, name in parties})
+    links: dict[int, dict[str, str]] = defaultdict(dict)
+    for row, key, name in parties:
+        credit_code = credit_codes.get(name)
+        # The source's own identifier for the party overrules a match by name.
+        is_namesake = row.payload[key] == row.party_name and row.party_identifier not in (
+            None,
+            credit_code,
+        )
+        if credit_code and credit_code != row.own_credit_code and not is_namesake:
+            links[row.id][key] = credit_code
+    return links
+
+
+def _build_record(dimension: Dimension, row: RecordRow, links: dict[str, str]) -> Record:
+    """Return row as dimension shows it, which is the row's own dimension or its history."""
+    origin = get_catalogue()[row.dimension]
+    payload, event_date, reason = row.payload, row.event_date, row.removal_reason
+    if origin.key != dimension.key:
+        event_date = get_removal_date(origin, payload, row.removed_at, reason)
+        if dimension.origin == "derived" and dimension.date_field:
+            payload = payload | {dimension.date_field: event_date.isoformat()}
+    is_publication_ended = origin.resolution and origin.resolution.ends_publication_only
+    if reason == RemovalReason.RESOLVED and is_publication_ended:
+        reason = RemovalReason.UNPUBLISHED
+    return Record(
+        item_id=row.item_id,
+        date=event_date,
+        title=row.title,
+        payload={key: payload[key] for key in dimension.fields if key in payload},
+        links={key: links[key] for key in dimension.fields if key in links},
+        company_role=row.company_role,
+        source=row.source_name,
+        as_of=row.as_of,
+        removed_at=row.removed_at,
+        removal_reason=reason,
+    )

@@ -1,0 +1,97 @@
+"""Counts the current risk records of many companies in at most two queries."""
+
+from collections import Counter, defaultdict
+from collections.abc import Collection
+from dataclasses import dataclass, field
+from datetime import date
+
+import sqlalchemy as sa
+from sqlmodel import Session, col
+
+from diligo.companies.catalogue import Tab, get_catalogue, get_score_rules
+from diligo.companies.models import CompanyRole, DimensionRecord
+from diligo.companies.normalization import normalize_text
+
+RoleCounts = Counter[CompanyRole]
+
+
+@dataclass
+class RiskCounts:
+    """One company's record counts, by dimension and then by the company's role."""
+
+    current: dict[str, RoleCounts] = field(default_factory=lambda: defaultdict(Counter))
+    # The records that the score counts: within the time window, merged dimensions included.
+    scored: dict[str, RoleCounts] = field(default_factory=lambda: defaultdict(Counter))
+
+
+def count_risk_records(
+    session: Session, company_ids: Collection[int], today: date
+) -> dict[int, RiskCounts]:
+    score_rules = get_score_rules()
+    risk_keys = [key for key, dimension in get_catalogue().items() if dimension.tab == Tab.RISK]
+    is_expired = sa.or_(
+        sa.false(),
+        *(
+            (col(DimensionRecord.dimension) == key)
+            & (col(DimensionRecord.event_date) < subtract_years(today, rule.window_years))
+            for key, rule in score_rules.items()
+            if rule.window_years
+        ),
+    )
+    group = (
+        col(DimensionRecord.company_id),
+        col(DimensionRecord.dimension),
+        col(DimensionRecord.company_role),
+    )
+    rows = session.connection().execute(
+        sa.select(*group, sa.func.count(), sa.func.count(sa.case((is_expired, 1))))
+        .where(_is_current_record(company_ids, risk_keys))
+        .group_by(*group)
+    )
+
+    counts = {company_id: RiskCounts() for company_id in company_ids}
+    for company_id, key, role, record_count, expired_count in rows:
+        counts[company_id].current[key][role] = record_count
+        if key in score_rules:
+            counts[company_id].scored[key][role] = record_count - expired_count
+    for key, rule in score_rules.items():
+        if rule.merged_dimension and rule.merge_field:
+            _add_merged_records(session, counts, key, rule.merged_dimension, rule.merge_field)
+    return counts
+
+
+def subtract_years(day: date, year_count: int) -> date:
+    """Return the same day year_count years earlier; 29 February becomes 28 February."""
+    is_leap_day = (day.month, day.day) == (2, 29)
+    return day.replace(year=day.year - year_count, day=28 if is_leap_day else day.day)
+
+
+def _add_merged_records(
+    session: Session, counts: dict[int, RiskCounts], key: str, merged_key: str, merge_field: str
+) -> None:
+    """Score under key each record of merged_key whose merge_field value is not yet counted."""
+    company_ids = [company_id for company_id in counts if merged_key in counts[company_id].current]
+    if not company_ids:
+        return
+    rows = session.connection().execute(
+        sa.select(
+            col(DimensionRecord.company_id),
+            col(DimensionRecord.dimension),
+            col(DimensionRecord.id),
+            sa.func.json_value(DimensionRecord.payload, f"$.{merge_field}"),
+        ).where(_is_current_record(company_ids, [key, merged_key]))
+    )
+    values: dict[tuple[int, str], set[str | int]] = defaultdict(set)
+    for company_id, dimension_key, record_id, value in rows:
+        values[company_id, dimension_key].add(normalize_text(value or "") or record_id)
+    for company_id in company_ids:
+        new_values = values[company_id, merged_key] - values[company_id, key]
+        counts[company_id].scored[key][CompanyRole.UNKNOWN] += len(new_values)
+
+
+def _is_current_record(company_ids: Collection[int], keys: list[str]) -> sa.ColumnElement[bool]:
+    return sa.and_(
+        col(DimensionRecord.company_id).in_(company_ids),
+        col(DimensionRecord.dimension).in_(keys),
+        col(DimensionRecord.removed_at).is_(None),
+    )

@@ -1,0 +1,110 @@
+"""Reads a company and assembles its profile."""
+
+from datetime import datetime
+
+from sqlmodel import Session, select
+
+from diligo.companies.branches import find_head_office
+from diligo.companies.catalogue import Dimension, get_history_origins, get_visible_dimensions
+from diligo.companies.coverage import CoverageByDimension, get_coverage
+from diligo.companies.listings import count_records, select_first_ids
+from diligo.companies.models import Company, Source
+from diligo.companies.normalization import normalize_credit_code
+from diligo.companies.records import load_records
+from diligo.companies.schemas import (
+    CompanyProfile,
+    Coverage,
+    DimensionDescription,
+    DimensionSummary,
+    FieldDescription,
+)
+from diligo.companies.summaries import assess_companies
+from diligo.errors import NotFoundError
+from diligo.schemas import LocalizedText
+
+PREVIEW_RECORD_COUNT = 3
+
+
+def begin_snapshot(session: Session) -> None:
+    """Commit, then begin a transaction whose reads all see the same state of the registry."""
+    session.commit()
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
+def find_company(session: Session, text: str) -> Company | None:
+    """Return the company whose credit code is text, in any case or width."""
+    credit_code = normalize_credit_code(text)
+    if credit_code is None:
+        return None
+    return session.exec(select(Company).where(Company.credit_code == credit_code)).first()
+
+
+def get_company(session: Session, credit_code: str) -> Company:
+    company = find_company(session, credit_code)
+    if company is None:
+        raise NotFoundError("company_not_found", "No company has this credit code")
+    return company
+
+
+def get_dimension(key: str) -> Dimension:
+    dimension = get_visible_dimensions().get(key)
+    if dimension is None:
+        raise NotFoundError("dimension_not_found", "dimension is not a key of GET /dimensions")
+    return dimension
+
+
+def describe_dimension(dimension: Dimension) -> DimensionDescription:
+    fields = [
+        FieldDescription(key=key, type=field.type, label=LocalizedText(en=field.en, zh=field.zh))
+        for key, field in dimension.fields.items()
+    ]
+    return DimensionDescription.model_validate(dict(dimension) | {"fields": fields})
+
+
+def get_profile(
+    session: Session,
+    company: Company,
+    now: datetime,
+    records_per_dimension: int = PREVIEW_RECORD_COUNT,
+) -> CompanyProfile:
+    """Return the profile in a fixed number of queries. Call begin_snapshot first."""
+    [(summary, risk)] = assess_companies(session, [company], now)
+    is_branch, head_office = find_head_office(session, company, now)
+    return CompanyProfile(
+        **dict(summary),
+        source=session.get_one(Source, company.source_id).name,
+        as_of=company.as_of,
+        fetched_at=now,
+        is_branch=is_branch,
+        head_office=head_office,
+        risk=risk,
+        dimensions=_summarize_dimensions(session, company.id, now, records_per_dimension),
+    )
+
+
+def _summarize_dimensions(
+    session: Session, company_id: int, now: datetime, record_limit: int
+) -> list[DimensionSummary]:
+    dimensions = get_visible_dimensions()
+    counts = count_records(session, company_id)
+    coverage = get_coverage(session, [company_id], list(dimensions), now)[company_id]
+    listed_keys = [key for key in dimensions if counts[key]]
+    records = load_records(
+        session, select_first_ids(session, company_id, listed_keys, record_limit)
+    )
+    return [
+        DimensionSummary(
+            key=key,
+            count=counts[key],
+            coverage=_get_dimension_coverage(dimension, coverage),
+            records=records.get(key, []),
+        )
+        for key, dimension in dimensions.items()
+    ]
+
+
+def _get_dimension_coverage(dimension: Dimension, coverage: CoverageByDimension) -> list[Coverage]:
+    """A derived dimension is covered by the sources of the dimensions that it is derived from."""
+    if dimension.origin == "imported":
+        return coverage[dimension.key]
+    return [check for item in get_history_origins(dimension.key) for check in coverage[item.key]]
