@@ -1,0 +1,11 @@
+export const createStyles = ({ spacing }) => ({
+  field: {
+    rowGap: spacing.xs,
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.md,
+  },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  label: { width: '34%' },
+  value: { flex: 1 },
+});

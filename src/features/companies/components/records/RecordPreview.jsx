@@ -1,0 +1,92 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Touchable } from '../../../../components';
+import { useStyles, useTheme } from '../../../../theme';
+import { useFormatters } from '../../../../utils';
+import { useCompanyNavigation } from '../../hooks/useCompanyNavigation';
+import { getLinkedCreditCode, listPreviewFields } from '../../records';
+import { FieldValue } from './FieldValue';
+import { LinkRow } from './LinkRow';
+import { createStyles } from './RecordPreview.styles';
+import { RecordTags } from './RecordTags';
+
+/**
+ * A record of `company` that opens its detail. `variant` is 'inset' inside a
+ * card and 'card' on the screen background.
+ */
+export function RecordPreview({
+  company,
+  dimension,
+  record,
+  cachedAt,
+  variant = 'inset',
+  showAllFields = false,
+  style,
+}) {
+  const { t } = useTranslation('companies');
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const { getLabel } = useFormatters();
+  const { openCompany, openRecord } = useCompanyNavigation(company, cachedAt);
+  const linkedCreditCode = getLinkedCreditCode(
+    record,
+    dimension.titleField,
+    company.creditCode,
+  );
+
+  return (
+    <View style={[styles[variant], style]}>
+      <Touchable
+        accessibilityHint={t('record.openHint')}
+        onPress={() => openRecord(dimension, record)}
+        style={styles.body}
+      >
+        <View style={styles.header}>
+          <View style={styles.titleAndTags}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {record.title}
+            </AppText>
+            <RecordTags dimension={dimension} record={record} />
+          </View>
+          <ChevronRight
+            size={16}
+            color={colors.textSecondary}
+            style={styles.chevron}
+          />
+        </View>
+        {listPreviewFields(dimension, record, showAllFields).map(field => (
+          <View key={field.key} style={styles.field}>
+            <AppText
+              variant="bodySmall"
+              color="textSecondary"
+              style={styles.label}
+            >
+              {getLabel(field.label)}
+            </AppText>
+            <FieldValue
+              field={field}
+              value={record.payload[field.key]}
+              variant="label"
+              numberOfLines={showAllFields ? 4 : 2}
+              style={styles.value}
+            />
+          </View>
+        ))}
+      </Touchable>
+      {linkedCreditCode ? (
+        <LinkRow
+          label={t('record.viewCompany')}
+          accessibilityLabel={`${t('record.viewCompany')}, ${record.title}`}
+          onPress={() => openCompany(linkedCreditCode)}
+          style={styles.link}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import Award from 'lucide-react-native/icons/award';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Ban from 'lucide-react-native/icons/ban';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Copyright from 'lucide-react-native/icons/copyright';
+import FileText from 'lucide-react-native/icons/file-text';
+import Gavel from 'lucide-react-native/icons/gavel';
+import GitFork from 'lucide-react-native/icons/git-fork';
+import Globe from 'lucide-react-native/icons/globe';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lock from 'lucide-react-native/icons/lock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Network from 'lucide-react-native/icons/network';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Package from 'lucide-react-native/icons/package';
+import Phone from 'lucide-react-native/icons/phone';
+import Receipt from 'lucide-react-native/icons/receipt';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import Tag from 'lucide-react-native/icons/tag';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserX from 'lucide-react-native/icons/user-x';
+import Users from 'lucide-react-native/icons/users';
+
+const TAB_ICONS = {
+  basic: FileText,
+  risk: ShieldAlert,
+  ownership: Network,
+  operations: Briefcase,
+  intellectual_property: Lightbulb,
+  history: RotateCcwClock,
+};
+
+const DIMENSION_ICONS = {
+  business_registration: Building2,
+  legal_representative: UserRound,
+  officers: Users,
+  branches: GitFork,
+  head_office: Building2,
+  annual_reports: CalendarDays,
+  contact_details: Phone,
+  listing_details: ChartColumn,
+  financial_summaries: ChartColumn,
+  taxpayer_qualifications: Receipt,
+  core_team: Users,
+  dishonest_debtors: UserX,
+  enforcements: Landmark,
+  abnormal_operations: TriangleAlert,
+  administrative_penalties: Gavel,
+  serious_violations: OctagonAlert,
+  litigation: Scale,
+  case_filings: Scale,
+  court_hearings: CalendarDays,
+  court_notices: Megaphone,
+  service_notices: Megaphone,
+  pre_litigation_mediations: Handshake,
+  consumption_restrictions: Ban,
+  terminated_enforcements: Landmark,
+  exit_restrictions: Ban,
+  equity_freezes: Snowflake,
+  judicial_auctions: Gavel,
+  environmental_penalties: Leaf,
+  tax_arrears: Receipt,
+  tax_violations: Receipt,
+  abnormal_taxpayers: Receipt,
+  equity_pledges: Lock,
+  stock_pledges: Lock,
+  chattel_mortgages: Lock,
+  land_mortgages: MapPin,
+  external_guarantees: Handshake,
+  debt_defaults: HandCoins,
+  shareholders: Users,
+  top_shareholders: ChartPie,
+  outbound_investments: GitFork,
+  tenders_and_bids: Megaphone,
+  financing_history: HandCoins,
+  products: Package,
+  land_purchases: MapPin,
+  qualification_certificates: BadgeCheck,
+  administrative_licenses: BadgeCheck,
+  tax_ratings: Receipt,
+  suppliers: Package,
+  customers: Handshake,
+  news: Newspaper,
+  honors: Award,
+  trademarks: Tag,
+  software_copyrights: Copyright,
+  work_copyrights: Copyright,
+  website_filings: Globe,
+  intellectual_property_pledges: Lock,
+};
+
+export function getTabIcon(tab) {
+  return TAB_ICONS[tab] ?? FileText;
+}
+
+/** Returns the dimension's own icon, or else the icon of its tab. */
+export function getDimensionIcon({ key, tab }) {
+  return DIMENSION_ICONS[key] ?? getTabIcon(tab);
+}

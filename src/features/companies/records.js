@@ -1,0 +1,60 @@
+import { UNKNOWN_VALUE } from '../../utils';
+
+const YEAR_FIELD_PATTERN = /(^|_)year$/;
+
+function hasValue(value) {
+  return value !== undefined && value !== null && value !== '';
+}
+
+/** Formats a payload `value` by the type of `field`, with `useFormatters()`. */
+export function formatFieldValue(field, value, formatters) {
+  if (!hasValue(value)) return UNKNOWN_VALUE;
+  switch (field.type) {
+    case 'money':
+      return formatters.formatExactMoney(value.amount, value.currency);
+    case 'percent':
+      return formatters.formatPercent(value);
+    case 'date':
+      return formatters.formatDate(value);
+    case 'integer':
+      return YEAR_FIELD_PATTERN.test(field.key)
+        ? String(value)
+        : formatters.formatCount(value);
+    default:
+      return String(value);
+  }
+}
+
+/** Lists the preview's fields that have a value, except the title and the status. */
+export function listPreviewFields(dimension, record, showAllFields) {
+  const { fields, previewFields, statusField, titleField } = dimension;
+  return fields.filter(
+    ({ key }) =>
+      (showAllFields || previewFields.includes(key)) &&
+      key !== titleField &&
+      key !== statusField &&
+      hasValue(record.payload[key]),
+  );
+}
+
+/** Returns the credit code that `fieldKey` links to, unless it is `ownCreditCode`. */
+export function getLinkedCreditCode(record, fieldKey, ownCreditCode) {
+  const creditCode = record.links[fieldKey];
+  return creditCode === ownCreditCode ? undefined : creditCode;
+}
+
+/** Returns the reason why `record` is no longer current, or null. */
+export function getRemovalReason(record) {
+  // Only an explicit reason may be shown as resolved.
+  return record.removedAt ? (record.removalReason ?? 'unpublished') : null;
+}
+
+/** The status is marked as adverse only on a current, severe record against the company. */
+export function getStatusTone(dimension, record) {
+  const isAdverse =
+    dimension.tab === 'risk' &&
+    dimension.severity === 'high' &&
+    !record.removedAt &&
+    !['claimant', 'third_party'].includes(record.companyRole);
+  return isAdverse ? 'high' : 'info';
+}
