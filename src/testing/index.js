@@ -1,2 +1,3 @@
 export { createErrorResponse, simulateTimeout } from './fakeServer';
-export { renderApp, renderScreen, TEST_USER } from './render';
+export { renderApp, renderScreen } from './render';
+export { TEST_USER } from './testStore';

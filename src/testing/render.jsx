@@ -3,60 +3,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, renderAsync } from '@testing-library/react-native';
 
-import { baseApi } from '../api/baseApi';
 import { AppProviders } from '../navigation/AppProviders';
-import { createStore } from '../store';
-import { connectivityChanged } from '../store/slices/connectivitySlice';
-import { languageSelected } from '../store/slices/preferencesSlice';
-import { startSession } from '../store/sessionThunks';
-import { createFakeServer } from './fakeServer';
-import { createFakeServices } from './fakeServices';
-
-export const TEST_USER = {
-  id: 'user-1',
-  email: 'officer@example.com',
-  phone: null,
-  displayName: null,
-  reportEmail: 'officer@example.com',
-  language: 'en',
-  createdAt: '2026-01-05T02:00:00Z',
-};
+import { createTestStore } from './testStore';
 
 const Stack = createNativeStackNavigator();
-const stores = [];
 
-// Resetting the API state cancels its polling and cache expiry timers.
-afterEach(() => {
-  for (const store of stores.splice(0)) {
-    store.dispatch(baseApi.util.resetApiState());
-  }
-});
-
-/**
- * Options: `routes` (see `createFakeServer`), `user` (null leaves the stored
- * session as it is: signed out at the start of a test), `isOnline`, `language`.
- */
-async function renderWithProviders(
-  element,
-  { routes, user = TEST_USER, isOnline = true, language = 'en' } = {},
-) {
-  const server = createFakeServer({
-    'GET /me': user,
-    'PATCH /me': ({ body }) => ({ ...user, ...body }),
-    ...routes,
-  });
-  server.isReachable = isOnline;
-  const services = createFakeServices(server.adapter);
-
-  const store = await createStore(services);
-  stores.push(store);
-  store.dispatch(languageSelected(language));
-  store.dispatch(connectivityChanged(isOnline));
-  if (user) {
-    await store.dispatch(startSession({ accessToken: 'test-token', user }));
-    services.files.clear.mockClear();
-  }
-
+/** `options` are those of `createTestStore`. */
+async function renderWithProviders(element, options) {
+  const { server, services, store } = await createTestStore(options);
   await renderAsync(
     <AppProviders services={services} store={store}>
       {element}

@@ -1,0 +1,21 @@
+export const createStyles = ({ colors, radii, spacing, typography }) => ({
+  row: { gap: spacing.sm },
+  cell: {
+    flex: 1,
+    width: 'auto',
+    minWidth: 0,
+    height: 'auto',
+    minHeight: 58,
+    margin: 0,
+    padding: 0,
+    borderWidth: 1.5,
+    borderBottomWidth: 1.5,
+    borderRadius: radii.input,
+    backgroundColor: colors.backgroundCard,
+    color: colors.textPrimary,
+    fontFamily: typography.headline.fontFamily,
+    fontWeight: typography.headline.fontWeight,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

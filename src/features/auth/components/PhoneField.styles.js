@@ -1,0 +1,59 @@
+export const createStyles = ({ colors, spacing, typography }) => ({
+  field: { gap: 6 },
+  box: { paddingLeft: 0, paddingHorizontal: 0, paddingRight: spacing.card },
+  regionButton: {
+    flexDirection: 'row-reverse',
+    alignSelf: 'stretch',
+    height: 'auto',
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    backgroundColor: 'transparent',
+    borderRightWidth: 1,
+    borderRightColor: colors.borderDefault,
+  },
+  divider: { display: 'none' },
+  callingCode: { ...typography.subheading, color: colors.textPrimary },
+  input: { height: 'auto' },
+});
+
+export const createRegionListStyles = ({
+  colors,
+  radii,
+  sizes,
+  typography,
+}) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { backgroundColor: colors.backgroundCard },
+  searchInput: {
+    minWidth: 0,
+    color: colors.textPrimary,
+    borderColor: colors.borderControl,
+    borderRadius: radii.input,
+  },
+  closeButton: {
+    backgroundColor: colors.backgroundInset,
+    borderColor: colors.borderDefault,
+  },
+  closeButtonText: { color: colors.textPrimary },
+  sectionTitle: {
+    fontSize: typography.label.fontSize,
+    color: colors.textSecondary,
+  },
+  countryItem: {
+    minHeight: sizes.control,
+    marginBottom: 0,
+    paddingHorizontal: 0,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+    borderColor: colors.borderDefault,
+    backgroundColor: colors.backgroundCard,
+  },
+  countryInfo: { flex: 1 },
+  callingCode: { color: colors.textSecondary },
+  countryName: {
+    fontSize: typography.bodyLarge.fontSize,
+    color: colors.textPrimary,
+  },
+  countryNotFoundMessage: { color: colors.textSecondary },
+});

@@ -1,0 +1,17 @@
+export const createStyles = ({ colors, radii, sizes, spacing }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.borderDefault,
+    borderRadius: radii.input,
+    backgroundColor: colors.backgroundCard,
+  },
+  identifier: { flexShrink: 1 },
+  divider: { width: 1, height: 16, backgroundColor: colors.borderDefault },
+});

@@ -1,0 +1,3 @@
+export const createStyles = () => ({
+  summary: { marginTop: 'auto' },
+});

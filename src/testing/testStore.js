@@ -1,0 +1,55 @@
+import { baseApi } from '../api/baseApi';
+import { createStore } from '../store';
+import { startSession } from '../store/sessionThunks';
+import { connectivityChanged } from '../store/slices/connectivitySlice';
+import { languageSelected } from '../store/slices/preferencesSlice';
+import { createFakeServer } from './fakeServer';
+import { createFakeServices } from './fakeServices';
+
+export const TEST_USER = {
+  id: 'user-1',
+  email: 'officer@example.com',
+  phone: null,
+  displayName: null,
+  reportEmail: 'officer@example.com',
+  language: 'en',
+  createdAt: '2026-01-05T02:00:00Z',
+};
+
+const stores = [];
+
+// Resetting the API state cancels its polling and cache expiry timers.
+afterEach(() => {
+  for (const store of stores.splice(0)) {
+    store.dispatch(baseApi.util.resetApiState());
+  }
+});
+
+/**
+ * Creates the app's store on a fake server with `routes`. A null `user` keeps
+ * the stored session, which is signed out at the start of each test.
+ */
+export async function createTestStore({
+  routes,
+  user = TEST_USER,
+  isOnline = true,
+  language = 'en',
+} = {}) {
+  const server = createFakeServer({
+    'GET /me': user,
+    'PATCH /me': ({ body }) => ({ ...user, ...body }),
+    ...routes,
+  });
+  server.isReachable = isOnline;
+  const services = createFakeServices(server.adapter);
+
+  const store = await createStore(services);
+  stores.push(store);
+  store.dispatch(languageSelected(language));
+  store.dispatch(connectivityChanged(isOnline));
+  if (user) {
+    await store.dispatch(startSession({ accessToken: 'test-token', user }));
+    services.files.clear.mockClear();
+  }
+  return { server, services, store };
+}
