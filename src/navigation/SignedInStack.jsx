@@ -2,6 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAccountSync } from '../features/account/hooks/useAccountSync';
 import { EditAccountScreen } from '../features/account/screens/EditAccountScreen';
+import { CompanyProfileScreen } from '../features/companies/screens/CompanyProfileScreen';
+import { DimensionRecordsScreen } from '../features/companies/screens/DimensionRecordsScreen';
+import { RecordDetailScreen } from '../features/companies/screens/RecordDetailScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -14,6 +17,12 @@ export function SignedInStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="EditAccount" component={EditAccountScreen} />
+      <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
+      <Stack.Screen
+        name="DimensionRecords"
+        component={DimensionRecordsScreen}
+      />
+      <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,14 @@ export const TABS = [
   'history',
 ];
 
+/** Translation keys by coverage state. Current coverage has no label. */
+export const COVERAGE_LABEL_KEYS = {
+  stale: 'companies:coverage.stale',
+  unchecked: 'common:notChecked',
+};
+
+export const UNKNOWN_DIMENSION_ERROR = { status: 404, code: 'not_found' };
+
 const SEVERITY_ORDER = ['high', 'medium', 'low', 'info'];
 const GROUP_ORDER = ['populated', 'checked', 'unchecked'];
 const UNCHECKED_SUMMARY = { count: 0, coverage: [], records: [] };

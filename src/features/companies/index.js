@@ -1,3 +1,4 @@
+export { DimensionHeader } from './components/dimensions/DimensionHeader';
 export { CoverageNote } from './components/records/CoverageNote';
 export { DimensionIcon } from './components/records/DimensionIcon';
 export { FieldValue } from './components/records/FieldValue';
@@ -5,3 +6,8 @@ export { RecordPreview } from './components/records/RecordPreview';
 export { getDimensionIcon, getTabIcon } from './dimensionIcons';
 export { getCoverageState, getDimensionTone, TABS } from './dimensions';
 export { useCompanyNavigation } from './hooks/useCompanyNavigation';
+export { useCompanyProfile } from './hooks/useCompanyProfile';
+export { HeadOfficeCard } from './components/profile/HeadOfficeCard';
+export { listTabDimensions } from './dimensions';
+export { useRefresh } from './hooks/useRefresh';
+export { listRedFlags } from './riskReasons';

@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../testing';
+import {
+  COMPANY_NAME,
+  createCompanyRoutes,
+  createDescription,
+  createRecord,
+  CREDIT_CODE,
+  LINKED_CREDIT_CODE,
+  PROFILE_ROUTE,
+} from '../../../testing/companyFixtures';
+import { RecordDetailScreen } from '../screens/RecordDetailScreen';
+
+const PARAMS = {
+  creditCode: CREDIT_CODE,
+  dimension: 'litigation',
+  itemId: '1',
+};
+const RECORD_ROUTE = `${PROFILE_ROUTE}/dimensions/litigation/1`;
+
+function renderWithRecord(
+  overrides,
+  description = createDescription('litigation', 'Litigation'),
+) {
+  return renderScreen(RecordDetailScreen, {
+    params: {
+      ...PARAMS,
+      companyName: COMPANY_NAME,
+      description,
+      record: createRecord('1', overrides),
+    },
+  });
+}
+
+it('loads a record with its source and date from its identifiers', async () => {
+  await renderScreen(RecordDetailScreen, {
+    params: PARAMS,
+    routes: { ...createCompanyRoutes(), [RECORD_ROUTE]: createRecord('1') },
+  });
+  expect(await screen.findByText('¥2,380,000')).toBeOnTheScreen();
+  expect(screen.getByText('Court feed')).toBeOnTheScreen();
+  expect(screen.getByText('2026-12-30')).toBeOnTheScreen();
+  expect(await screen.findByText(COMPANY_NAME)).toBeOnTheScreen();
+});
+
+it('shows a record from the params without requesting it', async () => {
+  const { server } = await renderWithRecord();
+  expect(screen.getByText('Case 1')).toBeOnTheScreen();
+  expect(server.getRequests(RECORD_ROUTE)).toHaveLength(0);
+});
+
+it('reports a missing record as not found', async () => {
+  await renderScreen(RecordDetailScreen, {
+    params: PARAMS,
+    routes: createCompanyRoutes(),
+  });
+  expect(await screen.findByText('Record not found')).toBeOnTheScreen();
+});
+
+it('opens a party that is in the registry', async () => {
+  const { onNavigate } = await renderWithRecord({
+    links: { counterparty: LINKED_CREDIT_CODE },
+  });
+  fireEvent.press(screen.getByRole('link', { name: '宁波砚川新材料有限公司' }));
+  expect(onNavigate).toHaveBeenCalledWith('CompanyProfile', {
+    creditCode: LINKED_CREDIT_CODE,
+  });
+});
+
+it('does not link the company to itself', async () => {
+  await renderWithRecord({ links: { counterparty: CREDIT_CODE } });
+  expect(screen.queryByRole('link')).toBeNull();
+});
+
+it.each([
+  ['resolved', 'Resolved', 'No longer published'],
+  ['unpublished', 'No longer published', 'Resolved'],
+])(
+  'labels the removal reason %s as "%s"',
+  async (removalReason, expectedLabel, otherLabel) => {
+    await renderWithRecord({
+      removedAt: '2026-11-02T04:00:00Z',
+      removalReason,
+    });
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+    expect(screen.queryByText(otherLabel)).toBeNull();
+  },
+);
+
+it.each([
+  ['report_year', 'integer', 2025, '2025'],
+  ['employee_count', 'integer', 2025, '2,025'],
+  ['insured_count', 'integer', 0, '0'],
+  ['share_ratio', 'percent', '35.50', '35.5%'],
+  ['capital', 'money', { amount: '5000', currency: 'USD' }, 'US$5,000'],
+  ['paid_in_capital', 'money', undefined, '—'],
+])('formats %s by its type, %s', async (key, type, value, expectedText) => {
+  const fields = [{ key, type, label: { en: 'Field' } }];
+  await renderWithRecord(
+    { payload: { [key]: value } },
+    createDescription('litigation', 'Litigation', { fields }),
+  );
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

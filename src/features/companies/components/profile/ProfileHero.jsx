@@ -1,0 +1,97 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  CompanyFacts,
+  CompanyStatusTag,
+  CompanyTile,
+  RiskLevelTag,
+  Touchable,
+} from '../../../../components';
+import { useStyles, useTheme } from '../../../../theme';
+import { useFormatters } from '../../../../utils';
+import { describeRiskReason } from '../../riskReasons';
+import { CreditCodeButton } from './CreditCodeButton';
+import { createStyles } from './ProfileHero.styles';
+import { RiskBadges } from './RiskBadges';
+
+const LONG_NAME_LENGTH = 24;
+
+export function ProfileHero({
+  profile,
+  dimensions,
+  onOpenRisk,
+  onOpenDimension,
+  onLayout,
+}) {
+  const { t } = useTranslation('companies');
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const { getLabel } = useFormatters();
+  const { creditCode, hasStatusWarning, name, risk, status, statusText } =
+    profile;
+  const showsSourceWording =
+    Boolean(statusText) &&
+    !hasStatusWarning &&
+    statusText !== t(`common:companyStatus.${status}`);
+
+  return (
+    <View onLayout={onLayout} style={styles.hero}>
+      <View style={styles.identity}>
+        <CompanyTile name={name} creditCode={creditCode} size={52} />
+        <View style={styles.names}>
+          <AppText
+            selectable
+            role="heading"
+            variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+            color="heroText"
+          >
+            {name}
+          </AppText>
+          <View style={styles.tags}>
+            <CompanyStatusTag
+              status={status}
+              warning={hasStatusWarning ? statusText : null}
+            />
+            <CreditCodeButton creditCode={creditCode} />
+          </View>
+          {showsSourceWording && (
+            <AppText
+              variant="caption"
+              color="heroTextSecondary"
+              style={styles.sourceWording}
+            >
+              {t('profile.registeredStatus', { status: statusText })}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <CompanyFacts company={profile} onHero />
+      <View style={styles.risk}>
+        <Touchable
+          accessibilityHint={t('risk.openHint')}
+          onPress={onOpenRisk}
+          style={styles.level}
+        >
+          <RiskLevelTag level={risk.level} style={styles.levelTag} />
+          <AppText
+            variant="caption"
+            color="heroText"
+            numberOfLines={3}
+            style={styles.reason}
+          >
+            {describeRiskReason(risk, t, getLabel)}
+          </AppText>
+          <ChevronRight size={16} color={colors.heroTextSecondary} />
+        </Touchable>
+        <RiskBadges
+          profile={profile}
+          dimensions={dimensions}
+          onPress={onOpenDimension}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+export const createStyles = ({ colors, radii, sizes, spacing }) => ({
+  hero: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.card,
+  },
+  identity: { flexDirection: 'row', gap: spacing.md },
+  names: { flex: 1, gap: 5 },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  sourceWording: { pointerEvents: 'none' },
+  risk: { gap: spacing.sm },
+  level: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radii.input,
+    backgroundColor: colors.heroInset,
+  },
+  levelTag: { maxWidth: '50%' },
+  reason: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Card,
+  ListGroup,
+  ListRow,
+  Notice,
+} from '../../../../components';
+import { useStyles } from '../../../../theme';
+import { formatDate } from '../../../../utils';
+import { useCompanyNavigation } from '../../hooks/useCompanyNavigation';
+import { getLinkedCreditCode, getRemovalReason } from '../../records';
+import { DimensionIcon } from './DimensionIcon';
+import { createStyles } from './RecordDetail.styles';
+import { RecordField } from './RecordField';
+import { RecordTags } from './RecordTags';
+
+export function RecordDetail({ company, dimension, record }) {
+  const { t } = useTranslation('companies');
+  const styles = useStyles(createStyles);
+  const { openCompany } = useCompanyNavigation(company);
+  const removalReason = getRemovalReason(record);
+  return (
+    <>
+      <Card style={styles.summary}>
+        <DimensionIcon
+          dimension={dimension}
+          count={removalReason ? 0 : 1}
+          size={40}
+        />
+        <View style={styles.titleAndTags}>
+          <AppText
+            selectable
+            role="heading"
+            variant="heading"
+            style={styles.title}
+          >
+            {record.title}
+          </AppText>
+          <RecordTags dimension={dimension} record={record} />
+        </View>
+      </Card>
+      {removalReason && (
+        <Notice
+          message={t(`removal.${removalReason}.explanation`, {
+            date: formatDate(record.removedAt),
+          })}
+        />
+      )}
+      <ListGroup>
+        {dimension.fields.map(field => {
+          const linkedCreditCode = getLinkedCreditCode(
+            record,
+            field.key,
+            company.creditCode,
+          );
+          return (
+            <RecordField
+              key={field.key}
+              field={field}
+              value={record.payload[field.key]}
+              onPress={
+                linkedCreditCode && (() => openCompany(linkedCreditCode))
+              }
+            />
+          );
+        })}
+      </ListGroup>
+      <ListGroup>
+        <ListRow title={t('record.source')} value={record.source} />
+        <ListRow title={t('record.asOf')} value={formatDate(record.asOf)} />
+      </ListGroup>
+    </>
+  );
+}
