@@ -1,11 +1,14 @@
 """Stand-ins for the external systems. Each records what it was asked to send."""
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from threading import Lock
+from typing import Any
 
 from diligo.adapters.clock import SystemClock
 from diligo.adapters.mail import Mail, MailError
+from diligo.adapters.process_pool import ResultT
 from diligo.adapters.push import PushError
 from diligo.adapters.sms import SmsError
 
@@ -69,3 +72,23 @@ class FakePushSender:
         if self.is_failing:
             raise PushError("FakePushSender.is_failing is set")
         self.messages.append(SentPush(user_id, text, dict(data)))
+
+
+@dataclass
+class InlineProcessPool:
+    """Runs one task at a time in the calling thread. before_task can inject a fault."""
+
+    before_task: Callable[[], object] | None = None
+    _lock: Lock = field(default_factory=Lock)
+
+    def start(self, warm_up: Callable[[], object]) -> None:
+        pass
+
+    def run_task(self, function: Callable[..., ResultT], *arguments: Any) -> ResultT:
+        if self.before_task is not None:
+            self.before_task()
+        with self._lock:
+            return function(*arguments)
+
+    def stop(self) -> None:
+        pass

@@ -1,12 +1,13 @@
 """What a request handler or a job needs from its process."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from sqlalchemy import Engine
 from sqlmodel import Session
 
 from diligo.adapters.clock import Clock
 from diligo.adapters.mail import MailSender
+from diligo.adapters.process_pool import ProcessPool, SpawnedProcessPool
 from diligo.adapters.push import PushSender
 from diligo.adapters.sms import SmsSender
 from diligo.adapters.storage import FileStorage
@@ -22,6 +23,7 @@ class Adapters:
     storage: FileStorage
     sms: SmsSender | None = None
     push: PushSender | None = None
+    process_pool: ProcessPool = field(default_factory=SpawnedProcessPool)
 
 
 @dataclass(frozen=True)

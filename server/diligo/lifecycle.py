@@ -4,11 +4,14 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from diligo.context import Context
+from diligo.reports.rendering import warm_up_renderer
 
 
 @contextmanager
 def run_process_resources(context: Context) -> Iterator[None]:
+    context.adapters.process_pool.start(warm_up_renderer)
     try:
         yield
     finally:
+        context.adapters.process_pool.stop()
         context.engine.dispose()

@@ -14,6 +14,11 @@ from sqlalchemy.exc import OperationalError
 from diligo.auth.jobs import delete_expired_credentials
 from diligo.context import Context
 from diligo.database import describe_database_error
+from diligo.reports.jobs import (
+    delete_unreferenced_report_files,
+    deliver_pending_reports,
+    generate_pending_reports,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -21,6 +26,9 @@ Job = Callable[[Context], object]
 
 SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
     (delete_expired_credentials, timedelta(hours=1)),
+    (generate_pending_reports, timedelta(seconds=5)),
+    (deliver_pending_reports, timedelta(seconds=5)),
+    (delete_unreferenced_report_files, timedelta(minutes=15)),
 )
 
 

@@ -7,9 +7,11 @@ import pytest
 import sqlalchemy as sa
 from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
+from typer.testing import CliRunner
 
-from dev.fakes import FakeClock, FakeMailSender, FakePushSender, FakeSmsSender
+from dev.fakes import FakeClock, FakeMailSender, FakePushSender, FakeSmsSender, InlineProcessPool
 from dev.settings import DEFAULT_DATABASE_URL
+from diligo import cli
 from diligo.adapters.storage import DirectoryStorage
 from diligo.app import create_app
 from diligo.auth.models import User
@@ -68,6 +70,7 @@ def adapters(settings):
         storage=DirectoryStorage(settings.storage_directory),
         sms=FakeSmsSender(),
         push=FakePushSender(),
+        process_pool=InlineProcessPool(),
     )
 
 
@@ -139,3 +142,29 @@ def client(create_client, user):
 @pytest.fixture
 def other_client(create_client, other_user):
     return create_client(other_user)
+
+
+@pytest.fixture
+def environment(settings):
+    """The required settings as environment variables."""
+    return {
+        "DATABASE_URL": settings.database_url,
+        "TOKEN_SECRET": settings.token_secret.get_secret_value(),
+        "STORAGE_DIRECTORY": str(settings.storage_directory),
+        "SMTP_HOST": settings.smtp_host,
+        "SMTP_PORT": str(settings.smtp_port),
+        "SMTP_SECURITY": settings.smtp_security,
+        "MAIL_FROM": settings.mail_from,
+    }
+
+
+@pytest.fixture
+def run_command(environment):
+    """Run `diligo` in this process. Keyword arguments override environment variables."""
+
+    def run(*arguments, **variables):
+        return CliRunner().invoke(
+            cli.app, arguments, env={**environment, **variables}, catch_exceptions=False
+        )
+
+    return run

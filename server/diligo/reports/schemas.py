@@ -10,6 +10,7 @@ from diligo.companies.catalogue import Tab
 from diligo.companies.schemas import (
     CompanySummary,
     Coverage,
+    CoverageState,
     DimensionDescription,
     HeadOffice,
     Record,
@@ -50,6 +51,7 @@ class ReportDimension(DimensionDescription):
     total_count: int
     # Empty when no source has checked the company in this dimension.
     coverage: list[Coverage]
+    coverage_state: CoverageState
     records: list[Record]
 
 

@@ -1,0 +1,38 @@
+"""Turns a snapshot into a document."""
+
+from diligo.adapters.clock import CALENDAR_TIME_ZONE
+from diligo.reports.content.sections import build_section_chapter
+from diligo.reports.content.sources import build_sources_chapter
+from diligo.reports.content.summary import build_summary_chapter
+from diligo.reports.content.translations import Translator
+from diligo.reports.document import Document, Fact, Text
+from diligo.reports.schemas import ReportSnapshot
+from diligo.schemas import Language
+
+
+def build_document(snapshot: ReportSnapshot, language: Language, report_id: str) -> Document:
+    translator = Translator(language)
+    generated_at = translator.get_text(
+        "qualified_value",
+        value=f"{snapshot.generated_at.astimezone(CALENDAR_TIME_ZONE):%Y-%m-%d %H:%M}",
+        qualifier=translator.get_text("beijing_time"),
+    )
+    section_chapters = [build_section_chapter(section, translator) for section in snapshot.sections]
+    cover_values = {
+        "company.credit_code": snapshot.company.credit_code,
+        "cover.generated": generated_at,
+        "cover.scope": translator.join_items(chapter.title for chapter in section_chapters),
+        "cover.report_id": report_id.upper(),
+    }
+    return Document(
+        title=translator.get_text("title"),
+        company_name=snapshot.company.name,
+        cover_facts=[
+            Fact(translator.get_text(key), Text(value)) for key, value in cover_values.items()
+        ],
+        cover_note=translator.get_text("cover.note"),
+        footer=translator.get_text("footer", time=generated_at),
+        summary=build_summary_chapter(snapshot, translator),
+        contents_title=translator.get_text("contents"),
+        chapters=[*section_chapters, build_sources_chapter(snapshot, translator)],
+    )

@@ -1,0 +1,111 @@
+"""One dimension's records as a table, laid out from the catalogue's fields."""
+
+from collections import Counter
+
+from diligo.companies.schemas import FieldDescription, Money, Record
+from diligo.reports.content.translations import UNKNOWN_VALUE, Translator
+from diligo.reports.document import Block, Column, Fact, FactList, Paragraph, Row, Table, Text
+from diligo.reports.schemas import ReportDimension
+
+MAX_COLUMN_COUNT = 6
+# A field whose values are longer on average goes below the row, where it has the full width.
+MAX_CELL_LENGTH = 28
+NUMERIC_TYPES = ("money", "integer", "percent")
+
+
+def build_record_blocks(dimension: ReportDimension, translator: Translator) -> list[Block]:
+    """A note names the most frequent source; a record from another source names its own."""
+    records = dimension.records
+    [(main_source, _)] = Counter(
+        _describe_source(record, translator) for record in records
+    ).most_common(1)
+    source_note = translator.get_text(
+        "labelled_value", label=translator.get_text("records.source"), value=main_source
+    )
+    if dimension.coverage_state == "stale":
+        qualifier = translator.get_text("coverage.stale")
+        source_note = translator.get_text("qualified_value", value=source_note, qualifier=qualifier)
+    content = (
+        FactList(_list_facts(records[0], dimension.fields, main_source, translator))
+        if len(records) == 1
+        else _build_table(dimension, main_source, translator)
+    )
+    return [Paragraph(Text(source_note, "muted"), is_small=True), content]
+
+
+def _build_table(dimension: ReportDimension, main_source: str, translator: Translator) -> Table:
+    column_fields = _select_column_fields(dimension)
+    detail_fields = [field for field in dimension.fields if field not in column_fields]
+    columns = [Column(translator.get_text("records.number"))] + [
+        Column(translator.get_label(field.label), field.type in NUMERIC_TYPES)
+        for field in column_fields
+    ]
+    rows = []
+    for number, record in enumerate(dimension.records, start=1):
+        cells = [Text(_format_value(record, field, translator)) for field in column_fields]
+        detail = translator.join_clauses(
+            translator.get_text("labelled_value", label=fact.label, value=fact.value.value)
+            for fact in _list_facts(record, detail_fields, main_source, translator)
+        )
+        rows.append(Row([Text(str(number), "muted"), *cells], detail))
+    return Table(columns, rows)
+
+
+def _select_column_fields(dimension: ReportDimension) -> list[FieldDescription]:
+    """Prefer the title, date, status and preview fields, and keep the catalogue's order."""
+    candidates = []
+    for field in dimension.fields:
+        values = [
+            item.payload[field.key] for item in dimension.records if field.key in item.payload
+        ]
+        text_length = sum(len(value) for value in values if isinstance(value, str))
+        is_short = text_length <= MAX_CELL_LENGTH * len(values)
+        if field.key == dimension.title_field or (values and is_short):
+            candidates.append(field)
+    preferred_keys = {
+        dimension.title_field,
+        dimension.date_field,
+        dimension.status_field,
+        *dimension.preview_fields,
+    }
+    ranked_fields = sorted(
+        candidates,
+        key=lambda field: (
+            field.key != dimension.title_field,
+            field.key not in preferred_keys,
+            field.type != "money",
+        ),
+    )
+    return [field for field in candidates if field in ranked_fields[:MAX_COLUMN_COUNT]]
+
+
+def _list_facts(
+    record: Record, fields: list[FieldDescription], main_source: str, translator: Translator
+) -> list[Fact]:
+    facts = [
+        Fact(translator.get_label(field.label), Text(_format_value(record, field, translator)))
+        for field in fields
+        if field.key in record.payload
+    ]
+    if record.removal_reason is not None:
+        removal = translator.get_text(f"removal.{record.removal_reason}")
+        facts.append(Fact(translator.get_text("records.removal"), Text(removal)))
+    if (source := _describe_source(record, translator)) != main_source:
+        facts.append(Fact(translator.get_text("records.source"), Text(source)))
+    return facts
+
+
+def _describe_source(record: Record, translator: Translator) -> str:
+    return translator.get_text("records.source_as_of", source=record.source, as_of=record.as_of)
+
+
+def _format_value(record: Record, field: FieldDescription, translator: Translator) -> str:
+    value = record.payload.get(field.key)
+    if value is None:
+        return UNKNOWN_VALUE
+    if isinstance(value, Money):
+        return translator.format_money(value)
+    if field.type == "percent":
+        return f"{value}%"
+    # Four-digit integers stay ungrouped, since they include years.
+    return f"{value:,}" if isinstance(value, int) and value >= 10_000 else str(value)

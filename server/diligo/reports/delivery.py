@@ -1,0 +1,98 @@
+"""A report's second step: the push that announces a slow report, and the e-mail."""
+
+import logging
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement
+
+from diligo.adapters.mail import Attachment, Mail, MailError
+from diligo.adapters.push import PushError
+from diligo.context import Context
+from diligo.jobs import claim_job, lock_leased_job, log_job_error
+from diligo.reports.content.translations import Translator
+from diligo.reports.generation import IS_UNFINISHED
+from diligo.reports.models import Report
+from diligo.reports.schemas import MailState, ReportState
+from diligo.reports.service import read_report_file
+
+PDF_MEDIA_TYPE = "application/pdf"
+LEASE_DURATION = timedelta(seconds=60)
+
+logger = logging.getLogger(__name__)
+
+
+def deliver_next_report(context: Context, *conditions: ColumnElement[bool]) -> bool:
+    """Deliver one claimable report that meets conditions. Return False if there is none."""
+    with context.open_session() as session:
+        now = context.adapters.clock.get_time()
+        claimed_report = claim_job(
+            session, Report, now, LEASE_DURATION, ~IS_UNFINISHED, *conditions
+        )
+        session.commit()
+    if claimed_report is None:
+        return False
+
+    is_mail_sent = False
+    if not claimed_report.has_exhausted_leases:
+        if claimed_report.is_push_pending:
+            _send_push(context, claimed_report)
+        if _is_mail_due(claimed_report):
+            is_mail_sent = _send_mail(context, claimed_report)
+
+    with context.open_session() as session:
+        if report := lock_leased_job(session, claimed_report):
+            if is_mail_sent:
+                report.state = ReportState.EMAILED
+                report.mail_state = MailState.SENT
+            elif _is_mail_due(report):
+                report.mail_state = MailState.FAILED
+            report.is_push_pending = False
+            report.finish_work()
+            session.commit()
+    return True
+
+
+def _is_mail_due(report: Report) -> bool:
+    return report.state == ReportState.READY and report.mail_state == MailState.PENDING
+
+
+def _send_push(context: Context, report: Report) -> None:
+    if context.adapters.push is None:
+        return
+    key = "push.failed" if report.state == ReportState.FAILED else "push.ready"
+    text = Translator(report.language).get_text(key, company=report.company_name)
+    try:
+        context.adapters.push.send(report.user_id, text, {"type": "report", "reportId": report.id})
+    except PushError as error:
+        logger.warning("The push for report %s was not sent: %s", report.id, error)
+
+
+def _send_mail(context: Context, report: Report) -> bool:
+    try:
+        content = read_report_file(context.adapters.storage, report)
+        context.adapters.mail.send(_compose_mail(report, content))
+    except MailError as error:
+        logger.warning("The e-mail for report %s was not sent: %s", report.id, error)
+    except Exception as error:
+        log_job_error(report, error)
+    else:
+        return True
+    return False
+
+
+def _compose_mail(report: Report, content: bytes) -> Mail:
+    translator = Translator(report.language)
+    # A header cannot hold a line break.
+    company_name = " ".join(report.company_name.split())
+    return Mail(
+        recipient=report.email_to,
+        subject=translator.get_text("mail.subject", company=company_name),
+        text=translator.get_text(
+            "mail.body",
+            company=company_name,
+            credit_code=report.company_code,
+            level=translator.get_text(f"level.{report.risk_level}"),
+            score=report.risk_score,
+        ),
+        attachments=(Attachment(report.file_name, PDF_MEDIA_TYPE, content),),
+    )

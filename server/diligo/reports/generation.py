@@ -1,0 +1,97 @@
+"""A report's first step: take the snapshot, render it and store the file."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col
+
+from diligo.context import Context
+from diligo.jobs import MAX_EXPIRED_LEASE_COUNT, claim_job, lock_leased_job, log_job_error
+from diligo.reports.models import Report, StoredSnapshot
+from diligo.reports.rendering import render_report_pdf
+from diligo.reports.schemas import ReportSnapshot, ReportState
+from diligo.reports.snapshot import build_snapshot
+
+FILE_KEY_PREFIX = "reports"
+LEASE_DURATION = timedelta(seconds=30)
+# After this long, the app tells the user to expect a notification.
+PUSH_THRESHOLD = timedelta(seconds=30)
+
+IS_UNFINISHED = col(Report.state).in_([ReportState.QUEUED, ReportState.GENERATING])
+
+
+def generate_next_report(context: Context, *conditions: ColumnElement[bool]) -> bool:
+    """Generate one claimable report that meets conditions. Return False if there is none."""
+    with context.open_session() as session:
+        now = context.adapters.clock.get_time()
+        report = claim_job(session, Report, now, LEASE_DURATION, IS_UNFINISHED, *conditions)
+        if report is None:
+            return False
+        report.state = ReportState.GENERATING
+        session.commit()
+
+    if report.has_exhausted_leases:
+        _record_failure(context, report, f"The lease expired {MAX_EXPIRED_LEASE_COUNT} times")
+        return True
+    try:
+        _generate_report(context, report)
+    except Exception as error:
+        log_job_error(report, error)
+        _record_failure(context, report, f"Generation raised {type(error).__name__}")
+    return True
+
+
+def _generate_report(context: Context, report: Report) -> None:
+    adapters = context.adapters
+    with context.open_session() as session:
+        snapshot = build_snapshot(
+            session, report.company_code, report.groups, adapters.clock.get_time()
+        )
+    snapshot_json = snapshot.model_dump_json()
+    content = adapters.process_pool.run_task(
+        render_report_pdf, snapshot_json, report.language, report.id
+    )
+    # The token keeps a process whose lease has expired from overwriting its successor's file.
+    file_key = f"{FILE_KEY_PREFIX}/{report.id}-{report.lease_token}.pdf"
+    adapters.storage.write_file(file_key, content)
+    if not _record_success(context, report, snapshot, snapshot_json, file_key):
+        adapters.storage.delete_file(file_key)
+
+
+def _record_success(
+    context: Context,
+    claimed_report: Report,
+    snapshot: ReportSnapshot,
+    snapshot_json: str,
+    file_key: str,
+) -> bool:
+    """Return False if the report was deleted or claimed by another process."""
+    with context.open_session() as session:
+        report = lock_leased_job(session, claimed_report)
+        if report is None:
+            return False
+        now = context.adapters.clock.get_time()
+        report.state = ReportState.READY
+        report.company_name = snapshot.company.name
+        report.risk_score = snapshot.risk.score
+        report.risk_level = snapshot.risk.level
+        report.file_key = file_key
+        report.ready_at = now
+        _schedule_delivery(report, now)
+        session.add(StoredSnapshot(report_id=report.id, content=snapshot_json))
+        session.commit()
+    return True
+
+
+def _record_failure(context: Context, claimed_report: Report, error: str) -> None:
+    with context.open_session() as session:
+        if report := lock_leased_job(session, claimed_report):
+            report.state = ReportState.FAILED
+            report.error = error
+            _schedule_delivery(report, context.adapters.clock.get_time())
+            session.commit()
+
+
+def _schedule_delivery(report: Report, now: datetime) -> None:
+    report.is_push_pending = now - report.queued_at >= PUSH_THRESHOLD
+    report.schedule_work(now)

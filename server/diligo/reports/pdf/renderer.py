@@ -1,0 +1,140 @@
+"""Renders a document as a PDF."""
+
+from collections.abc import Iterator
+from io import BytesIO
+from typing import assert_never
+
+from reportlab.pdfgen.canvas import Canvas
+from reportlab.platypus import (
+    BaseDocTemplate,
+    CondPageBreak,
+    Flowable,
+    Frame,
+    KeepInFrame,
+    PageBreak,
+    PageTemplate,
+    Spacer,
+)
+
+from diligo.reports.document import Block, Document, FactList, Heading, Paragraph, RiskPanel, Table
+from diligo.reports.pdf import blocks, theme
+from diligo.reports.pdf.navigation import (
+    Bookmark,
+    ChapterTitle,
+    ContentsEntry,
+    Destination,
+    define_number_form,
+)
+from diligo.reports.pdf.pages import (
+    PAGE_COUNT_FORM,
+    PRODUCT_NAME,
+    draw_cover,
+    draw_header_and_footer,
+)
+from diligo.reports.pdf.risk_panel import RiskPanelFlowable
+from diligo.reports.pdf.typography import REGULAR_FONT, register_fonts
+
+# With less height left on the page, a chapter or a heading starts on the next one.
+MIN_CHAPTER_HEIGHT = 260
+MIN_HEADING_HEIGHT = 150
+CHAPTER_SPACING = 30
+HEADING_SPACING = 16
+
+
+def render_pdf(document: Document) -> bytes:
+    register_fonts()
+    page_numbers: dict[str, int] = {}
+
+    class NumberedCanvas(Canvas):
+        def save(self) -> None:
+            page_count = self.getPageNumber() - 1
+            for name, number in {**page_numbers, PAGE_COUNT_FORM: page_count}.items():
+                define_number_form(self, name, number)
+            super().save()
+
+    def decorate_page(canvas: Canvas, _template: BaseDocTemplate) -> None:
+        canvas.saveState()
+        draw_page = draw_cover if canvas.getPageNumber() == 1 else draw_header_and_footer
+        draw_page(canvas, document)
+        canvas.restoreState()
+
+    bounds = (theme.SIDE_MARGIN, theme.BOTTOM_MARGIN, theme.CONTENT_WIDTH, theme.CONTENT_HEIGHT)
+    frame = Frame(*bounds, leftPadding=0, bottomPadding=0, rightPadding=0, topPadding=0)
+    output = BytesIO()
+    template = BaseDocTemplate(
+        output,
+        pagesize=(theme.PAGE_WIDTH, theme.PAGE_HEIGHT),
+        pageTemplates=[PageTemplate(frames=[frame], onPage=decorate_page)],
+        title=f"{document.company_name} {document.title}",
+        author=PRODUCT_NAME,
+        creator=PRODUCT_NAME,
+        subject=document.title,
+        initialFontName=REGULAR_FONT,
+    )
+    template.build(_build_story(document, page_numbers), canvasmaker=NumberedCanvas)
+    return output.getvalue()
+
+
+def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowable]:
+    destinations: list[Destination] = []
+
+    def create_bookmark(title: str, level: int, number: str = "") -> Bookmark:
+        destinations.append(Destination(f"destination_{len(destinations)}", title, level, number))
+        return Bookmark(destinations[-1], page_numbers)
+
+    summary_bookmark = create_bookmark(document.summary.title, 0)
+    summary: list[Flowable] = [ChapterTitle(document.summary.title)]
+    for block in document.summary.blocks:
+        if isinstance(block, Heading):
+            summary.append(Spacer(0, HEADING_SPACING))
+        summary.append(_lay_out_block(block))
+
+    body: list[Flowable] = []
+    for number, chapter in enumerate(document.chapters, start=1):
+        if body:
+            body += _reserve_height(MIN_CHAPTER_HEIGHT, CHAPTER_SPACING)
+        body.append(create_bookmark(chapter.title, 0, str(number)))
+        body.append(ChapterTitle(chapter.title, str(number)))
+        for index, block in enumerate(chapter.blocks):
+            if isinstance(block, Heading):
+                body += _reserve_height(MIN_HEADING_HEIGHT, HEADING_SPACING if index else 0)
+                if block.is_in_contents:
+                    body.append(create_bookmark(block.text, 1))
+            body.append(_lay_out_block(block))
+
+    return [
+        PageBreak(),
+        summary_bookmark,
+        KeepInFrame(theme.CONTENT_WIDTH, theme.CONTENT_HEIGHT, summary, mode="shrink"),
+        PageBreak(),
+        ChapterTitle(document.contents_title),
+        *map(ContentsEntry, destinations),
+        PageBreak(),
+        *body,
+    ]
+
+
+def _reserve_height(height: float, spacing: float) -> Iterator[Flowable]:
+    """Break the page unless height is left; otherwise add spacing."""
+    page_break = CondPageBreak(height + spacing)
+    yield page_break
+    # Unlike a Spacer, spaceBefore is dropped at the top of a page.
+    gap = Spacer(0, 0)
+    gap.spaceBefore = spacing
+    yield gap
+
+
+def _lay_out_block(block: Block) -> Flowable:
+    match block:
+        case Heading():
+            return blocks.lay_out_heading(block)
+        case Paragraph():
+            return blocks.lay_out_paragraph(block)
+        case Table():
+            return blocks.lay_out_table(block)
+        case FactList():
+            return blocks.lay_out_facts(block)
+        case RiskPanel():
+            return RiskPanelFlowable(block)
+        case _:
+            assert_never(block)

@@ -1,0 +1,111 @@
+"""Takes the snapshot of a company that a report shows."""
+
+from collections import defaultdict
+from datetime import date, datetime
+
+from sqlmodel import Session
+
+from diligo.companies.catalogue import Tab, get_catalogue
+from diligo.companies.risk import _get_coverage_state as get_coverage_state
+from diligo.companies.schemas import DimensionSummary
+from diligo.companies.service import begin_snapshot, describe_dimension, get_company, get_profile
+from diligo.reports.content.conclusion import write_conclusion
+from diligo.reports.schemas import (
+    CoverageGap,
+    ReportCompany,
+    ReportDimension,
+    ReportSection,
+    ReportSnapshot,
+    ReportSource,
+)
+
+MAX_RECORDS_PER_DIMENSION = 100
+MAX_RECORD_COUNT = 800
+SEVERITY_ORDER = ("high", "medium", "low", "info")
+
+
+def build_snapshot(
+    session: Session, credit_code: str, groups: list[Tab], now: datetime
+) -> ReportSnapshot:
+    begin_snapshot(session)
+    profile = get_profile(
+        session, get_company(session, credit_code), now, MAX_RECORDS_PER_DIMENSION
+    )
+    company = ReportCompany.model_validate(profile)
+    dimensions = [_describe_dimension(summary) for summary in profile.dimensions]
+    included_dimensions = [item for item in dimensions if item.tab in groups]
+    # The level rests on the risk dimensions, so their sources and gaps are always stated.
+    relevant_dimensions = [item for item in dimensions if item.tab in (*groups, Tab.RISK)]
+    labels = {
+        component.dimension: get_catalogue()[component.dimension].label
+        for component in profile.risk.components
+    }
+    _limit_records(included_dimensions)
+    return ReportSnapshot(
+        generated_at=now,
+        company=company,
+        summary=write_conclusion(profile.risk, labels, profile.head_office),
+        risk=profile.risk,
+        component_labels=labels,
+        sections=[_build_section(Tab(group), included_dimensions) for group in groups],
+        sources=_list_sources(company, relevant_dimensions),
+        coverage_gaps=[
+            CoverageGap(
+                key=item.key,
+                group=item.tab,
+                label=item.label,
+                state=item.coverage_state,
+                is_score_input=item.key in labels,
+            )
+            for item in relevant_dimensions
+            if item.coverage_state != "current"
+        ],
+    )
+
+
+def _describe_dimension(summary: DimensionSummary) -> ReportDimension:
+    return ReportDimension(
+        **dict(describe_dimension(get_catalogue()[summary.key])),
+        total_count=summary.count,
+        coverage=summary.coverage,
+        coverage_state=get_coverage_state(summary.coverage),
+        records=summary.records,
+    )
+
+
+def _limit_records(dimensions: list[ReportDimension]) -> None:
+    """Keep each dimension's first record, then fill up to MAX_RECORD_COUNT, risk first."""
+    listed_dimensions = sorted(
+        (item for item in dimensions if item.records),
+        key=lambda item: (item.tab != Tab.RISK, SEVERITY_ORDER.index(item.severity)),
+    )
+    remaining_count = MAX_RECORD_COUNT - len(listed_dimensions)
+    for dimension in listed_dimensions:
+        dimension.records = dimension.records[: 1 + remaining_count]
+        remaining_count -= len(dimension.records) - 1
+
+
+def _build_section(group: Tab, dimensions: list[ReportDimension]) -> ReportSection:
+    group_dimensions = [item for item in dimensions if item.tab == group]
+    total_count = sum(item.total_count for item in group_dimensions)
+    return ReportSection(group=group, total_count=total_count, dimensions=group_dimensions)
+
+
+def _list_sources(company: ReportCompany, dimensions: list[ReportDimension]) -> list[ReportSource]:
+    dates: dict[str, set[date]] = defaultdict(set, {company.source: {company.as_of}})
+    keys: dict[str, set[str]] = defaultdict(set, {company.source: {"business_registration"}})
+    for dimension in dimensions:
+        citations = [(check.source, check.as_of) for check in dimension.coverage]
+        citations += [(record.source, record.as_of) for record in dimension.records]
+        for source, as_of in citations:
+            dates[source].add(as_of)
+            keys[source].add(dimension.key)
+    return [
+        ReportSource(
+            name=source,
+            earliest_as_of=min(source_dates),
+            latest_as_of=max(source_dates),
+            dimension_count=len(keys[source]),
+        )
+        for source, source_dates in dates.items()
+    ]
