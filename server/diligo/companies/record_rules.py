@@ -34,9 +34,16 @@ def is_resolved(dimension: Dimension, payload: Mapping[str, Any], today: date) -
     rule = dimension.resolution
     if rule is None:
         return False
-    if rule.date_field in payload and date.fromisoformat(payload[rule.date_field]) <= today:
+    resolution_date = get_resolution_date(dimension, payload)
+    if resolution_date and resolution_date <= today:
         return True
     return _get_normalized_value(payload, dimension.status_field) in rule.wordings
+
+
+def get_resolution_date(dimension: Dimension, payload: Mapping[str, Any]) -> date | None:
+    """Return the removal date that the source states, which may lie in the future."""
+    field = dimension.resolution.date_field if dimension.resolution else None
+    return date.fromisoformat(payload[field]) if field and field in payload else None
 
 
 def classify_company_role(

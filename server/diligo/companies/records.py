@@ -14,13 +14,14 @@ from diligo.companies.listings import select_page_ids
 from diligo.companies.models import Company, DimensionRecord, PartyLink, RemovalReason, Source
 from diligo.companies.normalization import normalize_text
 from diligo.companies.parties import resolve_company_names
+from diligo.companies.record_rules import get_resolution_date
 from diligo.companies.schemas import Record
 from diligo.errors import NotFoundError
 from diligo.schemas import Page
 
 PAGE_SIZE = 20
 
-RecordRow = sa.Row[Any]
+RecordRow = sa.Row[*tuple[Any, ...]]
 
 
 def list_records(
@@ -58,7 +59,7 @@ def get_record(session: Session, company_id: int, dimension: Dimension, item_id:
 def load_records(session: Session, record_ids: Mapping[str, list[int]]) -> dict[str, list[Record]]:
     """Return the records of record_ids, by dimension key and in order, in two queries."""
     all_ids = [record_id for ids in record_ids.values() for record_id in ids]
-    statement = (
+    statement: sa.Select[*tuple[Any, ...]] = (
         sa.select(
             DimensionRecord,
             col(Source.name).label("source_name"),
@@ -87,9 +88,9 @@ def get_removal_date(
     dimension: Dimension, payload: Mapping[str, Any], removed_at: datetime, reason: RemovalReason
 ) -> date:
     """Return the source's removal date, otherwise the day on which the removal was seen."""
-    rule = dimension.resolution
-    if reason == RemovalReason.RESOLVED and rule and rule.date_field in payload:
-        return date.fromisoformat(payload[rule.date_field])
+    resolution_date = get_resolution_date(dimension, payload)
+    if reason == RemovalReason.RESOLVED and resolution_date:
+        return resolution_date
     return get_calendar_date(removed_at)
 
 

@@ -6,7 +6,7 @@ A company belongs to the first tier whose condition it meets. Tiers are therefor
 
 from collections.abc import Iterator
 from enum import Enum, auto
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
 import sqlalchemy as sa
 from sqlmodel import Session, col
@@ -32,7 +32,7 @@ class Tier(NamedTuple):
     condition: Condition
     # Selects (static_rank, company_id) of a superset of the matches, through an index, with
     # search_entries joined. None when the token frequencies prove that nothing matches.
-    candidates: sa.Select[Any] | None
+    candidates: sa.Select[int, int] | None
 
 
 class Position(NamedTuple):
@@ -109,16 +109,16 @@ def scan_tiers(
             return
 
 
-def _build_lookup_tier(matched_value: MatchedValue, company_ids: sa.Select[Any]) -> Tier:
+def _build_lookup_tier(matched_value: MatchedValue, company_ids: sa.Select[int]) -> Tier:
     condition = col(SearchEntry.company_id).in_(company_ids)
     return Tier(matched_value, condition, _select_entries())
 
 
-def _select_entries() -> sa.Select[Any]:
+def _select_entries() -> sa.Select[int, int]:
     return sa.select(col(SearchEntry.static_rank), col(SearchEntry.company_id))
 
 
-def _select_postings(query: ParsedQuery, token: str) -> sa.Select[Any] | None:
+def _select_postings(query: ParsedQuery, token: str) -> sa.Select[int, int] | None:
     if not query.frequencies.get(token):
         return None
     return (
