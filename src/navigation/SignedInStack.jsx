@@ -5,6 +5,10 @@ import { EditAccountScreen } from '../features/account/screens/EditAccountScreen
 import { CompanyProfileScreen } from '../features/companies/screens/CompanyProfileScreen';
 import { DimensionRecordsScreen } from '../features/companies/screens/DimensionRecordsScreen';
 import { RecordDetailScreen } from '../features/companies/screens/RecordDetailScreen';
+import { ReportBuilderScreen } from '../features/reports/screens/ReportBuilderScreen';
+import { ReportDetailScreen } from '../features/reports/screens/ReportDetailScreen';
+import { ReportResendScreen } from '../features/reports/screens/ReportResendScreen';
+import { ReportSectionScreen } from '../features/reports/screens/ReportSectionScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -23,6 +27,10 @@ export function SignedInStack() {
         component={DimensionRecordsScreen}
       />
       <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+      <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
+      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+      <Stack.Screen name="ReportResend" component={ReportResendScreen} />
+      <Stack.Screen name="ReportSection" component={ReportSectionScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Button, Tag } from '../../../components';
+import { useStyles } from '../../../theme';
+import { useFormatters } from '../../../utils';
+import { createStyles } from './CoverageGaps.styles';
+import { DetailCard } from './DetailCard';
+
+const COLLAPSED_GAP_COUNT = 8;
+
+export function CoverageGaps({ snapshot: { coverageGaps } }) {
+  const { t } = useTranslation('reports');
+  const styles = useStyles(createStyles);
+  const { getLabel } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (coverageGaps.length === 0) return null;
+
+  const gaps = [...coverageGaps].sort(
+    (first, second) => second.isScoreInput - first.isScoreInput,
+  );
+  return (
+    <DetailCard
+      title={t('gaps.title')}
+      caption={t('sources.dimensionCount', { count: gaps.length })}
+    >
+      <View style={styles.content}>
+        <AppText variant="bodySmall" color="textSecondary">
+          {t('gaps.message')}
+        </AppText>
+        <View style={styles.tags}>
+          {gaps
+            .slice(0, isExpanded ? undefined : COLLAPSED_GAP_COUNT)
+            .map(({ key, label, state }) => (
+              <Tag
+                key={key}
+                label={
+                  state === 'stale'
+                    ? t('gaps.stale', { label: getLabel(label) })
+                    : getLabel(label)
+                }
+              />
+            ))}
+        </View>
+      </View>
+      {gaps.length > COLLAPSED_GAP_COUNT && (
+        <Button
+          variant="link"
+          aria-expanded={isExpanded}
+          label={
+            isExpanded
+              ? t('gaps.collapse')
+              : t('gaps.expand', { total: gaps.length })
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </DetailCard>
+  );
+}

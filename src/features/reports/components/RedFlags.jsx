@@ -1,0 +1,39 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components';
+import { useFormatters } from '../../../utils';
+import { listRedFlags } from '../../companies';
+import { DetailCard } from './DetailCard';
+
+/** A flag links to its records when the report includes their section. */
+export function RedFlags({ snapshot: { risk, sections }, onOpenSection }) {
+  const { t } = useTranslation('reports');
+  const { getLabel } = useFormatters();
+  if (risk.redFlags.length === 0) return null;
+
+  return (
+    <DetailCard
+      title={t('redFlags.title')}
+      caption={t('redFlags.count', { count: risk.redFlags.length })}
+    >
+      {listRedFlags(risk).map(flag => {
+        const section = sections.find(({ dimensions }) =>
+          dimensions.some(({ key }) => key === flag.dimension),
+        );
+        return (
+          <ListRow
+            key={flag.text.en}
+            icon={Flag}
+            tone={flag.level}
+            title={getLabel(flag.text)}
+            subtitle={t(`redFlags.${flag.level}`)}
+            onPress={
+              section && (() => onOpenSection(section.group, flag.dimension))
+            }
+          />
+        );
+      })}
+    </DetailCard>
+  );
+}

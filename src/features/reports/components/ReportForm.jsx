@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BottomActionBar,
+  Button,
+  Card,
+  ConfirmDialog,
+  Notice,
+  OfflineBanner,
+  Screen,
+  SegmentedControl,
+} from '../../../components';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useFormatters } from '../../../utils';
+import { TABS } from '../../companies';
+import { reportsApi } from '../api/reportsApi';
+import { useCreateReport } from '../hooks/useCreateReport';
+import { reportRequestSchema } from '../utils/formSchemas';
+import { showError } from '../utils/showError';
+import { CompanyHeading } from './CompanyHeading';
+import { EmailField } from './EmailField';
+import { GroupsField } from './GroupsField';
+
+export function ReportForm({ header, company, onCreated }) {
+  const { t } = useTranslation('reports');
+  const { language, formatDateTime } = useFormatters();
+  const isOnline = useIsOnline();
+  const defaultEmail = useCurrentUser()?.reportEmail ?? '';
+  const [createReport, { isLoading, error: createError }] = useCreateReport();
+  const { data: quota } = reportsApi.useGetReportQuotaQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(reportRequestSchema),
+    defaultValues: { emailTo: defaultEmail, groups: TABS, language },
+  });
+  const discardDialogProps = useDiscardGuard(
+    Boolean(formState.dirtyFields.emailTo),
+  );
+  const isQuotaUsed = quota?.remaining === 0;
+  const isLimitReached =
+    isQuotaUsed || createError?.code === 'daily_limit_reached';
+
+  async function submitRequest(values) {
+    const { data, error } = await createReport({
+      companyCode: company.creditCode,
+      ...values,
+    });
+    if (data) {
+      onCreated(data);
+    } else if (error.code === 'invalid_request') {
+      setError('emailTo', { type: 'server' }, { shouldFocus: true });
+    } else if (error.code !== 'daily_limit_reached') {
+      showError(t('builder.failed'), error);
+    }
+  }
+
+  const footer = (
+    <BottomActionBar note={isOnline && quota && t('builder.quota', quota)}>
+      <Button
+        icon={FileText}
+        label={t('builder.submit')}
+        disabled={!isOnline || isQuotaUsed}
+        loading={isLoading}
+        onPress={handleSubmit(submitRequest)}
+      />
+    </BottomActionBar>
+  );
+
+  return (
+    <Screen scroll header={header} footer={footer}>
+      {!isOnline && <OfflineBanner message={t('builder.offline')} />}
+      {isLimitReached && (
+        <Notice
+          tone="medium"
+          icon={CalendarClock}
+          title={t('common:errors.daily_limit_reached')}
+          message={
+            quota &&
+            t('builder.quotaReset', { time: formatDateTime(quota.resetsAt) })
+          }
+        />
+      )}
+      <Card>
+        <CompanyHeading name={company.name} creditCode={company.creditCode} />
+      </Card>
+      <Notice
+        tone="brand"
+        icon={Sparkles}
+        title={t('builder.aiTitle')}
+        message={t('builder.aiMessage')}
+      />
+      <EmailField
+        control={control}
+        hint={defaultEmail ? undefined : t('email.missingHint')}
+      />
+      <GroupsField control={control} />
+      <Controller
+        control={control}
+        name="language"
+        render={({ field }) => (
+          <SegmentedControl
+            label={t('builder.language')}
+            options={['zh', 'en'].map(value => ({
+              value,
+              label: t(`builder.languages.${value}`),
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <ConfirmDialog {...discardDialogProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+export const createStyles = ({ colors, radii, spacing }) => ({
+  container: { marginBottom: spacing.sm, borderRadius: radii.card },
+  // Opaque, so the delete action does not show through the pressed card.
+  foreground: {
+    borderRadius: radii.card,
+    backgroundColor: colors.backgroundScreen,
+  },
+  deleteAction: {
+    minWidth: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    marginLeft: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.badgeFill,
+  },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Card, Divider, RiskLevelTag } from '../../../components';
+import { useStyles } from '../../../theme';
+import { useFormatters } from '../../../utils';
+import { getBandIndex, getLevelBasis, RISK_BANDS } from '../utils/riskBands';
+import { ReportHeading } from './ReportHeading';
+import { createStyles } from './ReportOverview.styles';
+import { ReportStatusTag } from './ReportStatusTag';
+import { RiskGauge } from './RiskGauge';
+
+export function ReportOverview({ report }) {
+  const { t } = useTranslation('reports');
+  const styles = useStyles(createStyles);
+  const { getLabel } = useFormatters();
+  const { risk, summary } = report.snapshot;
+  return (
+    <Card style={styles.card}>
+      <ReportHeading
+        report={report}
+        trailing={<ReportStatusTag report={report} />}
+      />
+      <Divider />
+      <View style={styles.assessment}>
+        <RiskGauge risk={risk} />
+        <View style={styles.level}>
+          <RiskLevelTag level={risk.level} />
+          <AppText variant="bodySmall" color="textSecondary">
+            {t(
+              `levelBasis.${getLevelBasis(risk)}`,
+              RISK_BANDS[getBandIndex(risk.level)],
+            )}
+          </AppText>
+        </View>
+      </View>
+      <AppText selectable>{getLabel(summary)}</AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  card: { gap: spacing.card, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components';
+import { useFormatters } from '../../../utils';
+import { getTabIcon } from '../../companies';
+import { DetailCard } from './DetailCard';
+
+export function ReportSections({ snapshot: { sections }, onOpenSection }) {
+  const { t } = useTranslation('reports');
+  const { formatCount } = useFormatters();
+  return (
+    <DetailCard title={t('sections.title')}>
+      {sections.map(({ group, totalCount, dimensions }) => {
+        const uncheckedCount = dimensions.filter(
+          ({ coverage }) => coverage.length === 0,
+        ).length;
+        return (
+          <ListRow
+            key={group}
+            icon={getTabIcon(group)}
+            tone="info"
+            title={t(`companies:tabs.${group}`)}
+            subtitle={
+              uncheckedCount > 0 &&
+              t('sections.unchecked', {
+                uncheckedCount,
+                dimensionCount: dimensions.length,
+              })
+            }
+            value={t('sections.recordCount', {
+              count: totalCount,
+              total: formatCount(totalCount),
+            })}
+            onPress={() => onOpenSection(group)}
+          />
+        );
+      })}
+    </DetailCard>
+  );
+}

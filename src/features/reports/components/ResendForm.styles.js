@@ -1,0 +1,1 @@
+export const createStyles = ({ spacing }) => ({ content: { gap: spacing.lg } });

@@ -1,0 +1,118 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Divider, Tag } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { UNKNOWN_VALUE, useFormatters } from '../../../utils';
+import { MAX_SCORE } from '../utils/riskBands';
+import { DetailCard } from './DetailCard';
+import { createStyles } from './ScoreBreakdown.styles';
+
+// The points of a full bar, unless a component has more.
+const MIN_SCALE_POINTS = 20;
+
+function ComponentRow({ component, label, tone, scalePoints }) {
+  const { t } = useTranslation('reports');
+  const styles = useStyles(createStyles);
+  const { tones } = useTheme();
+  const { recordCount, weight, points, coverageState } = component;
+  const isUnknown = coverageState === 'unchecked' && recordCount === 0;
+  const color = points > 0 ? 'textPrimary' : 'textSecondary';
+  return (
+    <View accessible style={styles.row}>
+      <AppText variant="bodySmall" color={color} style={styles.label}>
+        {label}
+      </AppText>
+      <View style={styles.graphic}>
+        {(coverageState === 'current' || points > 0) && (
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                {
+                  width: `${(100 * points) / scalePoints}%`,
+                  backgroundColor: tones[tone].graphic,
+                },
+              ]}
+            />
+          </View>
+        )}
+        {coverageState !== 'current' && (
+          <Tag label={t(`coverage.${coverageState}`)} />
+        )}
+      </View>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="right"
+        style={styles.formula}
+      >
+        {`${isUnknown ? UNKNOWN_VALUE : recordCount} × ${weight}`}
+      </AppText>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        align="right"
+        style={styles.points}
+      >
+        {isUnknown ? UNKNOWN_VALUE : points}
+      </AppText>
+    </View>
+  );
+}
+
+export function ScoreBreakdown({ snapshot: { risk, componentLabels } }) {
+  const { t } = useTranslation('reports');
+  const styles = useStyles(createStyles);
+  const { getLabel } = useFormatters();
+  const components = [...risk.components].sort(
+    (first, second) => second.points - first.points,
+  );
+  const totalPoints = components.reduce(
+    (total, { points }) => total + points,
+    0,
+  );
+  const scalePoints = Math.max(
+    MIN_SCALE_POINTS,
+    ...components.map(({ points }) => points),
+  );
+  const { plaintiffCount, defendantCount, otherCount } = risk.litigationRoles;
+  const notes = [
+    plaintiffCount + defendantCount + otherCount > 0 &&
+      t(
+        otherCount > 0 ? 'breakdown.rolesWithOther' : 'breakdown.roles',
+        risk.litigationRoles,
+      ),
+    totalPoints > MAX_SCORE &&
+      t('breakdown.capped', { totalPoints, maxScore: MAX_SCORE }),
+    components.some(({ coverageState }) => coverageState !== 'current') &&
+      t('breakdown.partial'),
+  ].filter(Boolean);
+  const getTone = dimension =>
+    risk.redFlags.find(flag => flag.dimension === dimension)?.level ?? 'medium';
+
+  return (
+    <DetailCard title={t('breakdown.title')} caption={t('breakdown.caption')}>
+      <View style={styles.content}>
+        {components.map(component => (
+          <ComponentRow
+            key={component.dimension}
+            component={component}
+            label={t(
+              `breakdown.labels.${component.dimension}`,
+              getLabel(componentLabels[component.dimension]),
+            )}
+            tone={getTone(component.dimension)}
+            scalePoints={scalePoints}
+          />
+        ))}
+        {notes.length > 0 && <Divider style={styles.divider} />}
+        {notes.map(note => (
+          <AppText key={note} variant="caption" color="textSecondary">
+            {note}
+          </AppText>
+        ))}
+      </View>
+    </DetailCard>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenHeader } from '../../../components';
+import { QueryFallback } from '../components/QueryFallback';
+import { SectionRecords } from '../components/SectionRecords';
+import { useReport } from '../hooks/useReport';
+
+export function ReportSectionScreen({ navigation, route }) {
+  const { t } = useTranslation('companies');
+  const { reportId, group, dimension } = route.params;
+  const query = useReport(reportId, { refetchOnMountOrArgChange: false });
+  const snapshot = query.data?.snapshot;
+  const header = (
+    <ScreenHeader
+      title={t(`tabs.${group}`)}
+      subtitle={query.data?.companyName}
+      onBack={navigation.goBack}
+    />
+  );
+
+  if (!snapshot) return <QueryFallback header={header} query={query} />;
+  return (
+    <Screen header={header}>
+      <SectionRecords
+        snapshot={snapshot}
+        group={group}
+        targetKey={dimension}
+        cachedAt={query.cachedAt}
+      />
+    </Screen>
+  );
+}
