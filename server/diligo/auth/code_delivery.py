@@ -20,10 +20,10 @@ from diligo.auth.identifiers import Identifier
 from diligo.auth.limits import (
     CODE_LIFETIME,
     RESEND_INTERVAL,
+    add_code_usage,
     charge_code_usage,
     check_lockout,
     get_client_network,
-    refund_code_usage,
 )
 from diligo.auth.messages import create_code_mail, create_code_sms
 from diligo.auth.models import SignInChallenge
@@ -70,6 +70,10 @@ def _reserve_send(
     client_hash = hash_client_address(settings, get_client_network(client_address))
     day = get_calendar_date(now)
     with context.open_session() as session:
+        # Committed first: rolling back an insert deadlocks the requests that wait for it.
+        add_code_usage(session, client_hash, day, 0)
+        session.commit()
+
         # Every transaction takes its locks in the order client, challenge, identifier.
         charge_code_usage(
             session, client_hash, day, settings.daily_codes_per_client, "DAILY_CODES_PER_CLIENT"
@@ -112,7 +116,7 @@ def _cancel_send(context: Context, identifier_hash: str, requested_at: datetime)
         session.exec(
             _update_reservation(identifier_hash, requested_at).values(resend_at=requested_at)
         )
-        refund_code_usage(session, identifier_hash, get_calendar_date(requested_at))
+        add_code_usage(session, identifier_hash, get_calendar_date(requested_at), -1)
         session.commit()
 
 

@@ -4,7 +4,7 @@ from datetime import date, datetime, timedelta
 from ipaddress import IPv6Address, IPv6Network, ip_address
 
 from sqlalchemy.dialects.mysql import insert
-from sqlmodel import Session, col, update
+from sqlmodel import Session
 
 from diligo.auth.models import CodeUsage, SignInChallenge
 from diligo.errors import RateLimitError
@@ -38,25 +38,21 @@ def check_lockout(challenge: SignInChallenge, now: datetime) -> None:
         )
 
 
+def add_code_usage(session: Session, subject_hash: str, day: date, code_count: int) -> None:
+    session.exec(
+        insert(CodeUsage)
+        .values(day=day, subject_hash=subject_hash, code_count=code_count)
+        .on_duplicate_key_update(code_count=CodeUsage.code_count + code_count)
+    )
+
+
 def charge_code_usage(
     session: Session, subject_hash: str, day: date, limit: int, limit_name: str
 ) -> None:
     """Count one code, or raise RateLimitError. The row stays locked until the transaction ends."""
-    session.exec(
-        insert(CodeUsage)
-        .values(day=day, subject_hash=subject_hash, code_count=1)
-        .on_duplicate_key_update(code_count=CodeUsage.code_count + 1)
-    )
+    add_code_usage(session, subject_hash, day, 1)
     if session.get_one(CodeUsage, (day, subject_hash)).code_count > limit:
         raise RateLimitError("code_limit_reached", f"{limit_name} is {limit}")
-
-
-def refund_code_usage(session: Session, subject_hash: str, day: date) -> None:
-    session.exec(
-        update(CodeUsage)
-        .where(col(CodeUsage.day) == day, col(CodeUsage.subject_hash) == subject_hash)
-        .values(code_count=CodeUsage.code_count - 1)
-    )
 
 
 def get_client_network(host: str) -> str:

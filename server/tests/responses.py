@@ -1,0 +1,5 @@
+"""Helpers for tests of HTTP routes."""
+
+
+def get_error(response):
+    return response.status_code, response.json().get("code")
