@@ -7,6 +7,7 @@ import typer
 
 from diligo.auth.commands import users_app
 from diligo.command_errors import ErrorReportingGroup
+from diligo.registry.commands import registry_app
 
 app = typer.Typer(
     cls=ErrorReportingGroup,
@@ -14,6 +15,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(registry_app, name="registry")
 app.add_typer(users_app, name="users")
 
 

@@ -293,6 +293,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column("as_of", sa.Date(), nullable=False),
         sa.Column(
             "company_key",
             mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
@@ -306,6 +307,11 @@ def upgrade() -> None:
         sa.Column(
             "organization_code",
             mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=9),
+            nullable=True,
+        ),
+        sa.Column(
+            "masked_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=37),
             nullable=True,
         ),
         sa.Column("stock_code", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),

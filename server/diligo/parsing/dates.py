@@ -1,0 +1,69 @@
+"""Dates as registries, courts and spreadsheets write them."""
+
+import re
+from datetime import date, datetime, timedelta
+
+from diligo.adapters.clock import get_calendar_date
+from diligo.parsing.errors import InvalidValueError
+from diligo.parsing.text import fold_width
+
+MIN_YEAR = 1800
+SPREADSHEET_EPOCH = date(1899, 12, 30)
+
+_TIME = r"(?:[ T]*(?:[上下]午)?\s*\d{1,2}[:时]\d{2}[\d:.分秒]*\s*(?:[AP]M)?)?"
+YEAR_FIRST_PATTERN = re.compile(
+    rf"(\d{{4}})\s*[-/.年]\s*(\d{{1,2}})\s*[-/.月]\s*(\d{{1,2}})\s*[日号]?{_TIME}"
+)
+COMPACT_PATTERN = re.compile(r"(\d{4})(\d{2})(\d{2})(?:\d{6}|\.0)?")
+YEAR_LAST_PATTERN = re.compile(rf"(\d{{1,2}})[-/.](\d{{1,2}})[-/.](\d{{4}}){_TIME}")
+ZONED_TIME_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}[ T][\d:.]+(?:Z|[+-]\d{2}:?\d{2})")
+SERIAL_NUMBER_PATTERN = re.compile(r"([1-6]\d{4})(?:\.0+)?")
+MONTH_NAME_FORMATS = ("%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y")
+
+CHINESE_DIGITS = str.maketrans("〇○零一二三四五六七八九", "000123456789")
+CHINESE_TENS_PATTERN = re.compile(r"(\d?)十(\d?)")
+
+
+def parse_date(text: str) -> date:
+    """Return the date that text spells. A time with an offset gives its Asia/Shanghai date."""
+    try:
+        parsed_date = _match_date(fold_width(text))
+    except InvalidValueError:
+        raise
+    except ValueError as error:
+        raise InvalidValueError(f"{text!r} is not a calendar date") from error
+    if parsed_date is None or parsed_date.year < MIN_YEAR:
+        raise InvalidValueError(f"{text!r} is not a date; write it as YYYY-MM-DD")
+    return parsed_date
+
+
+def _match_date(text: str) -> date | None:
+    if "年" in text:
+        text = _convert_chinese_numerals(text)
+    if match := YEAR_FIRST_PATTERN.fullmatch(text) or COMPACT_PATTERN.fullmatch(text):
+        return date(*map(int, match.groups()))
+    if ZONED_TIME_PATTERN.fullmatch(text):
+        return get_calendar_date(datetime.fromisoformat(text))
+    if match := SERIAL_NUMBER_PATTERN.fullmatch(text):
+        return SPREADSHEET_EPOCH + timedelta(days=int(match[1]))
+    if match := YEAR_LAST_PATTERN.fullmatch(text):
+        first, second, year = map(int, match.groups())
+        if first != second and max(first, second) <= 12:
+            raise InvalidValueError(f"{text!r} has an ambiguous day and month; write YYYY-MM-DD")
+        return date(year, min(first, second), max(first, second))
+    return _match_month_name(re.sub(r"[-,. ]+", " ", text))
+
+
+def _match_month_name(text: str) -> date | None:
+    for date_format in MONTH_NAME_FORMATS:
+        try:
+            return datetime.strptime(text, date_format).date()  # noqa: DTZ007
+        except ValueError:
+            continue
+    return None
+
+
+def _convert_chinese_numerals(text: str) -> str:
+    return CHINESE_TENS_PATTERN.sub(
+        lambda match: (match[1] or "1") + (match[2] or "0"), text.translate(CHINESE_DIGITS)
+    )

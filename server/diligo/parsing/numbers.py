@@ -1,0 +1,132 @@
+"""Amounts, counts and percentages, with Chinese multipliers and currency names.
+
+Each parser takes the unit of the cell's column, such as 万元 from the header 注册资本(万元).
+A unit in the cell takes precedence over it.
+"""
+
+import re
+from decimal import Decimal
+from functools import lru_cache
+from typing import NamedTuple
+
+from diligo.parsing.errors import InvalidValueError
+from diligo.parsing.text import fold_width
+
+DEFAULT_CURRENCY = "CNY"
+MAX_MAGNITUDE = Decimal(10) ** 20
+
+MULTIPLIER_EXPONENTS = {"百": 2, "千": 3, "万": 4, "萬": 4, "亿": 8, "億": 8}
+CURRENCY_NAMES = {
+    "CNY": ("人民币", "人民幣", "RMB", "¥"),
+    "USD": ("美元", "美金", "US$", "$"),
+    "HKD": ("港元", "港币", "香港元", "HK$"),
+    "EUR": ("欧元", "€"),
+    "JPY": ("日元", "日本元"),
+    "GBP": ("英镑", "£"),
+    "SGD": ("新加坡元", "新加坡币"),
+    "TWD": ("新台币", "台币"),
+    "MOP": ("澳门元", "澳门币"),
+    "AUD": ("澳大利亚元", "澳元"),
+    "CAD": ("加拿大元", "加元"),
+    "CHF": ("瑞士法郎",),
+    "KRW": ("韩元", "韩国元"),
+    "NZD": ("新西兰元",),
+    "SEK": ("瑞典克朗",),
+    "DKK": ("丹麦克朗",),
+    "NOK": ("挪威克朗",),
+    "DEM": ("德国马克",),
+}
+CURRENCIES_BY_NAME = {
+    spelling: code
+    for code, names in CURRENCY_NAMES.items()
+    for name in (code, *names)
+    for spelling in (name, f"元{name}", f"{name}元")
+}
+
+NUMBER_PATTERN = re.compile(
+    r"(?P<prefix>\D*?)(?P<number>(?:[1-9]\d{0,2}(?:[, ']\d{3})+|\d+)(?:\.\d*)?|\.\d+)"
+    r"(?P<suffix>\D*)"
+)
+ACCOUNTING_NEGATIVE_PATTERN = re.compile(r"\(([^()]*\d[^()]*)\)")
+UNIT_SEPARATOR_PATTERN = re.compile(r"[\s()]|单位:?")
+COUNT_UNITS = frozenset({"", "人", "名", "股", "年", "年度", "类", "第类", "个"})
+
+
+class Amount(NamedTuple):
+    value: Decimal
+    currency: str
+
+
+class Unit(NamedTuple):
+    exponent: int
+    # The unit's text without its multipliers, such as 美元.
+    name: str
+
+
+def parse_amount(text: str, column_unit: str = "") -> Amount:
+    """Return the amount in whole currency units. The currency defaults to CNY."""
+    number, unit = _parse_quantity(text, column_unit)
+    currency_name = unit.name
+    if currency_name in ("", "元"):
+        currency_name = _parse_unit(column_unit).name
+    if currency_name in ("", "元"):
+        return Amount(number, DEFAULT_CURRENCY)
+    if currency_name not in CURRENCIES_BY_NAME:
+        raise InvalidValueError(f"{text!r} has the unknown currency or unit {currency_name!r}")
+    return Amount(number, CURRENCIES_BY_NAME[currency_name])
+
+
+def parse_integer(text: str, column_unit: str = "") -> int:
+    number, unit = _parse_quantity(text, column_unit)
+    if unit.name not in COUNT_UNITS or number != number.to_integral_value():
+        raise InvalidValueError(f"{text!r} is not an integer")
+    return int(number)
+
+
+def parse_percent(text: str) -> Decimal:
+    """Return percentage points: both 35.5 and 35.5% give 35.5."""
+    number, unit = _parse_quantity(text, "")
+    if unit not in (Unit(0, ""), Unit(0, "%")) or not 0 <= number <= 100:
+        raise InvalidValueError(f"{text!r} is not a percentage from 0 to 100")
+    return number
+
+
+def is_unit(text: str) -> bool:
+    """Return whether text is a unit that the parsers of this module understand."""
+    name = _parse_unit(text).name
+    return name in ("元", "%") or name in COUNT_UNITS or name in CURRENCIES_BY_NAME
+
+
+def format_decimal(number: Decimal) -> str:
+    """Return the one spelling of number that has no exponent and no trailing zeros."""
+    return f"{number.normalize() + 0:f}"
+
+
+def _parse_quantity(text: str, column_unit: str) -> tuple[Decimal, Unit]:
+    folded_text = fold_width(text).replace("−", "-")
+    if match := ACCOUNTING_NEGATIVE_PATTERN.fullmatch(folded_text):
+        folded_text = f"-{match[1]}"
+    match = NUMBER_PATTERN.fullmatch(folded_text)
+    if match is None:
+        raise InvalidValueError(f"{text!r} is not a number; write it as 1234.5 or 1,234.5")
+    prefix = match["prefix"]
+    unit = _parse_unit(prefix.replace("-", "", 1).removeprefix("+") + match["suffix"])
+    # A cell that names a currency but no multiplier could still be in the column's multiplier.
+    column_exponent = _parse_unit(column_unit).exponent
+    if column_exponent and not unit.exponent and unit.name and not unit.name.startswith("元"):
+        raise InvalidValueError(f"{text!r} is ambiguous in a column of {column_unit}")
+    if unit == Unit(0, ""):
+        unit = _parse_unit(column_unit)
+    number = Decimal(re.sub(r"[, ']", "", match["number"])).scaleb(unit.exponent)
+    if number >= MAX_MAGNITUDE:
+        raise InvalidValueError(f"{text!r} exceeds {MAX_MAGNITUDE:.0e}")
+    return (-number if "-" in prefix else number), unit
+
+
+@lru_cache(maxsize=256)
+def _parse_unit(text: str) -> Unit:
+    characters = UNIT_SEPARATOR_PATTERN.sub("", fold_width(text)).upper()
+    return Unit(
+        exponent=sum(MULTIPLIER_EXPONENTS.get(character, 0) for character in characters),
+        name="".join(item for item in characters if item not in MULTIPLIER_EXPONENTS),
+    )

@@ -1,0 +1,88 @@
+"""Which companies a run has checked. A company with a rejected row does not count as checked."""
+
+from collections.abc import Sequence
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.mysql import insert
+from sqlmodel import col
+
+from diligo.companies.models import Company, CompanyCoverage, CompleteCoverage
+from diligo.companies.normalization import normalize_credit_code
+from diligo.registry.errors import ImportRefusedError
+from diligo.registry.options import ImportOptions
+from diligo.registry.runs import Run
+from diligo.registry.staging import Staging, split_batches
+from diligo.registry.state import TableRow
+from diligo.registry.summary import ImportSummary
+
+
+def stage_covered_companies(
+    connection: sa.Connection,
+    run: Run,
+    covered_companies: Sequence[str],
+    staging: Staging,
+    summary: ImportSummary,
+) -> None:
+    if covered_companies and staging.has_unidentified_rejection:
+        summary.add_warning("--covered-companies was ignored: a rejected row is unidentified")
+        return
+    for batch in split_batches(covered_companies):
+        credit_codes = set(map(_parse_covered_code, batch))
+        query = sa.select(col(Company.credit_code), col(Company.id))
+        rows = connection.execute(query.where(col(Company.credit_code).in_(credit_codes)))
+        company_ids = {row.credit_code: row.id for row in rows}
+        for credit_code in sorted(credit_codes):
+            if credit_code not in company_ids:
+                summary.add_warning("a covered company is not in the registry", credit_code)
+            elif not staging.has_rejection(credit_code):
+                staging.add_coverage(company_ids[credit_code], run.dimension.key)
+
+
+def write_company_coverage(connection: sa.Connection, run: Run, staging: Staging) -> None:
+    for batch in staging.read_coverage_batches():
+        rows = [{"company_id": company_id, "dimension": key} for company_id, key in batch]
+        _advance_coverage(connection, run, CompanyCoverage, rows)
+
+
+def write_source_coverage(
+    connection: sa.Connection,
+    run: Run,
+    options: ImportOptions,
+    staging: Staging,
+    summary: ImportSummary,
+) -> None:
+    """Record the coverage of companies that the run's rows do not name."""
+    if staging.has_rejections:
+        if options.complete_list:
+            summary.add_warning("--complete-list was ignored: correct the rejected rows first")
+        return
+    if options.complete_list:
+        _advance_coverage(connection, run, CompleteCoverage, [{"dimension": run.dimension.key}])
+    if run.is_snapshot:
+        connection.execute(
+            sa.update(CompanyCoverage)
+            .filter_by(source_id=run.source_id, dimension=run.dimension.key)
+            .where(col(CompanyCoverage.as_of) < run.as_of)
+            .values(as_of=run.as_of)
+        )
+
+
+def _advance_coverage(
+    connection: sa.Connection,
+    run: Run,
+    table: type[CompanyCoverage | CompleteCoverage],
+    rows: Sequence[TableRow],
+) -> None:
+    statement = insert(table)
+    as_of = sa.func.greatest(table.as_of, statement.inserted.as_of)
+    connection.execute(
+        statement.on_duplicate_key_update(as_of=as_of),
+        [row | {"source_id": run.source_id, "as_of": run.as_of} for row in rows],
+    )
+
+
+def _parse_covered_code(text: str) -> str:
+    credit_code = normalize_credit_code(text)
+    if credit_code is None:
+        raise ImportRefusedError(f"--covered-companies: {text!r} is not a credit code")
+    return credit_code

@@ -1,0 +1,152 @@
+"""Conversion of a row's text to a typed payload with an identity and a fingerprint."""
+
+import re
+from collections.abc import Iterable, Mapping
+from typing import Any, NamedTuple
+
+from diligo.companies.catalogue import Dimension, FieldType
+from diligo.companies.models import MAX_NAME_LENGTH
+from diligo.companies.normalization import normalize_credit_code
+from diligo.companies.provinces import parse_province
+from diligo.parsing.dates import parse_date
+from diligo.parsing.errors import InvalidValueError
+from diligo.parsing.numbers import format_decimal, parse_amount, parse_integer, parse_percent
+from diligo.registry.fingerprints import Payload, compute_fingerprint, compute_hash, normalize_value
+from diligo.registry.headers import Layout
+from diligo.registry.options import REGISTRATION_DIMENSION
+from diligo.registry.summary import Origin
+
+# An item_id is the identity followed by a number that tells records of one identity apart.
+IDENTITY_LENGTH = 28
+OPEN_ENDED_DATES = frozenset({"长期", "长期有效", "永久", "至今", "无固定期限"})
+INDUSTRY_CODE_PATTERN = re.compile(r"(?<![A-Z])[A-T]\d{0,4}(?![A-Z\d])")
+
+
+class InputRow(NamedTuple):
+    origin: Origin
+    layout: Layout
+    # Known values by column key.
+    cells: dict[str, str]
+    # Why the row could not be split into the layout's columns.
+    error: str | None = None
+
+
+class ParsedRow(NamedTuple):
+    identity: str
+    fingerprint: str
+    payload: Payload
+    # Values outside the payload: a company's own columns, or a party's identifier.
+    attributes: Payload
+    origin: Origin
+
+    def get_values(self) -> Payload:
+        return self.payload | self.attributes
+
+
+def parse_row(row: InputRow) -> ParsedRow:
+    dimension = row.layout.dimension
+    payload = _parse_fields(row, dimension.fields)
+    if not payload:
+        raise InvalidValueError(f"the row has no value in any field of {dimension.key}")
+    if dimension.key == REGISTRATION_DIMENSION:
+        attributes = _parse_company_attributes(row.cells)
+    else:
+        attributes = _parse_party_attributes(row.cells)
+    return create_row(dimension, payload, attributes, row.origin)
+
+
+def create_row(
+    dimension: Dimension, payload: Payload, attributes: Payload, origin: Origin
+) -> ParsedRow:
+    identity = _compute_identity(dimension, payload)
+    if identity is None:
+        # Without its identity, only a row with the same facts is the same record.
+        facts = {key: payload[key] for key in payload.keys() - _get_state_fields(dimension)}
+        identity = compute_hash("incomplete", compute_fingerprint(facts))[:IDENTITY_LENGTH]
+    return ParsedRow(identity, compute_fingerprint(payload), payload, attributes, origin)
+
+
+def find_identity(row: InputRow) -> str | None:
+    """Return the identity of a rejected row, or None if it is blank or invalid."""
+    dimension = row.layout.dimension
+    try:
+        return _compute_identity(dimension, _parse_fields(row, dimension.identity_fields))
+    except InvalidValueError:
+        return None
+
+
+def _compute_identity(dimension: Dimension, payload: Payload) -> str | None:
+    values = {key: normalize_value(payload.get(key, "")) for key in dimension.identity_fields}
+    # A list names each party once, so the name identifies an officer without a position.
+    required_keys = [dimension.title_field] if dimension.is_whole_list else values
+    if not all(values[key] for key in required_keys):
+        return None
+    return compute_hash(*values.values())[:IDENTITY_LENGTH]
+
+
+def _get_state_fields(dimension: Dimension) -> set[str | None]:
+    """Return the fields that change when a record is resolved."""
+    date_field = dimension.resolution.date_field if dimension.resolution else None
+    return {dimension.status_field, date_field, "removal_reason"}
+
+
+def _parse_fields(row: InputRow, keys: Iterable[str]) -> Payload:
+    payload = {}
+    for key in keys:
+        text = row.cells.get(key)
+        field_type = row.layout.dimension.fields[key].type
+        if text is None or (field_type == "date" and text in OPEN_ENDED_DATES):
+            continue
+        try:
+            payload[key] = _parse_value(row.layout, key, field_type, text)
+        except InvalidValueError as error:
+            raise InvalidValueError(f"{key}: {error}") from error
+    return payload
+
+
+def _parse_value(layout: Layout, key: str, field_type: FieldType, text: str) -> Any:
+    if field_type in ("text", "party"):
+        return text
+    if field_type == "date":
+        return parse_date(text).isoformat()
+    unit = layout.columns[key].unit
+    if field_type == "integer":
+        return parse_integer(text, unit)
+    if field_type == "money":
+        amount = parse_amount(text, unit)
+        return {"amount": format_decimal(amount.value), "currency": amount.currency}
+    percent = parse_percent(text)
+    # A spreadsheet stores a cell that reads 35% as 0.35, and its reader drops the format.
+    if layout.is_spreadsheet and not unit and text[-1].isdigit() and 0 < percent <= 1:
+        raise InvalidValueError(
+            f"{text!r} may be {percent}% or {format_decimal(percent * 100)}%; save the sheet as CSV"
+        )
+    return format_decimal(percent)
+
+
+def _parse_company_attributes(cells: Mapping[str, str]) -> Payload:
+    attributes: Payload = {key: cells.get(key) for key in ("name", "legal_rep")}
+    for key, text in attributes.items():
+        if text and max(len(text), len(normalize_value(text))) > MAX_NAME_LENGTH:
+            raise InvalidValueError(f"{key} exceeds {MAX_NAME_LENGTH} characters")
+    if "founded_on" in cells:
+        try:
+            attributes["founded_on"] = parse_date(cells["founded_on"]).isoformat()
+        except InvalidValueError as error:
+            raise InvalidValueError(f"founded_on: {error}") from error
+    if "province" in cells:
+        attributes["province"] = parse_province(cells["province"])
+    industry_codes = INDUSTRY_CODE_PATTERN.findall(cells.get("industry_code", "").upper())
+    attributes["industry_code"] = max(industry_codes, key=len, default=None)
+    return {key: value for key, value in attributes.items() if value}
+
+
+def _parse_party_attributes(cells: Mapping[str, str]) -> Payload:
+    text = cells.get("party_identifier")
+    # A masked number fits several persons.
+    if text is None or "*" in text:
+        return {}
+    credit_code = normalize_credit_code(text)
+    # A citizen's ID number has 18 characters too, and never starts with 9.
+    is_company = credit_code is not None and credit_code.startswith("9")
+    return {"party_identifier": credit_code if is_company else compute_hash(normalize_value(text))}

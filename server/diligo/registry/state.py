@@ -1,0 +1,88 @@
+"""A batch of companies and their records, loaded so that a run can edit them in memory.
+
+Each state keeps the row as it is stored beside the edited row. The difference is what is written.
+"""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+from datetime import date
+from typing import Any
+
+import sqlalchemy as sa
+from sqlmodel import col
+
+from diligo.companies.catalogue import Dimension
+from diligo.companies.models import AliasKind, Company, CompanyAlias, DimensionRecord
+from diligo.registry.models import RecordSource
+from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
+
+TableRow = dict[str, Any]
+
+
+@dataclass(slots=True)
+class RecordState:
+    row: TableRow
+    stored_row: TableRow | None = None
+    # RecordSource rows by source_id. An edit replaces a row and never mutates it.
+    sources: dict[int, TableRow] = field(default_factory=dict)
+    stored_sources: dict[int, TableRow] = field(default_factory=dict)
+
+    @property
+    def latest_as_of(self) -> date:
+        """The date of the newest statement about the record, even one that changed nothing."""
+        return max((source["as_of"] for source in self.sources.values()), default=date.min)
+
+
+@dataclass(slots=True)
+class CompanyState:
+    row: TableRow
+    stored_row: TableRow | None = None
+    former_names: set[str] = field(default_factory=set)
+    # By dimension, then by item_id.
+    records: dict[str, dict[str, RecordState]] = field(default_factory=lambda: defaultdict(dict))
+
+    def iterate_records(self) -> Iterator[RecordState]:
+        for records in self.records.values():
+            yield from records.values()
+
+
+def load_companies(
+    connection: sa.Connection, dimension: Dimension, condition: sa.ColumnElement[bool]
+) -> dict[int, CompanyState]:
+    """Return the companies that meet condition by id, with the records that a run can change."""
+    companies = {
+        row["id"]: CompanyState(dict(row), row)
+        for row in _fetch_rows(connection, sa.select(Company).where(condition))
+    }
+    if not companies:
+        return companies
+    dimension_keys = [dimension.key]
+    if dimension.key == REGISTRATION_DIMENSION:
+        dimension_keys.append(REPRESENTATIVE_DIMENSION)
+
+    def select_rows(table: type[DimensionRecord | RecordSource]) -> sa.Select[Any]:
+        return sa.select(table).where(
+            col(table.company_id).in_(companies), col(table.dimension).in_(dimension_keys)
+        )
+
+    for row in _fetch_rows(connection, select_rows(DimensionRecord)):
+        records = companies[row["company_id"]].records[row["dimension"]]
+        records[row["item_id"]] = RecordState(dict(row), row)
+    for row in _fetch_rows(connection, select_rows(RecordSource)):
+        record = companies[row["company_id"]].records[row["dimension"]][row["item_id"]]
+        record.sources[row["source_id"]] = record.stored_sources[row["source_id"]] = row
+    if dimension.role:
+        for alias in connection.execute(
+            sa.select(CompanyAlias)
+            .filter_by(kind=AliasKind.FORMER_NAME)
+            .where(col(CompanyAlias.company_id).in_(companies))
+        ):
+            companies[alias.company_id].former_names.add(alias.normalized_value)
+    return companies
+
+
+def _fetch_rows(connection: sa.Connection, query: sa.Select[Any]) -> list[TableRow]:
+    result = connection.execute(query)
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]

@@ -1,0 +1,88 @@
+"""The first phase of a run: parse every row, find its company and stage it."""
+
+from collections.abc import Iterable
+
+import sqlalchemy as sa
+from stdnum.cn import uscc
+
+from diligo.parsing.errors import InvalidValueError
+from diligo.registry.fingerprints import compute_hash
+from diligo.registry.matching import match_companies
+from diligo.registry.options import REGISTRATION_DIMENSION
+from diligo.registry.references import CompanyReference, parse_reference
+from diligo.registry.rows import InputRow, ParsedRow, find_identity, parse_row
+from diligo.registry.staging import Staging, split_batches
+from diligo.registry.summary import ImportSummary
+
+
+def stage_rows(
+    connection: sa.Connection, rows: Iterable[InputRow], staging: Staging, summary: ImportSummary
+) -> None:
+    for batch in split_batches(rows):
+        summary.row_count += len(batch)
+        referenced_rows = []
+        for row in batch:
+            try:
+                referenced_rows.append((row, _parse_row_reference(row)))
+            except InvalidValueError as error:
+                summary.reject_row(row.origin, str(error))
+                staging.add_rejection([], None)
+        matches = match_companies(connection, {reference for _, reference in referenced_rows})
+        for row, reference in referenced_rows:
+            _stage_row(row, reference, matches[reference], staging, summary)
+        summary.listener.on_progress("validated", summary.row_count)
+
+
+def _parse_row_reference(row: InputRow) -> CompanyReference:
+    if row.error:
+        raise InvalidValueError(row.error)
+    cells = row.cells
+    # In a listing or an announcement, the stock code is a fact of the record. It identifies
+    # the company only where nothing else does.
+    if "stock_code" in row.layout.dimension.fields and "name" in cells:
+        cells = {key: text for key, text in cells.items() if key != "stock_code"}
+    return parse_reference(cells)
+
+
+def _stage_row(
+    row: InputRow,
+    reference: CompanyReference,
+    credit_codes: set[str],
+    staging: Staging,
+    summary: ImportSummary,
+) -> None:
+    company_keys = sorted(credit_codes) or [compute_hash(*reference)]
+    try:
+        if len(credit_codes) > 1:
+            raise InvalidValueError(
+                f"the row fits {len(credit_codes)} companies, such as {company_keys[0]} and "
+                f"{company_keys[1]}; add its credit_code"
+            )
+        if row.layout.dimension.key == REGISTRATION_DIMENSION:
+            parsed_row = _parse_registration(row, reference, credit_codes, summary)
+        else:
+            parsed_row = parse_row(row)
+    except InvalidValueError as error:
+        summary.reject_row(row.origin, str(error))
+        staging.add_rejection(company_keys, find_identity(row))
+    else:
+        staging.add_row(company_keys[0], reference, parsed_row)
+
+
+def _parse_registration(
+    row: InputRow, reference: CompanyReference, credit_codes: set[str], summary: ImportSummary
+) -> ParsedRow:
+    if not credit_codes:
+        raise InvalidValueError("the row has no credit code and matches no company by name")
+    (credit_code,) = credit_codes
+    row.cells["credit_code"] = credit_code
+    if reference.credit_code is None:
+        # The name that found the company may be a former one, and must not rename it.
+        row.cells.pop("name", None)
+    elif not uscc.is_valid(credit_code):
+        summary.add_warning("the credit code fails its check character", credit_code)
+    parsed_row = parse_row(row)
+    for key in ("province", "industry_code"):
+        if key in row.cells and key not in parsed_row.attributes:
+            summary.add_warning(f"{key} is not recognized and was left blank", row.origin)
+    return parsed_row

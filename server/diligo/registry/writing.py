@@ -1,0 +1,117 @@
+"""Writes the difference between a batch's stored and edited states, and logs it."""
+
+import json
+from collections.abc import Collection, Sequence
+from itertools import count
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.mysql import insert
+
+from diligo.companies.models import Company, CompanyAlias, DimensionRecord, PartyLink
+from diligo.database import Table
+from diligo.registry.changes import build_changes
+from diligo.registry.fingerprints import compute_hash
+from diligo.registry.models import PendingRows, RecordSource, RegistryChange
+from diligo.registry.projections import Aliases, build_aliases, build_link
+from diligo.registry.runs import Run
+from diligo.registry.staging import CompanyRows
+from diligo.registry.state import CompanyState, RecordState, TableRow
+from diligo.search.index import index_companies
+
+
+def write_companies(connection: sa.Connection, run: Run, companies: Sequence[CompanyState]) -> None:
+    company_rows = [company.row for company in companies if company.row != company.stored_row]
+    upsert_rows(connection, Company, company_rows)
+    records = [record for company in companies for record in company.iterate_records()]
+    _write_records(connection, records)
+    _write_links(connection, records)
+    indexed_ids = _write_aliases(connection, companies) | {row["id"] for row in company_rows}
+    if indexed_ids:
+        index_companies(connection, indexed_ids)
+    if changes := [change for company in companies for change in build_changes(run, company)]:
+        connection.execute(insert(RegistryChange), changes)
+
+
+def write_pending_rows(connection: sa.Connection, run: Run, groups: Sequence[CompanyRows]) -> None:
+    entries = []
+    for group in groups:
+        contents = sorted(
+            row.fingerprint + json.dumps(row.attributes, sort_keys=True) for row in group.rows
+        )
+        digest = compute_hash(run.source_id, run.dimension.key, group.company_key, *contents)
+        entries.append(
+            group.reference._asdict()
+            | {"digest": digest, "run_id": run.id, "as_of": run.as_of}
+            | {"company_key": group.company_key, "row_count": len(group.rows)}
+            | {"rows": [[row.payload, row.attributes] for row in group.rows]}
+        )
+    if entries:
+        statement = insert(PendingRows)
+        is_newer = statement.inserted.as_of >= PendingRows.as_of
+        updates = [
+            (key, sa.case((is_newer, statement.inserted[key]), else_=getattr(PendingRows, key)))
+            for key in ("run_id", "as_of")
+        ]
+        connection.execute(statement.on_duplicate_key_update(updates), entries)
+
+
+def upsert_rows(connection: sa.Connection, table: type[Table], rows: Sequence[TableRow]) -> None:
+    if rows:
+        statement = insert(table)
+        updates = {key: statement.inserted[key] for key in rows[0]}
+        connection.execute(statement.on_duplicate_key_update(updates), rows)
+
+
+def _delete_rows(
+    connection: sa.Connection, table: type[Table], keys: Collection[tuple[object, ...]]
+) -> None:
+    if keys:
+        primary_key = sa.tuple_(*sa.inspect(table).primary_key)
+        connection.execute(sa.delete(table).where(primary_key.in_(keys)))
+
+
+def _write_records(connection: sa.Connection, records: Sequence[RecordState]) -> None:
+    if new_records := [record for record in records if record.stored_row is None]:
+        last_id = connection.scalar(sa.select(sa.func.max(DimensionRecord.id))) or 0
+        for record, record_id in zip(new_records, count(last_id + 1), strict=False):
+            record.row["id"] = record_id
+    changed_rows = [record.row for record in records if record.row != record.stored_row]
+    upsert_rows(connection, DimensionRecord, changed_rows)
+    changed_sources = [
+        source
+        for record in records
+        for source_id, source in record.sources.items()
+        if source != record.stored_sources.get(source_id)
+    ]
+    upsert_rows(connection, RecordSource, changed_sources)
+
+
+def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> None:
+    changed_links = []
+    removed_keys = []
+    for record in records:
+        if record.row == record.stored_row and record.sources == record.stored_sources:
+            continue
+        if link := build_link(record.row, record.sources):
+            changed_links.append(link)
+        elif build_link(record.stored_row, record.stored_sources):
+            removed_keys.append((record.row["company_id"], record.row["id"]))
+    _delete_rows(connection, PartyLink, removed_keys)
+    upsert_rows(connection, PartyLink, changed_links)
+
+
+def _write_aliases(connection: sa.Connection, companies: Sequence[CompanyState]) -> set[int]:
+    """Return the ids of the companies whose aliases changed."""
+    stored_aliases: Aliases = {}
+    aliases: Aliases = {}
+    for before, after in map(build_aliases, companies):
+        stored_aliases |= before
+        aliases |= after
+    _delete_rows(connection, CompanyAlias, stored_aliases.keys() - aliases.keys())
+    added_rows = [
+        {"company_id": company_id, "kind": kind, "normalized_value": normalized, "value": value}
+        for (company_id, kind, normalized), value in aliases.items()
+        if (company_id, kind, normalized) not in stored_aliases
+    ]
+    upsert_rows(connection, CompanyAlias, added_rows)
+    return {company_id for company_id, _, _ in stored_aliases.keys() ^ aliases.keys()}
