@@ -53,6 +53,7 @@ def _build_table(dimension: ReportDimension, main_source: str, translator: Trans
 
 def _select_column_fields(dimension: ReportDimension) -> list[FieldDescription]:
     """Prefer the title, date, status and preview fields, and keep the catalogue's order."""
+    payloads = [record.payload for record in dimension.records]
     candidates = []
     for field in dimension.fields:
         values = [
