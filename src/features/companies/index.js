@@ -10,4 +10,3 @@ export { useCompanyProfile } from './hooks/useCompanyProfile';
 export { HeadOfficeCard } from './components/profile/HeadOfficeCard';
 export { listTabDimensions } from './dimensions';
 export { useRefresh } from './hooks/useRefresh';
-export { listRedFlags } from './riskReasons';

@@ -34,6 +34,7 @@ const LITIGATION = {
     { key: 'court', type: 'text', label: createLabel('Court') },
   ],
   totalCount: 14,
+  coverageState: 'current',
   coverage: [{ source: 'Court feed', asOf: '2026-01-04', isStale: false }],
   records: [
     {
@@ -56,6 +57,7 @@ const UNCHECKED_DIMENSION = {
   key: 'equity_freezes',
   label: createLabel('Equity freezes'),
   totalCount: 0,
+  coverageState: 'unchecked',
   coverage: [],
   records: [],
 };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { listRedFlags } from '../../companies';
 import { DetailCard } from './DetailCard';
 
 /** A flag links to its records when the report includes their section. */
@@ -17,7 +16,7 @@ export function RedFlags({ snapshot: { risk, sections }, onOpenSection }) {
       title={t('redFlags.title')}
       caption={t('redFlags.count', { count: risk.redFlags.length })}
     >
-      {listRedFlags(risk).map(flag => {
+      {risk.redFlags.map(flag => {
         const section = sections.find(({ dimensions }) =>
           dimensions.some(({ key }) => key === flag.dimension),
         );

@@ -1,4 +1,4 @@
-import { getCoverageState, listTabDimensions } from '../../companies';
+import { listTabDimensions } from '../../companies';
 
 /** Lists the dimensions of `group` in the profile's order, with `targetKey` first. */
 export function listSectionDimensions(snapshot, group, targetKey) {
@@ -7,7 +7,6 @@ export function listSectionDimensions(snapshot, group, targetKey) {
     .map(dimension => ({
       ...dimension,
       count: dimension.totalCount,
-      coverageState: getCoverageState(dimension.coverage),
     }));
   return listTabDimensions(dimensions, group).sort(
     (first, second) => (second.key === targetKey) - (first.key === targetKey),
