@@ -41,7 +41,7 @@ def assess_risk(
                 record_count=record_count,
                 weight=rule.weight,
                 points=record_count * rule.weight,
-                coverage_state=_get_coverage_state(coverage[key]),
+                coverage_state=get_coverage_state(coverage[key]),
             )
         )
     points = sum(component.points for component in components)
@@ -72,7 +72,7 @@ def _classify_level(
     return "low"
 
 
-def _get_coverage_state(checks: list[Coverage]) -> CoverageState:
+def get_coverage_state(checks: list[Coverage]) -> CoverageState:
     if not checks:
         return "unchecked"
     return "stale" if all(check.is_stale for check in checks) else "current"

@@ -6,7 +6,7 @@ from datetime import date, datetime
 from sqlmodel import Session
 
 from diligo.companies.catalogue import Tab, get_catalogue
-from diligo.companies.risk import _get_coverage_state as get_coverage_state
+from diligo.companies.risk import get_coverage_state
 from diligo.companies.schemas import DimensionSummary
 from diligo.companies.service import begin_snapshot, describe_dimension, get_company, get_profile
 from diligo.reports.content.conclusion import write_conclusion
