@@ -11,6 +11,7 @@ from dev.console_senders import ConsoleMailSender, ConsolePushSender, ConsoleSms
 from dev.control.router import Fakes
 from dev.control.router import router as control_router
 from dev.fakes import FakeClock
+from dev.registry.source import InMemoryRegistrySource
 from diligo.adapters.storage import DirectoryStorage
 from diligo.app import create_app
 from diligo.context import Adapters
@@ -39,6 +40,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     )
     app = create_app(settings, adapters)
     app.state.fakes = fakes
+    app.state.registry_source = InMemoryRegistrySource()
     app.include_router(control_router)
     app.include_router(APIRouter(lifespan=run_worker_jobs))
     return app

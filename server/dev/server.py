@@ -20,6 +20,8 @@ def run_dev_server() -> None:
     listener = _open_listener(settings.port)
     app = create_dev_app(settings)
     migrate_database(app.state.context.engine)
+    print("Importing the fictional companies...", flush=True)
+    app.state.registry_source.refresh(app.state.context)
 
     print(
         f"Diligo API: http://localhost:{settings.port}\n"

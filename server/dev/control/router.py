@@ -8,6 +8,7 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 
 from dev.console_senders import find_code
 from dev.control.guard import require_local_client
+from dev.control.registry_router import router as registry_router
 from dev.control.schemas import (
     AttachmentSummary,
     ClockAdvance,
@@ -30,6 +31,7 @@ from diligo.schemas import Page
 router = APIRouter(
     prefix="/dev", include_in_schema=False, dependencies=[Depends(require_local_client)]
 )
+router.include_router(registry_router)
 
 
 @dataclass(frozen=True)

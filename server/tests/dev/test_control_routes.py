@@ -36,6 +36,10 @@ def test_proxied_request_or_web_page_is_refused(dev_client, headers):
     assert dev_client.get("/dev/mail", headers=headers).status_code == 404
 
 
+def test_registry_routes_are_guarded(dev_app):
+    assert TestClient(dev_app).post("/dev/registry/refresh").status_code == 404
+
+
 def test_control_routes_are_not_in_the_api_description(dev_app):
     assert not [path for path in dev_app.openapi()["paths"] if path.startswith("/dev")]
 
