@@ -33,7 +33,6 @@ class Listing(NamedTuple):
 
     condition: str
     sort_value: str
-    order: str
 
 
 def count_records(session: Session, company_id: int) -> Counter[str]:
@@ -110,7 +109,7 @@ def _build_select(key: str, condition: str = "TRUE") -> str:
         f"SELECT '{key}' AS listing, id, {sort_columns}"
         " FROM dimension_records FORCE INDEX (ix_dimension_records_listing)"
         f" WHERE company_id = :company_id AND ({listing.condition}) AND ({condition})"
-        f" ORDER BY {listing.order} LIMIT :limit"
+        f" ORDER BY {listing.sort_value} DESC, id DESC LIMIT :limit"
     )
 
 
@@ -124,9 +123,8 @@ def _get_listing(key: str) -> Listing:
     elif sort_field := get_catalogue()[key].sort_field:
         value = f"CAST(JSON_VALUE(payload, '$.{sort_field}') AS DECIMAL(20, 8))"
     else:
-        # MySQL reads the index in order only if the order names removed_at, although it is NULL.
-        return Listing(condition, "event_date", "removed_at DESC, event_date DESC, id DESC")
-    return Listing(condition, value, f"{value} DESC, id DESC")
+        value = "event_date"
+    return Listing(condition, value)
 
 
 def _build_history_date(origins: list[Dimension]) -> str:

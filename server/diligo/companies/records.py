@@ -107,10 +107,8 @@ def _resolve_links(session: Session, rows: Iterable[RecordRow]) -> dict[int, dic
     for row, key, name in parties:
         credit_code = credit_codes.get(name)
         # The source's own identifier for the party overrules a match by name.
-        is_namesake = row.payload[key] == row.party_name and row.party_identifier not in (
-            None,
-            credit_code,
-        )
+        identifier = row.party_identifier if row.payload[key] == row.party_name else None
+        is_namesake = identifier is not None and identifier != credit_code
         if credit_code and credit_code != row.own_credit_code and not is_namesake:
             links[row.id][key] = credit_code
     return links

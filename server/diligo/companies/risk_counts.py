@@ -45,6 +45,7 @@ def count_risk_records(
     )
     rows = session.connection().execute(
         sa.select(*group, sa.func.count(), sa.func.count(sa.case((is_expired, 1))))
+        .with_hint(DimensionRecord, "FORCE INDEX (ix_dimension_records_listing)")
         .where(_is_current_record(company_ids, risk_keys))
         .group_by(*group)
     )
