@@ -25,12 +25,13 @@ export function formatFieldValue(field, value, formatters) {
   }
 }
 
-/** Lists the preview's fields that have a value, except the title and the status. */
+/** Lists the preview's fields and the date, without blanks, title and status. */
 export function listPreviewFields(dimension, record, showAllFields) {
-  const { fields, previewFields, statusField, titleField } = dimension;
+  const { dateField, fields, previewFields, statusField, titleField } =
+    dimension;
   return fields.filter(
     ({ key }) =>
-      (showAllFields || previewFields.includes(key)) &&
+      (showAllFields || key === dateField || previewFields.includes(key)) &&
       key !== titleField &&
       key !== statusField &&
       hasValue(record.payload[key]),

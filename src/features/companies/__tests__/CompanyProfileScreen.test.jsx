@@ -109,6 +109,30 @@ describe('header', () => {
     expect(screen.getByText('1 current listing')).toBeOnTheScreen();
   });
 
+  it('lists every red flag when the level is pressed', async () => {
+    const redFlags = [
+      { dimension: 'dishonest_debtors', level: 'high', text: { en: 'Listed' } },
+      {
+        dimension: 'abnormal_operations',
+        level: 'medium',
+        text: { en: 'Unreachable' },
+      },
+    ];
+    await renderProfile({ risk: createRisk({ level: 'high', redFlags }) });
+    fireEvent.press(screen.getByText('High risk'));
+    expect(screen.getByText('Unreachable')).toBeOnTheScreen();
+  });
+
+  it("shows the head office's level beside a branch's own", async () => {
+    const headOffice = {
+      name: '砚川新材料',
+      creditCode: LINKED_CREDIT_CODE,
+      riskLevel: 'high',
+    };
+    await renderProfile({ isBranch: true, headOffice });
+    expect(screen.getByText('Head office: High risk')).toBeOnTheScreen();
+  });
+
   it('names the unchecked and stale inputs of an incomplete level', async () => {
     const components = [
       createScoreComponent('administrative_penalties', {

@@ -32,10 +32,12 @@ export function ProfileHero({
   const { getLabel } = useFormatters();
   const { creditCode, hasStatusWarning, name, risk, status, statusText } =
     profile;
+  const headOfficeLevel = profile.headOffice?.riskLevel;
+  // The tag already stands for the standard Chinese wording of its status.
   const showsSourceWording =
     Boolean(statusText) &&
     !hasStatusWarning &&
-    statusText !== t(`common:companyStatus.${status}`);
+    statusText !== t(`common:companyStatus.${status}`, { lng: 'zh' });
 
   return (
     <View onLayout={onLayout} style={styles.hero}>
@@ -76,14 +78,24 @@ export function ProfileHero({
           style={styles.level}
         >
           <RiskLevelTag level={risk.level} style={styles.levelTag} />
-          <AppText
-            variant="caption"
-            color="heroText"
-            numberOfLines={3}
-            style={styles.reason}
-          >
-            {describeRiskReason(risk, t, getLabel)}
-          </AppText>
+          <View style={styles.reason}>
+            <AppText variant="caption" color="heroText" numberOfLines={3}>
+              {describeRiskReason(risk, t, getLabel)}
+            </AppText>
+            {profile.isBranch && (
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color="heroTextBrand"
+              >
+                {t('headOffice.level', {
+                  level: headOfficeLevel
+                    ? t(`common:riskLevel.${headOfficeLevel}`)
+                    : t('common:notChecked'),
+                })}
+              </AppText>
+            )}
+          </View>
           <ChevronRight size={16} color={colors.heroTextSecondary} />
         </Touchable>
         <RiskBadges

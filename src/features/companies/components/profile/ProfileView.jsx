@@ -41,7 +41,13 @@ export function ProfileView({
     tabs.scrollRequest,
   );
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [isRiskExpanded, setIsRiskExpanded] = useState(false);
   const isCached = cachedAt !== null;
+
+  function openRiskAssessment() {
+    setIsRiskExpanded(true);
+    tabs.jumpToTab('risk');
+  }
 
   function selectTab(tab) {
     tabs.setTab(tab);
@@ -82,7 +88,7 @@ export function ProfileView({
         <ProfileHero
           profile={profile}
           dimensions={dimensions}
-          onOpenRisk={() => tabs.jumpToTab('risk')}
+          onOpenRisk={openRiskAssessment}
           onOpenDimension={tabs.jumpToDimension}
           onLayout={scroll.onHeroLayout}
         />
@@ -104,6 +110,8 @@ export function ProfileView({
           {tabs.tab === 'risk' && (
             <RiskAssessmentCard
               risk={profile.risk}
+              isExpanded={isRiskExpanded}
+              onToggle={() => setIsRiskExpanded(!isRiskExpanded)}
               dimensions={dimensions}
               onOpenDimension={tabs.jumpToDimension}
             />

@@ -1,10 +1,12 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Card, Notice, Touchable } from '../../../../components';
+import { AppText, Card, Notice, Tag, Touchable } from '../../../../components';
 import { useStyles, useTheme } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
 import { findDimension } from '../../dimensions';
@@ -42,43 +44,62 @@ function CoverageGaps({ gaps, dimensions }) {
     <Notice
       tone="neutral"
       icon={CircleDashed}
-      title={lines.join('\n')}
-      message={t('risk.gapExplanation')}
+      title={t('risk.gapExplanation')}
+      message={lines.join('\n')}
       style={styles.gaps}
     />
   );
 }
 
-/** The reasons for the risk level: score, red flags and coverage gaps. */
-export function RiskAssessmentCard({ risk, dimensions, onOpenDimension }) {
+/** The reasons for the risk level. Coverage gaps stay visible while collapsed. */
+export function RiskAssessmentCard({
+  risk,
+  dimensions,
+  isExpanded,
+  onToggle,
+  onOpenDimension,
+}) {
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const { litigationRoles, redFlags } = risk;
   const gaps = listCoverageGaps(risk);
-  const hasLitigation = Object.values(risk.litigationRoles).some(
-    count => count > 0,
-  );
+  const hasLitigation = Object.values(litigationRoles).some(count => count > 0);
+  const hasDetails = hasLitigation || redFlags.length > 0;
+  const Header = hasDetails ? Touchable : View;
+  const toggleProps = hasDetails && {
+    'aria-expanded': isExpanded,
+    onPress: onToggle,
+  };
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
     <Card padded={false} style={styles.card}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="subheading">
-          {t('risk.title')}
+      <Header style={styles.header} {...toggleProps}>
+        <View style={styles.summary}>
+          <AppText variant="bodyStrong">{describeScore(risk, t)}</AppText>
+          {redFlags.length > 0 && (
+            <Tag
+              icon={Flag}
+              tone={redFlags[0].level}
+              label={t('risk.flagCount', { count: redFlags.length })}
+            />
+          )}
+        </View>
+        {hasDetails && <Chevron size={18} color={colors.textSecondary} />}
+      </Header>
+      {isExpanded && hasLitigation && (
+        <AppText variant="caption" color="textSecondary" style={styles.roles}>
+          {t('risk.litigationRoles', litigationRoles)}
         </AppText>
-        <AppText variant="bodySmall" color="textSecondary">
-          {describeScore(risk, t)}
-        </AppText>
-        {hasLitigation && (
-          <AppText variant="caption" color="textSecondary">
-            {t('risk.litigationRoles', risk.litigationRoles)}
-          </AppText>
-        )}
-      </View>
-      {risk.redFlags.map(flag => (
-        <RedFlagRow
-          key={`${flag.dimension}/${flag.level}`}
-          flag={flag}
-          onPress={onOpenDimension}
-        />
-      ))}
+      )}
+      {isExpanded &&
+        redFlags.map(flag => (
+          <RedFlagRow
+            key={flag.dimension}
+            flag={flag}
+            onPress={onOpenDimension}
+          />
+        ))}
       {gaps.length > 0 && <CoverageGaps gaps={gaps} dimensions={dimensions} />}
     </Card>
   );

@@ -1,6 +1,20 @@
 export const createStyles = ({ colors, sizes, spacing }) => ({
   card: { paddingHorizontal: spacing.card },
-  header: { gap: 2, paddingVertical: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  roles: { marginBottom: 10 },
   flag: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,6 @@ export const createStyles = ({ spacing }) => ({
     paddingVertical: spacing.md,
   },
   inline: { flexDirection: 'row', alignItems: 'center' },
-  label: { width: '34%' },
+  label: { width: '38%' },
   value: { flex: 1 },
 });

@@ -28,7 +28,7 @@ export function RecordPreview({
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const { getLabel } = useFormatters();
+  const { getLabel, language } = useFormatters();
   const { openCompany, openRecord } = useCompanyNavigation(company, cachedAt);
   const linkedCreditCode = getLinkedCreditCode(
     record,
@@ -65,7 +65,7 @@ export function RecordPreview({
             <AppText
               variant="bodySmall"
               color="textSecondary"
-              style={styles.label}
+              style={language === 'zh' ? styles.narrowLabel : styles.label}
             >
               {getLabel(field.label)}
             </AppText>
