@@ -144,6 +144,17 @@ describe('requesting a code', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  test('clears the error when the method changes', async () => {
+    await renderSignIn({
+      'POST /auth/code': createErrorResponse(503, 'delivery_failed'),
+    });
+    await submitPhone('13800138000');
+    await screen.findByRole('alert');
+    await userEvent.press(screen.getByRole('radio', { name: 'E-mail' }));
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('reuses the pending code when the address is unchanged', async () => {
     const { server } = await renderCodeStep();
     await pressButton(/Change/);

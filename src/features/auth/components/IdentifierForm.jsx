@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getCountryByCca2 } from 'react-native-international-phone-number';
@@ -33,6 +33,12 @@ export function IdentifierForm({ method, onCodeSent }) {
   const country = useController({ control, name: 'country' });
   const { field, fieldState } = method === 'email' ? email : phone;
 
+  const clearRequestError = () => codeRequest.error && codeRequest.reset();
+  const handleMethodChange = useEffectEvent(clearRequestError);
+  useEffect(() => {
+    handleMethodChange();
+  }, [method]);
+
   async function requestCode({ identifier }) {
     // After "Change" with the same identifier, the previous code still applies.
     const lastDelivery = lastDeliveryRef.current;
@@ -52,7 +58,7 @@ export function IdentifierForm({ method, onCodeSent }) {
   }
 
   function changeValue(text) {
-    if (codeRequest.error) codeRequest.reset();
+    clearRequestError();
     field.onChange(text);
   }
 

@@ -8,6 +8,7 @@ import { AppText, FieldError } from '../../../components';
 import { createStyles as createInputStyles } from '../../../components/inputs/InputBox.styles';
 import { useStyles, useTheme } from '../../../theme';
 import { createRegionListStyles, createStyles } from './PhoneField.styles';
+import { RegionRow } from './RegionRow';
 
 const POPULAR_REGIONS = ['CN', 'HK', 'MO', 'TW'];
 const LIBRARY_LANGUAGES = { en: 'eng', zh: 'zho-Hans' };
@@ -29,6 +30,7 @@ export function PhoneField({
   const inputStyles = useStyles(createInputStyles);
   const regionListStyles = useStyles(createRegionListStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const libraryLanguage = LIBRARY_LANGUAGES[i18n.language];
 
   return (
     <View style={styles.field}>
@@ -50,7 +52,7 @@ export function PhoneField({
         accessibilityLabelCountriesButton={t('phone.region', {
           callingCode: country.idd.root,
         })}
-        language={LIBRARY_LANGUAGES[i18n.language]}
+        language={libraryLanguage}
         theme={isDark ? 'dark' : 'light'}
         popularCountries={POPULAR_REGIONS}
         modalPopularCountriesTitle={t('phone.popularRegions')}
@@ -61,6 +63,9 @@ export function PhoneField({
         showModalAlphabetFilter={false}
         showModalCloseButton
         modalStyles={regionListStyles}
+        modalCountryItemComponent={item => (
+          <RegionRow country={item} libraryLanguage={libraryLanguage} />
+        )}
         customFlag={renderNoFlag}
         customCaret={() => (
           <ChevronDown size={16} color={colors.textSecondary} />

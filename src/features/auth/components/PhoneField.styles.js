@@ -16,12 +16,7 @@ export const createStyles = ({ colors, spacing, typography }) => ({
   input: { height: 'auto' },
 });
 
-export const createRegionListStyles = ({
-  colors,
-  radii,
-  sizes,
-  typography,
-}) => ({
+export const createRegionListStyles = ({ colors, radii, typography }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   content: { backgroundColor: colors.backgroundCard },
   searchInput: {
@@ -38,22 +33,6 @@ export const createRegionListStyles = ({
   sectionTitle: {
     fontSize: typography.label.fontSize,
     color: colors.textSecondary,
-  },
-  countryItem: {
-    minHeight: sizes.control,
-    marginBottom: 0,
-    paddingHorizontal: 0,
-    borderWidth: 0,
-    borderBottomWidth: 1,
-    borderRadius: 0,
-    borderColor: colors.borderDefault,
-    backgroundColor: colors.backgroundCard,
-  },
-  countryInfo: { flex: 1 },
-  callingCode: { color: colors.textSecondary },
-  countryName: {
-    fontSize: typography.bodyLarge.fontSize,
-    color: colors.textPrimary,
   },
   countryNotFoundMessage: { color: colors.textSecondary },
 });
