@@ -113,6 +113,22 @@ test('a match outside the name shows its reason', async () => {
   expect(await screen.findByText('Shareholder: 陆晚舟')).toBeOnTheScreen();
 });
 
+test('several matches by person carry a warning about namesakes', async () => {
+  const match = {
+    kind: 'officer',
+    segments: [{ text: '王伟', isMatch: true }],
+  };
+  await renderSearch(
+    createPage(
+      ['A', 'B'].map(creditCode =>
+        createCompany('澜屿', { creditCode, match }),
+      ),
+    ),
+  );
+  await submitQuery('王伟');
+  expect(await screen.findByText(/may be different people/)).toBeOnTheScreen();
+});
+
 test('a slow earlier response does not replace a later one', async () => {
   let resolveSlowResponse;
   const slowResponse = new Promise(resolve => {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../../components';
 import { useStyles } from '../../../theme';
-import { getMatchIcon } from '../matchIcons';
+import { getMatchIcon } from '../matchKinds';
 import { ClearableSectionTitle } from './ClearableSectionTitle';
 import { createStyles } from './RecentSearches.styles';
 

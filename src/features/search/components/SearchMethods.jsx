@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../components';
-import { getMatchIcon } from '../matchIcons';
+import { getMatchIcon } from '../matchKinds';
 
 const METHOD_TONES = {
   name: 'info',

@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import { getErrorMessage } from '../../../i18n';
 import { useStyles } from '../../../theme';
+import { isPersonMatch } from '../matchKinds';
 import { SearchResultCard } from './SearchResultCard';
 import { createStyles } from './SearchResults.styles';
 
@@ -41,6 +42,8 @@ export function SearchResults({ query, search, isOnline, onSelect }) {
   const { t } = useTranslation('search');
   const styles = useStyles(createStyles);
   const count = search.items.length;
+  const hasNamesakes =
+    search.items.filter(({ match }) => isPersonMatch(match.kind)).length > 1;
 
   const header = (
     <>
@@ -72,6 +75,9 @@ export function SearchResults({ query, search, isOnline, onSelect }) {
           </AppText>
         )}
       </View>
+      {hasNamesakes && (
+        <Notice message={t('results.namesakes')} style={styles.notice} />
+      )}
     </>
   );
 

@@ -8,5 +8,6 @@ export const createStyles = ({ spacing }) => ({
     paddingTop: spacing.md,
     paddingBottom: 10,
   },
+  notice: { marginBottom: spacing.sm },
   count: { flex: 1 },
 });
