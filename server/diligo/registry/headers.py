@@ -141,15 +141,16 @@ def _split_header(header: str) -> tuple[str, str]:
 
 @cache
 def _get_aliases(dimension_key: str) -> dict[str, tuple[int, str]]:
-    """Return the priority and the key of each normalized header. A field's own label wins."""
+    """Return the priority and the key of each normalized header. An earlier group wins."""
     fields = get_imported_dimensions()[dimension_key].fields
     data = _load_alias_data()
     groups = [
-        {key: [field.zh, field.en] for key, field in fields.items()},
+        {key: [field.zh] for key, field in fields.items()},
         data["dimensions"].get(dimension_key, {}),
         data["attributes"].get(dimension_key, {}),
         data["company"],
         {key: headers for key, headers in data["fields"].items() if key in fields},
+        {key: [field.en] for key, field in fields.items()},
     ]
     aliases: dict[str, tuple[int, str]] = {}
     for group in groups:

@@ -22,11 +22,12 @@ from diligo.registry.inputs import InputTable, convert_mappings, open_tables
 from diligo.registry.models import RunStatus
 from diligo.registry.options import REGISTRATION_DIMENSION, ImportOptions
 from diligo.registry.pending import attach_pending_rows
+from diligo.registry.repeats import compute_input_digest, count_repeated_rows
 from diligo.registry.rows import InputRow
 from diligo.registry.runs import Run, finish_run, hold_import_lock, start_run
 from diligo.registry.snapshots import apply_removals, stage_removals
 from diligo.registry.staging import Staging
-from diligo.registry.summary import ImportListener, ImportSummary
+from diligo.registry.summary import ImportListener, ImportSummary, Outcome
 from diligo.registry.validation import stage_rows
 
 
@@ -66,6 +67,10 @@ def import_files(
             )
             headers = chain.from_iterable(table.layout.unknown_headers for table in run_tables)
             summary.unknown_headers = list(dict.fromkeys(headers))
+            # A covered company may have arrived since an identical run.
+            if not options.covered_companies:
+                run_paths = [table.path for table in run_tables]
+                summary.input_digest = compute_input_digest(run_paths, options)
             while sheet_errors:
                 summary.add_warning(f"a sheet was skipped: {sheet_errors.pop()}")
             rows = chain.from_iterable(table.read_rows() for table in run_tables)
@@ -107,9 +112,12 @@ def _execute_run(
     )
     run.commit(connection)
     try:
-        with closing(Staging()) as staging:
-            stage_rows(connection, rows, staging, summary)
-            _apply_run(connection, run, options, staging, summary)
+        if row_count := count_repeated_rows(connection, run, summary):
+            summary.row_count = summary.outcomes[Outcome.UNCHANGED] = row_count
+        else:
+            with closing(Staging()) as staging:
+                stage_rows(connection, rows, staging, summary)
+                _apply_run(connection, run, options, staging, summary)
     except Exception as error:
         connection.rollback()
         status = RunStatus.REFUSED if isinstance(error, ImportRefusedError) else RunStatus.FAILED

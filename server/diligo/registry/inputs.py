@@ -21,6 +21,7 @@ from diligo.registry.summary import Origin
 class InputTable:
     """A sheet whose header was recognized."""
 
+    path: Path
     sheet: Sheet
     layout: Layout
     modified_on: date
@@ -44,7 +45,8 @@ def open_tables(path: Path, dimension_key: str | None) -> tuple[list[InputTable]
         modified_on = get_calendar_date(datetime.fromtimestamp(path.stat().st_mtime, UTC))
         for sheet in sheets:
             try:
-                tables.append(InputTable(sheet, find_layout(sheet, dimension_key), modified_on))
+                layout = find_layout(sheet, dimension_key)
+                tables.append(InputTable(path, sheet, layout, modified_on))
             except ImportRefusedError as error:
                 sheet_errors.append(str(error))
     except UnreadableFileError as error:

@@ -34,6 +34,8 @@ class ImportRun(Table, table=True):
     dimension: str = Field(sa_type=create_ascii_type(48))
     as_of: date
     is_snapshot: bool
+    # A hash of the run's files and options.
+    input_digest: str | None = Field(default=None, sa_type=create_ascii_type(32))
     status: RunStatus = Field(sa_type=create_enum_type(RunStatus), index=True)
     # Companies with a greater id were created by this run, which logs no changes for them.
     last_company_id: int

@@ -48,6 +48,8 @@ def parse_row(row: InputRow) -> ParsedRow:
     payload = _parse_fields(row, dimension.fields)
     if not payload:
         raise InvalidValueError(f"the row has no value in any field of {dimension.key}")
+    if dimension.is_whole_list and dimension.title_field not in payload:
+        raise InvalidValueError(f"{dimension.title_field} is blank")
     if dimension.key == REGISTRATION_DIMENSION:
         attributes = _parse_company_attributes(row.cells)
     else:

@@ -30,6 +30,7 @@ class Run:
     is_snapshot: bool
     # The source has a newer snapshot, so a record that it lacks is no longer published.
     precedes_snapshot: bool
+    is_continued: bool
     is_dry_run: bool
 
     @property
@@ -98,6 +99,7 @@ def start_run(
         precedes_snapshot=has_newer_snapshot(
             connection, source_id, summary.dimension, summary.as_of
         ),
+        is_continued=bool(previous_run and previous_run.id == run_id),
         is_dry_run=is_dry_run,
     )
 
@@ -109,7 +111,11 @@ def finish_run(
     status: RunStatus,
     error: str | None = None,
 ) -> None:
-    values = {"status": status, "counts": summary.get_counts(), "error": error}
+    values: dict[str, object] = {"status": status, "counts": summary.get_counts(), "error": error}
+    values["input_digest"] = summary.input_digest
+    if run.is_continued:
+        # The counts omit what the run changed before its interruption.
+        values["counts"] = summary.get_counts() | {"continued": 1}
     connection.execute(sa.update(ImportRun).filter_by(id=run.id).values(values))
     run.commit(connection)
 

@@ -45,6 +45,8 @@ class ImportSummary:
     source: str
     as_of: date
     listener: ImportListener = field(default_factory=ImportListener, repr=False)
+    # None for a run that is never treated as a repeat.
+    input_digest: str | None = None
     row_count: int = 0
     outcomes: Counter[Outcome] = field(default_factory=Counter)
     removed_count: int = 0

@@ -213,6 +213,11 @@ def upgrade() -> None:
         sa.Column("as_of", sa.Date(), nullable=False),
         sa.Column("is_snapshot", sa.Boolean(), nullable=False),
         sa.Column(
+            "input_digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column(
             "status",
             sa.Enum(
                 "running",
