@@ -35,8 +35,8 @@ class Column:
 @dataclass(frozen=True)
 class Row:
     cells: list[Text]
-    # Text below the cells, from the second column to the table's right edge.
-    detail: str = ""
+    # Labelled values below the cells, from the second column to the table's right edge.
+    details: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True)

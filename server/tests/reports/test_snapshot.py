@@ -1,7 +1,13 @@
 from datetime import timedelta
 
 from tests.constants import TODAY
-from tests.factories import SCORE_INPUTS, cover_company, insert_record, insert_records
+from tests.factories import (
+    SCORE_INPUTS,
+    cover_company,
+    insert_company,
+    insert_record,
+    insert_records,
+)
 
 
 def get_dimensions(report):
@@ -75,3 +81,12 @@ def test_a_report_lists_800_records_with_risk_first(session, company, create_rep
 
     assert sum(len(item["records"]) for item in dimensions.values()) == 800
     assert len(dimensions["officers"]["records"]) == 1
+
+
+def test_the_summary_names_the_red_flags(session, create_report):
+    company = insert_company(session, status_text="吊销")
+    insert_records(session, company, "dishonest_debtors", 2)
+
+    summary = create_report(companyCode=company.credit_code)["snapshot"]["summary"]["en"]
+
+    assert "business licence revoked, dishonest-debtor listings (2)." in summary

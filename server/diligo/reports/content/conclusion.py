@@ -1,10 +1,11 @@
 """The few sentences that explain a report's risk level."""
 
-from diligo.companies.schemas import HeadOffice, RiskAssessment
+from diligo.companies.catalogue import get_catalogue
+from diligo.companies.schemas import HeadOffice, RedFlag, RiskAssessment
 from diligo.reports.content.translations import Translator
 from diligo.schemas import LocalizedText
 
-MAX_NAMED_FLAG_COUNT = 2
+MAX_NAMED_FLAG_COUNT = 3
 
 
 def write_conclusion(
@@ -26,10 +27,7 @@ def _write_sentences(
     sentences = []
     gap_count = sum(component.coverage_state != "current" for component in risk.components)
     if risk.red_flags:
-        flags = [translator.get_label(flag.text) for flag in risk.red_flags[:MAX_NAMED_FLAG_COUNT]]
-        if other_count := len(risk.red_flags) - len(flags):
-            flags.append(translator.get_text("summary.more_flags", count=other_count))
-        sentences.append(translator.get_text("summary.flags", flags=translator.join_clauses(flags)))
+        sentences.append(_describe_red_flags(risk.red_flags, translator))
     elif risk.score > 0:
         largest = max(risk.components, key=lambda component: component.points)
         sentences.append(
@@ -49,3 +47,18 @@ def _write_sentences(
     if head_office:
         sentences.append(translator.get_text("summary.branch", name=head_office.name))
     return translator.join_sentences(sentences)
+
+
+def _describe_red_flags(red_flags: list[RedFlag], translator: Translator) -> str:
+    names = []
+    for flag in red_flags[:MAX_NAMED_FLAG_COUNT]:
+        dimension = get_catalogue()[flag.dimension]
+        if dimension.red_flag_level is None:
+            name = translator.get_label(flag.text)
+        else:
+            label = translator.get_label(dimension.label)
+            name = translator.get_text("summary.flag", label=label, count=flag.record_count)
+        names.append(name.lower())
+    other_count = len(red_flags) - len(names)
+    key = "summary.many_flags" if other_count else "summary.flags"
+    return translator.get_text(key, flags=translator.join_items(names), count=other_count)

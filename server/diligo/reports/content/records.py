@@ -10,6 +10,8 @@ from diligo.reports.schemas import ReportDimension
 MAX_COLUMN_COUNT = 6
 # A field whose values are longer on average goes below the row, where it has the full width.
 MAX_CELL_LENGTH = 28
+# A single record with values no longer than this is shown in two columns.
+MAX_PAIRED_VALUE_LENGTH = 13
 NUMERIC_TYPES = ("money", "integer", "percent")
 
 
@@ -26,28 +28,37 @@ def build_record_blocks(dimension: ReportDimension, translator: Translator) -> l
         qualifier = translator.get_text("coverage.stale")
         source_note = translator.get_text("qualified_value", value=source_note, qualifier=qualifier)
     content = (
-        FactList(_list_facts(records[0], dimension.fields, main_source, translator))
+        _build_fact_list(_list_facts(records[0], dimension.fields, main_source, translator))
         if len(records) == 1
         else _build_table(dimension, main_source, translator)
     )
     return [Paragraph(Text(source_note, "muted"), is_small=True), content]
 
 
+def _build_fact_list(facts: list[Fact]) -> FactList:
+    if all(len(fact.value.value) <= MAX_PAIRED_VALUE_LENGTH for fact in facts):
+        return FactList(facts, column_count=2, label_ratio=0.48)
+    return FactList(facts)
+
+
 def _build_table(dimension: ReportDimension, main_source: str, translator: Translator) -> Table:
     column_fields = _select_column_fields(dimension)
     detail_fields = [field for field in dimension.fields if field not in column_fields]
     columns = [Column(translator.get_text("records.number"))] + [
-        Column(translator.get_label(field.label), field.type in NUMERIC_TYPES)
+        Column(
+            translator.get_label(field.label),
+            is_numeric=field.type in NUMERIC_TYPES and field.key != dimension.title_field,
+        )
         for field in column_fields
     ]
     rows = []
     for number, record in enumerate(dimension.records, start=1):
         cells = [Text(_format_value(record, field, translator)) for field in column_fields]
-        detail = translator.join_clauses(
+        details = tuple(
             translator.get_text("labelled_value", label=fact.label, value=fact.value.value)
             for fact in _list_facts(record, detail_fields, main_source, translator)
         )
-        rows.append(Row([Text(str(number), "muted"), *cells], detail))
+        rows.append(Row([Text(str(number), "muted"), *cells], details))
     return Table(columns, rows)
 
 
@@ -56,9 +67,7 @@ def _select_column_fields(dimension: ReportDimension) -> list[FieldDescription]:
     payloads = [record.payload for record in dimension.records]
     candidates = []
     for field in dimension.fields:
-        values = [
-            item.payload[field.key] for item in dimension.records if field.key in item.payload
-        ]
+        values = [payload[field.key] for payload in payloads if field.key in payload]
         text_length = sum(len(value) for value in values if isinstance(value, str))
         is_short = text_length <= MAX_CELL_LENGTH * len(values)
         if field.key == dimension.title_field or (values and is_short):

@@ -1,5 +1,4 @@
 separator.item: {en: ", ", zh: 、}
-separator.clause: {en: "; ", zh: ；}
 separator.sentence: {en: " ", zh: ""}
 labelled_value: {en: "{label}: {value}", zh: "{label}：{value}"}
 qualified_value: {en: "{value} ({qualifier})", zh: "{value}（{qualifier}）"}
@@ -62,8 +61,13 @@ summary.no_red_flags: {en: No red flags in the records that were checked., zh: �
 summary.red_flags_unknown:
   en: Some risk records were not checked or are out of date, so red flags cannot be ruled out.
   zh: 部分风险信息未核查或数据已过期，无法排除重大风险事项。
-summary.flags: {en: "Red flags: {flags}.", zh: "重大风险提示：{flags}。"}
-summary.more_flags: {en: "{count} more", zh: "另有 {count} 项"}
+summary.flag: {en: "{label} ({count:,})", zh: "{label} {count:,} 条"}
+summary.flags:
+  en: "Red flags to verify before extending credit: {flags}."
+  zh: "存在重大风险事项：{flags}。请在授信前核实。"
+summary.many_flags:
+  en: "Red flags to verify before extending credit: {flags} and {count} more."
+  zh: "存在重大风险事项：{flags}，另有 {count} 项。请在授信前核实。"
 summary.largest_input:
   en: "Largest part of the score: {label} ({count} × {weight})."
   zh: "评分主要来自{label}（{count} 条，每条 {weight} 分）。"

@@ -34,9 +34,6 @@ class Translator:
     def join_items(self, items: Iterable[str]) -> str:
         return self.get_text("separator.item").join(items)
 
-    def join_clauses(self, clauses: Iterable[str]) -> str:
-        return self.get_text("separator.clause").join(clauses)
-
     def join_sentences(self, sentences: Iterable[str]) -> str:
         return self.get_text("separator.sentence").join(sentences)
 

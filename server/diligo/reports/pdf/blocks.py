@@ -3,15 +3,15 @@
 from itertools import accumulate
 
 from diligo.reports.document import FactList, Heading, Paragraph, Table, Text
-from diligo.reports.pdf.grid import Cell, GridRow, TextGrid, lay_out_cells
+from diligo.reports.pdf.grid import Cell, GridRow, Line, TextGrid, TextRun, lay_out_cells
 from diligo.reports.pdf.theme import CONTENT_WIDTH, GREY, LIGHT_NAVY, TEXT_COLORS, WHITE
-from diligo.reports.pdf.typography import TextStyle, measure_text
+from diligo.reports.pdf.typography import TextStyle, measure_text, wrap_text
 
 CELL_PADDING = 5
 TABLE_FONT_SIZE = 8
 TABLE_LEADING = 11.5
 FACT_FONT_SIZE = 8.5
-FACT_GUTTER = 14
+GUTTER = 14
 
 HEADER_STYLE = TextStyle(TABLE_FONT_SIZE, WHITE, is_bold=True)
 DETAIL_STYLE = TextStyle(7.5, GREY)
@@ -39,7 +39,7 @@ def lay_out_paragraph(paragraph: Paragraph) -> TextGrid:
 def lay_out_facts(fact_list: FactList) -> TextGrid:
     column_width = CONTENT_WIDTH / fact_list.column_count
     label_width = column_width * fact_list.label_ratio
-    value_width = column_width - label_width - FACT_GUTTER
+    value_width = column_width - label_width - GUTTER
     label_style = TextStyle(FACT_FONT_SIZE, GREY)
     rows = [GridRow([], leading=1, padding=1, has_rule=True)]
     for start in range(0, len(fact_list.facts), fact_list.column_count):
@@ -56,11 +56,15 @@ def lay_out_facts(fact_list: FactList) -> TextGrid:
 
 
 def lay_out_table(table: Table) -> TextGrid:
-    widths = _compute_column_widths(table)
+    content_widths = _measure_columns(table)
+    widths = _fit_columns(content_widths)
     offsets = list(accumulate(widths, initial=CELL_PADDING))
 
     def create_cell(index: int, text: str, style: TextStyle) -> Cell:
-        width = widths[index] - 2 * CELL_PADDING
+        # Spare width follows a column's content, which keeps numbers clear of the next column.
+        is_last = index == len(widths) - 1
+        width = widths[index] if is_last else min(widths[index], content_widths[index])
+        width -= 2 * CELL_PADDING
         return Cell(text, style, offsets[index], width, table.columns[index].is_numeric)
 
     header_lines = lay_out_cells(
@@ -72,28 +76,46 @@ def lay_out_table(table: Table) -> TextGrid:
             create_cell(index, text.value, get_text_style(text, TABLE_FONT_SIZE))
             for index, text in enumerate(row.cells)
         ]
-        detail = Cell(row.detail, DETAIL_STYLE, offsets[1], CONTENT_WIDTH - offsets[1])
-        lines = lay_out_cells(cells) + lay_out_cells([detail])
+        lines = lay_out_cells(cells) + _lay_out_details(row.details, offsets[1])
         rows.append(GridRow(lines, TABLE_LEADING, padding=4, has_rule=True))
     return TextGrid(rows, GridRow(header_lines, TABLE_LEADING, padding=4, fill_color=LIGHT_NAVY))
 
 
-def _compute_column_widths(table: Table) -> list[float]:
-    """Give narrow columns the width of their content, and share the rest among the others."""
-    content_widths = []
+def _lay_out_details(details: tuple[str, ...], left: float) -> list[Line]:
+    """Put details side by side; one that does not fit starts a new line."""
+    lines: list[Line] = []
+    x = CONTENT_WIDTH
+    for detail in details:
+        for index, text in enumerate(wrap_text(detail, DETAIL_STYLE, CONTENT_WIDTH - left)):
+            width = measure_text(text, DETAIL_STYLE)
+            if index > 0 or x + width > CONTENT_WIDTH:
+                lines.append([])
+                x = left
+            lines[-1].append(TextRun(x, text, DETAIL_STYLE))
+            x += width + GUTTER
+    return lines
+
+
+def _measure_columns(table: Table) -> list[float]:
+    """Return each column's content width. Labels wrap if the table would otherwise be too wide."""
+    full_widths, narrow_widths = [], []
+    padding = 2 * CELL_PADDING + 1
     for index, column in enumerate(table.columns):
-        cell_widths = [
+        cell_width = max(
             measure_text(text.value, get_text_style(text, TABLE_FONT_SIZE))
             for text in {row.cells[index] for row in table.rows}
-        ]
-        widest = max([measure_text(column.label, HEADER_STYLE), *cell_widths])
-        content_widths.append(widest + 2 * CELL_PADDING + 1)
+        )
+        word_width = max(measure_text(word, HEADER_STYLE) for word in column.label.split())
+        full_widths.append(max(cell_width, measure_text(column.label, HEADER_STYLE)) + padding)
+        narrow_widths.append(max(cell_width, word_width) + padding)
+    return full_widths if sum(full_widths) <= CONTENT_WIDTH else narrow_widths
 
-    spare_width = CONTENT_WIDTH - sum(content_widths)
-    if spare_width >= 0:
-        # The first column, which numbers or names the rows, stays as narrow as its content.
-        share = spare_width / (len(content_widths) - 1)
-        return [content_widths[0], *(width + share for width in content_widths[1:])]
+
+def _fit_columns(content_widths: list[float]) -> list[float]:
+    """Stretch the columns in proportion, or narrow the widest ones, to fill CONTENT_WIDTH."""
+    scale = CONTENT_WIDTH / sum(content_widths)
+    if scale >= 1:
+        return [width * scale for width in content_widths]
 
     remaining_width = CONTENT_WIDTH
     width_limit = remaining_width

@@ -4,6 +4,7 @@ A page number is a PDF form, which the contents refer to before the page defines
 one layout pass, where reportlab's TableOfContents takes two or more.
 """
 
+import math
 from dataclasses import dataclass
 
 from reportlab.pdfgen.canvas import Canvas
@@ -14,13 +15,14 @@ from diligo.reports.pdf.typography import TextStyle, measure_text
 
 NUMBER_STYLE = TextStyle(9, GREY)
 CONTENTS_INDENT = 24
+CONTENTS_LEADING = 15
 
 
-def define_number_form(canvas: Canvas, name: str, number: int) -> None:
-    """Define a form that draws number to the left of its origin."""
-    canvas.beginForm(name, lowerx=-50, lowery=-5, upperx=5, uppery=15)
+def define_number_form(canvas: Canvas, name: str, text: str) -> None:
+    """Define a form that draws text to the left of its origin."""
+    canvas.beginForm(name, lowerx=-80, lowery=-5, upperx=5, uppery=15)
     NUMBER_STYLE.apply_to(canvas)
-    canvas.drawRightString(0, 0, str(number))
+    canvas.drawRightString(0, 0, text)
     canvas.endForm()
 
 
@@ -73,23 +75,48 @@ class ChapterTitle(Flowable):
         canvas.rect(0, 11, 36, 2.5, stroke=0, fill=1)
 
 
-class ContentsEntry(Flowable):
-    def __init__(self, destination: Destination) -> None:
+class ContentsChapter(Flowable):
+    """A chapter's entry in the contents, with its headings below it in two columns."""
+
+    def __init__(self, chapter: Destination, headings: list[Destination]) -> None:
         super().__init__()
-        self._destination = destination
+        self._chapter = chapter
+        self._headings = headings
+        self._row_count = math.ceil(len(headings) / 2)
         self.width = CONTENT_WIDTH
-        self.height = 26 if destination.level == 0 else 15
+        self.height = 32 + self._row_count * CONTENTS_LEADING
 
     def draw(self) -> None:
-        canvas, destination = self.canv, self._destination
-        style = TextStyle(11, is_bold=True) if destination.level == 0 else TextStyle(9, GREY)
-        TextStyle(11, DARK_GOLD, is_bold=True).apply_to(canvas)
-        canvas.drawString(0, 4, destination.number)
+        baseline = self.height - 24
+        TextStyle(11, DARK_GOLD, is_bold=True).apply_to(self.canv)
+        self.canv.drawString(0, baseline, self._chapter.number)
+        chapter_style = TextStyle(11, is_bold=True)
+        self._draw_entry(self._chapter, chapter_style, CONTENTS_INDENT, self.width, baseline)
+        column_width = self.width / 2
+        for index, heading in enumerate(self._headings):
+            column, row = divmod(index, self._row_count)
+            left, right = column * column_width + CONTENTS_INDENT, (column + 1) * column_width
+            y = baseline - 3 - (row + 1) * CONTENTS_LEADING
+            self._draw_entry(heading, NUMBER_STYLE, left, right, y)
+
+    def _draw_entry(
+        self, destination: Destination, style: TextStyle, left: float, right: float, y: float
+    ) -> None:
+        canvas = self.canv
         style.apply_to(canvas)
-        canvas.drawString(CONTENTS_INDENT, 4, destination.title)
+        canvas.drawString(left, y, destination.title)
         canvas.setStrokeColor(RULE)
         canvas.setDash(1, 2)
-        leader_x = CONTENTS_INDENT + measure_text(destination.title, style) + 8
-        canvas.line(leader_x, 4, self.width - 22, 4)
-        draw_form(canvas, destination.key, self.width, 4)
-        canvas.linkRect("", destination.key, (0, 0, self.width, 15), relative=1)
+        canvas.line(left + measure_text(destination.title, style) + 6, y, right - 18, y)
+        draw_form(canvas, destination.key, right, y)
+        canvas.linkRect("", destination.key, (left, y - 4, right, y + 11), relative=1)
+
+
+def lay_out_contents(destinations: list[Destination]) -> list[ContentsChapter]:
+    chapters: list[tuple[Destination, list[Destination]]] = []
+    for destination in destinations:
+        if destination.level == 0:
+            chapters.append((destination, []))
+        else:
+            chapters[-1][1].append(destination)
+    return [ContentsChapter(chapter, headings) for chapter, headings in chapters]

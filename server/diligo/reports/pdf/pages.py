@@ -4,7 +4,7 @@ from reportlab.pdfgen.canvas import Canvas
 
 from diligo.reports.document import Document, FactList, Paragraph, Text
 from diligo.reports.pdf.blocks import lay_out_facts, lay_out_paragraph
-from diligo.reports.pdf.navigation import NUMBER_STYLE, draw_form
+from diligo.reports.pdf.navigation import draw_form
 from diligo.reports.pdf.theme import (
     BOTTOM_MARGIN,
     CONTENT_WIDTH,
@@ -22,7 +22,7 @@ from diligo.reports.pdf.theme import (
 from diligo.reports.pdf.typography import TextStyle, truncate_text, wrap_text
 
 PRODUCT_NAME = "Diligo"
-PAGE_COUNT_FORM = "page_count"
+FOOTER_FORM = "footer_{}"
 COVER_BAND_BOTTOM = 360
 RIGHT_EDGE = PAGE_WIDTH - SIDE_MARGIN
 
@@ -69,9 +69,7 @@ def draw_header_and_footer(canvas: Canvas, document: Document) -> None:
 
     TextStyle(7.5, GREY).apply_to(canvas)
     canvas.drawString(SIDE_MARGIN, footer_y, document.footer)
-    NUMBER_STYLE.apply_to(canvas)
-    canvas.drawRightString(RIGHT_EDGE - 14, footer_y, f"{canvas.getPageNumber()} /")
-    draw_form(canvas, PAGE_COUNT_FORM, RIGHT_EDGE, footer_y)
+    draw_form(canvas, FOOTER_FORM.format(canvas.getPageNumber()), RIGHT_EDGE, footer_y)
 
 
 def _draw_logo(canvas: Canvas, x: float, y: float, size: float) -> None:

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from io import BytesIO
 from typing import assert_never
 
+from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import (
     BaseDocTemplate,
@@ -21,12 +22,12 @@ from diligo.reports.pdf import blocks, theme
 from diligo.reports.pdf.navigation import (
     Bookmark,
     ChapterTitle,
-    ContentsEntry,
     Destination,
     define_number_form,
+    lay_out_contents,
 )
 from diligo.reports.pdf.pages import (
-    PAGE_COUNT_FORM,
+    FOOTER_FORM,
     PRODUCT_NAME,
     draw_cover,
     draw_header_and_footer,
@@ -40,6 +41,9 @@ MIN_HEADING_HEIGHT = 150
 CHAPTER_SPACING = 30
 HEADING_SPACING = 16
 
+# ASCII85 encoding makes the file larger and is slow in pure Python.
+rl_config.useA85 = 0
+
 
 def render_pdf(document: Document) -> bytes:
     register_fonts()
@@ -48,8 +52,10 @@ def render_pdf(document: Document) -> bytes:
     class NumberedCanvas(Canvas):
         def save(self) -> None:
             page_count = self.getPageNumber() - 1
-            for name, number in {**page_numbers, PAGE_COUNT_FORM: page_count}.items():
-                define_number_form(self, name, number)
+            for name, number in page_numbers.items():
+                define_number_form(self, name, str(number))
+            for number in range(2, page_count + 1):
+                define_number_form(self, FOOTER_FORM.format(number), f"{number} / {page_count}")
             super().save()
 
     def decorate_page(canvas: Canvas, _template: BaseDocTemplate) -> None:
@@ -91,16 +97,18 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
 
     body: list[Flowable] = []
     for number, chapter in enumerate(document.chapters, start=1):
+        title = ChapterTitle(chapter.title, str(number))
+        flowables = [_lay_out_block(block) for block in chapter.blocks]
         if body:
-            body += _reserve_height(MIN_CHAPTER_HEIGHT, CHAPTER_SPACING)
-        body.append(create_bookmark(chapter.title, 0, str(number)))
-        body.append(ChapterTitle(chapter.title, str(number)))
+            opening_height = max(MIN_CHAPTER_HEIGHT, title.height + flowables[0].height)
+            body += _reserve_height(opening_height, CHAPTER_SPACING)
+        body += [create_bookmark(chapter.title, 0, str(number)), title]
         for index, block in enumerate(chapter.blocks):
             if isinstance(block, Heading):
                 body += _reserve_height(MIN_HEADING_HEIGHT, HEADING_SPACING if index else 0)
                 if block.is_in_contents:
                     body.append(create_bookmark(block.text, 1))
-            body.append(_lay_out_block(block))
+            body.append(flowables[index])
 
     return [
         PageBreak(),
@@ -108,7 +116,7 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
         KeepInFrame(theme.CONTENT_WIDTH, theme.CONTENT_HEIGHT, summary, mode="shrink"),
         PageBreak(),
         ChapterTitle(document.contents_title),
-        *map(ContentsEntry, destinations),
+        *lay_out_contents(destinations),
         PageBreak(),
         *body,
     ]
@@ -116,8 +124,7 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
 
 def _reserve_height(height: float, spacing: float) -> Iterator[Flowable]:
     """Break the page unless height is left; otherwise add spacing."""
-    page_break = CondPageBreak(height + spacing)
-    yield page_break
+    yield CondPageBreak(height + spacing)
     # Unlike a Spacer, spaceBefore is dropped at the top of a page.
     gap = Spacer(0, 0)
     gap.spaceBefore = spacing
