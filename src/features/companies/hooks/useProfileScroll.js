@@ -34,7 +34,7 @@ export function useProfileScroll(scrollRequest) {
         scrollToContent(0);
       } else {
         targetRef.current?.measureLayout(contentRef.current, (x, y) =>
-          scrollToContent(y - spacing.md),
+          scrollToContent(y - spacing.sm),
         );
       }
     });

@@ -1,15 +1,17 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Touchable } from '../../../../components';
-import { useStyles } from '../../../../theme';
+import { useStyles, useTheme } from '../../../../theme';
 import { TABS } from '../../dimensions';
 import { createStyles } from './ProfileTabs.styles';
 
 export function ProfileTabs({ selectedTab, onSelect }) {
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
+  const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const scrollRef = useRef(null);
   const [centers, setCenters] = useState({});
@@ -56,6 +58,12 @@ export function ProfileTabs({ selectedTab, onSelect }) {
           );
         })}
       </ScrollView>
+      <LinearGradient
+        colors={[`${colors.backgroundCard}00`, colors.backgroundCard]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.overflowFade}
+      />
     </View>
   );
 }

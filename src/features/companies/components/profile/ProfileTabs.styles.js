@@ -4,7 +4,15 @@ export const createStyles = ({ colors, sizes, spacing }) => ({
     borderBottomColor: colors.borderDefault,
     backgroundColor: colors.backgroundCard,
   },
-  tabs: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  tabs: { flexGrow: 1, paddingLeft: spacing.xs, paddingRight: spacing.xl },
+  overflowFade: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: spacing.xl + spacing.md,
+    pointerEvents: 'none',
+  },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -71,7 +71,7 @@ export function ProfileTopBar({ profile, isCollapsed = false, onBack }) {
           </AppText>
           {profile && (
             <AppText
-              variant="caption"
+              variant="micro"
               color="heroTextSecondary"
               align="right"
               style={styles.title}
