@@ -22,7 +22,13 @@ const devPattern = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['server/', 'dist/', '**/.expo/', 'src/api/generated/*.d.ts']),
+  globalIgnores([
+    'server/',
+    'dist/',
+    'test-results/',
+    '**/.expo/',
+    'src/api/generated/*.d.ts',
+  ]),
   expoConfig,
   prettierConfig,
   { rules: { 'no-restricted-imports': ['error', { paths: restrictedPaths }] } },
@@ -42,7 +48,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.jest },
   },
   {
-    files: ['**/*.config.js', '{e2e,scripts}/**/*.{js,mjs}'],
+    files: ['**/*.config.js', '{.ci,e2e,scripts}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
 ]);
