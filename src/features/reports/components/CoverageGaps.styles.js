@@ -2,7 +2,7 @@ export const createStyles = ({ spacing }) => ({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.card,
-    paddingBottom: spacing.sm,
+    paddingVertical: 10,
   },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,14 +1,14 @@
-import { Card, SectionTitle } from '../../../components';
+import { ListGroup, SectionTitle } from '../../../components';
 import { useStyles } from '../../../theme';
 import { createStyles } from './DetailCard.styles';
 
-/** A titled card whose rows apply their own horizontal padding. */
+/** A titled card whose rows apply their own padding. */
 export function DetailCard({ title, caption, children }) {
   const styles = useStyles(createStyles);
   return (
-    <Card padded={false} style={styles.card}>
+    <ListGroup>
       <SectionTitle title={title} caption={caption} style={styles.title} />
       {children}
-    </Card>
+    </ListGroup>
   );
 }

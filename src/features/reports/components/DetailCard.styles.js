@@ -1,4 +1,3 @@
-export const createStyles = ({ spacing }) => ({
-  card: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  title: { paddingHorizontal: spacing.card },
+export const createStyles = ({ sizes, spacing }) => ({
+  title: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
 });

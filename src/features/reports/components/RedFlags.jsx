@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
+import { getDimensionIcon } from '../../companies';
 import { DetailCard } from './DetailCard';
 
 /** A flag links to its records when the report includes their section. */
@@ -11,24 +12,23 @@ export function RedFlags({ snapshot: { risk, sections }, onOpenSection }) {
   const { getLabel } = useFormatters();
   if (risk.redFlags.length === 0) return null;
 
+  const dimensions = sections.flatMap(section => section.dimensions);
   return (
     <DetailCard
       title={t('redFlags.title')}
       caption={t('redFlags.count', { count: risk.redFlags.length })}
     >
       {risk.redFlags.map(flag => {
-        const section = sections.find(({ dimensions }) =>
-          dimensions.some(({ key }) => key === flag.dimension),
-        );
+        const dimension = dimensions.find(({ key }) => key === flag.dimension);
         return (
           <ListRow
             key={flag.text.en}
-            icon={Flag}
+            icon={dimension ? getDimensionIcon(dimension) : Flag}
             tone={flag.level}
             title={getLabel(flag.text)}
             subtitle={t(`redFlags.${flag.level}`)}
             onPress={
-              section && (() => onOpenSection(section.group, flag.dimension))
+              dimension && (() => onOpenSection(dimension.tab, dimension.key))
             }
           />
         );

@@ -23,7 +23,6 @@ import { showError } from '../utils/showError';
 import { ProgressSteps } from './ProgressSteps';
 import { ReportHeading } from './ReportHeading';
 import { createStyles } from './ReportProgress.styles';
-import { ReportStatusTag } from './ReportStatusTag';
 
 /** The screen for a report that is queued, generating or failed. */
 export function ReportProgress({ header, report, cachedAt }) {
@@ -66,10 +65,7 @@ export function ReportProgress({ header, report, cachedAt }) {
         <OfflineBanner asOf={cachedAt} message={t('progress.offline')} />
       )}
       <Card style={styles.card}>
-        <ReportHeading
-          report={report}
-          trailing={<ReportStatusTag report={report} />}
-        />
+        <ReportHeading report={report} />
         <Divider />
         <ProgressSteps report={report} />
       </Card>

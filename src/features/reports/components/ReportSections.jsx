@@ -14,23 +14,30 @@ export function ReportSections({ snapshot: { sections }, onOpenSection }) {
         const uncheckedCount = dimensions.filter(
           ({ coverage }) => coverage.length === 0,
         ).length;
+        const isUnchecked =
+          totalCount === 0 && uncheckedCount === dimensions.length;
         return (
           <ListRow
             key={group}
             icon={getTabIcon(group)}
-            tone="info"
+            tone={isUnchecked ? 'neutral' : 'info'}
             title={t(`companies:tabs.${group}`)}
             subtitle={
               uncheckedCount > 0 &&
+              !isUnchecked &&
               t('sections.unchecked', {
                 uncheckedCount,
                 dimensionCount: dimensions.length,
               })
             }
-            value={t('sections.recordCount', {
-              count: totalCount,
-              total: formatCount(totalCount),
-            })}
+            value={
+              isUnchecked
+                ? t('common:notChecked')
+                : t('sections.recordCount', {
+                    count: totalCount,
+                    total: formatCount(totalCount),
+                  })
+            }
             onPress={() => onOpenSection(group)}
           />
         );

@@ -38,7 +38,13 @@ function ComponentRow({ component, label, tone, scalePoints }) {
           </View>
         )}
         {coverageState !== 'current' && (
-          <Tag label={t(`coverage.${coverageState}`)} />
+          <Tag
+            label={t(
+              coverageState === 'stale'
+                ? 'breakdown.stale'
+                : 'common:notChecked',
+            )}
+          />
         )}
       </View>
       <AppText

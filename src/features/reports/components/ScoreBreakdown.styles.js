@@ -2,7 +2,7 @@ export const createStyles = ({ colors, radii, spacing }) => ({
   content: {
     gap: 2,
     paddingHorizontal: spacing.card,
-    paddingBottom: spacing.sm,
+    paddingVertical: 10,
   },
   row: {
     flexDirection: 'row',
