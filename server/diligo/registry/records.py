@@ -107,10 +107,9 @@ def _confirm_source(run: Run, record: RecordState, row: ParsedRow) -> None:
 
 def _update_resolution(run: Run, dimension: Dimension, record: RecordState) -> None:
     """Remove a published record that is resolved, and restore one that is not."""
-    rule = dimension.resolution
-    if rule and is_resolved(dimension, record.row["payload"], run.today):
-        reason = RemovalReason.UNPUBLISHED if rule.ends_publication_only else RemovalReason.RESOLVED
-        record.row.update(removed_at=record.row["removed_at"] or run.now, removal_reason=reason)
+    if is_resolved(dimension, record.row["payload"], run.today):
+        removed_at = record.row["removed_at"] or run.now
+        record.row.update(removed_at=removed_at, removal_reason=RemovalReason.RESOLVED)
     else:
         record.row.update(removed_at=None, removal_reason=None)
 
