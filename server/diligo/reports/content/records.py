@@ -1,6 +1,7 @@
 """One dimension's records as a table, laid out from the catalogue's fields."""
 
 from collections import Counter
+from statistics import fmean
 
 from diligo.companies.schemas import FieldDescription, Money, Record
 from diligo.reports.content.translations import UNKNOWN_VALUE, Translator
@@ -10,6 +11,7 @@ from diligo.reports.schemas import ReportDimension
 MAX_COLUMN_COUNT = 6
 # A field whose values are longer on average goes below the row, where it has the full width.
 MAX_CELL_LENGTH = 28
+MAX_ROW_LENGTH = 72
 # A single record with values no longer than this is shown in two columns.
 MAX_PAIRED_VALUE_LENGTH = 13
 NUMERIC_TYPES = ("money", "integer", "percent")
@@ -42,7 +44,7 @@ def _build_fact_list(facts: list[Fact]) -> FactList:
 
 
 def _build_table(dimension: ReportDimension, main_source: str, translator: Translator) -> Table:
-    column_fields = _select_column_fields(dimension)
+    column_fields = _select_column_fields(dimension, translator)
     detail_fields = [field for field in dimension.fields if field not in column_fields]
     columns = [Column(translator.get_text("records.number"))] + [
         Column(
@@ -62,31 +64,31 @@ def _build_table(dimension: ReportDimension, main_source: str, translator: Trans
     return Table(columns, rows)
 
 
-def _select_column_fields(dimension: ReportDimension) -> list[FieldDescription]:
-    """Prefer the title, date, status and preview fields, and keep the catalogue's order."""
-    payloads = [record.payload for record in dimension.records]
-    candidates = []
+def _select_column_fields(
+    dimension: ReportDimension, translator: Translator
+) -> list[FieldDescription]:
+    """Prefer the title, then amounts, dates, status and preview fields, then short fields."""
+    lengths = {}
     for field in dimension.fields:
-        values = [payload[field.key] for payload in payloads if field.key in payload]
-        text_length = sum(len(value) for value in values if isinstance(value, str))
-        is_short = text_length <= MAX_CELL_LENGTH * len(values)
-        if field.key == dimension.title_field or (values and is_short):
-            candidates.append(field)
+        records = [record for record in dimension.records if field.key in record.payload]
+        if records:
+            lengths[field.key] = fmean(
+                len(_format_value(record, field, translator)) for record in records
+            )
+    money_keys = [field.key for field in dimension.fields if field.type == "money"]
     preferred_keys = {
-        dimension.title_field,
         dimension.date_field,
         dimension.status_field,
         *dimension.preview_fields,
+        *money_keys,
     }
-    ranked_fields = sorted(
-        candidates,
-        key=lambda field: (
-            field.key != dimension.title_field,
-            field.key not in preferred_keys,
-            field.type != "money",
-        ),
-    )
-    return [field for field in candidates if field in ranked_fields[:MAX_COLUMN_COUNT]]
+    selected_keys = [dimension.title_field]
+    row_length = min(lengths.pop(dimension.title_field, 0), MAX_CELL_LENGTH)
+    for key in sorted(lengths, key=lambda key: (key not in preferred_keys, lengths[key])):
+        if lengths[key] <= min(MAX_CELL_LENGTH, MAX_ROW_LENGTH - row_length):
+            selected_keys.append(key)
+            row_length += lengths[key]
+    return [field for field in dimension.fields if field.key in selected_keys[:MAX_COLUMN_COUNT]]
 
 
 def _list_facts(

@@ -111,6 +111,7 @@ records.source_as_of: {en: "{source}, as of {as_of}", zh: "{source}，截至 {as
 records.removal: {en: Current standing, zh: 当前状态}
 removal.resolved: {en: Resolved, zh: 已解除}
 removal.unpublished: {en: No longer published, zh: 已不再公示}
+removal.left_top_ten: {en: Left the top ten and may still hold shares, zh: 退出前十大股东，可能仍持股}
 removal.replaced: {en: Replaced, zh: 已变更}
 
 sources.title: {en: Sources and coverage, zh: 数据来源与核查范围}
