@@ -84,11 +84,11 @@ def wrap_text(text: str, style: TextStyle, width: float) -> list[str]:
         line, line_width = "", 0.0
         for segment, segment_width in _split_segments(printable_text, style, width):
             if line and line_width + segment_width > width:
-                lines.append(line.rstrip())
+                lines.append(line.strip())
                 line, line_width = "", 0.0
             line += segment
             line_width += segment_width
-        lines.append(line)
+        lines.append(line.strip())
     return lines
 
 
