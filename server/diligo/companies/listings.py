@@ -27,6 +27,17 @@ STAKE_CURSOR: TypeAdapter[tuple[Any, int]] = TypeAdapter(tuple[Stake | None, Rec
 # Asia/Shanghai has no daylight saving time, and named zones need tables that servers often lack.
 REMOVAL_DAY = "DATE(removed_at + INTERVAL 8 HOUR)"
 
+# A removed shareholder whose exit is also an imported record. An exit more than a year before the
+# shareholder was last listed ended an earlier holding, so both records are shown.
+HAS_IMPORTED_EXIT = (
+    "dimension_records.dimension = 'shareholders' AND dimension_records.removed_at IS NOT NULL"
+    " AND EXISTS (SELECT 1 FROM dimension_records AS exits"
+    " WHERE exits.company_id = dimension_records.company_id"
+    " AND exits.dimension = 'former_shareholders' AND exits.removed_at IS NULL"
+    " AND exits.title = dimension_records.title AND (exits.event_date IS NULL"
+    " OR exits.event_date >= dimension_records.as_of - INTERVAL 1 YEAR))"
+)
+
 
 class Listing(NamedTuple):
     """SQL fragments over dimension_records. The order is descending, with NULL last."""
@@ -47,10 +58,19 @@ def count_records(session: Session, company_id: int) -> Counter[str]:
         .group_by(col(DimensionRecord.dimension))
     )
     counts: Counter[str] = Counter()
-    for key, record_count, removed_count in rows:
+    for key, record_count, removed_count in rows.all():
         counts[key] += record_count - removed_count
         if history_key := get_catalogue()[key].history_dimension:
             counts[history_key] += removed_count
+    if counts["former_shareholders"]:
+        counts["former_shareholders"] -= (
+            session.scalar(
+                sa.select(sa.func.count()).where(
+                    col(DimensionRecord.company_id) == company_id, sa.text(HAS_IMPORTED_EXIT)
+                )
+            )
+            or 0
+        )
     return counts
 
 
@@ -119,6 +139,8 @@ def _get_listing(key: str) -> Listing:
     if origins := get_history_origins(key):
         origin_keys = ", ".join(f"'{origin.key}'" for origin in origins)
         condition += f" OR dimension IN ({origin_keys}) AND removed_at IS NOT NULL"
+        if key == "former_shareholders":
+            condition += f" AND NOT ({HAS_IMPORTED_EXIT})"
         value = _build_history_date(origins)
     elif sort_field := get_catalogue()[key].sort_field:
         value = f"CAST(JSON_VALUE(payload, '$.{sort_field}') AS DECIMAL(20, 8))"

@@ -15,7 +15,7 @@ from diligo.companies.models import Company, DimensionRecord, PartyLink, Removal
 from diligo.companies.normalization import normalize_text
 from diligo.companies.parties import resolve_company_names
 from diligo.companies.record_rules import get_resolution_date
-from diligo.companies.schemas import Record
+from diligo.companies.schemas import DisplayedRemovalReason, Record
 from diligo.errors import NotFoundError
 from diligo.schemas import Page
 
@@ -122,9 +122,6 @@ def _build_record(dimension: Dimension, row: RecordRow, links: dict[str, str]) -
         event_date = get_removal_date(origin, payload, row.removed_at, reason)
         if dimension.origin == "derived" and dimension.date_field:
             payload = payload | {dimension.date_field: event_date.isoformat()}
-    is_publication_ended = origin.resolution and origin.resolution.ends_publication_only
-    if reason == RemovalReason.RESOLVED and is_publication_ended:
-        reason = RemovalReason.UNPUBLISHED
     return Record(
         item_id=row.item_id,
         date=event_date,
@@ -135,5 +132,16 @@ def _build_record(dimension: Dimension, row: RecordRow, links: dict[str, str]) -
         source=row.source_name,
         as_of=row.as_of,
         removed_at=row.removed_at,
-        removal_reason=reason,
+        removal_reason=_get_displayed_reason(origin, reason),
     )
+
+
+def _get_displayed_reason(
+    origin: Dimension, reason: RemovalReason | None
+) -> DisplayedRemovalReason | None:
+    if reason == RemovalReason.REPLACED and origin.key == "top_shareholders":
+        return "left_top_ten"
+    is_publication_ended = origin.resolution and origin.resolution.ends_publication_only
+    if reason == RemovalReason.RESOLVED and is_publication_ended:
+        return RemovalReason.UNPUBLISHED
+    return reason

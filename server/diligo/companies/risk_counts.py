@@ -22,6 +22,8 @@ class RiskCounts:
     current: dict[str, RoleCounts] = field(default_factory=lambda: defaultdict(Counter))
     # The records that the score counts: within the time window, merged dimensions included.
     scored: dict[str, RoleCounts] = field(default_factory=lambda: defaultdict(Counter))
+    # For each merged dimension, the number of records that it adds to its score input.
+    merged: dict[str, int] = field(default_factory=dict)
 
 
 def count_risk_records(
@@ -88,6 +90,7 @@ def _add_merged_records(
     for company_id in company_ids:
         new_values = values[company_id, merged_key] - values[company_id, key]
         counts[company_id].scored[key][CompanyRole.UNKNOWN] += len(new_values)
+        counts[company_id].merged[merged_key] = len(new_values)
 
 
 def _is_current_record(company_ids: Collection[int], keys: list[str]) -> sa.ColumnElement[bool]:

@@ -10,6 +10,7 @@ from diligo.schemas import ApiModel, LocalizedText
 
 RiskLevel = Literal["low", "medium", "high", "incomplete"]
 CoverageState = Literal["current", "stale", "unchecked"]
+DisplayedRemovalReason = RemovalReason | Literal["left_top_ten"]
 
 
 class FieldDescription(ApiModel):
@@ -48,7 +49,7 @@ class Record(ApiModel):
     source: str
     as_of: dt.date
     removed_at: dt.datetime | None
-    removal_reason: RemovalReason | None
+    removal_reason: DisplayedRemovalReason | None
 
 
 class Coverage(ApiModel):
@@ -115,7 +116,8 @@ class CompanySummary(ApiModel):
     founded_on: dt.date | None
     industry_code: str | None
     province: LocalizedText | None
-    # Current records by risk dimension. The six score inputs are always present.
+    # Current records by risk dimension. The six score inputs are always present. A decision
+    # counts once, so administrative and environmental penalties add up to the score's count.
     risk_counts: dict[str, int]
     risk_score: int
     risk_level: RiskLevel

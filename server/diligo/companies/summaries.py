@@ -58,7 +58,8 @@ def _build_summary(company: Company, counts: RiskCounts, risk: RiskAssessment) -
         industry_code=company.industry_code,
         province=get_province_label(company.province),
         risk_counts=dict.fromkeys(get_score_rules(), 0)
-        | {key: roles.total() for key, roles in counts.current.items()},
+        | {key: roles.total() for key, roles in counts.current.items()}
+        | counts.merged,
         risk_score=risk.score,
         risk_level=risk.level,
         unchecked_dimensions=[

@@ -146,3 +146,11 @@ def test_connection_returns_to_read_committed_after_a_snapshot(context):
         service.begin_snapshot(session)
         session.commit()
         assert session.connection().get_isolation_level() == "READ COMMITTED"
+
+
+def test_risk_counts_have_each_penalty_decision_once(session, company, get_profile):
+    insert_record(session, company, "administrative_penalties", decision_number="环罚7号")
+    for number in ["环罚7号", "环罚8号"]:
+        insert_record(session, company, "environmental_penalties", decision_number=number)
+    counts = get_profile(company)["riskCounts"]
+    assert (counts["administrative_penalties"], counts["environmental_penalties"]) == (1, 1)

@@ -144,3 +144,23 @@ def test_current_record_is_not_found_in_history(session, company, get_records):
 def test_removed_listings_have_their_origins_coverage(session, company, get_dimension):
     cover_company(session, company, ["enforcements"])
     assert len(get_dimension(company, "closed_enforcements")["coverage"]) == 1
+
+
+@pytest.mark.parametrize(
+    ("exited_on", "expected_count"), [("2026-02-20", 1), ("2020-01-01", 2)], ids=["same", "earlier"]
+)
+def test_each_exit_of_a_shareholder_is_listed_once(
+    session, company, get_dimension, exited_on, expected_count
+):
+    insert_record(session, company, "former_shareholders", shareholder="李静", exited_on=exited_on)
+    replaced = insert_record(session, company, "shareholders", shareholder="李静")
+    remove_record(session, replaced, RemovalReason.REPLACED)
+    history = get_dimension(company, "former_shareholders")
+    assert (history["count"], len(history["records"])) == (expected_count, expected_count)
+
+
+def test_leaving_the_top_ten_is_not_an_exit(session, company, list_all_records):
+    record = insert_record(session, company, "top_shareholders", shareholder="李静")
+    remove_record(session, record, RemovalReason.REPLACED)
+    [item] = list_all_records("former_shareholders")
+    assert item["removalReason"] == "left_top_ten"

@@ -9,6 +9,18 @@ const SCORE_INPUT_TONES = {
 };
 const SCORE_INPUTS = Object.keys(SCORE_INPUT_TONES);
 
+/** Counts environmental penalties as penalties, like the score and the badge. */
+function mergePenalties({
+  administrative_penalties: administrativeCount = 0,
+  environmental_penalties: environmentalCount = 0,
+  ...otherCounts
+}) {
+  return {
+    ...otherCounts,
+    administrative_penalties: administrativeCount + environmentalCount,
+  };
+}
+
 function getCounts(riskCounts) {
   const otherCount = Object.entries(riskCounts)
     .filter(([dimension]) => !SCORE_INPUTS.includes(dimension))
@@ -47,7 +59,7 @@ function getNoteKey(counts, uncheckedCount) {
  * only with full coverage, no risk records and a low level.
  */
 export function summarizeRisk({ riskCounts, riskLevel, uncheckedDimensions }) {
-  const counts = getCounts(riskCounts);
+  const counts = getCounts(mergePenalties(riskCounts));
   return {
     counts,
     tone: getTone(counts, uncheckedDimensions.length === 0, riskLevel),

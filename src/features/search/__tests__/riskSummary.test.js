@@ -67,3 +67,13 @@ test('counts keep the note about unchecked dimensions', () => {
     noteKey: 'risk.partlyChecked',
   });
 });
+
+test('environmental penalties count as penalties', () => {
+  const riskCounts = {
+    administrative_penalties: 1,
+    environmental_penalties: 2,
+  };
+  expect(summarizeCompany({ riskCounts }).counts).toMatchObject([
+    { key: 'administrative_penalties', count: 3 },
+  ]);
+});
