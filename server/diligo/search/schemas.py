@@ -3,7 +3,7 @@
 from typing import Literal
 
 from diligo.companies.schemas import CompanySummary
-from diligo.schemas import ApiModel
+from diligo.schemas import ApiModel, LocalizedText, Page
 
 MatchKind = Literal[
     "name",
@@ -33,3 +33,18 @@ class SearchMatch(ApiModel):
 
 class SearchResult(CompanySummary):
     match: SearchMatch
+
+
+class SearchPage(Page[SearchResult]):
+    # The search reached its time or candidate limit, so more companies may match than are listed.
+    is_incomplete: bool = False
+
+
+class FilterOption(ApiModel):
+    value: str
+    label: LocalizedText
+
+
+class FilterOptions(ApiModel):
+    provinces: list[FilterOption]
+    industries: list[FilterOption]
