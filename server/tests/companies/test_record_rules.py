@@ -61,6 +61,7 @@ def test_province_is_parsed_from_a_credit_code(credit_code, expected):
         ("dishonest_debtors", {"performance_status": "部分已履行"}, False),
         ("dishonest_debtors", {}, False),
         ("enforcements", {"status": "终结本次执行"}, False),
+        ("enforcements", {"status": "已结案"}, False),
         ("abnormal_operations", {"removed_on": "2026-03-02"}, True),
         ("abnormal_operations", {"removed_on": "2026-03-03"}, False),
         ("litigation", {"outcome": "已履行"}, False),

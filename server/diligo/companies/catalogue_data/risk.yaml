@@ -31,7 +31,8 @@ enforcements:
   history_dimension: closed_enforcements
   status_field: status
   preview_fields: [amount, court]
-  resolution: {wordings: [已履行, 履行完毕, 已履行完毕, 执行完毕, 已执行完毕, 已结案, 结案]}
+  # 结案 is omitted: a court also closes a case in which nothing was recovered.
+  resolution: {wordings: [已履行, 履行完毕, 已履行完毕, 执行完毕, 已执行完毕]}
   score: {weight: 5, order: 2}
   red_flag_level: medium
   fields:
