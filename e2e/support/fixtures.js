@@ -8,6 +8,7 @@ export { expect };
 
 export const test = baseTest.extend({
   /** An address that no other test uses. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   email: async ({}, provide) => provide(`${randomUUID()}@example.com`),
 
   /** A client of the dev server's control routes. */
