@@ -13,8 +13,10 @@ from diligo.settings import DatabaseSettings
 
 
 def run_migrations(connection: Connection) -> None:
-    for models_path in sorted(Path(diligo.__file__).parent.glob("*/models.py")):
-        import_module(f"diligo.{models_path.parent.name}.models")
+    package_directory = Path(diligo.__file__).parent
+    for models_path in sorted(package_directory.rglob("models.py")):
+        package_names = models_path.parent.relative_to(package_directory).parts
+        import_module(".".join(["diligo", *package_names, "models"]))
     context.configure(connection=connection, target_metadata=SQLModel.metadata)
     with context.begin_transaction():
         context.run_migrations()

@@ -1,7 +1,7 @@
 """The second phase of a run: apply the staged rows, one transaction per batch of companies."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from itertools import count, groupby
 from operator import attrgetter
 
@@ -9,6 +9,7 @@ import sqlalchemy as sa
 from sqlmodel import col
 
 from diligo.companies.models import Company, RemovalReason
+from diligo.registry.digests import combine_digests, is_repeatable
 from diligo.registry.fingerprints import find_conflicts
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
 from diligo.registry.pairing import combine_rows, pair_rows
@@ -58,8 +59,9 @@ class BatchApplier:
             else:
                 pending_groups.append(group)
                 self._summary.outcomes[Outcome.PENDING] += len(group.rows)
-        for company in companies.values():
-            self._stage_coverage(company)
+            if company and group.digests and is_repeatable(self._run, company, len(group.rows)):
+                company.digest = combine_digests(self._run, group.digests)
+        self._stage_coverage(companies.values())
         write_companies(self._connection, self._run, list(companies.values()))
         write_pending_rows(self._connection, self._run, pending_groups)
 
@@ -159,13 +161,16 @@ class BatchApplier:
         elif run.is_snapshot and record.sources.get(run.source_id, {}).get("is_current"):
             self._staging.add_removal(company.row["id"], item_id)
 
-    def _stage_coverage(self, company: CompanyState) -> None:
-        # A company with a rejected row would look cleaner than the source says it is.
-        if self._staging.has_rejection(company.row["credit_code"]):
-            return
-        for dimension_key, records in company.records.items():
-            if dimension_key == self._run.dimension.key or any(
-                record.sources.get(self._run.source_id, {}).get("as_of") == self._run.as_of
-                for record in records.values()
-            ):
-                self._staging.add_coverage(company.row["id"], dimension_key)
+    def _stage_coverage(self, companies: Iterable[CompanyState]) -> None:
+        company_ids = defaultdict(list)
+        for company in companies:
+            # A company with a rejected row would look cleaner than the source says it is.
+            if self._staging.has_rejection(company.row["credit_code"]):
+                continue
+            for key, records in company.records.items():
+                if key == self._run.dimension.key or any(
+                    record.is_stated for record in records.values()
+                ):
+                    company_ids[key].append(company.row["id"])
+        for key, ids in company_ids.items():
+            self._staging.add_coverage(key, ids)

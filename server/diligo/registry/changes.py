@@ -4,12 +4,13 @@ from collections.abc import Iterator
 
 from diligo.companies.models import CompanyStatus
 from diligo.companies.status import classify_status, has_status_warning
+from diligo.registry.bulk import TableRow
 from diligo.registry.fingerprints import Payload, find_conflicts
 from diligo.registry.models import ChangeKind
 from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.registrations import get_attributes
 from diligo.registry.runs import Run
-from diligo.registry.state import CompanyState, RecordState, TableRow
+from diligo.registry.state import CompanyState, RecordState
 
 Difference = tuple[ChangeKind, Payload, Payload]
 UNLOGGED_KEYS = ("province", "industry_code")

@@ -8,11 +8,12 @@ from sqlmodel import col
 
 from diligo.companies.models import Company, CompanyCoverage, CompleteCoverage
 from diligo.companies.normalization import normalize_credit_code
+from diligo.registry.bulk import match_ids
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.options import ImportOptions
 from diligo.registry.runs import Run
 from diligo.registry.staging import Staging, split_batches
-from diligo.registry.state import TableRow
+from diligo.registry.state import get_edited_dimensions
 from diligo.registry.summary import ImportSummary
 
 
@@ -35,13 +36,18 @@ def stage_covered_companies(
             if credit_code not in company_ids:
                 summary.add_warning("a covered company is not in the registry", credit_code)
             elif not staging.has_rejection(credit_code):
-                staging.add_coverage(company_ids[credit_code], run.dimension.key)
+                staging.add_coverage(run.dimension.key, [company_ids[credit_code]])
 
 
 def write_company_coverage(connection: sa.Connection, run: Run, staging: Staging) -> None:
-    for batch in staging.read_coverage_batches():
-        rows = [{"company_id": company_id, "dimension": key} for company_id, key in batch]
-        _advance_coverage(connection, run, CompanyCoverage, rows)
+    for key in get_edited_dimensions(run.dimension):
+        for company_ids in staging.read_coverage_batches(key):
+            values = map(sa.literal, (key, run.source_id, run.as_of))
+            rows = sa.select(col(Company.id), *values).where(match_ids(Company.id, company_ids))
+            columns = ["company_id", "dimension", "source_id", "as_of"]
+            statement = insert(CompanyCoverage).from_select(columns, rows)
+            as_of = sa.func.greatest(CompanyCoverage.as_of, run.as_of)
+            connection.execute(statement.on_duplicate_key_update(as_of=as_of))
 
 
 def write_source_coverage(
@@ -57,7 +63,11 @@ def write_source_coverage(
             summary.add_warning("--complete-list was ignored: correct the rejected rows first")
         return
     if options.complete_list:
-        _advance_coverage(connection, run, CompleteCoverage, [{"dimension": run.dimension.key}])
+        statement = insert(CompleteCoverage).values(
+            dimension=run.dimension.key, source_id=run.source_id, as_of=run.as_of
+        )
+        as_of = sa.func.greatest(CompleteCoverage.as_of, run.as_of)
+        connection.execute(statement.on_duplicate_key_update(as_of=as_of))
     if run.is_snapshot:
         connection.execute(
             sa.update(CompanyCoverage)
@@ -65,20 +75,6 @@ def write_source_coverage(
             .where(col(CompanyCoverage.as_of) < run.as_of)
             .values(as_of=run.as_of)
         )
-
-
-def _advance_coverage(
-    connection: sa.Connection,
-    run: Run,
-    table: type[CompanyCoverage | CompleteCoverage],
-    rows: Sequence[TableRow],
-) -> None:
-    statement = insert(table)
-    as_of = sa.func.greatest(table.as_of, statement.inserted.as_of)
-    connection.execute(
-        statement.on_duplicate_key_update(as_of=as_of),
-        [row | {"source_id": run.source_id, "as_of": run.as_of} for row in rows],
-    )
 
 
 def _parse_covered_code(text: str) -> str:

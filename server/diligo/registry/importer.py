@@ -17,6 +17,7 @@ from diligo.registry.coverage import (
     write_company_coverage,
     write_source_coverage,
 )
+from diligo.registry.digests import confirm_unchanged_companies
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.inputs import InputTable, convert_mappings, open_tables
 from diligo.registry.models import RunStatus
@@ -116,7 +117,7 @@ def _execute_run(
             summary.row_count = summary.outcomes[Outcome.UNCHANGED] = row_count
         else:
             with closing(Staging()) as staging:
-                stage_rows(connection, rows, staging, summary)
+                stage_rows(connection, run, rows, staging, summary)
                 _apply_run(connection, run, options, staging, summary)
     except Exception as error:
         connection.rollback()
@@ -139,6 +140,7 @@ def _apply_run(
         stage_removals(connection, run, staging, allow_removals=options.allow_removals)
     if staging.has_unidentified_rejection and (run.is_snapshot or run.dimension.is_whole_list):
         summary.add_warning("nothing was removed or replaced: a rejected row is unidentified")
+    confirm_unchanged_companies(connection, run, staging, summary)
     BatchApplier(connection, run, staging, summary).apply_rows()
     attach_pending_rows(connection, run, summary)
     if run.is_snapshot:

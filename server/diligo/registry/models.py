@@ -59,6 +59,16 @@ class RecordSource(Table, table=True):
     party_identifier: str | None = Field(default=None, sa_type=create_ascii_type(32))
 
 
+class RowDigest(Table, table=True):
+    """A hash of the rows that are the only source of a company's records in one dimension."""
+
+    __tablename__ = "row_digests"
+
+    dimension: str = Field(sa_type=create_ascii_type(48), primary_key=True)
+    company_id: int = Field(primary_key=True)
+    digest: str = Field(sa_type=create_ascii_type(32))
+
+
 class PendingRows(Table, table=True):
     """One run's rows about a company that is not in the registry yet."""
 

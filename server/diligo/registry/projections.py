@@ -5,9 +5,10 @@ from decimal import Decimal
 
 from diligo.companies.models import MAX_NAME_LENGTH, AliasKind, Relationship
 from diligo.companies.normalization import normalize_text
+from diligo.registry.bulk import TableRow
 from diligo.registry.references import normalize_stock_code
 from diligo.registry.registrations import MAX_WORDING_LENGTH
-from diligo.registry.state import CompanyState, TableRow
+from diligo.registry.state import CompanyState
 
 # By dimension: the relationship, and the field that names the party.
 LINK_FIELDS = {

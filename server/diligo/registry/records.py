@@ -98,6 +98,7 @@ def _confirm_source(run: Run, record: RecordState, row: ParsedRow) -> None:
         "party_identifier": None,
     }
     if source["as_of"] <= run.as_of:
+        record.is_stated = True
         record.sources[run.source_id] = source | {
             "is_current": True,
             "as_of": run.as_of,

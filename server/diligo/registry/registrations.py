@@ -9,13 +9,14 @@ from diligo.companies.models import MAX_NAME_LENGTH, RemovalReason
 from diligo.companies.normalization import normalize_text
 from diligo.companies.provinces import parse_credit_code_province
 from diligo.companies.status import classify_status
+from diligo.registry.bulk import TableRow
 from diligo.registry.fingerprints import Payload, find_conflicts, merge_payloads, normalize_value
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
 from diligo.registry.records import add_record, update_record, withdraw_record
 from diligo.registry.references import get_organization_code
 from diligo.registry.rows import ParsedRow, create_row
 from diligo.registry.runs import Run
-from diligo.registry.state import CompanyState, RecordState, TableRow
+from diligo.registry.state import CompanyState, RecordState
 from diligo.registry.summary import Outcome
 
 ATTRIBUTE_KEYS = ("name", "legal_rep", "founded_on", "industry_code", "province")

@@ -34,7 +34,8 @@ def stage_removals(
     record_count = removal_count = 0
     for company_id, credit_code, item_id in _stream_rows(connection, _select_records(run)):
         record_count += 1
-        if not _is_listed(staging, credit_code, item_id[:IDENTITY_LENGTH]):
+        identity = item_id[:IDENTITY_LENGTH]
+        if not (staging.is_unchanged(credit_code) or _is_listed(staging, credit_code, identity)):
             removal_count += 1
             staging.add_removal(company_id, item_id)
     for _, company_key, row_count in _stream_rows(connection, _select_pending_rows(run)):

@@ -14,10 +14,9 @@ from sqlmodel import col
 
 from diligo.companies.catalogue import Dimension
 from diligo.companies.models import AliasKind, Company, CompanyAlias, DimensionRecord
+from diligo.registry.bulk import TableRow, match_ids
 from diligo.registry.models import RecordSource
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
-
-TableRow = dict[str, Any]
 
 
 @dataclass(slots=True)
@@ -27,6 +26,8 @@ class RecordState:
     # RecordSource rows by source_id. An edit replaces a row and never mutates it.
     sources: dict[int, TableRow] = field(default_factory=dict)
     stored_sources: dict[int, TableRow] = field(default_factory=dict)
+    # A row of the current run states the record.
+    is_stated: bool = False
 
     @property
     def latest_as_of(self) -> date:
@@ -41,10 +42,19 @@ class CompanyState:
     former_names: set[str] = field(default_factory=set)
     # By dimension, then by item_id.
     records: dict[str, dict[str, RecordState]] = field(default_factory=lambda: defaultdict(dict))
+    # The RowDigest to store, if any.
+    digest: str | None = None
 
     def iterate_records(self) -> Iterator[RecordState]:
         for records in self.records.values():
             yield from records.values()
+
+
+def get_edited_dimensions(dimension: Dimension) -> list[str]:
+    """Return the keys of the dimensions that a run of dimension edits, its own first."""
+    if dimension.key == REGISTRATION_DIMENSION:
+        return [dimension.key, REPRESENTATIVE_DIMENSION]
+    return [dimension.key]
 
 
 def load_companies(
@@ -57,13 +67,11 @@ def load_companies(
     }
     if not companies:
         return companies
-    dimension_keys = [dimension.key]
-    if dimension.key == REGISTRATION_DIMENSION:
-        dimension_keys.append(REPRESENTATIVE_DIMENSION)
+    dimension_keys = get_edited_dimensions(dimension)
 
     def select_rows(table: type[DimensionRecord | RecordSource]) -> sa.Select[Any]:
         return sa.select(table).where(
-            col(table.company_id).in_(companies), col(table.dimension).in_(dimension_keys)
+            match_ids(table.company_id, companies), col(table.dimension).in_(dimension_keys)
         )
 
     for row in _fetch_rows(connection, select_rows(DimensionRecord)):

@@ -1,23 +1,38 @@
 """The first phase of a run: parse every row, find its company and stage it."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 
 import sqlalchemy as sa
 from stdnum.cn import uscc
 
 from diligo.parsing.errors import InvalidValueError
+from diligo.registry.digests import RowHasher, skip_unchanged_companies
 from diligo.registry.fingerprints import compute_hash
 from diligo.registry.matching import match_companies
 from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.references import CompanyReference, parse_reference
 from diligo.registry.rows import InputRow, ParsedRow, find_identity, parse_row
-from diligo.registry.staging import Staging, split_batches
+from diligo.registry.runs import Run
+from diligo.registry.staging import MatchedRow, Staging, split_batches
 from diligo.registry.summary import ImportSummary
 
 
 def stage_rows(
-    connection: sa.Connection, rows: Iterable[InputRow], staging: Staging, summary: ImportSummary
+    connection: sa.Connection,
+    run: Run,
+    rows: Iterable[InputRow],
+    staging: Staging,
+    summary: ImportSummary,
 ) -> None:
+    matched_rows = _match_rows(connection, rows, staging, summary)
+    for matched_row in skip_unchanged_companies(connection, run, matched_rows, staging):
+        _stage_row(matched_row, staging, summary)
+
+
+def _match_rows(
+    connection: sa.Connection, rows: Iterable[InputRow], staging: Staging, summary: ImportSummary
+) -> Iterator[MatchedRow]:
+    hasher = RowHasher()
     for batch in split_batches(rows):
         summary.row_count += len(batch)
         referenced_rows = []
@@ -29,7 +44,9 @@ def stage_rows(
                 staging.add_rejection([], None)
         matches = match_companies(connection, {reference for _, reference in referenced_rows})
         for row, reference in referenced_rows:
-            _stage_row(row, reference, matches[reference], staging, summary)
+            credit_codes = matches[reference]
+            company_key = min(credit_codes) if len(credit_codes) == 1 else compute_hash(*reference)
+            yield MatchedRow(company_key, hasher.hash_row(row), reference, credit_codes, row)
         summary.listener.on_progress("validated", summary.row_count)
 
 
@@ -44,14 +61,9 @@ def _parse_row_reference(row: InputRow) -> CompanyReference:
     return parse_reference(cells)
 
 
-def _stage_row(
-    row: InputRow,
-    reference: CompanyReference,
-    credit_codes: set[str],
-    staging: Staging,
-    summary: ImportSummary,
-) -> None:
-    company_keys = sorted(credit_codes) or [compute_hash(*reference)]
+def _stage_row(matched_row: MatchedRow, staging: Staging, summary: ImportSummary) -> None:
+    company_key, digest, reference, credit_codes, row = matched_row
+    company_keys = sorted(credit_codes) or [company_key]
     try:
         if len(credit_codes) > 1:
             raise InvalidValueError(
@@ -66,7 +78,7 @@ def _stage_row(
         summary.reject_row(row.origin, str(error))
         staging.add_rejection(company_keys, find_identity(row))
     else:
-        staging.add_row(company_keys[0], reference, parsed_row)
+        staging.add_row(company_key, reference, parsed_row, digest)
 
 
 def _parse_registration(

@@ -1,21 +1,22 @@
 """Writes the difference between a batch's stored and edited states, and logs it."""
 
 import json
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from itertools import count
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.mysql import insert
 
 from diligo.companies.models import Company, CompanyAlias, DimensionRecord, PartyLink
-from diligo.database import Table
+from diligo.registry.bulk import delete_rows, upsert_rows
 from diligo.registry.changes import build_changes
+from diligo.registry.digests import write_digests
 from diligo.registry.fingerprints import compute_hash
 from diligo.registry.models import PendingRows, RecordSource, RegistryChange
 from diligo.registry.projections import Aliases, build_aliases, build_link
 from diligo.registry.runs import Run
 from diligo.registry.staging import CompanyRows
-from diligo.registry.state import CompanyState, RecordState, TableRow
+from diligo.registry.state import CompanyState, RecordState
 from diligo.search.index import index_companies
 
 
@@ -25,11 +26,12 @@ def write_companies(connection: sa.Connection, run: Run, companies: Sequence[Com
     records = [record for company in companies for record in company.iterate_records()]
     _write_records(connection, records)
     _write_links(connection, records)
+    write_digests(connection, run, companies)
     indexed_ids = _write_aliases(connection, companies) | {row["id"] for row in company_rows}
     if indexed_ids:
         index_companies(connection, indexed_ids)
     if changes := [change for company in companies for change in build_changes(run, company)]:
-        connection.execute(insert(RegistryChange), changes)
+        upsert_rows(connection, RegistryChange, changes)
 
 
 def write_pending_rows(connection: sa.Connection, run: Run, groups: Sequence[CompanyRows]) -> None:
@@ -53,21 +55,6 @@ def write_pending_rows(connection: sa.Connection, run: Run, groups: Sequence[Com
             for key in ("run_id", "as_of")
         ]
         connection.execute(statement.on_duplicate_key_update(updates), entries)
-
-
-def upsert_rows(connection: sa.Connection, table: type[Table], rows: Sequence[TableRow]) -> None:
-    if rows:
-        statement = insert(table)
-        updates = {key: statement.inserted[key] for key in rows[0]}
-        connection.execute(statement.on_duplicate_key_update(updates), rows)
-
-
-def _delete_rows(
-    connection: sa.Connection, table: type[Table], keys: Collection[tuple[object, ...]]
-) -> None:
-    if keys:
-        primary_key = sa.tuple_(*sa.inspect(table).primary_key)
-        connection.execute(sa.delete(table).where(primary_key.in_(keys)))
 
 
 def _write_records(connection: sa.Connection, records: Sequence[RecordState]) -> None:
@@ -96,7 +83,7 @@ def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> N
             changed_links.append(link)
         elif build_link(record.stored_row, record.stored_sources):
             removed_keys.append((record.row["company_id"], record.row["id"]))
-    _delete_rows(connection, PartyLink, removed_keys)
+    delete_rows(connection, PartyLink, removed_keys)
     upsert_rows(connection, PartyLink, changed_links)
 
 
@@ -107,7 +94,7 @@ def _write_aliases(connection: sa.Connection, companies: Sequence[CompanyState])
     for before, after in map(build_aliases, companies):
         stored_aliases |= before
         aliases |= after
-    _delete_rows(connection, CompanyAlias, stored_aliases.keys() - aliases.keys())
+    delete_rows(connection, CompanyAlias, stored_aliases.keys() - aliases.keys())
     added_rows = [
         {"company_id": company_id, "kind": kind, "normalized_value": normalized, "value": value}
         for (company_id, kind, normalized), value in aliases.items()

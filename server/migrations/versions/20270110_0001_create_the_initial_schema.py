@@ -355,6 +355,40 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "refresh_runs",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(length=255), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running",
+                "applied",
+                "unchanged",
+                "refused",
+                "failed",
+                name="refreshstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("finished_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("as_of", sa.Date(), nullable=True),
+        sa.Column("counts", sa.JSON(), nullable=False),
+        sa.Column("summary", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("error", mysql.MEDIUMTEXT(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_refresh_runs_source_id"), "refresh_runs", ["source_id"], unique=False)
+    op.create_index(
+        op.f("ix_refresh_runs_started_at"), "refresh_runs", ["started_at"], unique=False
+    )
+    op.create_index(op.f("ix_refresh_runs_status"), "refresh_runs", ["status"], unique=False)
+    op.create_table(
         "registry_changes",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("run_id", sa.Integer(), nullable=False),
@@ -402,6 +436,23 @@ def upgrade() -> None:
         op.f("ix_registry_changes_processed_at"), "registry_changes", ["processed_at"], unique=False
     )
     op.create_table(
+        "row_digests",
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("dimension", "company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "search_entries",
         sa.Column("company_id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("static_rank", sa.SmallInteger(), nullable=False),
@@ -409,12 +460,50 @@ def upgrade() -> None:
         sa.Column("core_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("legal_rep", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("aliases", sa.Text(), nullable=False),
+        sa.Column(
+            "pinyin",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=100),
+            nullable=False,
+        ),
+        sa.Column(
+            "core_pinyin",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=100),
+            nullable=False,
+        ),
+        sa.Column(
+            "initials",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=100),
+            nullable=False,
+        ),
+        sa.Column(
+            "core_initials",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=100),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("company_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
+        "ix_search_entries_core_initials",
+        "search_entries",
+        ["core_initials", "static_rank"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_search_entries_core_pinyin",
+        "search_entries",
+        ["core_pinyin", "static_rank"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_search_entries_initials", "search_entries", ["initials", "static_rank"], unique=False
+    )
+    op.create_index(
         "ix_search_entries_legal_rep", "search_entries", ["legal_rep", "static_rank"], unique=False
+    )
+    op.create_index(
+        "ix_search_entries_pinyin", "search_entries", ["pinyin", "static_rank"], unique=False
     )
     op.create_index(
         op.f("ix_search_entries_static_rank"), "search_entries", ["static_rank"], unique=False
@@ -424,6 +513,7 @@ def upgrade() -> None:
         sa.Column("token", sqlmodel.sql.sqltypes.AutoString(length=3), nullable=False),
         sa.Column("static_rank", sa.SmallInteger(), nullable=False),
         sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column("signature", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("token", "static_rank", "company_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
@@ -469,6 +559,66 @@ def upgrade() -> None:
         "sign_in_challenges",
         ["requested_at"],
         unique=False,
+    )
+    op.create_table(
+        "source_files",
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "signature",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "version_digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running",
+                "applied",
+                "unchanged",
+                "refused",
+                "failed",
+                name="refreshstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("source_id", "signature"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_source_files_version_digest"), "source_files", ["version_digest"], unique=False
+    )
+    op.create_table(
+        "source_states",
+        sa.Column("source_id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("refreshed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("modified_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "configuration_digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "content_digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=True,
+        ),
+        sa.Column("conditional_headers", sa.JSON(), nullable=False),
+        sa.Column("confirmable_dimensions", sa.JSON(), nullable=False),
+        sa.Column("confirmed_on", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("source_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
     )
     op.create_table(
         "sources",
@@ -523,6 +673,25 @@ def upgrade() -> None:
         op.f("ix_access_tokens_expires_at"), "access_tokens", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "rejected_rows",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column("sheet_name", sa.Text(), nullable=False),
+        sa.Column("line_number", sa.Integer(), nullable=False),
+        sa.Column("reason", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("cells", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["refresh_runs.id"],
+            name=op.f("fk_rejected_rows_run_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_rejected_rows_run_id"), "rejected_rows", ["run_id"], unique=False)
     op.create_table(
         "report_usage",
         sa.Column(
