@@ -1,13 +1,15 @@
-"""Keeps the search index in step with companies and their aliases."""
+"""Keeps the search index in step with companies and their aliases.
+
+Call these functions in the transaction that writes the companies or their aliases.
+"""
 
 import math
 from collections import Counter, defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Mapping
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 import sqlalchemy as sa
-from sqlalchemy.dialects.mysql import insert
 from sqlmodel import col
 
 from diligo.companies.models import (
@@ -18,8 +20,10 @@ from diligo.companies.models import (
     CompanyStatus,
 )
 from diligo.companies.normalization import normalize_text
-from diligo.search.models import SearchEntry, SearchPosting, SearchTokenFrequency
-from diligo.search.tokens import ALIAS_PREFIX, get_bigrams, get_brand_token, get_core_name
+from diligo.search.models import MAX_PINYIN_LENGTH, SearchEntry, SearchPosting
+from diligo.search.pinyin import get_initials, get_syllables
+from diligo.search.regions import get_core_name
+from diligo.search.tokens import ALIAS_PREFIX, compute_signature, get_bigrams, get_brand_token
 
 CAPITAL_RANK_COUNT = 64
 CAPITAL_RANKS_PER_DECADE = 4
@@ -36,35 +40,54 @@ class Entry(NamedTuple):
     core_name: str
     legal_rep: str
     aliases: str
+    pinyin: str
+    core_pinyin: str
+    initials: str
+    core_initials: str
 
 
-class Posting(NamedTuple):
-    token: str
-    static_rank: int
-    company_id: int
+# token, static_rank, company_id and signature.
+Posting = tuple[str, int, int, int]
+
+# Driver-level statements: SQLAlchemy's handling of parameters would double an import's cost here.
+INSERT_ENTRY = (
+    f"INSERT INTO search_entries ({', '.join(Entry._fields)})"
+    f" VALUES ({', '.join(['%s'] * len(Entry._fields))})"
+)
+INSERT_POSTING = (
+    "INSERT INTO search_postings (token, static_rank, company_id, signature)"
+    " VALUES (%s, %s, %s, %s)"
+)
+ADD_FREQUENCY = (
+    "INSERT INTO search_token_frequencies (token, company_count) VALUES (%s, %s)"
+    " ON DUPLICATE KEY UPDATE company_count = company_count + VALUES(company_count)"
+)
+
+
+def index_new_companies(connection: sa.Connection, companies: Iterable[Mapping[str, Any]]) -> None:
+    """Index rows of the companies table that have no entry and no alias, without reading."""
+    entries = [_build_entry(company, []) for company in companies]
+    _insert_entries(connection, entries)
+    _write_postings(connection, [], _build_postings(entries))
 
 
 def index_companies(connection: sa.Connection, company_ids: Collection[int]) -> None:
-    """Update the index for one batch of companies, writing only what differs.
-
-    Call it in the transaction that changes the companies or their aliases.
-    """
+    """Update the index for one batch of companies, writing only what differs."""
     stored_rows = connection.execute(
         sa.select(SearchEntry).where(col(SearchEntry.company_id).in_(company_ids))
     )
     stored_entries = {Entry(**row) for row in stored_rows.mappings()}
-    current_entries = _build_entries(connection, company_ids)
+    current_entries = _read_current_entries(connection, company_ids)
     old_entries = stored_entries - current_entries
     new_entries = current_entries - stored_entries
 
     if old_entries:
         old_ids = [entry.company_id for entry in old_entries]
         connection.execute(sa.delete(SearchEntry).where(col(SearchEntry.company_id).in_(old_ids)))
-    if new_entries:
-        connection.execute(insert(SearchEntry), [entry._asdict() for entry in sorted(new_entries)])
+    _insert_entries(connection, new_entries)
 
-    old_postings = _build_postings(old_entries)
-    new_postings = _build_postings(new_entries)
+    old_postings = set(_build_postings(old_entries))
+    new_postings = set(_build_postings(new_entries))
     _write_postings(connection, old_postings - new_postings, new_postings - old_postings)
 
 
@@ -75,7 +98,7 @@ def compute_static_rank(status: CompanyStatus, capital: Decimal | None) -> int:
     return (status_rank + 1) * CAPITAL_RANK_COUNT - min(capital_rank, CAPITAL_RANK_COUNT - 1)
 
 
-def _build_entries(connection: sa.Connection, company_ids: Collection[int]) -> set[Entry]:
+def _read_current_entries(connection: sa.Connection, company_ids: Collection[int]) -> set[Entry]:
     aliases = defaultdict(list)
     for alias in connection.execute(
         sa.select(CompanyAlias).where(
@@ -84,51 +107,62 @@ def _build_entries(connection: sa.Connection, company_ids: Collection[int]) -> s
         )
     ):
         aliases[alias.company_id].append(alias.normalized_value)
-    return {
-        Entry(
-            company_id=company.id,
-            static_rank=compute_static_rank(company.status, company.registered_capital),
-            name=company.normalized_name,
-            core_name=get_core_name(company.normalized_name),
-            legal_rep=normalize_text(company.legal_rep or "")[:MAX_NAME_LENGTH],
-            aliases=" ".join(sorted(aliases[company.id])),
-        )
-        for company in connection.execute(
-            sa.select(Company).where(col(Company.id).in_(company_ids))
-        )
-    }
+    companies = connection.execute(sa.select(Company).where(col(Company.id).in_(company_ids)))
+    return {_build_entry(dict(company), aliases[company["id"]]) for company in companies.mappings()}
 
 
-def _build_postings(entries: set[Entry]) -> set[Posting]:
-    return {
-        Posting(token, entry.static_rank, entry.company_id)
-        for entry in entries
-        for token in (
-            get_brand_token(entry.core_name),
-            *get_bigrams([entry.name]),
-            *get_bigrams(entry.aliases.split(), ALIAS_PREFIX),
-        )
-    }
+def _build_entry(company: Mapping[str, Any], aliases: list[str]) -> Entry:
+    name = company["normalized_name"]
+    core_name = get_core_name(name)
+    region_length = len(name) - len(core_name)
+    syllables = get_syllables(name)
+    initials = get_initials(syllables)
+    return Entry(
+        company_id=company["id"],
+        static_rank=compute_static_rank(company["status"], company["registered_capital"]),
+        name=name,
+        core_name=core_name,
+        legal_rep=normalize_text(company["legal_rep"] or "")[:MAX_NAME_LENGTH],
+        aliases=" ".join(sorted(aliases)),
+        pinyin="".join(syllables)[:MAX_PINYIN_LENGTH],
+        core_pinyin="".join(syllables[region_length:])[:MAX_PINYIN_LENGTH],
+        initials="".join(initials)[:MAX_PINYIN_LENGTH],
+        core_initials="".join(initials[region_length:])[:MAX_PINYIN_LENGTH],
+    )
+
+
+def _build_postings(entries: Iterable[Entry]) -> list[Posting]:
+    postings: list[Posting] = []
+    for entry in entries:
+        company_id, rank = entry.company_id, entry.static_rank
+        signature = compute_signature(entry.name)
+        postings.append((get_brand_token(entry.core_name), rank, company_id, signature))
+        postings += [(token, rank, company_id, signature) for token in get_bigrams([entry.name])]
+        if entry.aliases:
+            signature = compute_signature(entry.aliases)
+            tokens = get_bigrams(entry.aliases.split(), ALIAS_PREFIX)
+            postings += [(token, rank, company_id, signature) for token in tokens]
+    return postings
+
+
+def _insert_entries(connection: sa.Connection, entries: Collection[Entry]) -> None:
+    if entries:
+        connection.exec_driver_sql(INSERT_ENTRY, sorted(map(tuple, entries)))
 
 
 def _write_postings(
-    connection: sa.Connection, removed_postings: set[Posting], added_postings: set[Posting]
+    connection: sa.Connection,
+    removed_postings: Collection[Posting],
+    added_postings: Collection[Posting],
 ) -> None:
     if removed_postings:
         key = sa.tuple_(*sa.inspect(SearchPosting).primary_key)
-        connection.execute(sa.delete(SearchPosting).where(key.in_(sorted(removed_postings))))
+        removed_keys = sorted(posting[:3] for posting in removed_postings)
+        connection.execute(sa.delete(SearchPosting).where(key.in_(removed_keys)))
     if added_postings:
-        rows = [posting._asdict() for posting in sorted(added_postings)]
-        connection.execute(insert(SearchPosting), rows)
+        connection.exec_driver_sql(INSERT_POSTING, sorted(added_postings))
 
-    count_changes = Counter(posting.token for posting in added_postings)
-    count_changes.subtract(posting.token for posting in removed_postings)
-    changes = [
-        {"token": token, "company_count": change}
-        for token, change in sorted(count_changes.items())
-        if change
-    ]
-    if changes:
-        statement = insert(SearchTokenFrequency)
-        company_count = col(SearchTokenFrequency.company_count) + statement.inserted.company_count
-        connection.execute(statement.on_duplicate_key_update(company_count=company_count), changes)
+    count_changes = Counter([posting[0] for posting in added_postings])
+    count_changes.subtract(posting[0] for posting in removed_postings)
+    if changes := sorted(item for item in count_changes.items() if item[1]):
+        connection.exec_driver_sql(ADD_FREQUENCY, changes)

@@ -4,14 +4,20 @@ import sqlalchemy as sa
 from sqlmodel import Field
 
 from diligo.companies.models import MAX_NAME_LENGTH
-from diligo.database import Table
+from diligo.database import Table, create_ascii_type
+
+MAX_PINYIN_LENGTH = 100
+PINYIN_COLUMNS = ("core_pinyin", "pinyin", "core_initials", "initials")
 
 
 class SearchEntry(Table, table=True):
     """A company's indexed values, all normalized. Its postings are a function of this row."""
 
     __tablename__ = "search_entries"
-    __table_args__ = (sa.Index("ix_search_entries_legal_rep", "legal_rep", "static_rank"),)
+    __table_args__ = tuple(
+        sa.Index(f"ix_search_entries_{column}", column, "static_rank")
+        for column in ("legal_rep", *PINYIN_COLUMNS)
+    )
 
     company_id: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
     # Lower is better.
@@ -22,6 +28,10 @@ class SearchEntry(Table, table=True):
     legal_rep: str = Field(max_length=MAX_NAME_LENGTH)
     # Former names and stock names, separated by spaces.
     aliases: str = Field(sa_type=sa.Text)
+    pinyin: str = Field(sa_type=create_ascii_type(MAX_PINYIN_LENGTH))
+    core_pinyin: str = Field(sa_type=create_ascii_type(MAX_PINYIN_LENGTH))
+    initials: str = Field(sa_type=create_ascii_type(MAX_PINYIN_LENGTH))
+    core_initials: str = Field(sa_type=create_ascii_type(MAX_PINYIN_LENGTH))
 
 
 class SearchPosting(Table, table=True):
@@ -32,6 +42,8 @@ class SearchPosting(Table, table=True):
     token: str = Field(max_length=3, primary_key=True)
     static_rank: int = Field(sa_type=sa.SmallInteger, primary_key=True)
     company_id: int = Field(primary_key=True)
+    # A Bloom filter of the indexed text, which rejects most candidates before their entry is read.
+    signature: int = Field(sa_type=sa.BigInteger)
 
 
 class SearchTokenFrequency(Table, table=True):

@@ -6,7 +6,7 @@ from sqlmodel import select
 from diligo.companies.models import CompanyStatus
 from diligo.search.index import index_companies
 from diligo.search.models import SearchPosting, SearchTokenFrequency
-from diligo.search.tokens import get_core_name
+from diligo.search.regions import get_core_name
 from tests.factories import insert_company
 
 
