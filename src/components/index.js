@@ -30,7 +30,7 @@ export { Notice } from './states/Notice';
 export { OfflineBanner } from './states/OfflineBanner';
 export { Skeleton } from './states/Skeleton';
 export { SkeletonList } from './states/SkeletonList';
-export { CompanyStatusTag } from './tags/CompanyStatusTag';
+export { CompanyStatusTag, WarningLabel } from './tags/CompanyStatusTag';
 export { CountBadge } from './tags/CountBadge';
 export { getRiskTone, RiskLevelTag } from './tags/RiskLevelTag';
 export { Tag } from './tags/Tag';

@@ -20,7 +20,7 @@ const WARNING_PATTERNS = {
 };
 
 /** Renders the source's `wording`, after a translation if it needs one. */
-function WarningLabel({ wording }) {
+export function WarningLabel({ wording }) {
   const { t, i18n } = useTranslation();
   const isChineseWording = /[\u4e00-\u9fff]/.test(wording);
   if (isChineseWording === i18n.language.startsWith('zh')) return wording;

@@ -4,7 +4,13 @@ export { DimensionIcon } from './components/records/DimensionIcon';
 export { FieldValue } from './components/records/FieldValue';
 export { RecordPreview } from './components/records/RecordPreview';
 export { getDimensionIcon, getTabIcon } from './dimensionIcons';
-export { getCoverageState, getDimensionTone, TABS } from './dimensions';
+export {
+  findDimension,
+  getCoverageState,
+  getDimensionTone,
+  TABS,
+} from './dimensions';
+export { useCatalogue } from './hooks/useCatalogue';
 export { useCompanyNavigation } from './hooks/useCompanyNavigation';
 export { useCompanyProfile } from './hooks/useCompanyProfile';
 export { HeadOfficeCard } from './components/profile/HeadOfficeCard';

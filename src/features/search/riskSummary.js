@@ -1,13 +1,17 @@
-/** The score inputs in display order, with the tone of a non-zero count. */
-const SCORE_INPUT_TONES = {
-  dishonest_debtors: 'high',
-  enforcements: 'high',
-  serious_violations: 'high',
-  abnormal_operations: 'medium',
-  administrative_penalties: 'medium',
-  litigation: 'medium',
-};
-const SCORE_INPUTS = Object.keys(SCORE_INPUT_TONES);
+import { findDimension, getDimensionTone } from '../companies';
+
+/** The score inputs in display order. */
+const SCORE_INPUTS = [
+  'dishonest_debtors',
+  'enforcements',
+  'serious_violations',
+  'abnormal_operations',
+  'administrative_penalties',
+  'litigation',
+];
+
+// Stands in for a description until the catalogue has loaded.
+const DEFAULT_DESCRIPTION = { tab: 'risk' };
 
 /** Counts environmental penalties as penalties, like the score and the badge. */
 function mergePenalties({
@@ -21,24 +25,33 @@ function mergePenalties({
   };
 }
 
-function getCounts(riskCounts) {
-  const otherCount = Object.entries(riskCounts)
-    .filter(([dimension]) => !SCORE_INPUTS.includes(dimension))
-    .reduce((total, [, count]) => total + count, 0);
+const hasHighTone = counts => counts.some(({ tone }) => tone === 'high');
+
+function getCounts(riskCounts, descriptions) {
+  const describeCount = key => ({
+    key,
+    count: riskCounts[key],
+    tone: getDimensionTone(
+      findDimension(descriptions, key) ?? DEFAULT_DESCRIPTION,
+      riskCounts[key],
+    ),
+  });
+  const otherCounts = Object.keys(riskCounts)
+    .filter(key => !SCORE_INPUTS.includes(key))
+    .map(describeCount);
   return [
-    ...SCORE_INPUTS.map(key => ({
-      key,
-      count: riskCounts[key],
-      tone: SCORE_INPUT_TONES[key],
-    })),
-    { key: 'other', count: otherCount, tone: 'medium' },
+    ...SCORE_INPUTS.map(describeCount),
+    {
+      key: 'other',
+      count: otherCounts.reduce((total, { count }) => total + count, 0),
+      tone: hasHighTone(otherCounts) ? 'high' : 'medium',
+    },
   ].filter(({ count }) => count > 0);
 }
 
 function getTone(counts, isChecked, riskLevel) {
   if (counts.length > 0) {
-    const isHigh =
-      riskLevel === 'high' || counts.some(({ tone }) => tone === 'high');
+    const isHigh = riskLevel === 'high' || hasHighTone(counts);
     return isHigh ? 'high' : 'medium';
   }
   return isChecked && riskLevel === 'low' ? 'low' : 'neutral';
@@ -56,10 +69,14 @@ function getNoteKey(counts, uncheckedCount) {
 
 /**
  * Summarizes a company's risk as `{tone, counts, noteKey}`. The tone is 'low'
- * only with full coverage, no risk records and a low level.
+ * only with full coverage, no risk records and a low level. `descriptions`
+ * is the catalogue, which decides each count's tone.
  */
-export function summarizeRisk({ riskCounts, riskLevel, uncheckedDimensions }) {
-  const counts = getCounts(mergePenalties(riskCounts));
+export function summarizeRisk(
+  { riskCounts, riskLevel, uncheckedDimensions },
+  descriptions,
+) {
+  const counts = getCounts(mergePenalties(riskCounts), descriptions);
   return {
     counts,
     tone: getTone(counts, uncheckedDimensions.length === 0, riskLevel),

@@ -9,7 +9,7 @@ export const { useSearchCompanyPagesInfiniteQuery } = api.injectEndpoints({
       },
       query: ({ queryArg, pageParam }) => ({
         url: '/companies',
-        params: { query: queryArg, cursor: pageParam ?? undefined },
+        params: { ...queryArg, cursor: pageParam ?? undefined },
       }),
     }),
   }),

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { renderScreen } from '../../../testing';
 import {
@@ -65,6 +66,37 @@ it('opens a party that is in the registry', async () => {
   fireEvent.press(screen.getByRole('link', { name: '宁波砚川新材料有限公司' }));
   expect(onNavigate).toHaveBeenCalledWith('CompanyProfile', {
     creditCode: LINKED_CREDIT_CODE,
+  });
+});
+
+describe('web links', () => {
+  const renderWithUrl = url =>
+    renderWithRecord(
+      { payload: { url } },
+      createDescription('litigation', 'Litigation', {
+        fields: [{ key: 'url', type: 'text', label: { en: 'Link' } }],
+      }),
+    );
+
+  it.each(['https://example.com/case?id=1', 'http://example.com/case'])(
+    'opens %s',
+    async url => {
+      const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+      await renderWithUrl(url);
+      fireEvent.press(screen.getByRole('link', { name: url }));
+      expect(openUrl).toHaveBeenLastCalledWith(url);
+    },
+  );
+
+  it.each([
+    'javascript:void(0)',
+    'tel:10000',
+    'file:///case.pdf',
+    'app://open?url=https://example.com',
+  ])('shows %s as plain text', async url => {
+    await renderWithUrl(url);
+    expect(screen.getByText(url)).toBeOnTheScreen();
+    expect(screen.queryByRole('link')).toBeNull();
   });
 });
 

@@ -54,6 +54,38 @@ describe('risk assessment', () => {
     expect(screen.queryByText('0 × 5')).toBeNull();
   });
 
+  test.each([
+    ['unchecked', 'No risk score, Incomplete data', /^—/],
+    ['stale', 'Risk score 0 of 100, Incomplete data', /^0/],
+  ])(
+    'with only %s inputs, the gauge reads "%s"',
+    async (coverageState, name, expectedText) => {
+      const components = [createComponent('enforcements', 0, 5, coverageState)];
+      await renderReport(
+        createReadyReport({
+          risk: { score: 0, level: 'incomplete', components },
+        }),
+      );
+
+      expect(screen.getByRole('img', { name })).toHaveTextContent(expectedText);
+    },
+  );
+
+  test('shows a stale dimension ahead of many unchecked ones', async () => {
+    const report = createReadyReport();
+    const [gap] = report.snapshot.coverageGaps;
+    report.snapshot.coverageGaps = [
+      ...Array.from({ length: 10 }, (_, index) => ({
+        ...gap,
+        key: `unchecked_${index}`,
+      })),
+      { ...gap, state: 'stale', label: { en: 'Tax arrears' } },
+    ];
+    await renderReport(report);
+
+    expect(screen.getByText(/Tax arrears.*out of date/i)).toBeOnTheScreen();
+  });
+
   test('links a red flag to its records', async () => {
     const redFlags = [
       {

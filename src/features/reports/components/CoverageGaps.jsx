@@ -10,6 +10,8 @@ import { DetailCard } from './DetailCard';
 
 const COLLAPSED_GAP_COUNT = 8;
 
+const isStale = ({ state }) => state === 'stale';
+
 export function CoverageGaps({ snapshot: { coverageGaps } }) {
   const { t } = useTranslation('reports');
   const styles = useStyles(createStyles);
@@ -18,7 +20,9 @@ export function CoverageGaps({ snapshot: { coverageGaps } }) {
   if (coverageGaps.length === 0) return null;
 
   const gaps = [...coverageGaps].sort(
-    (first, second) => second.isScoreInput - first.isScoreInput,
+    (first, second) =>
+      second.isScoreInput - first.isScoreInput ||
+      isStale(second) - isStale(first),
   );
   return (
     <DetailCard
@@ -32,13 +36,14 @@ export function CoverageGaps({ snapshot: { coverageGaps } }) {
         <View style={styles.tags}>
           {gaps
             .slice(0, isExpanded ? undefined : COLLAPSED_GAP_COUNT)
-            .map(({ key, label, state }) => (
+            .map(gap => (
               <Tag
-                key={key}
+                key={gap.key}
+                tone={isStale(gap) ? 'medium' : 'neutral'}
                 label={
-                  state === 'stale'
-                    ? t('gaps.stale', { label: getLabel(label) })
-                    : getLabel(label)
+                  isStale(gap)
+                    ? t('gaps.stale', { label: getLabel(gap.label) })
+                    : getLabel(gap.label)
                 }
               />
             ))}

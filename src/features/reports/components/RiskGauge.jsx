@@ -4,9 +4,11 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { AppText } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
+import { UNKNOWN_VALUE } from '../../../utils';
 import {
   getBandIndex,
   getLevelBasis,
+  isComponentUnknown,
   MAX_SCORE,
   RISK_BANDS,
 } from '../utils/riskBands';
@@ -42,6 +44,7 @@ export function RiskGauge({ risk }) {
   const styles = useStyles(createStyles);
   const { colors, tones } = useTheme();
   const basis = getLevelBasis(risk);
+  const hasScore = !risk.components.every(isComponentUnknown);
   const marker = getPoint(risk.score);
   const inkColor = basis === 'incomplete' ? 'textSecondary' : 'textPrimary';
   const hasColor = index =>
@@ -50,7 +53,7 @@ export function RiskGauge({ risk }) {
     <View
       accessible
       role="img"
-      accessibilityLabel={t('gauge.label', {
+      accessibilityLabel={t(hasScore ? 'gauge.label' : 'gauge.unknownLabel', {
         score: risk.score,
         level: t(`common:riskLevel.${risk.level}`),
       })}
@@ -72,14 +75,16 @@ export function RiskGauge({ risk }) {
               strokeLinecap="round"
             />
           ))}
-          <Circle
-            cx={marker.x}
-            cy={marker.y}
-            r={8}
-            fill={colors.backgroundCard}
-            stroke={colors[inkColor]}
-            strokeWidth={3.5}
-          />
+          {hasScore && (
+            <Circle
+              cx={marker.x}
+              cy={marker.y}
+              r={8}
+              fill={colors.backgroundCard}
+              stroke={colors[inkColor]}
+              strokeWidth={3.5}
+            />
+          )}
         </Svg>
         <AppText
           variant="score"
@@ -88,7 +93,7 @@ export function RiskGauge({ risk }) {
           maxFontSizeMultiplier={1.1}
           style={styles.score}
         >
-          {risk.score}
+          {hasScore ? risk.score : UNKNOWN_VALUE}
         </AppText>
       </View>
       <View style={styles.scale}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, Divider, Tag } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { UNKNOWN_VALUE, useFormatters } from '../../../utils';
-import { MAX_SCORE } from '../utils/riskBands';
+import { isComponentUnknown, MAX_SCORE } from '../utils/riskBands';
 import { DetailCard } from './DetailCard';
 import { createStyles } from './ScoreBreakdown.styles';
 
@@ -16,7 +16,7 @@ function ComponentRow({ component, label, tone, scalePoints }) {
   const styles = useStyles(createStyles);
   const { tones } = useTheme();
   const { recordCount, weight, points, coverageState } = component;
-  const isUnknown = coverageState === 'unchecked' && recordCount === 0;
+  const isUnknown = isComponentUnknown(component);
   const color = points > 0 ? 'textPrimary' : 'textSecondary';
   return (
     <View accessible style={styles.row}>
@@ -39,6 +39,7 @@ function ComponentRow({ component, label, tone, scalePoints }) {
         )}
         {coverageState !== 'current' && (
           <Tag
+            tone={coverageState === 'stale' ? 'medium' : 'neutral'}
             label={t(
               coverageState === 'stale'
                 ? 'breakdown.stale'

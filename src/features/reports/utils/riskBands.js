@@ -19,3 +19,7 @@ export function getLevelBasis({ score, level }) {
   if (score < band.min) return 'raised';
   return score > band.max ? 'lowered' : 'matched';
 }
+
+/** A component has no known count when no source has checked it. */
+export const isComponentUnknown = ({ coverageState, recordCount }) =>
+  coverageState === 'unchecked' && recordCount === 0;

@@ -3,37 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lightTheme } from '../../../theme';
 import { createErrorResponse, renderScreen } from '../../../testing';
 import { SearchScreen } from '../screens/SearchScreen';
+import { createCompany, createPage, CREDIT_CODE, ROUTE } from './fixtures';
 
-const ROUTE = 'GET /companies';
-const CREDIT_CODE = '91330108MA2XK7LY4Q';
-
-function createCompany(tradeName, fields) {
-  return {
-    creditCode: CREDIT_CODE,
-    name: `杭州${tradeName}有限公司`,
-    status: 'active',
-    hasStatusWarning: false,
-    legalRep: '沈知远',
-    registeredCapital: '86000000.00',
-    capitalCurrency: 'CNY',
-    foundedOn: '2014-03-18',
-    province: { en: 'Zhejiang', zh: '浙江' },
-    riskCounts: { litigation: 14 },
-    riskLevel: 'low',
-    uncheckedDimensions: [],
-    match: {
-      kind: 'name',
-      segments: [
-        { text: '杭州', isMatch: false },
-        { text: tradeName, isMatch: true },
-        { text: '有限公司', isMatch: false },
-      ],
-    },
-    ...fields,
-  };
-}
-
-const createPage = (items, nextCursor = null) => ({ items, nextCursor });
 const echoQuery = ({ params }) => createPage([createCompany(params.query)]);
 
 function renderSearch(handler = echoQuery, options) {
@@ -103,14 +74,21 @@ test('the matched characters are highlighted', async () => {
   });
 });
 
-test('a match outside the name shows its reason', async () => {
-  const match = {
-    kind: 'shareholder',
-    segments: [{ text: '陆晚舟', isMatch: true }],
-  };
+test.each([
+  ['shareholder', '陆晚舟', 'Shareholder: 陆晚舟'],
+  ['officer', '陆晚舟', 'Officer: 陆晚舟'],
+  ['representative', '陆晚舟', 'Legal representative: 陆晚舟'],
+  ['former_name', '青禾机械', 'Former name: 青禾机械'],
+  ['stock_name', '澜屿股份', 'Stock name: 澜屿股份'],
+  ['stock_code', '399871', 'Stock code: 399871'],
+  ['credit_code', CREDIT_CODE, `Credit code: ${CREDIT_CODE}`],
+  ['pinyin', '杭州澜屿有限公司', 'Matched by pinyin'],
+  ['similar_name', '杭州澜屿有限公司', 'Similar name, not an exact match'],
+])('a match by %s shows its reason', async (kind, text, expected) => {
+  const match = { kind, segments: [{ text, isMatch: true }] };
   await renderSearch(createPage([createCompany('澜屿', { match })]));
   await submitQuery('陆晚舟');
-  expect(await screen.findByText('Shareholder: 陆晚舟')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 test('several matches by person carry a warning about namesakes', async () => {
@@ -187,6 +165,32 @@ test('no results names the query', async () => {
     await screen.findByText('No company matches “青禾”'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['en', /The search took too long/],
+  ['zh', /搜索超时/],
+])('a search timeout is explained in %s', async (language, expected) => {
+  await renderSearch(createErrorResponse(503, 'search_timeout'), {
+    language,
+    params: { query: '澜屿' },
+  });
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test.each([0, 1])(
+  'an incomplete page of %i companies says that more may match',
+  async length => {
+    const items = Array.from({ length }, () => createCompany('澜屿'));
+    await renderSearch(
+      { ...createPage(items), isIncomplete: true },
+      { params: { query: '澜屿' } },
+    );
+    expect(
+      await screen.findByText(/More companies may match/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/No company matches/)).toBeNull();
+  },
+);
 
 test('a failed search can be retried', async () => {
   const { server } = await renderSearch(

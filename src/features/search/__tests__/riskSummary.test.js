@@ -9,13 +9,16 @@ const SCORE_INPUTS = [
   'litigation',
 ];
 
-function summarizeCompany(fields) {
-  return summarizeRisk({
-    riskCounts: { litigation: 0 },
-    riskLevel: 'low',
-    uncheckedDimensions: [],
-    ...fields,
-  });
+function summarizeCompany(fields, descriptions) {
+  return summarizeRisk(
+    {
+      riskCounts: { litigation: 0 },
+      riskLevel: 'low',
+      uncheckedDimensions: [],
+      ...fields,
+    },
+    descriptions,
+  );
 }
 
 test('a checked company without records is green', () => {
@@ -66,6 +69,17 @@ test('counts keep the note about unchecked dimensions', () => {
     counts: [{ count: 29 }],
     noteKey: 'risk.partlyChecked',
   });
+});
+
+test.each([
+  ['abnormal_operations', 'high'],
+  ['abnormal_operations', 'medium'],
+  ['terminated_enforcements', 'high'],
+])('a count of %s takes the catalogue severity %s', (key, severity) => {
+  const { counts } = summarizeCompany({ riskCounts: { [key]: 1 } }, [
+    { key, tab: 'risk', severity },
+  ]);
+  expect(counts).toMatchObject([{ tone: severity }]);
 });
 
 test('environmental penalties count as penalties', () => {

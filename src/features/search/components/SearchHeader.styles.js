@@ -1,11 +1,13 @@
 export const createStyles = ({ colors, spacing }) => ({
-  header: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     paddingBottom: spacing.md,
+  },
+  header: {
     borderBottomWidth: 1,
     borderBottomColor: colors.borderDefault,
     backgroundColor: colors.backgroundCard,

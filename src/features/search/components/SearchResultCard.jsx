@@ -35,7 +35,7 @@ function MatchReason({ match, spellsName }) {
 }
 
 // The card has no accessibilityLabel, so screen readers read all of its text.
-export function SearchResultCard({ company, onPress }) {
+export function SearchResultCard({ company, descriptions, onPress }) {
   const styles = useStyles(createStyles);
   const { getLabel } = useFormatters();
   const { name, match } = company;
@@ -66,7 +66,7 @@ export function SearchResultCard({ company, onPress }) {
         <MatchReason match={match} spellsName={spellsName} />
       )}
       <CompanyFacts company={company} />
-      <RiskLine summary={summarizeRisk(company)} />
+      <RiskLine summary={summarizeRisk(company, descriptions)} />
     </Card>
   );
 }

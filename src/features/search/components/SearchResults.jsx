@@ -38,12 +38,21 @@ function ResultsFooter({ search, isOnline }) {
   return null;
 }
 
-export function SearchResults({ query, search, isOnline, onSelect }) {
+export function SearchResults({
+  query,
+  search,
+  descriptions,
+  isOnline,
+  onSelect,
+}) {
   const { t } = useTranslation('search');
   const styles = useStyles(createStyles);
   const count = search.items.length;
   const hasNamesakes =
     search.items.filter(({ match }) => isPersonMatch(match.kind)).length > 1;
+  const isPartialCount = search.hasNextPage || search.isIncomplete;
+  const areFiltersIgnored =
+    search.isFiltered && search.items[0].match.kind === 'credit_code';
 
   const header = (
     <>
@@ -63,11 +72,14 @@ export function SearchResults({ query, search, isOnline, onSelect }) {
           style={styles.count}
         >
           <AppText variant="bodySmall" weight="semibold">
-            {t(search.hasNextPage ? 'results.partialCount' : 'results.count', {
+            {t(isPartialCount ? 'results.partialCount' : 'results.count', {
               count,
             })}
           </AppText>
-          {t('results.match', { count, query })}
+          {t('results.match', {
+            count: isPartialCount ? count + 1 : count,
+            query,
+          })}
         </AppText>
         {count > 1 && (
           <AppText variant="bodySmall" color="textSecondary">
@@ -75,6 +87,16 @@ export function SearchResults({ query, search, isOnline, onSelect }) {
           </AppText>
         )}
       </View>
+      {search.isIncomplete && (
+        <Notice
+          tone="medium"
+          message={t('incomplete.message')}
+          style={styles.notice}
+        />
+      )}
+      {areFiltersIgnored && (
+        <Notice message={t('filters.ignored')} style={styles.notice} />
+      )}
       {hasNamesakes && (
         <Notice message={t('results.namesakes')} style={styles.notice} />
       )}
@@ -83,12 +105,17 @@ export function SearchResults({ query, search, isOnline, onSelect }) {
 
   return (
     <FlashList
-      key={query}
+      key={search.key}
       testID="search-results"
       data={search.items}
+      extraData={descriptions}
       keyExtractor={company => company.creditCode}
       renderItem={({ item }) => (
-        <SearchResultCard company={item} onPress={onSelect} />
+        <SearchResultCard
+          company={item}
+          descriptions={descriptions}
+          onPress={onSelect}
+        />
       )}
       ListHeaderComponent={header}
       ListFooterComponent={

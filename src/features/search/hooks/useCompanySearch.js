@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import { getFilterParameters, listActiveKeys } from '../filters';
 import { useSearchCompanyPagesInfiniteQuery } from '../searchApi';
 
 // An import between two pages can shift a company onto both of them.
@@ -12,11 +13,13 @@ function getUniqueCompanies(pages) {
 }
 
 /**
- * Searches for `query`, or for nothing when it is null. `items` is undefined
+ * Searches for `query` within `filters`, unless it is null. `items` is undefined
  * until the response for this query arrives: `currentData` never holds the
  * response to another query, whatever the order of arrival.
  */
-export function useCompanySearch(query) {
+export function useCompanySearch(query, filters) {
+  const parameters =
+    query === null ? skipToken : { query, ...getFilterParameters(filters) };
   const {
     currentData,
     error,
@@ -26,7 +29,7 @@ export function useCompanySearch(query) {
     fulfilledTimeStamp,
     fetchNextPage,
     refetch,
-  } = useSearchCompanyPagesInfiniteQuery(query ?? skipToken);
+  } = useSearchCompanyPagesInfiniteQuery(parameters);
   const items = useMemo(
     () => currentData && getUniqueCompanies(currentData.pages),
     [currentData],
@@ -39,7 +42,10 @@ export function useCompanySearch(query) {
   }
 
   return {
+    key: JSON.stringify(parameters),
     items,
+    isFiltered: listActiveKeys(filters).length > 0,
+    isIncomplete: Boolean(currentData?.pages.some(page => page.isIncomplete)),
     error,
     isFetching,
     hasNextPage,

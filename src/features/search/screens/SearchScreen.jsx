@@ -1,7 +1,6 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -14,6 +13,9 @@ import {
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStyles } from '../../../theme';
+import { useCatalogue } from '../../companies';
+import { FilterBar } from '../components/filters/FilterBar';
+import { NoResults } from '../components/NoResults';
 import { SearchHeader } from '../components/SearchHeader';
 import { SearchResults } from '../components/SearchResults';
 import { SearchStart } from '../components/SearchStart';
@@ -32,8 +34,11 @@ export function SearchScreen({ navigation, route }) {
     route.params?.query,
   );
   const queryClass = classifyQuery(query);
+  const [filters, setFilters] = useState({});
+  const catalogue = useCatalogue();
   const search = useCompanySearch(
     queryClass === 'valid' && isSettled ? query : null,
+    filters,
   );
   const { searches, addSearch, clearSearches } = useRecentSearches();
   const hasResults = search.items?.length > 0;
@@ -73,6 +78,7 @@ export function SearchScreen({ navigation, route }) {
         <SearchResults
           query={query}
           search={search}
+          descriptions={catalogue.data?.items}
           isOnline={isOnline}
           onSelect={openCompany}
         />
@@ -126,11 +132,10 @@ export function SearchScreen({ navigation, route }) {
       return <SkeletonList count={5} />;
     }
     return (
-      <EmptyState
-        icon={SearchX}
-        tone="info"
-        title={t('empty.title', { query })}
-        message={t('empty.message')}
+      <NoResults
+        query={query}
+        search={search}
+        onClearFilters={() => setFilters({})}
         style={styles.message}
       />
     );
@@ -146,7 +151,9 @@ export function SearchScreen({ navigation, route }) {
           onChangeText={setText}
           onSubmitEditing={handleSubmit}
           onCancel={() => navigation.goBack()}
-        />
+        >
+          <FilterBar filters={filters} onChange={setFilters} />
+        </SearchHeader>
       }
     >
       {renderContent()}

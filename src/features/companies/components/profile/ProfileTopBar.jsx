@@ -8,6 +8,7 @@ import {
   CompanyTile,
   Entrance,
   IconButton,
+  WarningLabel,
 } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { formatDate } from '../../../../utils';
@@ -16,9 +17,11 @@ import { createStyles } from './ProfileTopBar.styles';
 function CompactIdentity({ profile }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const status = profile.hasStatusWarning
-    ? profile.statusText
-    : t(`companyStatus.${profile.status}`);
+  const status = profile.hasStatusWarning ? (
+    <WarningLabel wording={profile.statusText} />
+  ) : (
+    t(`companyStatus.${profile.status}`)
+  );
   return (
     <Entrance style={styles.content}>
       <CompanyTile
@@ -36,7 +39,7 @@ function CompactIdentity({ profile }) {
           {profile.name}
         </AppText>
         <AppText variant="caption" color="heroTextSecondary" numberOfLines={1}>
-          {`${status} · ${profile.creditCode}`}
+          {status} · {profile.creditCode}
         </AppText>
       </View>
     </Entrance>

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { api } from '../../../../api';
+import { ErrorState, SkeletonList } from '../../../../components';
+import { useCachedQuery } from '../../../../hooks/useCachedQuery';
+import { FilterChips } from './FilterChips';
+
+const RESPONSE_FIELDS = { province: 'provinces', industry: 'industries' };
+
+/** FilterChips with the options that the API lists for `filterKey`. */
+export function RegistryFilterChips({ filterKey, ...chipsProps }) {
+  const { t } = useTranslation('search');
+  const { data, error, refetch } = useCachedQuery(
+    api.endpoints.getSearchFilters,
+  );
+  if (error) {
+    return (
+      <ErrorState title={t('filters.failed')} error={error} onRetry={refetch} />
+    );
+  }
+  if (!data) return <SkeletonList count={3} />;
+  return (
+    <FilterChips
+      filterKey={filterKey}
+      options={data[RESPONSE_FIELDS[filterKey]]}
+      {...chipsProps}
+    />
+  );
+}
