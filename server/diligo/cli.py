@@ -8,6 +8,7 @@ import typer
 from diligo.auth.commands import users_app
 from diligo.command_errors import ErrorReportingGroup
 from diligo.registry.commands import registry_app
+from diligo.registry.refresh.commands import run_refresh
 
 app = typer.Typer(
     cls=ErrorReportingGroup,
@@ -15,6 +16,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+registry_app.command("refresh")(run_refresh)
 app.add_typer(registry_app, name="registry")
 app.add_typer(users_app, name="users")
 

@@ -34,7 +34,13 @@ class DatabaseSettings(BaseSettings):
         raise ValueError("expected mysql+pymysql://USER:PASSWORD@HOST:PORT/DATABASE")
 
 
-class Settings(DatabaseSettings):
+class RefreshSettings(DatabaseSettings):
+    """The settings of `diligo registry refresh`."""
+
+    sources_file: Path | None = None
+
+
+class Settings(RefreshSettings):
     """The settings of the API server and the worker."""
 
     token_secret: SecretStr = Field(min_length=32)

@@ -8,12 +8,14 @@ from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 
+from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy.exc import OperationalError
 
 from diligo.auth.jobs import delete_expired_credentials
 from diligo.context import Context
 from diligo.database import describe_database_error
+from diligo.registry.refresh.jobs import create_refresh_jobs, delete_expired_refresh_runs
 from diligo.reports.jobs import (
     delete_unreferenced_report_files,
     deliver_pending_reports,
@@ -26,6 +28,7 @@ Job = Callable[[Context], object]
 
 SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
     (delete_expired_credentials, timedelta(hours=1)),
+    (delete_expired_refresh_runs, timedelta(days=1)),
     (generate_pending_reports, timedelta(seconds=5)),
     (deliver_pending_reports, timedelta(seconds=5)),
     (delete_unreferenced_report_files, timedelta(minutes=15)),
@@ -36,9 +39,13 @@ SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
 def run_scheduler(
     context: Context, jobs: Sequence[tuple[Job, timedelta]] = SCHEDULED_JOBS
 ) -> Iterator[None]:
-    """Run each job now and then at its interval. Leaving waits for the running jobs."""
+    """Run jobs and the refresh jobs now, then at intervals. Leaving waits for running jobs."""
+    jobs = [*jobs, *create_refresh_jobs(context.settings)]
     scheduler = BackgroundScheduler(
-        timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+        timezone=UTC,
+        # One thread per job, so that a long job delays no other.
+        executors={"default": ThreadPoolExecutor(len(jobs))},
+        job_defaults={"coalesce": True, "misfire_grace_time": None},
     )
     for job, interval in jobs:
         scheduler.add_job(
