@@ -10,12 +10,13 @@ from functools import lru_cache
 from typing import NamedTuple
 
 from diligo.parsing.errors import InvalidValueError
+from diligo.parsing.numerals import convert_numerals
 from diligo.parsing.text import fold_width
 
 DEFAULT_CURRENCY = "CNY"
 MAX_MAGNITUDE = Decimal(10) ** 20
 
-MULTIPLIER_EXPONENTS = {"百": 2, "千": 3, "万": 4, "萬": 4, "亿": 8, "億": 8}
+MULTIPLIER_EXPONENTS = {"百": 2, "千": 3, "仟": 3, "佰": 2, "万": 4, "萬": 4, "亿": 8, "億": 8}
 CURRENCY_NAMES = {
     "CNY": ("人民币", "人民幣", "RMB", "¥"),
     "USD": ("美元", "美金", "US$", "$"),
@@ -43,13 +44,22 @@ CURRENCIES_BY_NAME = {
     for spelling in (name, f"元{name}", f"{name}元")
 }
 
+# ISO 4217 numbers, which government data puts in its currency columns.
+CURRENCIES_BY_NUMBER = {"156": "CNY", "840": "USD", "344": "HKD", "978": "EUR", "392": "JPY"}
+# The power of ten that turns each unit into percentage points.
+PERCENT_UNITS = {"%": 0, "‰": -1, "fraction": 2}
+
 NUMBER_PATTERN = re.compile(
-    r"(?P<prefix>\D*?)(?P<number>(?:[1-9]\d{0,2}(?:[, ']\d{3})+|\d+)(?:\.\d*)?|\.\d+)"
+    r"(?P<prefix>\D*?)(?P<number>(?:[1-9]\d{0,2}(?:[, '’]\d{3})+|\d+)(?:\.\d*)?|\.\d+)"
     r"(?P<suffix>\D*)"
 )
 ACCOUNTING_NEGATIVE_PATTERN = re.compile(r"\(([^()]*\d[^()]*)\)")
-UNIT_SEPARATOR_PATTERN = re.compile(r"[\s()]|单位:?")
-COUNT_UNITS = frozenset({"", "人", "名", "股", "年", "年度", "类", "第类", "个"})
+UNIT_SEPARATOR_PATTERN = re.compile(r"[\s()]|单位:?|[整正]$")
+COUNT_UNITS = frozenset(
+    {"", "人", "名", "股", "年", "年度", "类", "第类", "个", "年报", "年度报告"}
+)
+COMPOUND_PATTERN = re.compile(r"(?<![\d.,])(\d+)亿(\d{1,4}(?:\.\d+)?)万")
+DIGIT_PATTERN = re.compile(r"\d")
 
 
 class Amount(NamedTuple):
@@ -63,8 +73,11 @@ class Unit(NamedTuple):
     name: str
 
 
-def parse_amount(text: str, column_unit: str = "") -> Amount:
+@lru_cache(maxsize=4096)
+def parse_amount(text: str, column_unit: str = "", currency_cell: str = "") -> Amount:
     """Return the amount in whole currency units. The currency defaults to CNY."""
+    if currency_cell:
+        return _parse_amount_with_currency(text, column_unit, currency_cell)
     number, unit = _parse_quantity(text, column_unit)
     currency_name = unit.name
     if currency_name in ("", "元"):
@@ -83,18 +96,27 @@ def parse_integer(text: str, column_unit: str = "") -> int:
     return int(number)
 
 
-def parse_percent(text: str) -> Decimal:
+def parse_percent(text: str, column_unit: str = "") -> Decimal:
     """Return percentage points: both 35.5 and 35.5% give 35.5."""
     number, unit = _parse_quantity(text, "")
-    if unit not in (Unit(0, ""), Unit(0, "%")) or not 0 <= number <= 100:
+    exponent = PERCENT_UNITS.get(unit.name or column_unit or "%")
+    if exponent is None or unit.exponent or not 0 <= number.scaleb(exponent) <= 100:
         raise InvalidValueError(f"{text!r} is not a percentage from 0 to 100")
-    return number
+    return number.scaleb(exponent)
+
+
+def is_money_unit(text: str) -> bool:
+    name = _parse_unit(text).name
+    return name in ("", "元") or name in CURRENCIES_BY_NAME
+
+
+def is_count_unit(text: str) -> bool:
+    return _parse_unit(text).name in COUNT_UNITS
 
 
 def is_unit(text: str) -> bool:
     """Return whether text is a unit that the parsers of this module understand."""
-    name = _parse_unit(text).name
-    return name in ("元", "%") or name in COUNT_UNITS or name in CURRENCIES_BY_NAME
+    return text in PERCENT_UNITS or is_money_unit(text) or is_count_unit(text)
 
 
 def format_decimal(number: Decimal) -> str:
@@ -102,10 +124,32 @@ def format_decimal(number: Decimal) -> str:
     return f"{number.normalize() + 0:f}"
 
 
+def _parse_amount_with_currency(text: str, column_unit: str, currency_cell: str) -> Amount:
+    """The currency cell may carry a multiplier too, as in 万美元."""
+    cell_unit = _parse_unit(CURRENCIES_BY_NUMBER.get(currency_cell, currency_cell))
+    header_unit = _parse_unit(column_unit)
+    currency_names = {cell_unit.name, header_unit.name} - {"", "元"}
+    currencies = {CURRENCIES_BY_NAME.get(name, name) for name in currency_names}
+    exponents = {cell_unit.exponent, header_unit.exponent} - {0}
+    if len(currencies) > 1 or len(exponents) > 1:
+        raise InvalidValueError(f"the currency {currency_cell!r} contradicts {column_unit!r}")
+    multiplier = "".join(
+        filter(MULTIPLIER_EXPONENTS.get, column_unit if header_unit.exponent else currency_cell)
+    )
+    amount = parse_amount(text, multiplier + "".join(currencies))
+    if currencies - {amount.currency}:
+        raise InvalidValueError(f"{text!r} contradicts the currency {currency_cell!r}")
+    return amount
+
+
 def _parse_quantity(text: str, column_unit: str) -> tuple[Decimal, Unit]:
-    folded_text = fold_width(text).replace("−", "-")
+    folded_text = fold_width(text).replace("−", "-").replace("–", "-").replace("圆", "元")
     if match := ACCOUNTING_NEGATIVE_PATTERN.fullmatch(folded_text):
         folded_text = f"-{match[1]}"
+    if not DIGIT_PATTERN.search(folded_text) and _parse_unit(column_unit).exponent:
+        raise InvalidValueError(f"{text!r} is not a number in digits, in a column of {column_unit}")
+    if not folded_text.isascii():
+        folded_text = _convert_chinese_number(folded_text)
     match = NUMBER_PATTERN.fullmatch(folded_text)
     if match is None:
         raise InvalidValueError(f"{text!r} is not a number; write it as 1234.5 or 1,234.5")
@@ -117,15 +161,27 @@ def _parse_quantity(text: str, column_unit: str) -> tuple[Decimal, Unit]:
         raise InvalidValueError(f"{text!r} is ambiguous in a column of {column_unit}")
     if unit == Unit(0, ""):
         unit = _parse_unit(column_unit)
-    number = Decimal(re.sub(r"[, ']", "", match["number"])).scaleb(unit.exponent)
+    number = Decimal(re.sub(r"[, '’]", "", match["number"])).scaleb(unit.exponent)
     if number >= MAX_MAGNITUDE:
         raise InvalidValueError(f"{text!r} exceeds {MAX_MAGNITUDE:.0e}")
     return (-number if "-" in prefix else number), unit
 
 
+def _convert_chinese_number(text: str) -> str:
+    """Return 1亿2000万 and 壹佰万元 in digits. Text that is malformed stays as it is."""
+    if DIGIT_PATTERN.search(text):
+        return COMPOUND_PATTERN.sub(
+            lambda match: f"{int(match[1]) * 10_000 + Decimal(match[2])}万", text
+        )
+    try:
+        return convert_numerals(text)
+    except ValueError:
+        return text
+
+
 @lru_cache(maxsize=256)
 def _parse_unit(text: str) -> Unit:
-    characters = UNIT_SEPARATOR_PATTERN.sub("", fold_width(text)).upper()
+    characters = UNIT_SEPARATOR_PATTERN.sub("", fold_width(text)).upper().replace("圆", "元")
     return Unit(
         exponent=sum(MULTIPLIER_EXPONENTS.get(character, 0) for character in characters),
         name="".join(item for item in characters if item not in MULTIPLIER_EXPONENTS),

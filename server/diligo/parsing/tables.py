@@ -1,118 +1,108 @@
-"""Readers that turn a delimited text file or a workbook into rows of text."""
+"""Opens a file of any supported format as sheets. The content decides the format, not the name."""
 
 import codecs
-import csv
-from collections import Counter
+import io
+import re
+import zlib
 from collections.abc import Callable, Iterator
-from contextlib import suppress
-from dataclasses import dataclass
+from contextlib import AbstractContextManager, contextmanager
 from functools import partial
-from itertools import islice
 from pathlib import Path
-from typing import NamedTuple
+from typing import IO, NamedTuple
+from zipfile import BadZipFile
 
 from charset_normalizer import from_bytes
-from python_calamine import CalamineError, CalamineSheet, CalamineWorkbook
 
+from diligo.parsing.archives import is_workbook, list_members, open_member
+from diligo.parsing.delimited import open_delimited_text
 from diligo.parsing.errors import UnreadableFileError
+from diligo.parsing.json_lines import open_json_lines
+from diligo.parsing.sheets import Sheet
+from diligo.parsing.workbooks import open_xls, open_xlsx
 
 ENCODINGS = ["utf_8", "gb18030", "utf_16"]
-DELIMITERS = ",\t;|"
 SAMPLE_BYTE_COUNT = 1 << 18
-SAMPLE_ROW_COUNT = 50
-# The first bytes of XLSX (a ZIP archive) and XLS (an OLE compound file).
-WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
+ZIP_SIGNATURES = (b"PK\x03\x04", b"PK\x05\x06")
+XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+TABLE_SUFFIXES = (".csv", ".tsv", ".txt", ".xlsx", ".xlsm", ".xls", ".jsonl", ".ndjson", ".json")
+UNSUPPORTED_TEXT_PATTERNS = {
+    "a JSON array; write one object per line": re.compile(r"\s*\[\s*\{"),
+    "HTML or XML; save it as XLSX or CSV": re.compile(r"\s*<(?:[?!]|html|table|meta)", re.I),
+}
+
+StreamOpener = Callable[[], AbstractContextManager[IO[bytes]]]
 
 
-class Row(NamedTuple):
-    line_number: int
-    cells: list[str]
-    # Why the row could not be split into cells.
-    error: str | None = None
+class FileContents(NamedTuple):
+    sheets: list[Sheet]
+    # The members of an archive that are in no table format.
+    skipped_names: list[str]
 
 
-@dataclass(frozen=True)
-class Sheet:
-    """A text file or one sheet of a workbook. Each call of read_rows starts at the first row."""
+def open_file(path: Path) -> FileContents:
+    """Return the sheets that have rows. Blank rows are skipped, and text is streamed."""
+    sheets, skipped_names = [], []
+    with _report_errors(path.name):
+        open_stream: StreamOpener = partial(_open_binary, path)
+        if _read_sample(open_stream).startswith(ZIP_SIGNATURES) and not is_workbook(path):
+            for member_name, entry in list_members(path):
+                name = f"{path.name}/{member_name}"
+                if name.lower().endswith(TABLE_SUFFIXES):
+                    sheets += _open_sheets(name, partial(open_member, path, entry))
+                else:
+                    skipped_names.append(name)
+        else:
+            sheets = _open_sheets(path.name, open_stream)
+    return FileContents(sheets, skipped_names)
 
-    name: str
-    read_rows: Callable[[], Iterator[Row]]
-    is_spreadsheet: bool = False
+
+def _open_binary(path: Path) -> IO[bytes]:
+    return path.open("rb")
 
 
-def open_sheets(path: Path) -> list[Sheet]:
-    """Return the file's sheets. Blank rows are skipped, and a text file is streamed."""
-    try:
-        sample = _read_sample(path)
-        if sample.startswith(WORKBOOK_SIGNATURES):
-            return _open_workbook(path)
-    except (OSError, CalamineError) as error:
-        raise UnreadableFileError(f"{path.name} is unreadable: {error}") from error
+def _open_sheets(name: str, open_stream: StreamOpener) -> list[Sheet]:
+    sample = _read_sample(open_stream)
+    if not sample.startswith((*ZIP_SIGNATURES, XLS_SIGNATURE)):
+        return [_open_text(name, open_stream, sample)]
+    open_workbook = open_xls if sample.startswith(XLS_SIGNATURE) else open_xlsx
+    with open_stream() as stream:
+        sheets = open_workbook(name, stream.read())
+    return [sheet for sheet in sheets if next(sheet.read_rows(), None)]
+
+
+def _open_text(name: str, open_stream: StreamOpener, sample: bytes) -> Sheet:
     decoded_sample = from_bytes(sample, cp_isolation=ENCODINGS).best()
     if decoded_sample is None:
-        raise UnreadableFileError(f"{path.name} is not text in UTF-8, GB18030 or UTF-16")
+        raise UnreadableFileError(f"{name} is not text in UTF-8, GB18030 or UTF-16")
+    text = str(decoded_sample).removeprefix("\ufeff")
+    for description, pattern in UNSUPPORTED_TEXT_PATTERNS.items():
+        if pattern.match(text):
+            raise UnreadableFileError(f"{name} is {description}")
     encoding = "utf_8_sig" if decoded_sample.encoding == "utf_8" else decoded_sample.encoding
-    lines = str(decoded_sample).splitlines(keepends=True)
-    delimiter = max(DELIMITERS, key=partial(_score_delimiter, lines))
-    return [Sheet(path.name, partial(_read_text_rows, path, encoding, delimiter))]
+    read_lines = partial(_read_lines, name, open_stream, encoding)
+    if text.lstrip().startswith("{") or name.lower().endswith((".jsonl", ".ndjson")):
+        return open_json_lines(name, read_lines)
+    return open_delimited_text(name, read_lines, text)
 
 
-def _read_sample(path: Path) -> bytes:
-    """Return the file's first bytes, ending on a character boundary."""
-    with path.open("rb") as file:
-        sample = file.read(SAMPLE_BYTE_COUNT)
+def _read_sample(open_stream: StreamOpener) -> bytes:
+    """Return the stream's first bytes, ending on a character boundary if they are text."""
+    with open_stream() as stream:
+        sample = stream.read(SAMPLE_BYTE_COUNT)
     is_utf_16 = sample.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
     if is_utf_16 or len(sample) < SAMPLE_BYTE_COUNT:
         return sample
     return sample[: max(sample.rfind(b"\n"), sample.rfind(b"\r"))]
 
 
-def _score_delimiter(lines: list[str], delimiter: str) -> int:
-    """Return the number of delimiters in the largest set of rows that have the same width."""
-    widths: Counter[int] = Counter()
-    with suppress(csv.Error):
-        for cells in islice(csv.reader(lines, delimiter=delimiter), SAMPLE_ROW_COUNT):
-            widths[len(cells)] += 1
-    return max(((width - 1) * row_count for width, row_count in widths.items()), default=0)
+def _read_lines(name: str, open_stream: StreamOpener, encoding: str) -> Iterator[str]:
+    with _report_errors(name), open_stream() as stream:
+        yield from io.TextIOWrapper(stream, encoding)
 
 
-def _read_text_rows(path: Path, encoding: str, delimiter: str) -> Iterator[Row]:
+@contextmanager
+def _report_errors(name: str) -> Iterator[None]:
     try:
-        with path.open(encoding=encoding) as file:
-            yield from _split_lines(iter(file), delimiter)
-    except (OSError, UnicodeError) as error:
-        raise UnreadableFileError(f"{path.name} is unreadable as {encoding}: {error}") from error
-
-
-def _split_lines(lines: Iterator[str], delimiter: str) -> Iterator[Row]:
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    while True:
-        line_number = reader.line_num + 1
-        try:
-            cells = next(reader)
-        except StopIteration:
-            return
-        except csv.Error as error:
-            yield Row(line_number, [], f"malformed quoting up to line {reader.line_num}: {error}")
-        else:
-            if any(map(str.strip, cells)):
-                yield Row(line_number, cells)
-
-
-def _open_workbook(path: Path) -> list[Sheet]:
-    with path.open("rb") as file:
-        workbook = CalamineWorkbook.from_filelike(file)
-    sheets = [workbook.get_sheet_by_name(name) for name in workbook.sheet_names]
-    return [
-        Sheet(f"{path.name}[{sheet.name}]", partial(_read_sheet_rows, sheet), is_spreadsheet=True)
-        for sheet in sheets
-        if sheet.height
-    ]
-
-
-def _read_sheet_rows(sheet: CalamineSheet) -> Iterator[Row]:
-    for line_number, values in enumerate(sheet.to_python(skip_empty_area=False), start=1):
-        # A spreadsheet keeps 15 digits, so a longer number gets an exponent and is rejected.
-        cells = [f"{value:.15g}" if isinstance(value, float) else str(value) for value in values]
-        if any(map(str.strip, cells)):
-            yield Row(line_number, cells)
+        yield
+    except (OSError, EOFError, UnicodeError, BadZipFile, NotImplementedError, zlib.error) as error:
+        raise UnreadableFileError(f"{name} is unreadable: {error}") from error

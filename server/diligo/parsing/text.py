@@ -7,19 +7,39 @@ import unicodedata
 PADDING_CHARACTERS = " \t\r\n\xa0\u3000\u200b\ufeff"
 # Terminal colour codes, and control characters other than tabs and line breaks.
 CONTROL_PATTERN = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0e-\x1f\x7f]")
+TEXT_GUARD_PATTERN = re.compile(r"=\"(.*)\"|'(\d[^']*)", re.DOTALL)
 NULL_SPELLINGS = frozenset(
     {"", "-", "--", "—", "——", "–", "－", "/", "\\n", "n/a", "#n/a", "na", "nan", "null", "none"}
-    | {"无", "暂无", "未知", "未公开", "未公示", "企业选择不公示"}
+    | {
+        "无",
+        "暂无",
+        "未知",
+        "未公开",
+        "未公示",
+        "企业选择不公示",
+        "未披露",
+        "暂无数据",
+        "0000-00-00",
+    }
 )
+MAX_NULL_LENGTH = max(map(len, NULL_SPELLINGS))
 
 
 def clean_cell(cell: str) -> str | None:
     """Return the cell without padding or control characters, or None for an unknown value."""
-    text = CONTROL_PATTERN.sub("", cell).strip(PADDING_CHARACTERS)
-    # Exports write ="00123" to stop a spreadsheet from reading the text as a number.
-    if text.startswith('="') and text.endswith('"'):
-        text = text[2:-1]
-    return None if text.lower() in NULL_SPELLINGS else text
+    if cell.isprintable():
+        text = cell.strip()
+    else:
+        text = CONTROL_PATTERN.sub("", cell).strip(PADDING_CHARACTERS)
+    # Exports write ="00123" or '00123 to stop a spreadsheet from reading the text as a number.
+    if text[:1] in "='" and (match := TEXT_GUARD_PATTERN.fullmatch(text)):
+        text = (match[1] or match[2] or "").strip()
+    return None if len(text) <= MAX_NULL_LENGTH and text.lower() in NULL_SPELLINGS else text
+
+
+def fold_code(cell: str) -> str:
+    """Return the form in which a code is compared. An unknown value's spelling stays a code."""
+    return fold_width(cell.strip(PADDING_CHARACTERS)).casefold()
 
 
 def fold_width(text: str) -> str:

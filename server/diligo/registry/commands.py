@@ -31,6 +31,10 @@ def run_import(
         datetime | None,
         typer.Option(formats=["%Y-%m-%d"], help="By default the file's modification date."),
     ] = None,
+    mapping: Annotated[
+        Path | None,
+        typer.Option(exists=True, dir_okay=False, help="A YAML file of headers, codes and units."),
+    ] = None,
     snapshot: Annotated[
         bool, typer.Option("--snapshot", help="Remove the source's records that the files lack.")
     ] = False,
@@ -52,7 +56,7 @@ def run_import(
         typer.Option(dir_okay=False, help="By default rejects-<time>.csv in this directory."),
     ] = None,
 ) -> None:
-    """Import CSV, TSV, XLSX or XLS files."""
+    """Import CSV, TSV, XLSX, XLS or JSON Lines files, or ZIP archives of them."""
     from diligo.database import create_database_engine
     from diligo.registry.importer import import_files
     from diligo.registry.inputs import read_credit_codes
@@ -65,6 +69,7 @@ def run_import(
                 source=source,
                 as_of=as_of.date() if as_of else None,
                 dimension=dimension,
+                mapping_path=mapping,
                 snapshot=snapshot,
                 allow_removals=allow_removals,
                 complete_list=complete_list,
@@ -84,6 +89,14 @@ def run_import(
                 typer.echo(f"{rejects_file.row_count} rejected rows are in {rejects_file.path}")
     if dry_run:
         typer.echo("Dry run: nothing was changed.")
+
+
+@registry_app.command("dimensions")
+def print_dimensions() -> None:
+    """Print the reference of the imported dimensions and their headers, as Markdown."""
+    from diligo.registry.dimension_reference import format_reference
+
+    typer.echo(format_reference(), nl=False)
 
 
 def _print_progress(phase: str, row_count: int) -> None:

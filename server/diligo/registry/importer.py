@@ -10,7 +10,7 @@ from pathlib import Path
 import sqlalchemy as sa
 
 from diligo.adapters.clock import get_calendar_date
-from diligo.companies.catalogue import get_catalogue
+from diligo.companies.catalogue import Tab, get_catalogue
 from diligo.registry.applying import BatchApplier
 from diligo.registry.coverage import (
     stage_covered_companies,
@@ -23,6 +23,7 @@ from diligo.registry.inputs import InputTable, convert_mappings, open_tables
 from diligo.registry.models import RunStatus
 from diligo.registry.options import REGISTRATION_DIMENSION, ImportOptions
 from diligo.registry.pending import attach_pending_rows
+from diligo.registry.projections import ALIAS_FIELDS
 from diligo.registry.repeats import compute_input_digest, count_repeated_rows
 from diligo.registry.rows import InputRow
 from diligo.registry.runs import Run, finish_run, hold_import_lock, start_run
@@ -68,13 +69,18 @@ def import_files(
             )
             headers = chain.from_iterable(table.layout.unknown_headers for table in run_tables)
             summary.unknown_headers = list(dict.fromkeys(headers))
+            summary.file_names = [table.sheet.name for table in run_tables]
+            if options.as_of is None and run_tables[0].layout.dimension.tab == Tab.RISK:
+                summary.add_warning(
+                    "without --as-of, the file's modification date is shown as the check date"
+                )
             # A covered company may have arrived since an identical run.
             if not options.covered_companies:
                 run_paths = [table.path for table in run_tables]
                 summary.input_digest = compute_input_digest(run_paths, options)
             while sheet_errors:
                 summary.add_warning(f"a sheet was skipped: {sheet_errors.pop()}")
-            rows = chain.from_iterable(table.read_rows() for table in run_tables)
+            rows = chain.from_iterable(table.read_rows(summary.skip_row) for table in run_tables)
             _execute_run(connection, now, options, rows, summary)
             yield summary
 
@@ -87,7 +93,7 @@ def _open_runs(
     runs = defaultdict(list)
     sheet_errors = []
     for path in paths:
-        tables, errors = open_tables(path, options.dimension)
+        tables, errors = open_tables(path, options)
         sheet_errors += errors
         for table in tables:
             runs[table.layout.dimension.key, None if states_whole else path].append(table)
@@ -96,9 +102,10 @@ def _open_runs(
     return sorted(runs.values(), key=_get_run_order), sheet_errors
 
 
-def _get_run_order(tables: Sequence[InputTable]) -> tuple[bool, int]:
-    is_registration = tables[0].layout.dimension.key == REGISTRATION_DIMENSION
-    return not is_registration, tables[0].modified_on.toordinal()
+def _get_run_order(tables: Sequence[InputTable]) -> tuple[bool, bool, int]:
+    """Companies come first, then the stock codes and former names by which rows find them."""
+    key = tables[0].layout.dimension.key
+    return key != REGISTRATION_DIMENSION, key not in ALIAS_FIELDS, tables[0].modified_on.toordinal()
 
 
 def _execute_run(

@@ -1,6 +1,6 @@
 """The rows of an import, from files or from memory."""
 
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from pathlib import Path
@@ -8,45 +8,58 @@ from pathlib import Path
 from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import Dimension
 from diligo.companies.normalization import normalize_credit_code
-from diligo.parsing.errors import UnreadableFileError
-from diligo.parsing.tables import Row, Sheet, open_sheets
-from diligo.parsing.text import clean_cell
+from diligo.parsing.errors import InvalidValueError, UnreadableFileError
+from diligo.parsing.sheets import Row, Sheet
+from diligo.parsing.tables import open_file
+from diligo.registry.detection import find_layouts
 from diligo.registry.errors import ImportRefusedError
-from diligo.registry.headers import Layout, find_layout, match_header
+from diligo.registry.headers import match_header
+from diligo.registry.layouts import Layout
+from diligo.registry.mappings import SourceMapping, load_mapping
+from diligo.registry.options import ImportOptions
 from diligo.registry.rows import InputRow
 from diligo.registry.summary import Origin
 
 
 @dataclass(frozen=True)
 class InputTable:
-    """A sheet whose header was recognized."""
+    """A sheet whose header was recognized, read as one dimension."""
 
     path: Path
     sheet: Sheet
     layout: Layout
     modified_on: date
 
-    def read_rows(self) -> Iterator[InputRow]:
-        header = self.layout.header
+    def read_rows(self, on_skip: Callable[[], None] = lambda: None) -> Iterator[InputRow]:
+        """Yield the rows below the header. on_skip is called for each that a filter leaves out."""
+        header, filters = self.layout.header, self.layout.filters
         try:
             for row in self.sheet.read_rows():
+                if self.sheet.has_ragged_rows:
+                    row.cells.extend([""] * (len(header.cells) - len(row.cells)))
                 # Joined files repeat their header.
-                if row.line_number > header.line_number and row.cells != header.cells:
+                if row.line_number <= header.line_number or row.cells == header.cells:
+                    continue
+                if filters and _is_filtered(self.layout, row):
+                    on_skip()
+                else:
                     yield _create_input_row(self.sheet.name, self.layout, row)
         except UnreadableFileError as error:
             raise ImportRefusedError(str(error)) from error
 
 
-def open_tables(path: Path, dimension_key: str | None) -> tuple[list[InputTable], list[str]]:
+def open_tables(path: Path, options: ImportOptions) -> tuple[list[InputTable], list[str]]:
     """Return the file's tables, and why each of its other sheets is not one."""
-    tables, sheet_errors = [], []
+    mapping = _select_mapping(options)
+    tables = []
     try:
-        sheets = open_sheets(path)
+        sheets, skipped_names = open_file(path)
+        sheet_errors = [f"{name} is not in a table format" for name in skipped_names]
         modified_on = get_calendar_date(datetime.fromtimestamp(path.stat().st_mtime, UTC))
         for sheet in sheets:
             try:
-                layout = find_layout(sheet, dimension_key)
-                tables.append(InputTable(path, sheet, layout, modified_on))
+                layouts = find_layouts(sheet, options.dimension, mapping)
+                tables += [InputTable(path, sheet, layout, modified_on) for layout in layouts]
             except ImportRefusedError as error:
                 sheet_errors.append(str(error))
     except UnreadableFileError as error:
@@ -72,7 +85,7 @@ def read_credit_codes(path: Path) -> list[str]:
     """Return one credit code per row. Only a sheet's first row, its header, may lack one."""
     credit_codes = []
     try:
-        for sheet in open_sheets(path):
+        for sheet in open_file(path).sheets:
             for index, row in enumerate(sheet.read_rows()):
                 if credit_code := next(filter(None, map(normalize_credit_code, row.cells)), None):
                     credit_codes.append(credit_code)
@@ -85,16 +98,35 @@ def read_credit_codes(path: Path) -> list[str]:
     return credit_codes
 
 
+def _select_mapping(options: ImportOptions) -> SourceMapping | None:
+    """Return the mapping's tables, or only that of options.dimension."""
+    if options.mapping_path is None:
+        return None
+    mapping = load_mapping(options.mapping_path)
+    if options.dimension is None:
+        return mapping
+    if options.dimension not in mapping:
+        raise ImportRefusedError(
+            f"mapping {options.mapping_path.name} has no table for --dimension {options.dimension}"
+        )
+    return {options.dimension: mapping[options.dimension]}
+
+
+def _is_filtered(layout: Layout, row: Row) -> bool:
+    """A malformed row is rejected instead, since its cells may be in the wrong columns."""
+    if row.error or _check_width(row.cells, layout.header.cells):
+        return False
+    return not all(row_filter.keeps_row(row.cells) for row_filter in layout.filters)
+
+
 def _create_input_row(sheet_name: str, layout: Layout, row: Row) -> InputRow:
     origin = Origin(sheet_name, row.line_number, row.cells)
     if error := row.error or _check_width(row.cells, layout.header.cells):
         return InputRow(origin, layout, {}, error)
-    cells = {
-        key: text
-        for key, column in layout.columns.items()
-        if (text := clean_cell(row.cells[column.position]))
-    }
-    return InputRow(origin, layout, cells)
+    try:
+        return InputRow(origin, layout, layout.read_values(row.cells))
+    except InvalidValueError as value_error:
+        return InputRow(origin, layout, {}, str(value_error))
 
 
 def _check_width(cells: Sequence[str], header: Sequence[str]) -> str | None:

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from pathlib import Path
 
 from diligo.companies.catalogue import Dimension, get_catalogue
 from diligo.registry.errors import ImportRefusedError
@@ -21,6 +22,7 @@ class ImportOptions:
     as_of: date | None = None
     # None lets the header decide.
     dimension: str | None = None
+    mapping_path: Path | None = None
     snapshot: bool = False
     allow_removals: bool = False
     complete_list: bool = False

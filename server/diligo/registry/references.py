@@ -5,7 +5,11 @@ from collections.abc import Mapping
 from typing import NamedTuple
 
 from diligo.companies.models import MAX_NAME_LENGTH
-from diligo.companies.normalization import normalize_credit_code, normalize_text
+from diligo.companies.normalization import (
+    CREDIT_CODE_PATTERN,
+    normalize_credit_code,
+    normalize_text,
+)
 from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.text import fold_width
 
@@ -15,6 +19,7 @@ MASKED_CODE_PATTERN = re.compile(r"([0-9A-Z]{0,18})\*+([0-9A-Z]{0,18})")
 REGISTRATION_NUMBER_PATTERN = re.compile(r"\d{13}|\d{15}")
 STOCK_CODE_PATTERN = re.compile(r"(?:s[hz]|bj)?(\d{6})(?:s[hsz]|bj)?")
 CODE_SEPARATOR_PATTERN = re.compile(r"[-\s']")
+MIN_STOCK_CODE_LENGTH = 5
 TOTAL_ROW_NAMES = frozenset({"合计", "总计", "小计", "total"})
 
 
@@ -53,6 +58,8 @@ def normalize_stock_code(text: str) -> str:
 
 def parse_reference(cells: Mapping[str, str]) -> CompanyReference:
     """Read a code by its form, since sources put any kind of code in either code column."""
+    if CREDIT_CODE_PATTERN.fullmatch(credit_code := cells.get("credit_code", "")):
+        return CompanyReference(credit_code)
     codes: dict[str, str] = {}
     for key in ("credit_code", "organization_code"):
         if key in cells:
@@ -63,6 +70,10 @@ def parse_reference(cells: Mapping[str, str]) -> CompanyReference:
     stock_code = normalize_stock_code(cells.get("stock_code", ""))
     if max(len(name), len(stock_code)) > MAX_NAME_LENGTH:
         raise InvalidValueError(f"name or stock_code exceeds {MAX_NAME_LENGTH} characters")
+    if not name and stock_code.isdigit() and len(stock_code) < MIN_STOCK_CODE_LENGTH:
+        raise InvalidValueError(
+            f"stock_code: {stock_code!r} lacks its leading zeros; format the column as text"
+        )
     if name in TOTAL_ROW_NAMES:
         raise InvalidValueError("the row is a total, not a record")
     if not (name or stock_code or "organization_code" in codes):

@@ -16,7 +16,7 @@ from diligo.registry.summary import ImportSummary, Outcome
 
 def compute_input_digest(paths: Iterable[Path], options: ImportOptions) -> str:
     file_digests = []
-    for path in paths:
+    for path in filter(None, [*paths, options.mapping_path]):
         with path.open("rb") as file:
             file_digests.append(hashlib.file_digest(file, "sha256").hexdigest())
     return compute_hash(*file_digests, options.snapshot, options.complete_list)
@@ -35,7 +35,8 @@ def count_repeated_rows(connection: sa.Connection, run: Run, summary: ImportSumm
         .order_by(col(ImportRun.id).desc())
     ).first()
     if earlier_run is None or any(
-        earlier_run.counts[key] for key in (Outcome.REJECTED, Outcome.PENDING, Outcome.OUTDATED)
+        earlier_run.counts[key]
+        for key in (Outcome.REJECTED, Outcome.PENDING, Outcome.OUTDATED, Outcome.SKIPPED)
     ):
         return 0
     count_keys = ["changed", "removed", "attached", "continued"]

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Mapping
+from functools import lru_cache
 from typing import Any, NamedTuple
 
 from diligo.companies.catalogue import Dimension, FieldType
@@ -11,15 +12,23 @@ from diligo.companies.provinces import parse_province
 from diligo.parsing.dates import parse_date
 from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.numbers import format_decimal, parse_amount, parse_integer, parse_percent
+from diligo.parsing.text import fold_width
 from diligo.registry.fingerprints import Payload, compute_fingerprint, compute_hash, normalize_value
-from diligo.registry.headers import Layout
+from diligo.registry.layouts import CURRENCY_KEY, CURRENCY_SUFFIX, Layout
 from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.summary import Origin
 
 # An item_id is the identity followed by a number that tells records of one identity apart.
 IDENTITY_LENGTH = 28
-OPEN_ENDED_DATES = frozenset({"长期", "长期有效", "永久", "至今", "无固定期限"})
+# Wordings that stand where a field has no value: an open-ended term, or a holder that is new.
+BLANK_WORDINGS = {
+    "date": {"长期", "长期有效", "永久", "至今", "无固定期限"},
+    "integer": {"新进"},
+}
+NO_CHANGE_WORDINGS = frozenset({"不变", "未变"})
 INDUSTRY_CODE_PATTERN = re.compile(r"(?<![A-Z])[A-T]\d{0,4}(?![A-Z\d])")
+
+_parse_province = lru_cache(maxsize=1024)(parse_province)
 
 
 class InputRow(NamedTuple):
@@ -51,7 +60,7 @@ def parse_row(row: InputRow) -> ParsedRow:
     if dimension.is_whole_list and dimension.title_field not in payload:
         raise InvalidValueError(f"{dimension.title_field} is blank")
     if dimension.key == REGISTRATION_DIMENSION:
-        attributes = _parse_company_attributes(row.cells)
+        attributes = _parse_company_attributes(row)
     else:
         attributes = _parse_party_attributes(row.cells)
     return create_row(dimension, payload, attributes, row.origin)
@@ -94,50 +103,59 @@ def _get_state_fields(dimension: Dimension) -> set[str | None]:
 
 def _parse_fields(row: InputRow, keys: Iterable[str]) -> Payload:
     payload = {}
+    cells, fields = row.cells, row.layout.dimension.fields
     for key in keys:
-        text = row.cells.get(key)
-        field_type = row.layout.dimension.fields[key].type
-        if text is None or (field_type == "date" and text in OPEN_ENDED_DATES):
+        text = cells.get(key)
+        if text is None:
+            continue
+        field_type = fields[key].type
+        if field_type in ("text", "party"):
+            payload[key] = text
+            continue
+        if text in BLANK_WORDINGS.get(field_type, ()):
             continue
         try:
-            payload[key] = _parse_value(row.layout, key, field_type, text)
+            payload[key] = _parse_value(row, key, field_type, text)
         except InvalidValueError as error:
             raise InvalidValueError(f"{key}: {error}") from error
     return payload
 
 
-def _parse_value(layout: Layout, key: str, field_type: FieldType, text: str) -> Any:
-    if field_type in ("text", "party"):
-        return text
+def _parse_value(row: InputRow, key: str, field_type: FieldType, text: str) -> Any:
+    unit = row.layout.units.get(key, "")
     if field_type == "date":
-        return parse_date(text).isoformat()
-    unit = layout.columns[key].unit
+        return parse_date(text, unit).isoformat()
     if field_type == "integer":
-        return parse_integer(text, unit)
+        is_unchanged = key == "share_count_change" and text in NO_CHANGE_WORDINGS
+        return 0 if is_unchanged else parse_integer(text, unit)
     if field_type == "money":
-        amount = parse_amount(text, unit)
+        currency_cell = row.cells.get(key + CURRENCY_SUFFIX) or row.cells.get(CURRENCY_KEY, "")
+        amount = parse_amount(text, unit, currency_cell)
         return {"amount": format_decimal(amount.value), "currency": amount.currency}
-    percent = parse_percent(text)
-    # A spreadsheet stores a cell that reads 35% as 0.35, and its reader drops the format.
-    if layout.is_spreadsheet and not unit and text[-1].isdigit() and 0 < percent <= 1:
+    percent = parse_percent(text, unit)
+    if key in row.layout.unscaled_keys and text[-1].isdigit() and 0 < percent <= 1:
         raise InvalidValueError(
-            f"{text!r} may be {percent}% or {format_decimal(percent * 100)}%; save the sheet as CSV"
+            f"{text!r} may be {percent}% or {format_decimal(percent * 100)}%; end the header in "
+            "(%) or (fraction)"
         )
     return format_decimal(percent)
 
 
-def _parse_company_attributes(cells: Mapping[str, str]) -> Payload:
+def _parse_company_attributes(row: InputRow) -> Payload:
+    cells = row.cells
     attributes: Payload = {key: cells.get(key) for key in ("name", "legal_rep")}
     for key, text in attributes.items():
-        if text and max(len(text), len(normalize_value(text))) > MAX_NAME_LENGTH:
+        if text and max(len(text), len(fold_width(text).casefold())) > MAX_NAME_LENGTH:
             raise InvalidValueError(f"{key} exceeds {MAX_NAME_LENGTH} characters")
     if "founded_on" in cells:
         try:
-            attributes["founded_on"] = parse_date(cells["founded_on"]).isoformat()
+            attributes["founded_on"] = parse_date(
+                cells["founded_on"], row.layout.units.get("founded_on", "")
+            ).isoformat()
         except InvalidValueError as error:
             raise InvalidValueError(f"founded_on: {error}") from error
     if "province" in cells:
-        attributes["province"] = parse_province(cells["province"])
+        attributes["province"] = _parse_province(cells["province"])
     industry_codes = INDUSTRY_CODE_PATTERN.findall(cells.get("industry_code", "").upper())
     attributes["industry_code"] = max(industry_codes, key=len, default=None)
     return {key: value for key, value in attributes.items() if value}

@@ -20,6 +20,7 @@ class Outcome(StrEnum):
     OUTDATED = "outdated"
     PENDING = "pending"
     REJECTED = "rejected"
+    SKIPPED = "skipped"
 
 
 class Origin(NamedTuple):
@@ -52,6 +53,7 @@ class ImportSummary:
     removed_count: int = 0
     # Pending rows of earlier runs that found their company.
     attached_count: int = 0
+    file_names: list[str] = field(default_factory=list)
     unknown_headers: list[str] = field(default_factory=list)
     rejects_sample: list[str] = field(default_factory=list)
     warning_counts: Counter[str] = field(default_factory=Counter)
@@ -66,6 +68,11 @@ class ImportSummary:
         if len(self.rejects_sample) < SAMPLE_SIZE:
             self.rejects_sample.append(f"{origin}: {reason}")
         self.listener.on_reject(origin, reason)
+
+    def skip_row(self) -> None:
+        """Count a row that a mapping's filter leaves out."""
+        self.row_count += 1
+        self.outcomes[Outcome.SKIPPED] += 1
 
     def add_warning(self, message: str, example: object = "") -> None:
         self.warning_counts[message] += 1
@@ -82,6 +89,8 @@ class ImportSummary:
             f"{self.row_count} rows: {outcomes}",
             f"{self.removed_count} records removed, {self.attached_count} pending rows attached",
         ]
+        if self.file_names:
+            lines.append(f"Read from: {', '.join(self.file_names)}")
         if self.unknown_headers:
             lines.append(f"Columns not imported: {', '.join(self.unknown_headers)}")
         for message, count in self.warning_counts.items():

@@ -1,0 +1,42 @@
+"""Reader of text whose cells are separated by commas, tabs, semicolons or bars."""
+
+import csv
+from collections import Counter
+from collections.abc import Callable, Iterator
+from contextlib import suppress
+from functools import partial
+from itertools import islice
+
+from diligo.parsing.sheets import Row, Sheet
+
+DELIMITERS = ",\t;|"
+SAMPLE_ROW_COUNT = 50
+
+
+def open_delimited_text(name: str, read_lines: Callable[[], Iterator[str]], sample: str) -> Sheet:
+    delimiter = max(DELIMITERS, key=partial(_score_delimiter, sample.splitlines(keepends=True)))
+    return Sheet(name, partial(_read_rows, read_lines, delimiter))
+
+
+def _score_delimiter(lines: list[str], delimiter: str) -> int:
+    """Return the number of delimiters in the largest set of rows that have the same width."""
+    widths: Counter[int] = Counter()
+    with suppress(csv.Error):
+        for cells in islice(csv.reader(lines, delimiter=delimiter), SAMPLE_ROW_COUNT):
+            widths[len(cells)] += 1
+    return max(((width - 1) * row_count for width, row_count in widths.items()), default=0)
+
+
+def _read_rows(read_lines: Callable[[], Iterator[str]], delimiter: str) -> Iterator[Row]:
+    reader = csv.reader(read_lines(), delimiter=delimiter, skipinitialspace=True, strict=True)
+    while True:
+        line_number = reader.line_num + 1
+        try:
+            cells = next(reader)
+        except StopIteration:
+            return
+        except csv.Error as error:
+            yield Row(line_number, [], f"malformed quoting up to line {reader.line_num}: {error}")
+        else:
+            if any(map(str.strip, cells)):
+                yield Row(line_number, cells)

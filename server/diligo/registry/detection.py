@@ -1,0 +1,104 @@
+"""Finds a sheet's header below its title rows, and the dimensions that the sheet holds."""
+
+import re
+from collections.abc import Sequence
+from contextlib import suppress
+from dataclasses import replace
+from itertools import islice
+
+from diligo.parsing.errors import InvalidValueError
+from diligo.parsing.numbers import is_money_unit, parse_percent
+from diligo.parsing.sheets import Row, Sheet
+from diligo.parsing.text import fold_width
+from diligo.registry.errors import ImportRefusedError
+from diligo.registry.headers import choose_layout, is_usable, match_header
+from diligo.registry.layouts import Layout
+from diligo.registry.mapped_layouts import describe_mismatch, match_mapping
+from diligo.registry.mappings import SourceMapping, get_builtin_mappings
+from diligo.registry.options import get_imported_dimensions
+
+MAX_HEADER_ROW_COUNT = 30
+SCALE_SAMPLE_ROW_COUNT = 5000
+# A title row such as 单位：万元 gives the unit of every amount below it.
+SHEET_UNIT_PATTERN = re.compile(r"单位\s*:\s*([^\s,;、。)]+)|\(([^()]*元[^()]*)\)")
+
+
+def find_layouts(
+    sheet: Sheet, dimension_key: str | None, mapping: SourceMapping | None
+) -> list[Layout]:
+    """Return one layout, or several if a mapping says so. Without a key, the header decides."""
+    rows = list(islice(sheet.read_rows(), MAX_HEADER_ROW_COUNT))
+    sheet_unit = ""
+    for row in rows:
+        sheet_unit = _find_sheet_unit(row, is_header=True) or sheet_unit
+        if mapping:
+            layouts = match_mapping(row, mapping, sheet_unit)
+        else:
+            layouts = _match_known_headers(sheet.name, row, dimension_key, sheet_unit)
+        if layouts:
+            for layout in layouts:
+                _check_repeated_headers(sheet.name, layout)
+            return [_mark_unscaled_columns(sheet, layout) for layout in layouts]
+        sheet_unit = _find_sheet_unit(row, is_header=False) or sheet_unit
+    if mapping:
+        raise ImportRefusedError(
+            f"{sheet.name} fits no table of the mapping: {describe_mismatch(rows, mapping)}"
+        )
+    raise ImportRefusedError(
+        f"{sheet.name} has no header in its first {MAX_HEADER_ROW_COUNT} rows: expected a column "
+        "for the company (credit_code or name) and the identity or title fields of "
+        f"{dimension_key or 'a dimension'}; for other headers, pass --mapping"
+    )
+
+
+def _match_known_headers(
+    sheet_name: str, row: Row, dimension_key: str | None, sheet_unit: str
+) -> list[Layout]:
+    dimensions = get_imported_dimensions()
+    keys = [dimension_key] if dimension_key else list(dimensions)
+    for mapping in get_builtin_mappings():
+        tables = {key: table for key, table in mapping.items() if key in keys}
+        if layouts := match_mapping(row, tables, sheet_unit):
+            return layouts
+    layouts = list(
+        filter(is_usable, (match_header(row, dimensions[key], sheet_unit) for key in keys))
+    )
+    return [choose_layout(sheet_name, layouts)] if layouts and not dimension_key else layouts
+
+
+def _find_sheet_unit(row: Row, *, is_header: bool) -> str:
+    """In a header, only a cell of its own states the sheet's unit."""
+    find_match = SHEET_UNIT_PATTERN.fullmatch if is_header else SHEET_UNIT_PATTERN.search
+    for cell in row.cells:
+        match = find_match(fold_width(cell))
+        if match and is_money_unit(unit := match[1] or match[2]):
+            return unit
+    return ""
+
+
+def _check_repeated_headers(sheet_name: str, layout: Layout) -> None:
+    for position in layout.columns.values():
+        header = layout.header.cells[position].strip()
+        if header in layout.unknown_headers:
+            raise ImportRefusedError(f"{sheet_name} has two columns named {header!r}; rename one")
+
+
+def _mark_unscaled_columns(sheet: Sheet, layout: Layout) -> Layout:
+    """A percent column without a unit holds percentage points if a bare number exceeds 1."""
+    keys = {
+        key
+        for key, field in layout.dimension.fields.items()
+        if field.type == "percent" and key in layout.columns and not layout.units[key]
+    }
+    for row in islice(sheet.read_rows(), SCALE_SAMPLE_ROW_COUNT if keys else 0):
+        if row.line_number > layout.header.line_number:
+            keys = {key for key in keys if not _exceeds_one(row.cells, layout.columns[key])}
+        if not keys:
+            break
+    return replace(layout, unscaled_keys=frozenset(keys))
+
+
+def _exceeds_one(cells: Sequence[str], position: int) -> bool:
+    with suppress(IndexError, InvalidValueError):
+        return cells[position].strip()[-1].isdigit() and parse_percent(cells[position]) > 1
+    return False
