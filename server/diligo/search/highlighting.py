@@ -21,7 +21,7 @@ def highlight_words(value: str, words: list[str]) -> list[TextSegment]:
 
     phrase = "".join(words)
     matched_indexes: set[int] = set()
-    for word in [phrase] if phrase in normalized_value else words:
+    for word in filter(None, [phrase] if phrase in normalized_value else words):
         for match in re.finditer(re.escape(word), normalized_value):
             start, end = value_indexes[match.start()], value_indexes[match.end() - 1]
             matched_indexes.update(range(start, end + 1))

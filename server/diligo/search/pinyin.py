@@ -6,6 +6,8 @@ from functools import cache, lru_cache
 from pypinyin import lazy_pinyin, load_phrases_dict, load_single_dict
 from pypinyin.constants import PHRASES_DICT
 
+from diligo.search.regions import REGION_NAMES, REGION_SUFFIXES, get_core_name
+
 # Readings in company names that differ from pypinyin's, which are those of running text.
 CHARACTER_READINGS = {"长": "chang", "厦": "xia", "晟": "sheng", "藏": "zang", "朝": "chao"}
 PHRASE_READINGS = {
@@ -40,6 +42,43 @@ def get_syllables(text: str) -> list[str]:
 
 def get_initials(syllables: list[str]) -> list[str]:
     return [syllable[:1] for syllable in syllables]
+
+
+def insert_region_suffixes(text: str, *, is_initials: bool) -> set[tuple[str, int]]:
+    """Return text with the 省 or 市 that a typist leaves out, and that suffix's index in a name.
+
+    shenzhenchengchuan gives shenzhenshichengchuan and 2.
+    """
+    suffixes = get_syllables(REGION_SUFFIXES)
+    return {
+        (text[:length] + suffix + text[length:], character_count)
+        for length in range(len(text))
+        if (character_count := _get_region_lengths(is_initials).get(text[:length]))
+        for suffix in (get_initials(suffixes) if is_initials else suffixes)
+    }
+
+
+def find_spelled_text(text: str, name: str) -> str:
+    """Return the part of name whose pinyin or initials start with text."""
+    for is_initials in (False, True):
+        syllables = get_initials(get_syllables(name)) if is_initials else get_syllables(name)
+        variants = sorted(insert_region_suffixes(text, is_initials=is_initials))
+        core_start = len(name) - len(get_core_name(name))
+        for prefix, start in [(text, core_start), (text, 0), *((item[0], 0) for item in variants)]:
+            for end in range(start + 1, len(name) + 1):
+                if "".join(syllables[start:end]).startswith(prefix):
+                    return name[start:end]
+    return ""
+
+
+@cache
+def _get_region_lengths(is_initials: bool) -> dict[str, int]:
+    """Return each region's number of characters, by its pinyin or its initials."""
+    readings = map(get_syllables, REGION_NAMES)
+    return {
+        "".join(get_initials(syllables) if is_initials else syllables): len(syllables)
+        for syllables in readings
+    }
 
 
 @lru_cache(maxsize=65536)

@@ -27,6 +27,7 @@ CITY_PATTERN = (
     "银川|石嘴山|吴忠|固原|中卫|乌鲁木齐|克拉玛依|吐鲁番|哈密|昌吉|阿克苏|喀什|和田|伊犁|石河子"
 )
 REGION_NAMES = (*LABELS_BY_PROVINCE, *CITY_PATTERN.split("|"))
+REGION_SUFFIXES = "省市"
 REGION_PATTERN = re.compile(
     rf"(?:(?:{'|'.join(LABELS_BY_PROVINCE)})(?:省|市|(?:壮族|回族|维吾尔)?自治区)?)?"
     rf"(?:(?:{CITY_PATTERN})(?:市|地区)?|\w{{2,3}}?(?:(?<![超门都城])市(?!场|政)|地区))?"

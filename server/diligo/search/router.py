@@ -26,8 +26,7 @@ def search_companies(
     parameters: Annotated[SearchParameters, Query()], session: SnapshotSession, context: ContextDep
 ) -> SearchPage:
     now = context.adapters.clock.get_time()
-    page = service.search_companies(session, parameters.query, parameters.cursor, now)
-    return SearchPage(**dict(page))
+    return service.search_companies(session, parameters.query, parameters, parameters.cursor, now)
 
 
 @router.get("/search/filters")

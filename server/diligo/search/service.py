@@ -8,13 +8,15 @@ from sqlmodel import Session, col, select
 
 from diligo.companies.cursors import decode_cursor, encode_cursor
 from diligo.companies.models import Company
+from diligo.companies.normalization import normalize_text
 from diligo.companies.service import find_company
 from diligo.companies.summaries import summarize_companies
-from diligo.schemas import Page
+from diligo.errors import UnavailableError
+from diligo.search.filters import SearchFilters, build_filter_conditions
 from diligo.search.matches import explain_matches
-from diligo.search.query import parse_query
-from diligo.search.schemas import SearchMatch, SearchResult, TextSegment
-from diligo.search.tiers import Position, build_tiers, scan_tiers
+from diligo.search.query import ParsedQuery, parse_query
+from diligo.search.scanning import Hit, Position, scan_tiers
+from diligo.search.schemas import SearchMatch, SearchPage, SearchResult, TextSegment
 
 PAGE_SIZE = 20
 
@@ -25,36 +27,38 @@ CURSOR: TypeAdapter[tuple[int, int, int]] = TypeAdapter(
 
 
 def search_companies(
-    session: Session, text: str, cursor: str | None, now: datetime
-) -> Page[SearchResult]:
+    session: Session, text: str, filters: SearchFilters, cursor: str | None, now: datetime
+) -> SearchPage:
+    """A credit code names one company, so it ignores filters."""
     after = None if cursor is None else Position(*decode_cursor(CURSOR, cursor))
-    if company := find_company(session, "".join(text.split())):
+    if company := find_company(session, normalize_text(text)):
         segment = TextSegment(text=company.credit_code, is_match=True)
         match = SearchMatch(kind="credit_code", segments=[segment])
-        return Page(items=_build_results(session, [company], [match], now))
+        return SearchPage(items=_build_results(session, [company], [match], now))
 
     query = parse_query(session, text)
     if query is None:
-        return Page(items=[])
-    tiers = build_tiers(query)
-    positions = list(scan_tiers(session, tiers, after, PAGE_SIZE + 1))
-    if not positions:
-        return Page(items=[])
-    has_next_page = len(positions) > PAGE_SIZE
-    positions = positions[:PAGE_SIZE]
+        return SearchPage(items=[])
+    conditions = build_filter_conditions(filters)
+    result = scan_tiers(session.connection(), query, conditions, after, PAGE_SIZE + 1)
+    if result.has_timed_out and not result.hits:
+        raise UnavailableError("search_timeout", "The search timed out before it found a match")
+    hits = result.hits[:PAGE_SIZE]
+    items = _describe_hits(session, query, hits, now) if hits else []
+    if len(result.hits) > PAGE_SIZE:
+        return SearchPage(items=items, next_cursor=encode_cursor(CURSOR, hits[-1].position))
+    return SearchPage(items=items, is_incomplete=result.has_timed_out or result.is_truncated)
 
-    company_ids = [position.company_id for position in positions]
-    companies = session.exec(select(Company).where(col(Company.id).in_(company_ids)))
-    companies_by_id = {company.id: company for company in companies}
-    hits = [
-        (companies_by_id[position.company_id], tiers[position.tier_index].matched_value)
-        for position in positions
-    ]
-    matches = explain_matches(session, query, hits)
-    return Page(
-        items=_build_results(session, [company for company, _ in hits], matches, now),
-        next_cursor=encode_cursor(CURSOR, positions[-1]) if has_next_page else None,
-    )
+
+def _describe_hits(
+    session: Session, query: ParsedQuery, hits: list[Hit], now: datetime
+) -> list[SearchResult]:
+    company_ids = [hit.position.company_id for hit in hits]
+    rows = session.exec(select(Company).where(col(Company.id).in_(company_ids)))
+    companies = sorted(rows, key=lambda company: company_ids.index(company.id))
+    matched_values = [hit.matched_value for hit in hits]
+    matches = explain_matches(session, query, list(zip(companies, matched_values, strict=True)))
+    return _build_results(session, companies, matches, now)
 
 
 def _build_results(

@@ -1,0 +1,55 @@
+import pytest
+
+from diligo.search.pinyin import get_syllables
+from tests.factories import insert_company
+from tests.search.results import format_match, get_names
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("长沙长岳琴行", "chang sha chang yue qin hang"),
+        ("厦门快乐旅行有限公司", "xia men kuai le lv xing you xian gong si"),
+        ("西藏ab3乐器", "xi zang a b 3 yue qi"),
+        ("蚌埠重工会计", "beng bu zhong gong kuai ji"),
+    ],
+)
+def test_polyphone_is_read_by_its_phrase(text, expected):
+    assert get_syllables(text) == expected.split()
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("cqcjyh", "[重庆澄江银行]"),
+        ("chongqingchengjiangyinhang", "[重庆澄江银行]"),
+        ("CJYH", "重庆[澄江银行]"),
+        ("Cheng Jiang y", "重庆[澄江银]行"),
+    ],
+)
+def test_pinyin_matches_by_prefix_with_or_without_the_region(session, search, query, expected):
+    insert_company(session, "重庆澄江银行")
+    assert list(map(format_match, search(query))) == [("pinyin", expected)]
+
+
+@pytest.mark.parametrize("query", ["zqcjyx", "jyh", "yinhang"])
+def test_other_reading_or_inner_syllables_match_nothing(session, search, query):
+    insert_company(session, "重庆澄江银行")
+    assert search(query) == []
+
+
+@pytest.mark.parametrize("query", ["szcc", "szscc", "shenzhenchengchuan"])
+def test_region_suffix_is_optional(session, search, query):
+    insert_company(session, "深圳市澄川科技有限公司")
+    assert list(map(format_match, search(query))) == [("pinyin", "[深圳市澄川]科技有限公司")]
+
+
+def test_brand_character_is_not_skipped_like_a_region_suffix(session, search):
+    insert_company(session, "深圳盛澄川科技有限公司")
+    assert search("szcc") == []
+
+
+def test_latin_name_precedes_pinyin(session, search):
+    insert_company(session, "澄川科技有限公司", registered_capital=10**9)
+    insert_company(session, "CCK光电有限公司")
+    assert get_names(search("cck")) == ["CCK光电有限公司", "澄川科技有限公司"]
