@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card, Divider, RiskLevelTag } from '../../../components';
 import { useStyles } from '../../../theme';
@@ -10,17 +10,21 @@ import { createStyles } from './ReportOverview.styles';
 import { ReportStatusTag } from './ReportStatusTag';
 import { RiskGauge } from './RiskGauge';
 
+// Below this window width, the status tag moves under the company name.
+const INLINE_STATUS_MIN_WIDTH = 360;
+
 export function ReportOverview({ report }) {
   const { t } = useTranslation('reports');
   const styles = useStyles(createStyles);
   const { getLabel } = useFormatters();
   const { risk, summary } = report.snapshot;
+  const isNarrow = useWindowDimensions().width < INLINE_STATUS_MIN_WIDTH;
+  const statusTag = <ReportStatusTag report={report} />;
   return (
     <Card style={styles.card}>
-      <ReportHeading
-        report={report}
-        trailing={<ReportStatusTag report={report} />}
-      />
+      <ReportHeading report={report} trailing={!isNarrow && statusTag}>
+        {isNarrow && statusTag}
+      </ReportHeading>
       <Divider />
       <View style={styles.assessment}>
         <RiskGauge risk={risk} />

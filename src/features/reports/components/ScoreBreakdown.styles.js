@@ -7,11 +7,12 @@ export const createStyles = ({ colors, radii, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minHeight: 24,
+    paddingVertical: 1,
   },
-  label: { width: '39%' },
-  graphic: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  label: { width: '39%', flexShrink: 1 },
+  graphic: { flex: 1, minWidth: 86, alignItems: 'flex-start', gap: spacing.xs },
   track: {
     alignSelf: 'stretch',
     height: 6,
@@ -19,7 +20,7 @@ export const createStyles = ({ colors, radii, spacing }) => ({
     backgroundColor: colors.backgroundInset,
   },
   bar: { height: '100%', borderRadius: radii.pill },
-  formula: { minWidth: 46, fontVariant: ['tabular-nums'] },
-  points: { minWidth: 28, fontVariant: ['tabular-nums'] },
+  formula: { minWidth: 42, fontVariant: ['tabular-nums'] },
+  points: { minWidth: 24, fontVariant: ['tabular-nums'] },
   divider: { marginVertical: 6 },
 });
