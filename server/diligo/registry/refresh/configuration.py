@@ -20,7 +20,9 @@ from pydantic import (
 )
 
 from diligo.command_errors import CommandError
+from diligo.registry.errors import ImportRefusedError
 from diligo.registry.fingerprints import compute_hash
+from diligo.registry.mappings import load_mapping
 from diligo.registry.options import MAX_SOURCE_LENGTH, get_imported_dimensions
 
 MAX_INTERVAL_MINUTES = 6 * 60
@@ -60,8 +62,11 @@ class SourceConfiguration(BaseModel):
     @field_validator("mapping")
     @classmethod
     def check_mapping(cls, path: Path | None) -> Path | None:
-        if path is not None and not path.is_file():
-            raise ValueError(f"{path} is not a file")
+        if path is not None:
+            try:
+                load_mapping(path)
+            except ImportRefusedError as error:
+                raise ValueError(str(error)) from error
         return path
 
 

@@ -17,7 +17,7 @@ from diligo.registry.options import ImportOptions
 from diligo.registry.refresh.download import FeedError
 from diligo.registry.refresh.models import RefreshRun, RefreshStatus, RejectedRow
 from diligo.registry.refresh.state import LockedSource
-from diligo.registry.summary import ImportListener, ImportSummary, Origin
+from diligo.registry.summary import ImportListener, ImportSummary, Origin, Outcome
 
 MAX_STORED_REJECTED_ROWS = 10_000
 
@@ -66,6 +66,7 @@ def import_source_file(
         source=configuration.name,
         as_of=run.as_of,
         dimension=configuration.dimension,
+        mapping_path=configuration.mapping,
         snapshot=configuration.snapshot,
         complete_list=configuration.complete_list,
         allow_removals=source.options.allow_removals,
@@ -90,7 +91,7 @@ def import_source_file(
     finally:
         run.counts = dict(counts) | {"rejected": rejected_count}
         run.summary = "\n".join(summary.format_text() for summary in summaries) or None
-    if rejected_count and rejected_count >= counts["rows"]:
+    if rejected_count and rejected_count >= counts["rows"] - counts[Outcome.SKIPPED]:
         raise ImportRefusedError(f"all {rejected_count} rows were rejected")
     run.status = RefreshStatus.APPLIED
     source.state.refreshed_at = source.clock.get_time()
