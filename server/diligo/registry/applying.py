@@ -2,13 +2,14 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
+from contextlib import closing
 from itertools import count, groupby
 from operator import attrgetter
 
 import sqlalchemy as sa
 from sqlmodel import col
 
-from diligo.companies.models import Company, RemovalReason
+from diligo.companies.models import Company, DimensionRecord, RemovalReason
 from diligo.registry.digests import combine_digests, is_repeatable
 from diligo.registry.fingerprints import find_conflicts
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
@@ -20,6 +21,7 @@ from diligo.registry.runs import Run
 from diligo.registry.staging import CompanyRows, Staging
 from diligo.registry.state import CompanyState, RecordState, load_companies
 from diligo.registry.summary import ImportSummary, Outcome
+from diligo.registry.writers import WriterPool
 from diligo.registry.writing import write_companies, write_pending_rows
 
 PERIOD_FIELD = "period_end"
@@ -34,15 +36,31 @@ class BatchApplier:
         self._staging = staging
         self._summary = summary
         # The import lock makes this the only writer, so it can assign ids itself.
-        self._company_ids = count((connection.scalar(sa.select(sa.func.max(Company.id))) or 0) + 1)
+        self._company_ids, self._record_ids = (
+            count((connection.scalar(sa.select(sa.func.max(column))) or 0) + 1)
+            for column in (Company.id, DimensionRecord.id)
+        )
 
     def apply_rows(self) -> None:
-        for batch in self._staging.read_company_batches():
-            self._apply_batch(batch)
-            self._run.commit(self._connection)
-            self._summary.listener.on_progress("applied", self._summary.outcomes.total())
+        connection, run = self._connection, self._run
+        with closing(WriterPool(connection.engine, run)) as writers:
+            for batch in self._staging.read_company_batches():
+                companies, pending_groups = self._edit_companies(batch)
+                is_all_new = companies and not any(company.stored_row for company in companies)
+                if is_all_new and not run.is_dry_run:
+                    writers.submit_batch(companies)
+                else:
+                    writers.wait_for_batches()
+                    write_companies(connection, run, companies)
+                write_pending_rows(connection, run, pending_groups)
+                run.commit(connection)
+                self._summary.listener.on_progress("applied", self._summary.outcomes.total())
+            writers.wait_for_batches()
 
-    def _apply_batch(self, batch: Sequence[CompanyRows]) -> None:
+    def _edit_companies(
+        self, batch: Sequence[CompanyRows]
+    ) -> tuple[list[CompanyState], list[CompanyRows]]:
+        """Return the batch's companies with its rows applied, and the rows of absent companies."""
         condition = col(Company.credit_code).in_([group.company_key for group in batch])
         companies = {
             company.row["credit_code"]: company
@@ -62,8 +80,11 @@ class BatchApplier:
             if company and group.digests and is_repeatable(self._run, company, len(group.rows)):
                 company.digest = combine_digests(self._run, group.digests)
         self._stage_coverage(companies.values())
-        write_companies(self._connection, self._run, list(companies.values()))
-        write_pending_rows(self._connection, self._run, pending_groups)
+        for company in companies.values():
+            for record in company.iterate_records():
+                if record.stored_row is None:
+                    record.row["id"] = next(self._record_ids)
+        return list(companies.values()), pending_groups
 
     def _apply_registration(
         self, company: CompanyState | None, rows: Sequence[ParsedRow]

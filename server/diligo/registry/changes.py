@@ -2,9 +2,9 @@
 
 from collections.abc import Iterator
 
+from diligo.bulk import TableRow
 from diligo.companies.models import CompanyStatus
 from diligo.companies.status import classify_status, has_status_warning
-from diligo.registry.bulk import TableRow
 from diligo.registry.fingerprints import Payload, find_conflicts
 from diligo.registry.models import ChangeKind
 from diligo.registry.options import REGISTRATION_DIMENSION

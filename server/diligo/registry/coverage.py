@@ -6,9 +6,9 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.mysql import insert
 from sqlmodel import col
 
+from diligo.bulk import match_ids
 from diligo.companies.models import Company, CompanyCoverage, CompleteCoverage
 from diligo.companies.normalization import normalize_credit_code
-from diligo.registry.bulk import match_ids
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.options import ImportOptions
 from diligo.registry.runs import Run

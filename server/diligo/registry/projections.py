@@ -3,9 +3,9 @@
 from collections.abc import Mapping
 from decimal import Decimal
 
+from diligo.bulk import TableRow
 from diligo.companies.models import MAX_NAME_LENGTH, AliasKind, Relationship
 from diligo.companies.normalization import normalize_text
-from diligo.registry.bulk import TableRow
 from diligo.registry.references import normalize_stock_code
 from diligo.registry.registrations import MAX_WORDING_LENGTH
 from diligo.registry.state import CompanyState

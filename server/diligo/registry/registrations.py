@@ -4,12 +4,12 @@ from collections.abc import Collection
 from datetime import date
 from decimal import Decimal
 
+from diligo.bulk import TableRow
 from diligo.companies.catalogue import get_catalogue
 from diligo.companies.models import MAX_NAME_LENGTH, RemovalReason
 from diligo.companies.normalization import normalize_text
 from diligo.companies.provinces import parse_credit_code_province
 from diligo.companies.status import classify_status
-from diligo.registry.bulk import TableRow
 from diligo.registry.fingerprints import Payload, find_conflicts, merge_payloads, normalize_value
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
 from diligo.registry.records import add_record, update_record, withdraw_record

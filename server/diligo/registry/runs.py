@@ -1,7 +1,5 @@
-"""The import lock and the record of each run."""
+"""The record of each run."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import date, datetime
 
@@ -11,12 +9,8 @@ from sqlmodel import col
 from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import Dimension, get_catalogue
 from diligo.companies.models import Company, Source
-from diligo.registry.errors import ImportRefusedError
-from diligo.registry.fingerprints import compute_hash
 from diligo.registry.models import ImportRun, RunStatus
 from diligo.registry.summary import ImportSummary
-
-LOCK_TIMEOUT_SECONDS = 24 * 60 * 60
 
 
 @dataclass(frozen=True)
@@ -41,21 +35,6 @@ class Run:
         """Commit, except in a dry run, whose one transaction is rolled back at its end."""
         if not self.is_dry_run:
             connection.commit()
-
-
-@contextmanager
-def hold_import_lock(engine: sa.Engine) -> Iterator[sa.Connection]:
-    """Yield the only connection that may write the registry. Waits for a running import."""
-    # A lock's name is global to the MySQL server.
-    name = f"diligo_import_{compute_hash(engine.url.database)}"
-    with engine.connect() as connection:
-        if connection.scalar(sa.select(sa.func.get_lock(name, LOCK_TIMEOUT_SECONDS))) != 1:
-            raise ImportRefusedError(f"another import held the lock for {LOCK_TIMEOUT_SECONDS} s")
-        try:
-            yield connection
-        finally:
-            connection.rollback()
-            connection.execute(sa.select(sa.func.release_lock(name)))
 
 
 def start_run(

@@ -7,12 +7,12 @@ from itertools import groupby, islice
 from operator import itemgetter
 from typing import Any, NamedTuple, TypeVar
 
-from diligo.registry.headers import Layout
+from diligo.registry.layouts import Layout
 from diligo.registry.references import CompanyReference
 from diligo.registry.rows import InputRow, ParsedRow
 from diligo.registry.summary import Origin
 
-BATCH_SIZE = 1000
+BATCH_SIZE = 2000
 ItemT = TypeVar("ItemT")
 
 SCHEMA = """

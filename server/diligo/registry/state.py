@@ -12,9 +12,9 @@ from typing import Any
 import sqlalchemy as sa
 from sqlmodel import col
 
+from diligo.bulk import TableRow, match_ids
 from diligo.companies.catalogue import Dimension
 from diligo.companies.models import AliasKind, Company, CompanyAlias, DimensionRecord
-from diligo.registry.bulk import TableRow, match_ids
 from diligo.registry.models import RecordSource
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
 
@@ -44,6 +44,12 @@ class CompanyState:
     records: dict[str, dict[str, RecordState]] = field(default_factory=lambda: defaultdict(dict))
     # The RowDigest to store, if any.
     digest: str | None = None
+
+    @property
+    def is_changed(self) -> bool:
+        """True if the company's row differs from the stored one in more than its provenance."""
+        provenance = {key: self.row[key] for key in ("source_id", "as_of")}
+        return self.row != (self.stored_row or {}) | provenance
 
     def iterate_records(self) -> Iterator[RecordState]:
         for records in self.records.values():

@@ -2,13 +2,13 @@
 
 import json
 from collections.abc import Sequence
-from itertools import count
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.mysql import insert
 
+from diligo.bulk import delete_rows, insert_rows
 from diligo.companies.models import Company, CompanyAlias, DimensionRecord, PartyLink
-from diligo.registry.bulk import delete_rows, upsert_rows
+from diligo.database import Table
 from diligo.registry.changes import build_changes
 from diligo.registry.digests import write_digests
 from diligo.registry.fingerprints import compute_hash
@@ -17,21 +17,24 @@ from diligo.registry.projections import Aliases, build_aliases, build_link
 from diligo.registry.runs import Run
 from diligo.registry.staging import CompanyRows
 from diligo.registry.state import CompanyState, RecordState
-from diligo.search.index import index_companies
+from diligo.search.index import index_companies, index_new_companies
 
 
 def write_companies(connection: sa.Connection, run: Run, companies: Sequence[CompanyState]) -> None:
-    company_rows = [company.row for company in companies if company.row != company.stored_row]
-    upsert_rows(connection, Company, company_rows)
+    _write_states(connection, Company, companies)
     records = [record for company in companies for record in company.iterate_records()]
     _write_records(connection, records)
     _write_links(connection, records)
     write_digests(connection, run, companies)
-    indexed_ids = _write_aliases(connection, companies) | {row["id"] for row in company_rows}
+    stored_companies = [company for company in companies if company.stored_row]
+    indexed_ids = _write_aliases(connection, stored_companies) | {
+        company.row["id"] for company in stored_companies if company.is_changed
+    }
     if indexed_ids:
         index_companies(connection, indexed_ids)
-    if changes := [change for company in companies for change in build_changes(run, company)]:
-        upsert_rows(connection, RegistryChange, changes)
+    changes = [change for company in stored_companies for change in build_changes(run, company)]
+    insert_rows(connection, RegistryChange, changes)
+    index_new_companies(connection, [item.row for item in companies if not item.stored_row])
 
 
 def write_pending_rows(connection: sa.Connection, run: Run, groups: Sequence[CompanyRows]) -> None:
@@ -57,20 +60,23 @@ def write_pending_rows(connection: sa.Connection, run: Run, groups: Sequence[Com
         connection.execute(statement.on_duplicate_key_update(updates), entries)
 
 
+def _write_states(
+    connection: sa.Connection, table: type[Table], states: Sequence[CompanyState | RecordState]
+) -> None:
+    insert_rows(connection, table, [state.row for state in states if state.stored_row is None])
+    changed_rows = [state.row for state in states if state.stored_row not in (None, state.row)]
+    insert_rows(connection, table, changed_rows, replace=True)
+
+
 def _write_records(connection: sa.Connection, records: Sequence[RecordState]) -> None:
-    if new_records := [record for record in records if record.stored_row is None]:
-        last_id = connection.scalar(sa.select(sa.func.max(DimensionRecord.id))) or 0
-        for record, record_id in zip(new_records, count(last_id + 1), strict=False):
-            record.row["id"] = record_id
-    changed_rows = [record.row for record in records if record.row != record.stored_row]
-    upsert_rows(connection, DimensionRecord, changed_rows)
+    _write_states(connection, DimensionRecord, records)
     changed_sources = [
         source
         for record in records
         for source_id, source in record.sources.items()
         if source != record.stored_sources.get(source_id)
     ]
-    upsert_rows(connection, RecordSource, changed_sources)
+    insert_rows(connection, RecordSource, changed_sources, replace=True)
 
 
 def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> None:
@@ -84,7 +90,7 @@ def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> N
         elif build_link(record.stored_row, record.stored_sources):
             removed_keys.append((record.row["company_id"], record.row["id"]))
     delete_rows(connection, PartyLink, removed_keys)
-    upsert_rows(connection, PartyLink, changed_links)
+    insert_rows(connection, PartyLink, changed_links, replace=True)
 
 
 def _write_aliases(connection: sa.Connection, companies: Sequence[CompanyState]) -> set[int]:
@@ -100,5 +106,5 @@ def _write_aliases(connection: sa.Connection, companies: Sequence[CompanyState])
         for (company_id, kind, normalized), value in aliases.items()
         if (company_id, kind, normalized) not in stored_aliases
     ]
-    upsert_rows(connection, CompanyAlias, added_rows)
+    insert_rows(connection, CompanyAlias, added_rows, replace=True)
     return {company_id for company_id, _, _ in stored_aliases.keys() ^ aliases.keys()}
