@@ -59,6 +59,7 @@ COUNT_UNITS = frozenset(
     {"", "人", "名", "股", "年", "年度", "类", "第类", "个", "年报", "年度报告"}
 )
 COMPOUND_PATTERN = re.compile(r"(?<![\d.,])(\d+)亿(\d{1,4}(?:\.\d+)?)万")
+EXPONENT_PATTERN = re.compile(r"-?[\d.]+[Ee][+-]?\d+")
 DIGIT_PATTERN = re.compile(r"\d")
 
 
@@ -151,6 +152,10 @@ def _parse_quantity(text: str, column_unit: str) -> tuple[Decimal, Unit]:
     if not folded_text.isascii():
         folded_text = _convert_chinese_number(folded_text)
     match = NUMBER_PATTERN.fullmatch(folded_text)
+    if match is None and EXPONENT_PATTERN.fullmatch(folded_text):
+        raise InvalidValueError(
+            f"{text!r} has an exponent and may have lost digits; save the column as plain numbers"
+        )
     if match is None:
         raise InvalidValueError(f"{text!r} is not a number; write it as 1234.5 or 1,234.5")
     prefix = match["prefix"]

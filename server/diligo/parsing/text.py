@@ -22,6 +22,7 @@ NULL_SPELLINGS = frozenset(
         "0000-00-00",
     }
 )
+FORMULA_ERRORS = frozenset({"#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!"})
 MAX_NULL_LENGTH = max(map(len, NULL_SPELLINGS))
 
 

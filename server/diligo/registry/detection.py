@@ -4,10 +4,10 @@ import re
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import replace
-from itertools import islice
+from itertools import islice, zip_longest
 
 from diligo.parsing.errors import InvalidValueError
-from diligo.parsing.numbers import is_money_unit, parse_percent
+from diligo.parsing.numbers import is_money_unit, is_unit, parse_percent
 from diligo.parsing.sheets import Row, Sheet
 from diligo.parsing.text import fold_width
 from diligo.registry.errors import ImportRefusedError
@@ -29,7 +29,9 @@ def find_layouts(
     """Return one layout, or several if a mapping says so. Without a key, the header decides."""
     rows = list(islice(sheet.read_rows(), MAX_HEADER_ROW_COUNT))
     sheet_unit = ""
-    for row in rows:
+    if not rows:
+        raise ImportRefusedError(f"{sheet.name} is empty")
+    for row, next_row in zip_longest(rows, rows[1:]):
         sheet_unit = _find_sheet_unit(row, is_header=True) or sheet_unit
         if mapping:
             layouts = match_mapping(row, mapping, sheet_unit)
@@ -38,6 +40,7 @@ def find_layouts(
         if layouts:
             for layout in layouts:
                 _check_repeated_headers(sheet.name, layout)
+            layouts = [_apply_unit_row(layout, next_row) for layout in layouts]
             return [_mark_unscaled_columns(sheet, layout) for layout in layouts]
         sheet_unit = _find_sheet_unit(row, is_header=False) or sheet_unit
     if mapping:
@@ -74,6 +77,20 @@ def _find_sheet_unit(row: Row, *, is_header: bool) -> str:
         if match and is_money_unit(unit := match[1] or match[2]):
             return unit
     return ""
+
+
+def _apply_unit_row(layout: Layout, row: Row | None) -> Layout:
+    """Take a row that holds only units, such as 万元 and %, as the header's second line."""
+    cells = map(fold_width, row.cells if row else [])
+    units = {position: unit for position, cell in enumerate(cells) if (unit := cell.strip("()[]"))}
+    if row is None or not units or not all(map(is_unit, units.values())):
+        return layout
+    row_units = {key: units.get(position, "") for key, position in layout.columns.items()}
+    return replace(
+        layout,
+        header=layout.header._replace(line_number=row.line_number),
+        units={key: unit or row_units[key] for key, unit in layout.units.items()},
+    )
 
 
 def _check_repeated_headers(sheet_name: str, layout: Layout) -> None:

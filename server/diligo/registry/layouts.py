@@ -7,7 +7,7 @@ from typing import NamedTuple
 from diligo.companies.catalogue import Dimension
 from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.sheets import Row
-from diligo.parsing.text import clean_cell, fold_code
+from diligo.parsing.text import FORMULA_ERRORS, clean_cell, fold_code
 
 COMPANY_KEYS = frozenset({"credit_code", "organization_code", "stock_code", "name"})
 # A currency column is that of every amount, or of the field whose key precedes the suffix.
@@ -54,6 +54,9 @@ class Layout:
             for key, position in self.columns.items()
             if (text := clean_cell(cells[position]))
         }
+        if not FORMULA_ERRORS.isdisjoint(values.values()):
+            key = next(key for key, text in values.items() if text in FORMULA_ERRORS)
+            raise InvalidValueError(f"{key}: {values[key]} is a spreadsheet's formula error")
         for key, positions in self.joined_columns.items():
             if text := _join_cells([cells[position] for position in positions]):
                 values[key] = text

@@ -94,7 +94,8 @@ def _check_table(dimension: Dimension, table: TableMapping) -> None:
         if not _is_valid_unit(dimension, key, unit):
             raise ValueError(
                 f"{dimension.key}.units.{key}: {unit!r} is not a unit of this field; an amount "
-                "takes one such as 万元, a count 万股, a percentage % or fraction, a date DMY or MDY"
+                "takes one such as 万元, a count 万股, a percentage % or fraction, "
+                "a date DMY or MDY"
             )
 
 

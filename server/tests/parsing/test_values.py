@@ -39,13 +39,18 @@ def test_rejects_an_ambiguous_partial_or_impossible_date(text):
         ("20", "万美元", 200_000, "USD"),
         ("(1,200)", "", -1200, "CNY"),
         ("-¥1,200", "", -1200, "CNY"),
+        ("1亿2000万元", "", 120_000_000, "CNY"),
+        ("人民币壹仟零伍拾万元整", "", 10_500_000, "CNY"),
+        ("十五万美元", "", 150_000, "USD"),
     ],
 )
 def test_reads_an_amount_with_its_unit_and_currency(text, column_unit, value, currency):
     assert parse_amount(text, column_unit) == (value, currency)
 
 
-@pytest.mark.parametrize("text", ["1.234,56", "12,34", "1.2E+10", "5万卢比", "约100万", "1-2万"])
+@pytest.mark.parametrize(
+    "text", ["1.234,56", "12,34", "1.2E+10", "5万卢比", "约100万", "1-2万", "一万五"]
+)
 def test_rejects_an_amount_that_could_be_misread(text):
     with pytest.raises(InvalidValueError):
         parse_amount(text)
