@@ -1,5 +1,6 @@
 """The production entry: settings from the environment, and the real adapters."""
 
+import gc
 import logging
 import signal
 import ssl
@@ -63,7 +64,10 @@ def create_production_app() -> FastAPI:
     """The factory that each API process calls."""
     configure_logging()
     settings = Settings()
-    return create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_production_adapters(settings))
+    # A full garbage collection would otherwise scan every imported module during a request.
+    gc.freeze()
+    return app
 
 
 def run_server(host: str, port: int, worker_count: int) -> None:

@@ -1,7 +1,7 @@
 """Which stored records a dimension lists, and in which order.
 
-The SQL is text because a profile joins up to 88 listings in one UNION, which SQLAlchemy's
-expression language takes tens of milliseconds to compile. Only catalogue keys are interpolated.
+The SQL is text because a profile joins listings in one UNION, which SQLAlchemy's expression
+language is slow to compile. Only catalogue keys are interpolated.
 """
 
 from collections import Counter
@@ -13,11 +13,11 @@ from typing import Annotated, Any, NamedTuple
 
 import sqlalchemy as sa
 from pydantic import Field, TypeAdapter
-from sqlmodel import Session, col
+from sqlmodel import Session
 
 from diligo.companies.catalogue import Dimension, get_catalogue, get_history_origins
 from diligo.companies.cursors import decode_cursor, encode_cursor
-from diligo.companies.models import DimensionRecord, RemovalReason
+from diligo.companies.models import RemovalReason
 
 RecordId = Annotated[int, Field(ge=0, lt=2**63)]
 Stake = Annotated[Decimal, Field(max_digits=20, decimal_places=8)]
@@ -38,6 +38,18 @@ HAS_IMPORTED_EXIT = (
     " OR exits.event_date >= dimension_records.as_of - INTERVAL 1 YEAR))"
 )
 
+# One index scan instead of a subquery per dimension. The hint gives MySQL MariaDB's default limit.
+DIMENSION_TOTALS = sa.text(
+    "SELECT /*+ SET_VAR(group_concat_max_len = 1048576) */ dimension, COUNT(*), COUNT(removed_at),"
+    " SUBSTRING_INDEX(GROUP_CONCAT(IF(removed_at IS NULL, id, NULL)"
+    " ORDER BY event_date DESC, id DESC), ',', :limit)"
+    " FROM dimension_records FORCE INDEX (ix_dimension_records_listing)"
+    " WHERE company_id = :company_id GROUP BY dimension"
+)
+IMPORTED_EXIT_COUNT = sa.text(
+    f"SELECT COUNT(*) FROM dimension_records WHERE company_id = :company_id AND {HAS_IMPORTED_EXIT}"
+)
+
 
 class Listing(NamedTuple):
     """SQL fragments over dimension_records. The order is descending, with NULL last."""
@@ -46,35 +58,27 @@ class Listing(NamedTuple):
     sort_value: str
 
 
-def count_records(session: Session, company_id: int) -> Counter[str]:
-    """Return the length of each of the company's listings, by dimension key."""
-    rows = session.connection().execute(
-        sa.select(
-            col(DimensionRecord.dimension),
-            sa.func.count(),
-            sa.func.count(col(DimensionRecord.removed_at)),
-        )
-        .where(col(DimensionRecord.company_id) == company_id)
-        .group_by(col(DimensionRecord.dimension))
-    )
+def summarize_listings(
+    session: Session, company_id: int, limit: int
+) -> tuple[Counter[str], dict[str, list[int]]]:
+    """Return each listing's length and its first limit record ids, by dimension key."""
+    parameters = {"company_id": company_id, "limit": limit}
+    rows = session.connection().execute(DIMENSION_TOTALS, parameters).all()
     counts: Counter[str] = Counter()
-    for key, record_count, removed_count in rows.all():
+    record_ids = {}
+    for key, record_count, removed_count, newest_ids in rows:
         counts[key] += record_count - removed_count
         if history_key := get_catalogue()[key].history_dimension:
             counts[history_key] += removed_count
+        if newest_ids and _get_listing(key).sort_value == "event_date":
+            record_ids[key] = list(map(int, newest_ids.split(",")))
     if counts["former_shareholders"]:
-        counts["former_shareholders"] -= (
-            session.scalar(
-                sa.select(sa.func.count()).where(
-                    col(DimensionRecord.company_id) == company_id, sa.text(HAS_IMPORTED_EXIT)
-                )
-            )
-            or 0
-        )
-    return counts
+        counts["former_shareholders"] -= session.scalar(IMPORTED_EXIT_COUNT, parameters)
+    other_keys = [key for key, count in counts.items() if count and key not in record_ids]
+    return counts, record_ids | _select_first_ids(session, company_id, other_keys, limit)
 
 
-def select_first_ids(
+def _select_first_ids(
     session: Session, company_id: int, keys: Iterable[str], limit: int
 ) -> dict[str, list[int]]:
     """Return the first record ids of each listing in keys, in one query."""

@@ -11,17 +11,16 @@ from sqlmodel import Session, col
 from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import Dimension, get_catalogue, get_history_origins
 from diligo.companies.listings import select_page_ids
-from diligo.companies.models import Company, DimensionRecord, PartyLink, RemovalReason, Source
+from diligo.companies.models import DimensionRecord, RemovalReason
 from diligo.companies.normalization import normalize_text
 from diligo.companies.parties import resolve_company_names
+from diligo.companies.record_rows import RecordRow, fetch_record_rows
 from diligo.companies.record_rules import get_resolution_date
 from diligo.companies.schemas import DisplayedRemovalReason, Record
 from diligo.errors import NotFoundError
 from diligo.schemas import Page
 
 PAGE_SIZE = 20
-
-RecordRow = sa.Row[*tuple[Any, ...]]
 
 
 def list_records(
@@ -59,24 +58,7 @@ def get_record(session: Session, company_id: int, dimension: Dimension, item_id:
 def load_records(session: Session, record_ids: Mapping[str, list[int]]) -> dict[str, list[Record]]:
     """Return the records of record_ids, by dimension key and in order, in two queries."""
     all_ids = [record_id for ids in record_ids.values() for record_id in ids]
-    statement: sa.Select[*tuple[Any, ...]] = (
-        sa.select(
-            DimensionRecord,
-            col(Source.name).label("source_name"),
-            col(Company.credit_code).label("own_credit_code"),
-            col(PartyLink.party_name),
-            col(PartyLink.party_identifier),
-        )
-        .join(Source, col(Source.id) == DimensionRecord.source_id)
-        .join(Company, col(Company.id) == DimensionRecord.company_id)
-        .outerjoin(
-            PartyLink,
-            (col(PartyLink.company_id) == DimensionRecord.company_id)
-            & (col(PartyLink.record_id) == DimensionRecord.id),
-        )
-        .where(col(DimensionRecord.id).in_(all_ids))
-    )
-    rows = {row.id: row for row in session.connection().execute(statement)}
+    rows = fetch_record_rows(session, all_ids)
     links = _resolve_links(session, rows.values())
     return {
         key: [_build_record(get_catalogue()[key], rows[id_], links[id_]) for id_ in ids]
@@ -118,7 +100,7 @@ def _build_record(dimension: Dimension, row: RecordRow, links: dict[str, str]) -
     """Return row as dimension shows it, which is the row's own dimension or its history."""
     origin = get_catalogue()[row.dimension]
     payload, event_date, reason = row.payload, row.event_date, row.removal_reason
-    if origin.key != dimension.key:
+    if origin.key != dimension.key and row.removed_at and reason:
         event_date = get_removal_date(origin, payload, row.removed_at, reason)
         if dimension.origin == "derived" and dimension.date_field:
             payload = payload | {dimension.date_field: event_date.isoformat()}

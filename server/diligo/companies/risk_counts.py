@@ -4,6 +4,8 @@ from collections import Counter, defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import date
+from functools import cache, lru_cache
+from typing import Any
 
 import sqlalchemy as sa
 from sqlmodel import Session, col
@@ -30,27 +32,8 @@ def count_risk_records(
     session: Session, company_ids: Collection[int], today: date
 ) -> dict[int, RiskCounts]:
     score_rules = get_score_rules()
-    risk_keys = [key for key, dimension in get_catalogue().items() if dimension.tab == Tab.RISK]
-    is_expired = sa.or_(
-        sa.false(),
-        *(
-            (col(DimensionRecord.dimension) == key)
-            & (col(DimensionRecord.event_date) < subtract_years(today, rule.window_years))
-            for key, rule in score_rules.items()
-            if rule.window_years
-        ),
-    )
-    group = (
-        col(DimensionRecord.company_id),
-        col(DimensionRecord.dimension),
-        col(DimensionRecord.company_role),
-    )
-    rows = session.connection().execute(
-        sa.select(*group, sa.func.count(), sa.func.count(sa.case((is_expired, 1))))
-        .with_hint(DimensionRecord, "FORCE INDEX (ix_dimension_records_listing)")
-        .where(_is_current_record(company_ids, risk_keys))
-        .group_by(*group)
-    )
+    statement = _build_count_statement(today)
+    rows = session.connection().execute(statement, {"company_ids": list(company_ids)}).all()
 
     counts = {company_id: RiskCounts() for company_id in company_ids}
     for company_id, key, role, record_count, expired_count in rows:
@@ -69,6 +52,31 @@ def subtract_years(day: date, year_count: int) -> date:
     return day.replace(year=day.year - year_count, day=28 if is_leap_day else day.day)
 
 
+@lru_cache(maxsize=1)
+def _build_count_statement(today: date) -> sa.Select[*tuple[Any, ...]]:
+    risk_keys = [key for key, dimension in get_catalogue().items() if dimension.tab == Tab.RISK]
+    is_expired = sa.or_(
+        sa.false(),
+        *(
+            (col(DimensionRecord.dimension) == key)
+            & (col(DimensionRecord.event_date) < subtract_years(today, rule.window_years))
+            for key, rule in get_score_rules().items()
+            if rule.window_years
+        ),
+    )
+    group = (
+        col(DimensionRecord.company_id),
+        col(DimensionRecord.dimension),
+        col(DimensionRecord.company_role),
+    )
+    return (
+        sa.select(*group, sa.func.count(), sa.func.count(sa.case((is_expired, 1))))
+        .with_hint(DimensionRecord, "FORCE INDEX (ix_dimension_records_listing)")
+        .where(_is_current_record(risk_keys))
+        .group_by(*group)
+    )
+
+
 def _add_merged_records(
     session: Session, counts: dict[int, RiskCounts], key: str, merged_key: str, merge_field: str
 ) -> None:
@@ -76,26 +84,30 @@ def _add_merged_records(
     company_ids = [company_id for company_id in counts if merged_key in counts[company_id].current]
     if not company_ids:
         return
-    rows = session.connection().execute(
-        sa.select(
-            col(DimensionRecord.company_id),
-            col(DimensionRecord.dimension),
-            col(DimensionRecord.id),
-            sa.func.json_value(DimensionRecord.payload, f"$.{merge_field}"),
-        ).where(_is_current_record(company_ids, [key, merged_key]))
-    )
+    statement = _build_value_statement(key, merged_key, merge_field)
+    rows = session.connection().execute(statement, {"company_ids": company_ids}).all()
     values: dict[tuple[int, str], set[str | int]] = defaultdict(set)
-    for company_id, dimension_key, record_id, value in rows:
-        values[company_id, dimension_key].add(normalize_text(value or "") or record_id)
+    for index, (company_id, dimension_key, value) in enumerate(rows):
+        # A record without a value matches no other.
+        values[company_id, dimension_key].add(normalize_text(value or "") or index)
     for company_id in company_ids:
         new_values = values[company_id, merged_key] - values[company_id, key]
         counts[company_id].scored[key][CompanyRole.UNKNOWN] += len(new_values)
         counts[company_id].merged[merged_key] = len(new_values)
 
 
-def _is_current_record(company_ids: Collection[int], keys: list[str]) -> sa.ColumnElement[bool]:
+@cache
+def _build_value_statement(key: str, merged_key: str, field_key: str) -> sa.Select[int, str, Any]:
+    return sa.select(
+        col(DimensionRecord.company_id),
+        col(DimensionRecord.dimension),
+        sa.func.json_value(DimensionRecord.payload, f"$.{field_key}"),
+    ).where(_is_current_record([key, merged_key]))
+
+
+def _is_current_record(keys: list[str]) -> sa.ColumnElement[bool]:
     return sa.and_(
-        col(DimensionRecord.company_id).in_(company_ids),
+        col(DimensionRecord.company_id).in_(sa.bindparam("company_ids")),
         col(DimensionRecord.dimension).in_(keys),
         col(DimensionRecord.removed_at).is_(None),
     )

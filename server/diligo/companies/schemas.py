@@ -2,7 +2,9 @@
 
 import datetime as dt
 from decimal import Decimal
-from typing import Literal
+from typing import Annotated, Literal
+
+from pydantic import Field
 
 from diligo.companies.catalogue import FieldType, Severity, Tab
 from diligo.companies.models import CompanyRole, CompanyStatus, RemovalReason
@@ -38,11 +40,15 @@ class Money(ApiModel):
     currency: str
 
 
+# Most values are text, and each alternative that is tried in vain costs time.
+FieldValue = Annotated[str | int | Money, Field(union_mode="left_to_right")]
+
+
 class Record(ApiModel):
     item_id: str
     date: dt.date | None
     title: str
-    payload: dict[str, Money | int | str]
+    payload: dict[str, FieldValue]
     # Credit codes by party field, for parties that are companies in the registry.
     links: dict[str, str]
     company_role: CompanyRole

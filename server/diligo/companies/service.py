@@ -7,7 +7,7 @@ from sqlmodel import Session, select
 from diligo.companies.branches import find_head_office
 from diligo.companies.catalogue import Dimension, get_history_origins, get_visible_dimensions
 from diligo.companies.coverage import CoverageByDimension, get_coverage
-from diligo.companies.listings import count_records, select_first_ids
+from diligo.companies.listings import summarize_listings
 from diligo.companies.models import Company, Source
 from diligo.companies.normalization import normalize_credit_code
 from diligo.companies.records import load_records
@@ -28,7 +28,8 @@ PREVIEW_RECORD_COUNT = 3
 def begin_snapshot(session: Session) -> None:
     """Commit, then begin a transaction whose reads all see the same state of the registry."""
     session.commit()
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    # Applies to the next transaction only, which saves the round trips of a session-wide change.
+    session.connection().exec_driver_sql("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
 
 
 def find_company(session: Session, text: str) -> Company | None:
@@ -68,7 +69,8 @@ def get_profile(
     records_per_dimension: int = PREVIEW_RECORD_COUNT,
 ) -> CompanyProfile:
     """Return the profile in a fixed number of queries. Call begin_snapshot first."""
-    [(summary, risk)] = assess_companies(session, [company], now)
+    coverage = get_coverage(session, [company.id], now)
+    [(summary, risk)] = assess_companies(session, [company], now, coverage)
     is_branch, head_office = find_head_office(session, company, now)
     return CompanyProfile(
         **dict(summary),
@@ -78,20 +80,18 @@ def get_profile(
         is_branch=is_branch,
         head_office=head_office,
         risk=risk,
-        dimensions=_summarize_dimensions(session, company.id, now, records_per_dimension),
+        dimensions=_summarize_dimensions(
+            session, company.id, coverage[company.id], records_per_dimension
+        ),
     )
 
 
 def _summarize_dimensions(
-    session: Session, company_id: int, now: datetime, record_limit: int
+    session: Session, company_id: int, coverage: CoverageByDimension, record_limit: int
 ) -> list[DimensionSummary]:
     dimensions = get_visible_dimensions()
-    counts = count_records(session, company_id)
-    coverage = get_coverage(session, [company_id], list(dimensions), now)[company_id]
-    listed_keys = [key for key in dimensions if counts[key]]
-    records = load_records(
-        session, select_first_ids(session, company_id, listed_keys, record_limit)
-    )
+    counts, record_ids = summarize_listings(session, company_id, record_limit)
+    records = load_records(session, record_ids)
     return [
         DimensionSummary(
             key=key,

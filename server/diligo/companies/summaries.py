@@ -8,7 +8,7 @@ from sqlmodel import Session
 
 from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import get_score_rules
-from diligo.companies.coverage import get_coverage
+from diligo.companies.coverage import CoverageByDimension, get_coverage
 from diligo.companies.models import Company
 from diligo.companies.provinces import get_province_label
 from diligo.companies.risk import assess_risk
@@ -29,14 +29,17 @@ def summarize_companies(
 
 
 def assess_companies(
-    session: Session, companies: Sequence[Company], now: datetime
+    session: Session,
+    companies: Sequence[Company],
+    now: datetime,
+    coverage: dict[int, CoverageByDimension] | None = None,
 ) -> list[AssessedCompany]:
-    """Return one result for each of companies, in the same order."""
+    """Return one result for each of companies, in order. coverage is read unless it is given."""
     if not companies:
         return []
     company_ids = [company.id for company in companies]
     counts = count_risk_records(session, company_ids, get_calendar_date(now))
-    coverage = get_coverage(session, company_ids, list(get_score_rules()), now)
+    coverage = coverage or get_coverage(session, company_ids, now, list(get_score_rules()))
     results = []
     for company in companies:
         risk = assess_risk(company, counts[company.id], coverage[company.id])

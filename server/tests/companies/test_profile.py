@@ -2,6 +2,7 @@ import pytest
 
 from diligo.companies import service
 from diligo.companies.models import Relationship
+from diligo.companies.records import list_records
 from tests.constants import START_TIME
 from tests.factories import (
     SCORE_INPUTS,
@@ -154,3 +155,14 @@ def test_risk_counts_have_each_penalty_decision_once(session, company, get_profi
         insert_record(session, company, "environmental_penalties", decision_number=number)
     counts = get_profile(company)["riskCounts"]
     assert (counts["administrative_penalties"], counts["environmental_penalties"]) == (1, 1)
+
+
+def test_long_preview_matches_the_listing(session, company):
+    insert_records(session, company, "litigation", 400)
+    insert_records(session, company, "litigation", 3, judged_on="2025-01-02")
+    dimension = service.get_dimension("litigation")
+
+    profile = service.get_profile(session, company, START_TIME, records_per_dimension=402)
+
+    [preview] = [item.records for item in profile.dimensions if item.key == dimension.key]
+    assert preview == list_records(session, company.id, dimension, page_size=402).items

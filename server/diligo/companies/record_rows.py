@@ -1,0 +1,56 @@
+"""Fetches stored records by id.
+
+Each row travels as a JSON array: PyMySQL decodes columns in Python, which for a profile's few
+hundred records takes longer than the query.
+"""
+
+from collections.abc import Collection
+from datetime import UTC, date, datetime
+from typing import Annotated, Any, NamedTuple
+
+from pydantic import AfterValidator, TypeAdapter
+from sqlmodel import Session
+
+from diligo.companies.models import CompanyRole, RemovalReason
+
+UtcDatetime = Annotated[datetime, AfterValidator(lambda value: value.replace(tzinfo=UTC))]
+
+
+class RecordRow(NamedTuple):
+    """The fields are in the order of SELECT_RECORDS."""
+
+    id: int
+    dimension: str
+    item_id: str
+    event_date: date | None
+    title: str
+    payload: dict[str, Any]
+    company_role: CompanyRole
+    as_of: date
+    removed_at: UtcDatetime | None
+    removal_reason: RemovalReason | None
+    source_name: str
+    own_credit_code: str
+    party_name: str | None
+    party_identifier: str | None
+
+
+ROW_ADAPTER = TypeAdapter(RecordRow)
+SELECT_RECORDS = """
+    SELECT JSON_ARRAY(
+        records.id, dimension, item_id, event_date, title, payload, company_role, records.as_of,
+        removed_at, removal_reason, sources.name, credit_code, party_name, party_identifier
+    )
+    FROM dimension_records AS records
+    STRAIGHT_JOIN sources ON sources.id = records.source_id
+    STRAIGHT_JOIN companies ON companies.id = records.company_id
+    LEFT JOIN party_links ON party_links.company_id = records.company_id AND record_id = records.id
+    WHERE records.id IN %s
+"""
+
+
+def fetch_record_rows(session: Session, record_ids: Collection[int]) -> dict[int, RecordRow]:
+    if not record_ids:
+        return {}
+    result = session.connection().exec_driver_sql(SELECT_RECORDS, (tuple(record_ids),))
+    return {row.id: row for row in map(ROW_ADAPTER.validate_json, result.scalars().all())}
