@@ -7,12 +7,12 @@ from dataclasses import replace
 from itertools import islice, zip_longest
 
 from diligo.parsing.errors import InvalidValueError
-from diligo.parsing.numbers import is_money_unit, is_unit, parse_percent
+from diligo.parsing.numbers import DIGIT_PATTERN, is_money_unit, is_unit, parse_percent
 from diligo.parsing.sheets import Row, Sheet
 from diligo.parsing.text import fold_width
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.headers import choose_layout, is_usable, match_header
-from diligo.registry.layouts import Layout
+from diligo.registry.layouts import COMPANY_KEYS, Layout
 from diligo.registry.mapped_layouts import describe_mismatch, match_mapping
 from diligo.registry.mappings import SourceMapping, get_builtin_mappings
 from diligo.registry.options import get_imported_dimensions
@@ -80,16 +80,22 @@ def _find_sheet_unit(row: Row, *, is_header: bool) -> str:
 
 
 def _apply_unit_row(layout: Layout, row: Row | None) -> Layout:
-    """Take a row that holds only units, such as 万元 and %, as the header's second line."""
-    cells = map(fold_width, row.cells if row else [])
-    units = {position: unit for position, cell in enumerate(cells) if (unit := cell.strip("()[]"))}
-    if row is None or not units or not all(map(is_unit, units.values())):
+    """Take a row with units such as 万元, and no company or digit, as part of the header."""
+    if row is None:
         return layout
-    row_units = {key: units.get(position, "") for key, position in layout.columns.items()}
+    cells = dict(enumerate(fold_width(cell).strip("()[]") for cell in row.cells))
+    values = {key: cells.get(position, "") for key, position in layout.columns.items()}
+    row_units = {key: text for key, text in values.items() if text and is_unit(text)}
+    if (
+        not row_units
+        or any(map(values.get, COMPANY_KEYS))
+        or DIGIT_PATTERN.search("".join(row.cells))
+    ):
+        return layout
     return replace(
         layout,
         header=layout.header._replace(line_number=row.line_number),
-        units={key: unit or row_units[key] for key, unit in layout.units.items()},
+        units={key: unit or row_units.get(key, "") for key, unit in layout.units.items()},
     )
 
 

@@ -58,7 +58,7 @@ def test_a_usual_export_header_decides_its_dimension(tmp_path, header, dimension
         "name,注册资本(万美元)\n澄川贸易,20",
         "name,注册资本_万美元\n澄川贸易,20",
         'name,"注册资本\n（万美元）"\n澄川贸易,20',
-        "name,注册资本\n,万美元\n澄川贸易,20",
+        "name,注册资本,成立日期\n,万美元,年/月/日\n澄川贸易,20,",
         "企业名单（单位：万美元）\nname,注册资本\n澄川贸易,20",
         "name,注册资本(万元),币种\n澄川贸易,20,美元",
         "name,注册资本(万元),注册资本币种\n澄川贸易,20,840",
