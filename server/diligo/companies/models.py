@@ -170,3 +170,14 @@ class CompleteCoverage(Table, table=True):
     dimension: str = Field(sa_type=create_ascii_type(48), primary_key=True)
     source_id: int = Field(primary_key=True)
     as_of: date
+
+
+class CoverageGap(Table, table=True):
+    """An exception to CompleteCoverage: the source's row about this company was not applied."""
+
+    __tablename__ = "coverage_gaps"
+
+    # A credit, organization or stock code, or a normalized name. The company may not exist yet.
+    identifier: str = Field(max_length=MAX_NAME_LENGTH, primary_key=True)
+    dimension: str = Field(sa_type=create_ascii_type(48), primary_key=True)
+    source_id: int = Field(primary_key=True)

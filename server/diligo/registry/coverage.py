@@ -1,18 +1,23 @@
 """Which companies a run has checked. A company with a rejected row does not count as checked."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from itertools import chain
+from operator import attrgetter
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.mysql import insert
 from sqlmodel import col
 
-from diligo.bulk import match_ids
-from diligo.companies.models import Company, CompanyCoverage, CompleteCoverage
+from diligo.bulk import insert_rows, match_ids
+from diligo.companies.models import Company, CompanyCoverage, CompleteCoverage, CoverageGap
 from diligo.companies.normalization import normalize_credit_code
 from diligo.registry.errors import ImportRefusedError
+from diligo.registry.matching import build_reference, get_identifiers
+from diligo.registry.models import ImportRun, PendingRows
 from diligo.registry.options import ImportOptions
+from diligo.registry.references import CompanyReference
 from diligo.registry.runs import Run
-from diligo.registry.staging import Staging, split_batches
+from diligo.registry.staging import BATCH_SIZE, Staging, split_batches
 from diligo.registry.state import get_edited_dimensions
 from diligo.registry.summary import ImportSummary
 
@@ -24,8 +29,8 @@ def stage_covered_companies(
     staging: Staging,
     summary: ImportSummary,
 ) -> None:
-    if covered_companies and staging.has_unidentified_rejection:
-        summary.add_warning("--covered-companies was ignored: a rejected row is unidentified")
+    if covered_companies and staging.has_unattributed_rejection:
+        summary.add_warning("--covered-companies was ignored: a rejected row names no company")
         return
     for batch in split_batches(covered_companies):
         credit_codes = set(map(_parse_covered_code, batch))
@@ -58,23 +63,64 @@ def write_source_coverage(
     summary: ImportSummary,
 ) -> None:
     """Record the coverage of companies that the run's rows do not name."""
-    if staging.has_rejections:
+    if staging.has_unattributed_rejection:
         if options.complete_list:
-            summary.add_warning("--complete-list was ignored: correct the rejected rows first")
+            summary.add_warning("--complete-list was ignored: a rejected row names no company")
         return
     if options.complete_list:
-        statement = insert(CompleteCoverage).values(
-            dimension=run.dimension.key, source_id=run.source_id, as_of=run.as_of
-        )
-        as_of = sa.func.greatest(CompleteCoverage.as_of, run.as_of)
-        connection.execute(statement.on_duplicate_key_update(as_of=as_of))
+        _write_complete_coverage(connection, run, staging)
     if run.is_snapshot:
-        connection.execute(
-            sa.update(CompanyCoverage)
-            .filter_by(source_id=run.source_id, dimension=run.dimension.key)
-            .where(col(CompanyCoverage.as_of) < run.as_of)
-            .values(as_of=run.as_of)
+        _advance_snapshot_coverage(connection, run, staging)
+
+
+def _write_complete_coverage(connection: sa.Connection, run: Run, staging: Staging) -> None:
+    """Cover every company, except those of the source's rejected and pending rows."""
+    key = {"dimension": run.dimension.key, "source_id": run.source_id}
+    stored_as_of = connection.scalar(sa.select(col(CompleteCoverage.as_of)).filter_by(**key))
+    if stored_as_of and stored_as_of > run.as_of:
+        return
+    insert_rows(connection, CompleteCoverage, [key | {"as_of": run.as_of}], replace=True)
+    connection.execute(sa.delete(CoverageGap).filter_by(**key))
+    identifiers = chain(
+        staging.read_rejected_identifiers(), _read_pending_identifiers(connection, run)
+    )
+    for batch in split_batches(identifiers):
+        gaps = [key | {"identifier": identifier} for identifier in batch]
+        insert_rows(connection, CoverageGap, gaps, replace=True)
+
+
+def _read_pending_identifiers(connection: sa.Connection, run: Run) -> Iterator[str]:
+    query = (
+        sa.select(col(PendingRows.digest), *attrgetter(*CompanyReference._fields)(PendingRows))
+        .join(ImportRun, col(ImportRun.id) == PendingRows.run_id)
+        .where(
+            col(ImportRun.source_id) == run.source_id, col(ImportRun.dimension) == run.dimension.key
         )
+        .order_by(col(PendingRows.digest))
+        .limit(BATCH_SIZE)
+    )
+    last_digest = ""
+    while rows := connection.execute(query.where(col(PendingRows.digest) > last_digest)).all():
+        last_digest = rows[-1].digest
+        for row in rows:
+            yield from get_identifiers(build_reference(row))
+
+
+def _advance_snapshot_coverage(connection: sa.Connection, run: Run, staging: Staging) -> None:
+    """A snapshot also checks the companies that the source named earlier."""
+    rejected_ids: list[int] = []
+    for batch in split_batches(staging.read_rejected_identifiers()):
+        query = sa.select(col(Company.id)).where(
+            col(Company.credit_code).in_(list(filter(str.isascii, batch)))
+        )
+        rejected_ids += connection.scalars(query)
+    connection.execute(
+        sa.update(CompanyCoverage)
+        .filter_by(source_id=run.source_id, dimension=run.dimension.key)
+        .where(col(CompanyCoverage.as_of) < run.as_of)
+        .where(col(CompanyCoverage.company_id).not_in(rejected_ids))
+        .values(as_of=run.as_of)
+    )
 
 
 def _parse_covered_code(text: str) -> str:

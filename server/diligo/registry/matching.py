@@ -42,6 +42,18 @@ def match_companies(
     return matches
 
 
+def get_identifiers(reference: CompanyReference) -> list[str]:
+    """Return the values under which the reference's company would be found."""
+    if code := reference.credit_code or reference.organization_code:
+        return [code]
+    return list(filter(None, (reference.stock_code, reference.normalized_name)))
+
+
+def build_reference(row: object) -> CompanyReference:
+    """Return the reference in a row of pending_rows."""
+    return CompanyReference(*(getattr(row, key) for key in CompanyReference._fields))
+
+
 def _narrow_candidates(reference: CompanyReference, candidate_sets: Iterable[set[str]]) -> set[str]:
     """Take the strongest identifier's candidates. A weaker identifier only breaks a tie."""
     credit_codes: set[str] = set()

@@ -14,11 +14,10 @@ from diligo.companies.catalogue import get_catalogue
 from diligo.companies.models import Company, CompanyAlias
 from diligo.registry.applying import BatchApplier
 from diligo.registry.coverage import write_company_coverage
-from diligo.registry.matching import match_companies
+from diligo.registry.matching import build_reference, match_companies
 from diligo.registry.models import ImportRun, PendingRows
 from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.projections import ALIAS_FIELDS
-from diligo.registry.references import CompanyReference
 from diligo.registry.rows import create_row
 from diligo.registry.runs import Run, has_newer_snapshot
 from diligo.registry.staging import Staging, split_batches
@@ -94,9 +93,7 @@ def _replay_entries(connection: sa.Connection, run: Run, digests: Sequence[str])
 def _stage_entries(
     connection: sa.Connection, run: Run, entries: Sequence[Any], staging: Staging
 ) -> list[str]:
-    references = [
-        CompanyReference(*attrgetter(*CompanyReference._fields)(entry)) for entry in entries
-    ]
+    references = list(map(build_reference, entries))
     matches = match_companies(connection, references)
     staged_digests = []
     for entry, reference in zip(entries, references, strict=True):

@@ -10,6 +10,7 @@ from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import Dimension, get_catalogue
 from diligo.companies.models import Company, Source
 from diligo.registry.models import ImportRun, RunStatus
+from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.summary import ImportSummary
 
 
@@ -57,11 +58,15 @@ def start_run(
         sa.select(ImportRun).filter_by(**key).order_by(col(ImportRun.id).desc()).limit(1)
     ).first()
     values = {"status": RunStatus.RUNNING, "is_snapshot": is_snapshot, "error": None, "counts": {}}
+    last_company_id = connection.scalar(sa.select(sa.func.max(Company.id))) or 0
     if previous_run and previous_run.status == RunStatus.FAILED:
-        run_id, last_company_id = previous_run.id, previous_run.last_company_id
-        connection.execute(sa.update(ImportRun).filter_by(id=run_id).values(values))
+        run_id = previous_run.id
+        # The companies that another run has created since are not this run's first loads.
+        if not _has_later_company_run(connection, run_id):
+            last_company_id = previous_run.last_company_id
+        statement = sa.update(ImportRun).filter_by(id=run_id)
+        connection.execute(statement.values(**values, last_company_id=last_company_id))
     else:
-        last_company_id = connection.scalar(sa.select(sa.func.max(Company.id))) or 0
         run_id = connection.execute(
             sa.insert(ImportRun).values(
                 **key, **values, last_company_id=last_company_id, started_at=now
@@ -109,6 +114,11 @@ def has_newer_snapshot(
         .where(col(ImportRun.as_of) > as_of)
     )
     return connection.scalar(query.limit(1)) is not None
+
+
+def _has_later_company_run(connection: sa.Connection, run_id: int) -> bool:
+    query = sa.select(col(ImportRun.id)).filter_by(dimension=REGISTRATION_DIMENSION)
+    return connection.scalar(query.where(col(ImportRun.id) > run_id).limit(1)) is not None
 
 
 def _ensure_source(connection: sa.Connection, name: str) -> int:

@@ -22,6 +22,7 @@ CREATE TABLE spooled_rows (company_key TEXT, digest TEXT, content BLOB);
 CREATE TABLE unchanged (company_id INTEGER PRIMARY KEY, company_key TEXT UNIQUE, row_count INTEGER);
 CREATE TABLE rows (company_key TEXT, identity TEXT, digest TEXT, content BLOB);
 CREATE TABLE rejections (company_key TEXT, identity TEXT, PRIMARY KEY (company_key, identity));
+CREATE TABLE rejected_identifiers (identifier TEXT PRIMARY KEY);
 CREATE TABLE removals (company_id INTEGER, item_id TEXT, PRIMARY KEY (company_id, item_id));
 CREATE TABLE coverage (dimension TEXT, company_id INTEGER, PRIMARY KEY (dimension, company_id))
     WITHOUT ROWID;
@@ -126,6 +127,13 @@ class Staging:
         self.has_rejections = True
         self.has_unidentified_rejection |= identity is None or not values
         self.has_unattributed_rejection |= not values
+
+    def add_rejected_identifiers(self, identifiers: Iterable[str]) -> None:
+        values = [(identifier,) for identifier in identifiers]
+        self._database.executemany("INSERT OR IGNORE INTO rejected_identifiers VALUES (?)", values)
+
+    def read_rejected_identifiers(self) -> Iterator[str]:
+        return map(itemgetter(0), self._database.execute("SELECT * FROM rejected_identifiers"))
 
     def has_row(self, company_key: str, identity: str | None = None) -> bool:
         self._index_rows()

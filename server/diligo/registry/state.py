@@ -4,7 +4,7 @@ Each state keeps the row as it is stored beside the edited row. The difference i
 """
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from datetime import date
 from typing import Any
@@ -87,13 +87,18 @@ def load_companies(
         record = companies[row["company_id"]].records[row["dimension"]][row["item_id"]]
         record.sources[row["source_id"]] = record.stored_sources[row["source_id"]] = row
     if dimension.role:
-        for alias in connection.execute(
-            sa.select(CompanyAlias)
-            .filter_by(kind=AliasKind.FORMER_NAME)
-            .where(col(CompanyAlias.company_id).in_(companies))
-        ):
-            companies[alias.company_id].former_names.add(alias.normalized_value)
+        for company_id, names in load_former_names(connection, companies).items():
+            companies[company_id].former_names = names
     return companies
+
+
+def load_former_names(connection: sa.Connection, company_ids: Iterable[int]) -> dict[int, set[str]]:
+    """Return the normalized former names by company id, with an empty set as the default."""
+    names = defaultdict(set)
+    query = sa.select(CompanyAlias).filter_by(kind=AliasKind.FORMER_NAME)
+    for alias in connection.execute(query.where(match_ids(CompanyAlias.company_id, company_ids))):
+        names[alias.company_id].add(alias.normalized_value)
+    return names
 
 
 def _fetch_rows(connection: sa.Connection, query: sa.Select[Any]) -> list[TableRow]:

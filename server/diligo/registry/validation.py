@@ -8,7 +8,7 @@ from stdnum.cn import uscc
 from diligo.parsing.errors import InvalidValueError
 from diligo.registry.digests import RowHasher, skip_unchanged_companies
 from diligo.registry.fingerprints import compute_hash
-from diligo.registry.matching import match_companies
+from diligo.registry.matching import get_identifiers, match_companies
 from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.references import CompanyReference, parse_reference
 from diligo.registry.rows import InputRow, ParsedRow, find_identity, parse_row
@@ -77,6 +77,7 @@ def _stage_row(matched_row: MatchedRow, staging: Staging, summary: ImportSummary
     except InvalidValueError as error:
         summary.reject_row(row.origin, str(error))
         staging.add_rejection(company_keys, find_identity(row))
+        staging.add_rejected_identifiers(credit_codes or get_identifiers(reference))
     else:
         staging.add_row(company_key, reference, parsed_row, digest)
 

@@ -14,6 +14,7 @@ from diligo.registry.digests import write_digests
 from diligo.registry.fingerprints import compute_hash
 from diligo.registry.models import PendingRows, RecordSource, RegistryChange
 from diligo.registry.projections import Aliases, build_aliases, build_link
+from diligo.registry.roles import update_company_roles
 from diligo.registry.runs import Run
 from diligo.registry.staging import CompanyRows
 from diligo.registry.state import CompanyState, RecordState
@@ -27,7 +28,9 @@ def write_companies(connection: sa.Connection, run: Run, companies: Sequence[Com
     _write_links(connection, records)
     write_digests(connection, run, companies)
     stored_companies = [company for company in companies if company.stored_row]
-    indexed_ids = _write_aliases(connection, stored_companies) | {
+    if renamed_ids := _write_aliases(connection, stored_companies):
+        update_company_roles(connection, renamed_ids)
+    indexed_ids = renamed_ids | {
         company.row["id"] for company in stored_companies if company.is_changed
     }
     if indexed_ids:

@@ -136,6 +136,19 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "coverage_gaps",
+        sa.Column("identifier", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("identifier", "dimension", "source_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "dimension_records",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("company_id", sa.Integer(), nullable=False),

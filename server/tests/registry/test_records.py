@@ -1,6 +1,6 @@
 import pytest
 
-from diligo.companies.models import CompanyCoverage, CompleteCoverage, DimensionRecord, PartyLink
+from diligo.companies.models import CompanyCoverage, DimensionRecord, PartyLink
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.models import PendingRows
 from tests.registry.harness import FEBRUARY, FIRST_CODE, JANUARY, MARCH, SECOND_CODE, create_cases
@@ -117,7 +117,15 @@ def test_a_checked_company_without_records_is_covered(registry):
     assert len(registry.select_rows(CompanyCoverage, dimension="enforcements")) == 1
 
 
-@pytest.mark.parametrize(("filed_on", "expected_count"), [("2025-01-01", 1), ("soon", 0)])
-def test_a_complete_list_counts_only_without_rejected_rows(registry, filed_on, expected_count):
-    registry.import_records("enforcements", create_cases(1, filed_on=filed_on), complete_list=True)
-    assert len(registry.select_rows(CompleteCoverage)) == expected_count
+def test_a_former_name_decides_the_role_in_a_stored_case(registry):
+    case = {"case_number": "仲1号", "applicant": "上海澄江商行", "respondent": "李娜"}
+    registry.import_records("labor_arbitrations", [case])
+    registry.import_records("former_names", [{"former_name": "上海澄江商行"}])
+    assert registry.get_current_records("labor_arbitrations")[0].company_role == "claimant"
+
+
+def test_a_new_name_decides_the_role_in_a_stored_case(registry):
+    case = {"case_number": "仲1号", "applicant": "李娜", "respondent": "上海澄江商行"}
+    registry.import_records("labor_arbitrations", [case])
+    registry.import_company(FIRST_CODE, MARCH, name="上海澄江商行")
+    assert registry.get_current_records("labor_arbitrations")[0].company_role == "respondent"
