@@ -1,17 +1,15 @@
 """Search filters. A company whose value is unknown never passes a filter on that value."""
 
-from datetime import date
 from typing import Annotated, Self
 
-import sqlalchemy as sa
 from pydantic import Field, field_validator, model_validator
-from sqlmodel import col
 
 from diligo.companies.industries import get_industry_sections
-from diligo.companies.models import Company, CompanyStatus
+from diligo.companies.models import CompanyStatus
 from diligo.companies.provinces import LABELS_BY_PROVINCE
 from diligo.schemas import ApiModel
 from diligo.search.schemas import FilterOption, FilterOptions
+from diligo.search.statements import StatementRunner
 
 CAPITAL_CURRENCY = "CNY"
 
@@ -55,26 +53,24 @@ class SearchFilters(ApiModel):
         return self
 
 
-def build_filter_conditions(filters: SearchFilters) -> list[sa.ColumnElement[bool]]:
-    """Return conditions on the companies table."""
-    capital, founded_on = col(Company.registered_capital), col(Company.founded_on)
-    is_in_yuan = col(Company.capital_currency) == CAPITAL_CURRENCY
-    conditions = []
-    if filters.province:
-        conditions.append(col(Company.province) == filters.province)
-    if filters.industry:
-        conditions.append(col(Company.industry_code).startswith(filters.industry))
-    if filters.status:
-        conditions.append(col(Company.status) == filters.status)
-    if filters.min_capital is not None:
-        conditions.append(is_in_yuan & (capital >= filters.min_capital))
-    if filters.max_capital is not None:
-        conditions.append(is_in_yuan & (capital <= filters.max_capital))
-    if filters.min_founded_year:
-        conditions.append(founded_on >= date(filters.min_founded_year, 1, 1))
-    if filters.max_founded_year:
-        conditions.append(founded_on <= date(filters.max_founded_year, 12, 31))
-    return conditions
+def build_filter_conditions(filters: SearchFilters, runner: StatementRunner) -> list[str]:
+    """Return SQL conditions on the companies table, as `company`."""
+    has_capital_filter = filters.min_capital is not None or filters.max_capital is not None
+    values_by_comparison = {
+        "company.province =": filters.province,
+        "LEFT(company.industry_code, 1) =": filters.industry,
+        "company.status =": filters.status and filters.status.value,
+        "company.capital_currency =": CAPITAL_CURRENCY if has_capital_filter else None,
+        "company.registered_capital >=": filters.min_capital,
+        "company.registered_capital <=": filters.max_capital,
+        "YEAR(company.founded_on) >=": filters.min_founded_year,
+        "YEAR(company.founded_on) <=": filters.max_founded_year,
+    }
+    return [
+        f"{comparison} {runner.bind_value(value)}"
+        for comparison, value in values_by_comparison.items()
+        if value is not None
+    ]
 
 
 def get_filter_options() -> FilterOptions:

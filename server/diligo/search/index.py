@@ -12,6 +12,7 @@ from typing import Any, NamedTuple
 import sqlalchemy as sa
 from sqlmodel import col
 
+from diligo.bulk import insert_values
 from diligo.companies.models import (
     MAX_NAME_LENGTH,
     AliasKind,
@@ -20,7 +21,7 @@ from diligo.companies.models import (
     CompanyStatus,
 )
 from diligo.companies.normalization import normalize_text
-from diligo.search.models import MAX_PINYIN_LENGTH, SearchEntry, SearchPosting
+from diligo.search.models import MAX_PINYIN_LENGTH, SearchEntry, SearchPosting, SearchTokenFrequency
 from diligo.search.pinyin import get_initials, get_syllables
 from diligo.search.regions import get_core_name
 from diligo.search.tokens import ALIAS_PREFIX, compute_signature, get_bigrams, get_brand_token
@@ -49,19 +50,9 @@ class Entry(NamedTuple):
 # token, static_rank, company_id and signature.
 Posting = tuple[str, int, int, int]
 
-# Driver-level statements: SQLAlchemy's handling of parameters would double an import's cost here.
-INSERT_ENTRY = (
-    f"INSERT INTO search_entries ({', '.join(Entry._fields)})"
-    f" VALUES ({', '.join(['%s'] * len(Entry._fields))})"
-)
-INSERT_POSTING = (
-    "INSERT INTO search_postings (token, static_rank, company_id, signature)"
-    " VALUES (%s, %s, %s, %s)"
-)
-ADD_FREQUENCY = (
-    "INSERT INTO search_token_frequencies (token, company_count) VALUES (%s, %s)"
-    " ON DUPLICATE KEY UPDATE company_count = company_count + VALUES(company_count)"
-)
+POSTING_KEYS = ("token", "static_rank", "company_id", "signature")
+FREQUENCY_KEYS = ("token", "company_count")
+ADD_FREQUENCY = "company_count = company_count + VALUES(company_count)"
 
 
 def index_new_companies(connection: sa.Connection, companies: Iterable[Mapping[str, Any]]) -> None:
@@ -146,8 +137,7 @@ def _build_postings(entries: Iterable[Entry]) -> list[Posting]:
 
 
 def _insert_entries(connection: sa.Connection, entries: Collection[Entry]) -> None:
-    if entries:
-        connection.exec_driver_sql(INSERT_ENTRY, sorted(map(tuple, entries)))
+    insert_values(connection, SearchEntry, Entry._fields, sorted(entries))
 
 
 def _write_postings(
@@ -159,10 +149,9 @@ def _write_postings(
         key = sa.tuple_(*sa.inspect(SearchPosting).primary_key)
         removed_keys = sorted(posting[:3] for posting in removed_postings)
         connection.execute(sa.delete(SearchPosting).where(key.in_(removed_keys)))
-    if added_postings:
-        connection.exec_driver_sql(INSERT_POSTING, sorted(added_postings))
+    insert_values(connection, SearchPosting, POSTING_KEYS, sorted(added_postings))
 
     count_changes = Counter([posting[0] for posting in added_postings])
     count_changes.subtract(posting[0] for posting in removed_postings)
     if changes := sorted(item for item in count_changes.items() if item[1]):
-        connection.exec_driver_sql(ADD_FREQUENCY, changes)
+        insert_values(connection, SearchTokenFrequency, FREQUENCY_KEYS, changes, ADD_FREQUENCY)

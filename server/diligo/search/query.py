@@ -5,7 +5,8 @@ from collections import Counter
 from dataclasses import dataclass
 from itertools import combinations
 
-from sqlmodel import Session, col, select
+import sqlalchemy as sa
+from sqlmodel import Session, col
 
 from diligo.companies.normalization import normalize_text
 from diligo.search.models import SearchTokenFrequency
@@ -19,6 +20,10 @@ QUALIFIED_STOCK_CODE_PATTERN = re.compile(r"(?:s[hz]|bj|hk)?(\d{5,6})(?:s[hsz]|b
 
 MAX_ABBREVIATION_TOKEN_COUNT = 4
 MAX_OPTIONAL_TOKEN_FREQUENCY = 10_000
+
+SELECT_FREQUENCIES = sa.select(
+    col(SearchTokenFrequency.token), col(SearchTokenFrequency.company_count)
+).where(col(SearchTokenFrequency.token).in_(sa.bindparam("tokens")))
 
 
 @dataclass(frozen=True)
@@ -72,9 +77,5 @@ def parse_query(session: Session, query: str) -> ParsedQuery | None:
         *get_bigrams([text, *words]),
         *get_bigrams(words, ALIAS_PREFIX),
     }
-    rows = session.exec(
-        select(SearchTokenFrequency.token, SearchTokenFrequency.company_count).where(
-            col(SearchTokenFrequency.token).in_(tokens)
-        )
-    )
+    rows = session.connection().execute(SELECT_FREQUENCIES, {"tokens": list(tokens)})
     return ParsedQuery(text, words, Counter(dict(rows.all())))

@@ -4,23 +4,24 @@ A company belongs to the first tier whose condition it meets. Tiers are therefor
 (tier, rank, company_id) is a total order that a cursor can resume without repeats.
 """
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable
 from dataclasses import dataclass, field
 from typing import Any, NamedTuple
 
 import sqlalchemy as sa
-from sqlmodel import col
 
-from diligo.companies.models import Company
+from diligo.search.filters import SearchFilters, build_filter_conditions
 from diligo.search.query import ParsedQuery
-from diligo.search.tiers import ENTRY_ID, NAME, Condition, MatchedValue, Tier, plan_tiers
-from diligo.search.timeouts import StatementTimeoutError, limit_statement_time
+from diligo.search.statements import StatementRunner, StatementTimeoutError
+from diligo.search.tiers import MatchedValue, Tier, TierBuilder
 
 STATEMENT_TIMEOUT_SECONDS = 2.0
 # How many candidates of a scored tier are read, best static rank first.
 MAX_SCORED_CANDIDATE_COUNT = 500
 # Greater than any static rank, so that a score outweighs it.
 SCORE_WEIGHT = 256
+ORDER_COLUMNS = ("static_rank", "company_id")
+COMPANY_JOIN = "STRAIGHT_JOIN companies AS company ON company.id = entry.company_id"
 
 
 class Position(NamedTuple):
@@ -45,15 +46,16 @@ class ScanResult:
 def scan_tiers(
     connection: sa.Connection,
     query: ParsedQuery,
-    filters: list[Condition],
+    filters: SearchFilters,
     after: Position | None,
     limit: int,
 ) -> ScanResult:
     """Return the first limit matches that follow after, or those found before a timeout."""
-    scanner = _Scanner(connection, filters, after, limit)
+    runner = StatementRunner(connection, STATEMENT_TIMEOUT_SECONDS)
+    conditions = build_filter_conditions(filters, runner)
+    scanner = _Scanner(runner, conditions, after, limit)
     try:
-        with limit_statement_time(connection, STATEMENT_TIMEOUT_SECONDS):
-            scanner.scan(query)
+        scanner.scan(TierBuilder(query, runner).build_tiers())
     except StatementTimeoutError:
         scanner.result.has_timed_out = True
     return scanner.result
@@ -61,32 +63,31 @@ def scan_tiers(
 
 @dataclass
 class _Scanner:
-    connection: sa.Connection
-    filters: list[Condition]
+    runner: StatementRunner
+    filter_conditions: list[str]
     after: Position | None
     limit: int
     result: ScanResult = field(default_factory=ScanResult)
     # The negated conditions of the earlier tiers that may have matches.
-    exclusions: list[Condition] = field(default_factory=list)
+    exclusions: list[str] = field(default_factory=list)
 
-    def scan(self, query: ParsedQuery) -> None:
+    def scan(self, tiers: list[Tier]) -> None:
         hits = self.result.hits
         first_index = self.after.tier_index if self.after else 0
-        for tier_index, plan in enumerate(plan_tiers(query)):
+        for tier_index, tier in enumerate(tiers):
             is_resumed = self.after is not None and tier_index == first_index
-            if plan.is_fallback and is_resumed:
+            if tier.is_fallback and is_resumed:
                 # No earlier tier matched, and a scored tier's condition is wider than its matches.
                 self.exclusions.clear()
-            elif plan.is_fallback and (hits or self.after):
+            elif tier.is_fallback and (hits or self.after):
                 continue
-            tier = plan.build()
             positions = self._find_positions(tier_index, tier) if tier_index >= first_index else []
             hits += [Hit(position, tier.matched_value) for position in positions]
             if len(hits) >= self.limit:
                 del hits[self.limit :]
                 return
-            if positions or (self.after and tier_index <= first_index):
-                self.exclusions.append(~tier.condition)
+            if positions or (tier.scans and self.after and tier_index <= first_index):
+                self.exclusions.append(f"NOT ({tier.condition})")
 
     def _find_positions(self, tier_index: int, tier: Tier) -> list[Position]:
         if not tier.scans:
@@ -109,19 +110,21 @@ class _Scanner:
         )
         return [position for position in positions if not self.after or position > self.after]
 
-    def _read_rows(self, tier: Tier, after: Position | None, limit: int) -> Sequence[Any]:
+    def _read_rows(self, tier: Tier, after: Position | None, limit: int) -> list[tuple[Any, ...]]:
         """Return the first limit rows of (static_rank, company_id, name) of all the scans."""
         rows: set[tuple[Any, ...]] = set()
         for scan in tier.scans:
-            rank, company_id = scan.selected_columns
-            statement = scan.add_columns(NAME).where(tier.condition, *self.exclusions)
-            if self.filters:
-                statement = statement.join(Company, col(Company.id) == ENTRY_ID)
-                statement = statement.where(*self.filters)
+            rank, company_id = (f"{scan.ordered_table}.{key}" for key in ORDER_COLUMNS)
+            conditions = [scan.condition, tier.condition, *self.exclusions, *self.filter_conditions]
             if after:
-                statement = statement.where(
-                    (rank > after.rank) | (rank == after.rank) & (company_id > after.company_id)
+                conditions.append(
+                    f"{rank} > {after.rank:d}"
+                    f" OR {rank} = {after.rank:d} AND {company_id} > {after.company_id:d}"
                 )
-            statement = statement.order_by(rank, company_id).limit(limit)
-            rows.update(map(tuple, self.connection.execute(statement)))
+            statement = (
+                f"{rank}, {company_id}, entry.name FROM {scan.tables}"
+                f" {COMPANY_JOIN if self.filter_conditions else ''}"
+                f" WHERE ({') AND ('.join(conditions)}) ORDER BY {rank}, {company_id} LIMIT {limit}"
+            )
+            rows.update(self.runner.select_rows(statement))
         return sorted(rows)[:limit]

@@ -12,7 +12,7 @@ from diligo.companies.normalization import normalize_text
 from diligo.companies.service import find_company
 from diligo.companies.summaries import summarize_companies
 from diligo.errors import UnavailableError
-from diligo.search.filters import SearchFilters, build_filter_conditions
+from diligo.search.filters import SearchFilters
 from diligo.search.matches import explain_matches
 from diligo.search.query import ParsedQuery, parse_query
 from diligo.search.scanning import Hit, Position, scan_tiers
@@ -39,8 +39,7 @@ def search_companies(
     query = parse_query(session, text)
     if query is None:
         return SearchPage(items=[])
-    conditions = build_filter_conditions(filters)
-    result = scan_tiers(session.connection(), query, conditions, after, PAGE_SIZE + 1)
+    result = scan_tiers(session.connection(), query, filters, after, PAGE_SIZE + 1)
     if result.has_timed_out and not result.hits:
         raise UnavailableError("search_timeout", "The search timed out before it found a match")
     hits = result.hits[:PAGE_SIZE]
