@@ -15,6 +15,7 @@ export function FactsStrip({ facts, onHero = false, style }) {
           style={[
             styles.fact,
             index > 0 && styles.divided,
+            index === facts.length - 1 && styles.lastFact,
             onHero && styles.onHero,
           ]}
         >

@@ -1,6 +1,14 @@
 export const createStyles = ({ colors, spacing }) => ({
   strip: { flexDirection: 'row', gap: spacing.xs },
-  fact: { flex: 1, gap: 1 },
+  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
+  // The last fact takes the width that it needs, so that a date stays on one line.
+  lastFact: {
+    flexGrow: 0,
+    flexShrink: 0,
+    flexBasis: 'auto',
+    minWidth: '32%',
+    maxWidth: '50%',
+  },
   divided: {
     paddingLeft: spacing.md,
     borderLeftWidth: 1,
