@@ -1,9 +1,8 @@
 """Parses a search query and chooses the index tokens to scan for it."""
 
 import re
-from collections import Counter
+from collections import Counter, defaultdict
 from dataclasses import dataclass
-from itertools import combinations
 
 import sqlalchemy as sa
 from sqlmodel import Session, col
@@ -21,9 +20,13 @@ QUALIFIED_STOCK_CODE_PATTERN = re.compile(r"(?:s[hz]|bj|hk)?(\d{5,6})(?:s[hsz]|b
 MAX_ABBREVIATION_TOKEN_COUNT = 4
 MAX_OPTIONAL_TOKEN_FREQUENCY = 10_000
 
-SELECT_FREQUENCIES = sa.select(
-    col(SearchTokenFrequency.token), col(SearchTokenFrequency.company_count)
-).where(col(SearchTokenFrequency.token).in_(sa.bindparam("tokens")))
+TOKEN, COMPANY_COUNT = col(SearchTokenFrequency.token), col(SearchTokenFrequency.company_count)
+SELECT_FREQUENCIES = sa.union_all(
+    sa.select(TOKEN, COMPANY_COUNT).where(TOKEN.in_(sa.bindparam("tokens"))),
+    sa.select(sa.bindparam("character"), sa.func.sum(COMPANY_COUNT)).where(
+        TOKEN.like(sa.bindparam("pattern"))
+    ),
+)
 
 
 @dataclass(frozen=True)
@@ -32,7 +35,8 @@ class ParsedQuery:
 
     text: str
     words: list[str]
-    # The number of companies that have each of the query's tokens.
+    # The number of companies that have each of the query's tokens. The query's first character
+    # stands for all the bigrams that start with it.
     frequencies: Counter[str]
 
     def get_alias_values(self) -> list[str]:
@@ -51,16 +55,25 @@ class ParsedQuery:
             token for token in tokens[2:] if self.frequencies[token] <= MAX_OPTIONAL_TOKEN_FREQUENCY
         ]
 
-    def get_typo_tokens(self) -> list[str]:
-        """Return the rarest two bigrams that do not overlap: a typo leaves one of them intact."""
+    def get_typo_tokens(self) -> dict[str, set[int]]:
+        """Return tokens to scan, each with the indexes in text of the typos that it is to find.
+
+        A typo is found through the rarest token that it leaves intact.
+        """
         indexed_tokens = get_bigrams([self.text])
-        tokens = [self.text[index : index + 2] for index in range(len(self.text) - 1)]
-        pairs = [
-            [first, second]
-            for (first_index, first), (second_index, second) in combinations(enumerate(tokens), 2)
-            if second_index - first_index > 1 and {first, second} <= indexed_tokens
+        spans = [
+            (self.text[start : start + 2], range(start, start + 2))
+            for start in range(len(self.text) - 1)
+            if self.text[start : start + 2] in indexed_tokens
         ]
-        return min(pairs, key=lambda pair: sum(map(self.frequencies.__getitem__, pair)), default=[])
+        # Otherwise a typo in a brand's second character leaves only a common trade, such as 科技.
+        spans.append((self.text[0], range(1)))
+        spans.sort(key=lambda span: self.frequencies[span[0]])
+        indexes_by_token = defaultdict(set)
+        for index in range(len(self.text)):
+            if token := next((token for token, span in spans if index not in span), None):
+                indexes_by_token[token].add(index)
+        return indexes_by_token
 
 
 def parse_query(session: Session, query: str) -> ParsedQuery | None:
@@ -77,5 +90,6 @@ def parse_query(session: Session, query: str) -> ParsedQuery | None:
         *get_bigrams([text, *words]),
         *get_bigrams(words, ALIAS_PREFIX),
     }
-    rows = session.connection().execute(SELECT_FREQUENCIES, {"tokens": list(tokens)})
-    return ParsedQuery(text, words, Counter(dict(rows.all())))
+    values = {"tokens": list(tokens), "character": text[0], "pattern": f"{text[0]}%"}
+    rows = session.connection().execute(SELECT_FREQUENCIES, values)
+    return ParsedQuery(text, words, Counter({token: int(count or 0) for token, count in rows}))

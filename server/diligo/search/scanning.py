@@ -122,7 +122,8 @@ class _Scanner:
                     f" OR {rank} = {after.rank:d} AND {company_id} > {after.company_id:d}"
                 )
             statement = (
-                f"{rank}, {company_id}, entry.name FROM {scan.tables}"
+                f"{'DISTINCT' if scan.has_duplicates else ''}"
+                f" {rank}, {company_id}, entry.name FROM {scan.tables}"
                 f" {COMPANY_JOIN if self.filter_conditions else ''}"
                 f" WHERE ({') AND ('.join(conditions)}) ORDER BY {rank}, {company_id} LIMIT {limit}"
             )

@@ -4,7 +4,7 @@ The SQL is text, because building a dozen SQLAlchemy statements takes longer tha
 Every value from the request goes through StatementRunner.
 """
 
-from collections.abc import Callable
+from collections.abc import Callable, Collection
 from dataclasses import dataclass
 from enum import Enum, auto
 from functools import partial
@@ -24,6 +24,10 @@ from diligo.search.tokens import ALIAS_PREFIX, compute_signature, get_brand_toke
 
 # A query this long that a name contains is not also an abbreviation.
 SPECIFIC_QUERY_LENGTH = 8
+POSTING_TABLES = (
+    "search_postings AS posting"
+    " STRAIGHT_JOIN search_entries AS entry ON entry.company_id = posting.company_id"
+)
 
 
 class MatchedValue(Enum):
@@ -43,6 +47,8 @@ class Scan(NamedTuple):
     tables: str = "search_entries AS entry"
     # The table whose index has static_rank and company_id in order.
     ordered_table: str = "entry"
+    # A company can be reached more than once.
+    has_duplicates: bool = False
 
 
 class Tier(NamedTuple):
@@ -151,9 +157,13 @@ class TierBuilder:
 
     def _build_typo_tier(self) -> Tier:
         patterns = get_typo_patterns(self.query.text)
-        tokens = self.query.get_typo_tokens() if patterns else []
+        tokens = self.query.get_typo_tokens() if patterns else {}
         condition = " OR ".join(self._match("name", f"%{pattern}%") for pattern in patterns)
-        scans = self._scan_postings(tokens, max_missing_count=1)
+        scans = [
+            scan
+            for token, typo_indexes in tokens.items()
+            for scan in self._scan_postings([token], typo_indexes)
+        ]
         return Tier(MatchedValue.SIMILAR_NAME, condition, scans, is_fallback=True)
 
     def _match(self, column: str, pattern: str) -> str:
@@ -162,17 +172,22 @@ class TierBuilder:
     def _match_all(self, column: str, words: list[str]) -> str:
         return " AND ".join(self._match(column, f"%{word}%") for word in words)
 
-    def _scan_postings(self, tokens: list[str], max_missing_count: int = 0) -> list[Scan]:
-        """Skip the texts that lack more than max_missing_count of the query's characters."""
-        signature = compute_signature(self.query.text)
+    def _scan_postings(self, tokens: list[str], typo_indexes: Collection[int] = ()) -> list[Scan]:
+        """Skip the texts that lack a character of the query, except one at typo_indexes."""
+        text = self.query.text
+        required_text = "".join(
+            character for index, character in enumerate(text) if index not in typo_indexes
+        )
+        condition = f"{compute_signature(required_text)} & ~posting.signature = 0"
+        if typo_indexes:
+            condition += f" AND BIT_COUNT({compute_signature(text)} & ~posting.signature) <= 1"
         return [
-            Scan(
-                f"posting.token = {self.runner.bind_value(token)}"
-                f" AND BIT_COUNT({signature} & ~posting.signature) <= {max_missing_count}",
-                "search_postings AS posting"
-                " STRAIGHT_JOIN search_entries AS entry ON entry.company_id = posting.company_id",
-                "posting",
-            )
-            for token in tokens
-            if self.query.frequencies[token]
+            self._scan_token(token, condition) for token in tokens if self.query.frequencies[token]
         ]
+
+    def _scan_token(self, token: str, signature_condition: str) -> Scan:
+        """A token of one character stands for all the bigrams that start with it."""
+        is_prefix = len(token) == 1
+        operator, value = ("LIKE", f"{token}%") if is_prefix else ("=", token)
+        condition = f"posting.token {operator} {self.runner.bind_value(value)}"
+        return Scan(f"{condition} AND {signature_condition}", POSTING_TABLES, "posting", is_prefix)

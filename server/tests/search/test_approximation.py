@@ -29,6 +29,12 @@ def test_wrong_character_is_found_at_every_index(session, search):
     assert [get_names(search(query)) for query in queries] == [[name]] * len(name)
 
 
+def test_typo_in_a_brand_is_found_before_a_common_trade(session, search):
+    for brand in ("澄川", "北岸", "南岸"):
+        insert_company(session, f"{brand}科技有限公司")
+    assert get_names(search("澄错科技")) == ["澄川科技有限公司"]
+
+
 @pytest.mark.parametrize("query", ["橙州海岳", "网络澄", "网络网络", "澄州海"])
 def test_distant_query_matches_nothing(session, search, query):
     insert_company(session, NAME)
@@ -54,6 +60,7 @@ def test_fewer_fragments_outrank_larger_capital(session, search):
         ("澄川网络", ["澄川网络{}", "澄川{}网络", "澄{}川海网络"]),
         ("澄州网络", ["澄川网络{}", "澄州网路{}", "北{}州网络"]),
         ("澄川网络有限公司", ["澄川{}网络有限公司", "网络{}澄川有限公司", "澄川{}网络{}有限公司"]),
+        ("澄错网络", ["澄川网络澄海{}", "北岸{}网络", "澄海网络{}"]),
         ("cc", ["澄川{}", "杭州澄川{}", "长春澄川{}"]),
     ],
 )
