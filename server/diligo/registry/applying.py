@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from contextlib import closing
+from functools import partial
 from itertools import count, groupby
 from operator import attrgetter
 
@@ -43,12 +44,13 @@ class BatchApplier:
 
     def apply_rows(self) -> None:
         connection, run = self._connection, self._run
-        with closing(WriterPool(connection.engine, run)) as writers:
+        with closing(WriterPool(connection, run)) as writers:
             for batch in self._staging.read_company_batches():
                 companies, pending_groups = self._edit_companies(batch)
-                is_all_new = companies and not any(company.stored_row for company in companies)
-                if is_all_new and not run.is_dry_run:
-                    writers.submit_batch(companies)
+                if companies and not any(company.stored_row for company in companies):
+                    # Such batches only insert. They share no rows but the search index's token
+                    # frequencies, which each updates last and in key order.
+                    writers.submit_batch(partial(write_companies, run=run, companies=companies))
                 else:
                     writers.wait_for_batches()
                     write_companies(connection, run, companies)

@@ -5,10 +5,9 @@ from itertools import chain
 from operator import attrgetter
 
 import sqlalchemy as sa
-from sqlalchemy.dialects.mysql import insert
 from sqlmodel import col
 
-from diligo.bulk import insert_rows, match_ids
+from diligo.bulk import insert_rows, insert_values, match_ids
 from diligo.companies.models import Company, CompanyCoverage, CompleteCoverage, CoverageGap
 from diligo.companies.normalization import normalize_credit_code
 from diligo.registry.errors import ImportRefusedError
@@ -47,12 +46,25 @@ def stage_covered_companies(
 def write_company_coverage(connection: sa.Connection, run: Run, staging: Staging) -> None:
     for key in get_edited_dimensions(run.dimension):
         for company_ids in staging.read_coverage_batches(key):
-            values = map(sa.literal, (key, run.source_id, run.as_of))
-            rows = sa.select(col(Company.id), *values).where(match_ids(Company.id, company_ids))
-            columns = ["company_id", "dimension", "source_id", "as_of"]
-            statement = insert(CompanyCoverage).from_select(columns, rows)
-            as_of = sa.func.greatest(CompanyCoverage.as_of, run.as_of)
-            connection.execute(statement.on_duplicate_key_update(as_of=as_of))
+            _advance_company_coverage(connection, run, key, company_ids)
+
+
+def _advance_company_coverage(
+    connection: sa.Connection, run: Run, dimension_key: str, company_ids: Sequence[int]
+) -> None:
+    as_of = sa.func.greatest(CompanyCoverage.as_of, run.as_of)
+    # An update is several times faster than an insert that finds a duplicate.
+    result = connection.execute(
+        sa.update(CompanyCoverage)
+        .filter_by(dimension=dimension_key, source_id=run.source_id)
+        .where(match_ids(CompanyCoverage.company_id, company_ids))
+        .values(as_of=as_of)
+    )
+    if result.rowcount < len(company_ids):
+        keys = ("company_id", "dimension", "source_id", "as_of")
+        values = (dimension_key, run.source_id, run.as_of.isoformat())
+        rows = [(company_id, *values) for company_id in company_ids]
+        insert_values(connection, CompanyCoverage, keys, rows, "source_id = VALUES(source_id)")
 
 
 def write_source_coverage(

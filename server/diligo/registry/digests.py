@@ -5,6 +5,8 @@ other write to the company's records in that dimension replaces or deletes it.
 """
 
 from collections.abc import Iterable, Iterator, Sequence
+from contextlib import closing
+from functools import partial
 from importlib.metadata import version
 
 import sqlalchemy as sa
@@ -23,6 +25,7 @@ from diligo.registry.runs import Run
 from diligo.registry.staging import MatchedRow, Staging
 from diligo.registry.state import CompanyState, RecordState, get_edited_dimensions
 from diligo.registry.summary import ImportSummary, Outcome
+from diligo.registry.writers import WriterPool
 
 # Another release may read the same text differently.
 PARSER_VERSION = version("diligo")
@@ -75,18 +78,15 @@ def skip_unchanged_companies(
 def confirm_unchanged_companies(
     connection: sa.Connection, run: Run, staging: Staging, summary: ImportSummary
 ) -> None:
-    dimension_keys = get_edited_dimensions(run.dimension)
-    for batch in staging.read_unchanged_batches():
-        _advance_dates(connection, run, [company_id for company_id, _, _ in batch])
-        checked_ids = [id_ for id_, code, _ in batch if not staging.has_rejection(code)]
-        staging.add_coverage(run.dimension.key, checked_ids)
-        for key in dimension_keys[1:] if checked_ids else ():
-            query = sa.select(col(RecordSource.company_id)).filter_by(dimension=key, is_current=1)
-            query = query.where(match_ids(RecordSource.company_id, checked_ids))
-            staging.add_coverage(key, connection.scalars(query).all())
-        run.commit(connection)
-        summary.outcomes[Outcome.UNCHANGED] += sum(row_count for _, _, row_count in batch)
-        summary.listener.on_progress("applied", summary.outcomes.total())
+    with closing(WriterPool(connection, run)) as writers:
+        for batch in staging.read_unchanged_batches():
+            company_ids = [company_id for company_id, _, _ in batch]
+            writers.submit_batch(partial(_advance_dates, run=run, company_ids=company_ids))
+            if checked_ids := [id_ for id_, code, _ in batch if not staging.has_rejection(code)]:
+                _stage_coverage(connection, run, staging, checked_ids)
+            summary.outcomes[Outcome.UNCHANGED] += sum(row_count for _, _, row_count in batch)
+            summary.listener.on_progress("applied", summary.outcomes.total())
+        writers.wait_for_batches()
 
 
 def is_repeatable(run: Run, company: CompanyState, row_count: int) -> bool:
@@ -138,6 +138,16 @@ def _can_use_digests(connection: sa.Connection, run: Run) -> bool:
     )
     digests = sa.exists().where(col(RowDigest.dimension) == run.dimension.key)
     return bool(connection.scalar(sa.select(digests & ~newer_runs)))
+
+
+def _stage_coverage(
+    connection: sa.Connection, run: Run, staging: Staging, company_ids: Sequence[int]
+) -> None:
+    staging.add_coverage(run.dimension.key, company_ids)
+    for key in get_edited_dimensions(run.dimension)[1:]:
+        query = sa.select(col(RecordSource.company_id)).filter_by(dimension=key, is_current=True)
+        query = query.where(match_ids(RecordSource.company_id, company_ids))
+        staging.add_coverage(key, connection.scalars(query).all())
 
 
 def _advance_dates(connection: sa.Connection, run: Run, company_ids: Sequence[int]) -> None:

@@ -74,7 +74,7 @@ class Staging:
             values = []
             for company_key, digest, reference, credit_codes, row in batch:
                 self._layouts[id(row.layout)] = row.layout
-                content = (tuple(reference), credit_codes, tuple(row.origin), row.cells)
+                content: Any = (tuple(reference), credit_codes, tuple(row.origin), row.cells)
                 values.append((company_key, digest, marshal.dumps((id(row.layout), *content))))
             self._database.executemany("INSERT INTO spooled_rows VALUES (?, ?, ?)", values)
 

@@ -10,7 +10,7 @@ from threading import Barrier
 import pytest
 import sqlalchemy as sa
 
-from diligo.registry import staging, writers
+from diligo.registry import applying, staging
 from diligo.registry.models import RegistryChange
 from tests.registry.contents import delete_contents, read_contents
 from tests.registry.harness import FIRST_CODE, MARCH, SECOND_CODE, Registry, create_cases
@@ -146,9 +146,9 @@ def test_a_reader_sees_committed_records_while_a_batch_is_uncommitted(client, en
 
 
 def test_a_failed_batch_of_new_companies_fails_the_run(empty_registry, monkeypatch):
-    def raise_error(*arguments):
+    def raise_error(*arguments, **keywords):
         raise OSError("the connection was lost")
 
-    monkeypatch.setattr(writers, "write_companies", raise_error)
+    monkeypatch.setattr(applying, "write_companies", raise_error)
     with pytest.raises(OSError, match="connection was lost"):
         load_companies(empty_registry)
