@@ -13,10 +13,12 @@ from diligo.companies.schemas import (
     CoverageState,
     DimensionDescription,
     HeadOffice,
+    Money,
     Record,
     RiskAssessment,
     RiskLevel,
 )
+from diligo.ownership.schemas import Ownership
 from diligo.schemas import ApiModel, Language, LocalizedText
 
 
@@ -79,6 +81,99 @@ class CoverageGap(ApiModel):
     is_score_input: bool
 
 
+class Citation(ApiModel):
+    """A record that supports a finding or an event. The snapshot's cited_records holds it."""
+
+    dimension: str
+    item_id: str
+
+
+FindingSeverity = Literal["high", "medium", "low", "favorable"]
+
+
+class Finding(ApiModel):
+    # Unique in a report.
+    key: str
+    severity: FindingSeverity
+    title: LocalizedText
+    text: LocalizedText
+    # The dimension that the finding is mainly about, and its group, which sections may omit.
+    dimension: str
+    dimension_label: LocalizedText
+    group: Tab
+    # The number of supporting records; citations may hold fewer. Both are empty when the
+    # finding rests on the absence of records.
+    record_count: int
+    citations: list[Citation]
+
+
+class Question(ApiModel):
+    finding_key: str
+    text: LocalizedText
+
+
+class TimelineEvent(ApiModel):
+    date: dt.date
+    severity: Literal["high", "medium", "low"]
+    label: LocalizedText
+    # The record's case number or title, as published.
+    title: str
+    amount: Money | None
+    citation: Citation
+
+
+class TimelineYear(ApiModel):
+    year: int
+    high_count: int
+    medium_count: int
+    low_count: int
+
+
+class Timeline(ApiModel):
+    """Current risk records, without the cases that the company brought."""
+
+    # Consecutive years up to the report's year, oldest first. Empty without dated records.
+    years: list[TimelineYear]
+    # The most severe and recent events, newest first.
+    events: list[TimelineEvent]
+    total_count: int
+    # Records that years omits: those before its first year, and those without a past date.
+    earlier_count: int
+    undated_count: int
+
+
+class DimensionChange(ApiModel):
+    key: str
+    label: LocalizedText
+    group: Tab
+    added_count: int
+    changed_count: int
+    removed_count: int
+    # The counts in words, with the reason for removals, such as "2 added, 1 no longer published".
+    text: LocalizedText
+    # Some of the added and changed records.
+    citations: list[Citation]
+
+
+class FactChange(ApiModel):
+    label: LocalizedText
+    before: LocalizedText
+    after: LocalizedText
+
+
+class ReportComparison(ApiModel):
+    """The changes since the user's previous report on the company."""
+
+    previous_report_id: str
+    previous_generated_at: dt.datetime
+    previous_score: int
+    previous_level: RiskLevel
+    # The score and the level before and after, and the totals.
+    summary: LocalizedText
+    facts: list[FactChange]
+    dimensions: list[DimensionChange]
+
+
 class ReportSnapshot(ApiModel):
     generated_at: dt.datetime
     company: ReportCompany
@@ -89,6 +184,15 @@ class ReportSnapshot(ApiModel):
     sections: list[ReportSection]
     sources: list[ReportSource]
     coverage_gaps: list[CoverageGap]
+    # Most severe first, favorable last. They use every group, whichever the report includes.
+    findings: list[Finding] = []
+    questions: list[Question] = []
+    timeline: Timeline | None = None
+    # None in the user's first report on the company.
+    comparison: ReportComparison | None = None
+    ownership: Ownership | None = None
+    # Every cited record, by dimension, whether or not sections lists it.
+    cited_records: list[ReportDimension] = []
 
 
 class ReportRequest(ApiModel):
