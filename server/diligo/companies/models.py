@@ -151,6 +151,17 @@ class PartyLink(Table, table=True):
     as_of: date
 
 
+class RecordKey(Table, table=True):
+    """Finds the records of other companies that state the same contact or former shareholder."""
+
+    __tablename__ = "record_keys"
+
+    company_id: int = Field(primary_key=True)
+    record_id: int = Field(primary_key=True, sa_type=sa.BigInteger)
+    # Computed by companies.match_keys.
+    match_key: int = Field(sa_type=sa.BigInteger, index=True)
+
+
 class CompanyCoverage(Table, table=True):
     """A source has checked one company in one dimension."""
 

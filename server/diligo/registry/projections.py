@@ -1,9 +1,10 @@
-"""Party links and company aliases, which are functions of a company's current records."""
+"""Party links, record keys and company aliases, which are functions of a company's records."""
 
 from collections.abc import Mapping
 from decimal import Decimal
 
 from diligo.bulk import TableRow
+from diligo.companies.match_keys import compute_record_key
 from diligo.companies.models import MAX_NAME_LENGTH, AliasKind, Relationship
 from diligo.companies.normalization import normalize_text
 from diligo.registry.references import normalize_stock_code
@@ -58,6 +59,16 @@ def build_link(record: TableRow | None, sources: Mapping[int, TableRow]) -> Tabl
         "source_id": current_sources[0]["source_id"],
         "as_of": current_sources[0]["as_of"],
     }
+
+
+def build_record_key(record: TableRow | None) -> TableRow | None:
+    if record is None:
+        return None
+    is_removed = record["removed_at"] is not None
+    match_key = compute_record_key(record["dimension"], record["payload"], is_removed=is_removed)
+    if match_key is None:
+        return None
+    return {"company_id": record["company_id"], "record_id": record["id"], "match_key": match_key}
 
 
 def build_aliases(company: CompanyState) -> tuple[Aliases, Aliases]:

@@ -7,13 +7,13 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.mysql import insert
 
 from diligo.bulk import delete_rows, insert_rows
-from diligo.companies.models import Company, CompanyAlias, DimensionRecord, PartyLink
+from diligo.companies.models import Company, CompanyAlias, DimensionRecord, PartyLink, RecordKey
 from diligo.database import Table
 from diligo.registry.changes import build_changes
 from diligo.registry.digests import write_digests
 from diligo.registry.fingerprints import compute_hash
 from diligo.registry.models import PendingRows, RecordSource, RegistryChange
-from diligo.registry.projections import Aliases, build_aliases, build_link
+from diligo.registry.projections import Aliases, build_aliases, build_link, build_record_key
 from diligo.registry.roles import update_company_roles
 from diligo.registry.runs import Run
 from diligo.registry.staging import CompanyRows
@@ -26,6 +26,7 @@ def write_companies(connection: sa.Connection, run: Run, companies: Sequence[Com
     records = [record for company in companies for record in company.iterate_records()]
     _write_records(connection, records)
     _write_links(connection, records)
+    _write_record_keys(connection, records)
     write_digests(connection, run, companies)
     stored_companies = [company for company in companies if company.stored_row]
     if renamed_ids := _write_aliases(connection, stored_companies):
@@ -94,6 +95,21 @@ def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> N
             removed_keys.append((record.row["company_id"], record.row["id"]))
     delete_rows(connection, PartyLink, removed_keys)
     insert_rows(connection, PartyLink, changed_links, replace=True)
+
+
+def _write_record_keys(connection: sa.Connection, records: Sequence[RecordState]) -> None:
+    changed_rows = []
+    removed_keys = []
+    for record in records:
+        if record.row == record.stored_row:
+            continue
+        row, stored_row = build_record_key(record.row), build_record_key(record.stored_row)
+        if row and row != stored_row:
+            changed_rows.append(row)
+        elif stored_row and not row:
+            removed_keys.append((record.row["company_id"], record.row["id"]))
+    delete_rows(connection, RecordKey, removed_keys)
+    insert_rows(connection, RecordKey, changed_rows, replace=True)
 
 
 def _write_aliases(connection: sa.Connection, companies: Sequence[CompanyState]) -> set[int]:

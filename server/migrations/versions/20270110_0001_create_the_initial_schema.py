@@ -342,6 +342,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_pending_rows_run_id"), "pending_rows", ["run_id"], unique=False)
     op.create_table(
+        "record_keys",
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column("record_id", sa.BigInteger(), nullable=False),
+        sa.Column("match_key", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("company_id", "record_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_record_keys_match_key"), "record_keys", ["match_key"], unique=False)
+    op.create_table(
         "record_sources",
         sa.Column(
             "dimension",
