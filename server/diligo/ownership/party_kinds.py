@@ -1,0 +1,78 @@
+"""Classifies a party by its name and by the source's wording of its type."""
+
+import re
+from functools import lru_cache
+from pathlib import Path
+
+import yaml
+from pypinyin import lazy_pinyin
+
+from diligo.companies.normalization import normalize_text
+from diligo.ownership.schemas import PartyKind
+
+WORDINGS = yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8"))
+
+
+def _join_wordings(key: str) -> str:
+    return "|".join(map(re.escape, WORDINGS[key]))
+
+
+NOMINEE_PATTERN = re.compile(_join_wordings("nominee_words"))
+GOVERNMENT_PATTERN = re.compile(
+    f"(?!.*({_join_wordings('non_government_words')})).*({_join_wordings('government_suffixes')})"
+)
+ORGANIZATION_PATTERN = re.compile(_join_wordings("organization_words"))
+ORGANIZATION_TYPE_PATTERN = re.compile(_join_wordings("organization_type_words"))
+LATIN_ORGANIZATION_WORDS = frozenset(WORDINGS["latin_organization_words"])
+LATIN_SURNAMES = frozenset(lazy_pinyin(list(WORDINGS["surnames"])))
+HAN = "[\u3400-\u9fff\U00020000-\U0003ffff]"
+PERSON_PATTERN = re.compile(
+    f"{HAN}{{2,3}}|[{WORDINGS['surnames']}]{HAN}{{3}}"
+    f"|({_join_wordings('compound_surnames')}){HAN}{{2}}"
+)
+TRANSLITERATED_PERSON_PATTERN = re.compile(f"{HAN}+([·•・.]{HAN}+)+")
+TRAILING_PARENTHESIS_PATTERN = re.compile(r"(?<=.)[(（][^(（]*[)）]$")
+LATIN_WORD_PATTERN = re.compile("[a-z]+")
+
+
+def classify_party(
+    name: str, normalized_name: str, party_type: str | None = None, *, is_officer: bool = False
+) -> PartyKind:
+    """Return any kind but "company". An unrecognized holder is an organization, so untraced."""
+    if NOMINEE_PATTERN.search(normalized_name):
+        return "nominee"
+    if TRAILING_PARENTHESIS_PATTERN.search(name):
+        base_name = normalize_text(TRAILING_PARENTHESIS_PATTERN.sub("", name))
+    else:
+        base_name = normalized_name
+    declared_kind = _classify_type(party_type) if party_type else None
+    if ORGANIZATION_PATTERN.search(normalized_name) and declared_kind != "organization":
+        # Sources also give the type 国家 to state-owned companies, and 自然人 to pooled holders.
+        declared_kind = None if "公司" in base_name or declared_kind == "person" else declared_kind
+    if declared_kind == "government" or GOVERNMENT_PATTERN.fullmatch(base_name):
+        return "government"
+    if declared_kind:
+        return declared_kind
+    if ORGANIZATION_PATTERN.search(normalized_name):
+        return "organization"
+    return "person" if _is_personal_name(name, base_name, is_officer) else "organization"
+
+
+def _is_personal_name(name: str, base_name: str, is_officer: bool) -> bool:
+    if PERSON_PATTERN.fullmatch(base_name) or TRANSLITERATED_PERSON_PATTERN.fullmatch(name):
+        return True
+    words = LATIN_WORD_PATTERN.findall(name.casefold().replace(".", ""))
+    if not LATIN_ORGANIZATION_WORDS.isdisjoint(words):
+        return False
+    has_surname = 2 <= len(words) <= 4 and not LATIN_SURNAMES.isdisjoint((words[0], words[-1]))
+    return is_officer or has_surname
+
+
+@lru_cache(maxsize=256)
+def _classify_type(party_type: str) -> PartyKind | None:
+    wording = normalize_text(party_type)
+    if wording in WORDINGS["person_types"]:
+        return "person"
+    if wording in WORDINGS["government_types"]:
+        return "government"
+    return "organization" if ORGANIZATION_TYPE_PATTERN.search(wording) else None
