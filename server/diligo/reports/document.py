@@ -1,7 +1,12 @@
 """A report's content, independent of the file format. All text is plain and translated."""
 
 from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
 from typing import Literal
+
+UNKNOWN_VALUE = "–"
+PRODUCT_NAME = "Diligo"
 
 Tone = Literal["default", "muted", "low", "medium", "high"]
 
@@ -61,13 +66,81 @@ class FactList:
 
 @dataclass(frozen=True)
 class RiskPanel:
-    score: int
+    # None when no input of the score was checked.
+    score: int | None
     score_label: str
     level: Text
     summary: str
 
+    @property
+    def score_text(self) -> str:
+        return UNKNOWN_VALUE if self.score is None else str(self.score)
 
-Block = Heading | Paragraph | Table | FactList | RiskPanel
+
+@dataclass(frozen=True)
+class ListItem:
+    marker: str
+    text: Text
+    tag: Text | None = None
+    notes: tuple[Text, ...] = ()
+
+
+@dataclass(frozen=True)
+class ItemList:
+    items: list[ListItem]
+
+
+@dataclass(frozen=True)
+class Slice:
+    label: str
+    value: str
+    # From 0 to 100, or None for an unknown stake.
+    percent: Decimal | None
+    # grouped stands for several holders, and unlisted for the share without a known holder.
+    kind: Literal["holder", "grouped", "unlisted"] = "holder"
+
+
+@dataclass(frozen=True)
+class RingChart:
+    slices: list[Slice]
+    center_value: str
+    center_label: str
+    # The same facts, for a format without drawings.
+    table: Table
+
+
+@dataclass(frozen=True)
+class ChainNode:
+    name: str
+    note: Text
+    # This node's stake in the next one.
+    stake: str
+
+
+@dataclass(frozen=True)
+class ChainChart:
+    caption: str
+    nodes: list[ChainNode]
+    table: Table
+
+
+@dataclass(frozen=True)
+class TimelineLane:
+    label: str
+    tone: Tone
+    # One count for each of the chart's periods.
+    counts: list[int]
+
+
+@dataclass(frozen=True)
+class TimelineChart:
+    periods: list[str]
+    lanes: list[TimelineLane]
+    table: Table
+
+
+Chart = RingChart | ChainChart | TimelineChart
+Block = Heading | Paragraph | Table | FactList | RiskPanel | ItemList | Chart
 
 
 @dataclass(frozen=True)
@@ -80,6 +153,7 @@ class Chapter:
 class Document:
     title: str
     company_name: str
+    generated_at: datetime
     cover_facts: list[Fact]
     cover_note: str
     footer: str

@@ -11,6 +11,7 @@ from diligo.context import Context
 from diligo.reports.delivery import deliver_next_report
 from diligo.reports.generation import FILE_KEY_PREFIX, generate_next_report
 from diligo.reports.models import Report
+from diligo.reports.word_file import to_word_path
 
 UNREFERENCED_FILE_RETENTION = timedelta(hours=1)
 DELIVERY_THREAD_COUNT = 8
@@ -45,6 +46,6 @@ def delete_unreferenced_report_files(context: Context) -> None:
     modified_before = context.adapters.clock.get_time() - UNREFERENCED_FILE_RETENTION
     old_keys = set(storage.list_keys(FILE_KEY_PREFIX, modified_before))
     with context.open_session() as session:
-        referenced_keys = set(session.exec(select(Report.file_key)))
-    for key in old_keys - referenced_keys:
+        referenced_keys = {key for key in session.exec(select(Report.file_key)) if key}
+    for key in old_keys - referenced_keys - set(map(to_word_path, referenced_keys)):
         storage.delete_file(key)

@@ -1,6 +1,6 @@
 """The report routes."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import APIRouter, BackgroundTasks, Path, Query, Response
 
@@ -18,6 +18,7 @@ from diligo.reports.schemas import (
     ReportSummary,
     ResendRequest,
 )
+from diligo.reports.word_file import WORD_MEDIA_TYPE, load_word_file, to_word_path
 from diligo.schemas import Page
 
 router = APIRouter(prefix="/reports", tags=["reports"])
@@ -61,17 +62,29 @@ def get_report(report_id: ReportId, user: CurrentUser, session: SessionDep) -> R
 
 
 @router.get(
-    "/{reportId}/file", response_class=Response, responses={200: {"content": {PDF_MEDIA_TYPE: {}}}}
+    "/{reportId}/file",
+    response_class=Response,
+    responses={200: {"content": {PDF_MEDIA_TYPE: {}, WORD_MEDIA_TYPE: {}}}},
 )
 def download_report(
-    report_id: ReportId, user: CurrentUser, session: SessionDep, context: ContextDep
+    report_id: ReportId,
+    user: CurrentUser,
+    session: SessionDep,
+    context: ContextDep,
+    file_format: Annotated[Literal["pdf", "docx"], Query(alias="format")] = "pdf",
 ) -> Response:
     report = service.get_user_report(session, user.id, report_id)
+    if file_format == "docx":
+        content = load_word_file(session, context.adapters, report)
+        media_type, file_name = WORD_MEDIA_TYPE, to_word_path(report.file_name)
+    else:
+        content = service.read_report_file(context.adapters.storage, report)
+        media_type, file_name = PDF_MEDIA_TYPE, report.file_name
     return Response(
-        service.read_report_file(context.adapters.storage, report),
-        media_type=PDF_MEDIA_TYPE,
+        content,
+        media_type=media_type,
         headers={
-            "Content-Disposition": f'attachment; filename="{report.file_name}"',
+            "Content-Disposition": f'attachment; filename="{file_name}"',
             "Cache-Control": "no-store",
         },
     )
@@ -117,3 +130,4 @@ def delete_report(
     session.commit()
     if report.file_key is not None:
         context.adapters.storage.delete_file(report.file_key)
+        context.adapters.storage.delete_file(to_word_path(report.file_key))

@@ -98,7 +98,7 @@ def load_snapshot(session: Session, report_id: str) -> ReportSnapshot | None:
 
 def read_report_file(storage: FileStorage, report: Report) -> bytes:
     try:
-        return storage.read_file(_require_file_key(report))
+        return storage.read_file(require_file_key(report))
     except FileNotFoundError:
         raise NotFoundError("report_file_missing", "The report's file is not in storage") from None
 
@@ -108,7 +108,7 @@ def queue_resend(
 ) -> Report:
     lock_user(session, user_id)
     report = get_user_report(session, user_id, report_id, for_update=True)
-    _require_file_key(report)
+    require_file_key(report)
     if report.mail_state == MailState.PENDING:
         raise ConflictError("mail_in_progress", "The previous e-mail is still being sent")
     if not try_reserve_mail(session, user_id, now):
@@ -136,7 +136,7 @@ def queue_retry(session: Session, user_id: str, report_id: str, now: datetime) -
     return report
 
 
-def _require_file_key(report: Report) -> str:
+def require_file_key(report: Report) -> str:
     if report.file_key is None:
         raise ConflictError("report_not_ready", f"state is {report.state}, not ready")
     return report.file_key

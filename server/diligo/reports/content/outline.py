@@ -1,6 +1,8 @@
 """Turns a snapshot into a document."""
 
 from diligo.adapters.clock import CALENDAR_TIME_ZONE
+from diligo.reports.content.control import build_control_chapter
+from diligo.reports.content.findings import build_analysis_chapter
 from diligo.reports.content.sections import build_section_chapter
 from diligo.reports.content.sources import build_sources_chapter
 from diligo.reports.content.summary import build_summary_chapter
@@ -18,6 +20,9 @@ def build_document(snapshot: ReportSnapshot, language: Language, report_id: str)
         qualifier=translator.get_text("beijing_time"),
     )
     section_chapters = [build_section_chapter(section, translator) for section in snapshot.sections]
+    analysis_chapters = [build_analysis_chapter(snapshot, translator)]
+    if snapshot.ownership:
+        analysis_chapters.append(build_control_chapter(snapshot.ownership, translator))
     cover_values = {
         "company.credit_code": snapshot.company.credit_code,
         "cover.generated": generated_at,
@@ -27,6 +32,7 @@ def build_document(snapshot: ReportSnapshot, language: Language, report_id: str)
     return Document(
         title=translator.get_text("title"),
         company_name=snapshot.company.name,
+        generated_at=snapshot.generated_at,
         cover_facts=[
             Fact(translator.get_text(key), Text(value)) for key, value in cover_values.items()
         ],
@@ -34,5 +40,9 @@ def build_document(snapshot: ReportSnapshot, language: Language, report_id: str)
         footer=translator.get_text("footer", time=generated_at),
         summary=build_summary_chapter(snapshot, translator),
         contents_title=translator.get_text("contents"),
-        chapters=[*section_chapters, build_sources_chapter(snapshot, translator)],
+        chapters=[
+            *analysis_chapters,
+            *section_chapters,
+            build_sources_chapter(snapshot, translator),
+        ],
     )

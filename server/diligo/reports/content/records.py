@@ -4,9 +4,20 @@ from collections import Counter
 from statistics import fmean
 
 from diligo.companies.schemas import FieldDescription, Money, Record
-from diligo.reports.content.translations import UNKNOWN_VALUE, Translator
-from diligo.reports.document import Block, Column, Fact, FactList, Paragraph, Row, Table, Text
+from diligo.reports.content.translations import Translator
+from diligo.reports.document import (
+    UNKNOWN_VALUE,
+    Block,
+    Column,
+    Fact,
+    FactList,
+    Paragraph,
+    Row,
+    Table,
+    Text,
+)
 from diligo.reports.schemas import ReportDimension
+from diligo.schemas import LocalizedText
 
 MAX_COLUMN_COUNT = 6
 # A field whose values are longer on average goes below the row, where it has the full width.
@@ -117,6 +128,8 @@ def _format_value(record: Record, field: FieldDescription, translator: Translato
         return UNKNOWN_VALUE
     if isinstance(value, Money):
         return translator.format_money(value)
+    if isinstance(value, LocalizedText):
+        return translator.get_label(value)
     if field.type == "percent":
         return f"{value}%"
     # Four-digit integers stay ungrouped, since they include years.

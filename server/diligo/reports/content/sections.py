@@ -26,6 +26,8 @@ def _describe_result(dimension: ReportDimension, translator: Translator) -> Text
         severity = dimension.severity if dimension.tab == Tab.RISK else "info"
         tone = SEVERITY_TONES.get(severity, "default")
         return Text(_describe_count(dimension, translator), tone, is_bold=True)
+    if dimension.is_truncated:
+        return Text(translator.get_text("records.partial"), "muted")
     if dimension.coverage_state == "current":
         return Text(translator.get_text("records.none"))
     return Text(translator.get_text(f"coverage.{dimension.coverage_state}"), "muted")
@@ -33,6 +35,8 @@ def _describe_result(dimension: ReportDimension, translator: Translator) -> Text
 
 def _describe_count(dimension: ReportDimension, translator: Translator) -> str:
     key = "records.one" if dimension.total_count == 1 else "records.many"
+    if dimension.is_truncated:
+        key = "records.minimum"
     return translator.get_text(key, count=dimension.total_count)
 
 

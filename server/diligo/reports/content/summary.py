@@ -3,8 +3,11 @@
 from diligo.companies.catalogue import Tab, get_score_rules
 from diligo.companies.models import CompanyStatus
 from diligo.companies.schemas import Money, RiskLevel, ScoreComponent
-from diligo.reports.content.translations import UNKNOWN_VALUE, Translator
+from diligo.ownership.schemas import Ownership
+from diligo.reports.content.control import describe_controller, describe_owners
+from diligo.reports.content.translations import Translator
 from diligo.reports.document import (
+    UNKNOWN_VALUE,
     Block,
     Chapter,
     Column,
@@ -16,22 +19,26 @@ from diligo.reports.document import (
     Row,
     Table,
     Text,
+    Tone,
 )
 from diligo.reports.schemas import ReportCompany, ReportSnapshot
+
+MAX_KEY_FINDING_COUNT = 6
 
 
 def build_summary_chapter(snapshot: ReportSnapshot, translator: Translator) -> Chapter:
     panel = RiskPanel(
-        score=snapshot.risk.score,
+        score=None if all(map(_is_unknown, snapshot.risk.components)) else snapshot.risk.score,
         score_label=translator.get_text("summary.score"),
         level=_describe_level(snapshot.risk.level, translator),
         summary=translator.get_label(snapshot.summary),
     )
     blocks = [
         panel,
-        *_build_red_flags(snapshot, translator),
-        *_build_breakdown(snapshot, translator),
-        *_build_key_facts(snapshot.company, translator),
+        _build_red_flags(snapshot, translator),
+        *_build_key_findings(snapshot, translator),
+        *_build_key_facts(snapshot.company, snapshot.ownership, translator),
+        *_build_breakdown(snapshot, panel.score_text, translator),
     ]
     return Chapter(translator.get_text("summary.title"), blocks)
 
@@ -41,27 +48,45 @@ def _describe_level(level: RiskLevel, translator: Translator) -> Text:
     return Text(translator.get_text(f"level.{level}"), tone, is_bold=True)
 
 
-def _build_red_flags(snapshot: ReportSnapshot, translator: Translator) -> list[Block]:
-    title = translator.get_text("summary.red_flags")
-    if not snapshot.risk.red_flags:
-        sentences = []
-        if snapshot.risk.level != "incomplete":
-            sentences.append(translator.get_text("summary.no_red_flags"))
-        if any(gap.group == Tab.RISK for gap in snapshot.coverage_gaps):
-            sentences.append(translator.get_text("summary.red_flags_unknown"))
-        return [Heading(title), Paragraph(Text(translator.join_sentences(sentences)))]
-    facts = [
-        Fact(
-            translator.get_text(f"level.{flag.level}"),
-            Text(translator.get_label(flag.text), flag.level, is_bold=True),
+def _is_unknown(component: ScoreComponent) -> bool:
+    return component.coverage_state == "unchecked" and component.record_count == 0
+
+
+def _build_red_flags(snapshot: ReportSnapshot, translator: Translator) -> Paragraph:
+    if red_flags := snapshot.risk.red_flags:
+        flags = translator.get_text("separator.clause").join(
+            translator.get_label(flag.text) for flag in red_flags
         )
-        for flag in snapshot.risk.red_flags
+        tone: Tone = "high" if any(flag.level == "high" for flag in red_flags) else "medium"
+        text = Text(translator.get_text("summary.red_flags", flags=flags), tone)
+        return Paragraph(text, is_small=True)
+    sentences = []
+    if snapshot.risk.level != "incomplete":
+        sentences.append(translator.get_text("summary.no_red_flags"))
+    if any(gap.group == Tab.RISK for gap in snapshot.coverage_gaps):
+        sentences.append(translator.get_text("summary.red_flags_unknown"))
+    return Paragraph(Text(translator.join_sentences(sentences)), is_small=True)
+
+
+def _build_key_findings(snapshot: ReportSnapshot, translator: Translator) -> list[Block]:
+    facts = [
+        Fact(translator.get_label(finding.title), translator.describe_severity(finding.severity))
+        for finding in snapshot.findings[:MAX_KEY_FINDING_COUNT]
     ]
-    caption = translator.get_text("summary.red_flags_caption")
-    return [Heading(title, caption), FactList(facts, label_ratio=0.2)]
+    if not facts:
+        return []
+    caption = translator.get_text(
+        "findings.key_caption", listed_count=len(facts), total_count=len(snapshot.findings)
+    )
+    return [
+        Heading(translator.get_text("findings.key_title"), caption),
+        FactList(facts, column_count=2, label_ratio=0.74),
+    ]
 
 
-def _build_breakdown(snapshot: ReportSnapshot, translator: Translator) -> list[Block]:
+def _build_breakdown(
+    snapshot: ReportSnapshot, score_text: str, translator: Translator
+) -> list[Block]:
     risk = snapshot.risk
     columns = [
         Column(translator.get_text(f"breakdown.{key}"), is_numeric=index >= 2)
@@ -71,7 +96,7 @@ def _build_breakdown(snapshot: ReportSnapshot, translator: Translator) -> list[B
     points = sum(component.points for component in risk.components)
     cap_note = translator.get_text("breakdown.capped", points=points) if points > risk.score else ""
     total_label = Text(translator.get_text("summary.score"), is_bold=True)
-    total = Text(str(risk.score), is_bold=True)
+    total = Text(score_text, is_bold=True)
     rows.append(Row([total_label, Text(cap_note, "muted"), Text(""), Text(""), total]))
 
     blocks: list[Block] = [
@@ -98,7 +123,7 @@ def _build_component_row(
         qualifier = translator.get_text("breakdown.recent", years=window_years)
         label = translator.get_text("qualified_value", value=label, qualifier=qualifier)
     state = component.coverage_state
-    is_unknown = state == "unchecked" and component.record_count == 0
+    is_unknown = _is_unknown(component)
     return Row(
         [
             Text(label),
@@ -113,7 +138,9 @@ def _build_component_row(
     )
 
 
-def _build_key_facts(company: ReportCompany, translator: Translator) -> list[Block]:
+def _build_key_facts(
+    company: ReportCompany, ownership: Ownership | None, translator: Translator
+) -> list[Block]:
     capital = None
     if company.registered_capital is not None and company.capital_currency is not None:
         money = Money(amount=company.registered_capital, currency=company.capital_currency)
@@ -137,6 +164,14 @@ def _build_key_facts(company: ReportCompany, translator: Translator) -> list[Blo
         level = _describe_level(head_office.risk_level or "incomplete", translator)
         text = translator.get_text("qualified_value", value=head_office.name, qualifier=level.value)
         facts.append(Fact(translator.get_text("company.head_office"), Text(text, level.tone)))
+    if ownership:
+        untraced = translator.format_stake(ownership.untraced_ratio if ownership.coverage else None)
+        ownership_values = {
+            "controller.title": describe_controller(ownership, translator),
+            "owners.title": describe_owners(ownership, translator),
+            "owners.untraced_share": Text(untraced),
+        }
+        facts += [Fact(translator.get_text(key), text) for key, text in ownership_values.items()]
     return [
         Heading(translator.get_text("summary.key_facts")),
         FactList(facts, column_count=2, label_ratio=0.4),

@@ -1,4 +1,5 @@
 separator.item: {en: ", ", zh: 、}
+separator.clause: {en: "; ", zh: ；}
 separator.sentence: {en: " ", zh: ""}
 labelled_value: {en: "{label}: {value}", zh: "{label}：{value}"}
 qualified_value: {en: "{value} ({qualifier})", zh: "{value}（{qualifier}）"}
@@ -55,8 +56,9 @@ company.head_office: {en: Head office, zh: 总公司}
 summary.title: {en: Summary, zh: 报告摘要}
 summary.score: {en: Risk score, zh: 风险评分}
 summary.key_facts: {en: Key facts, zh: 企业概况}
-summary.red_flags: {en: Red flags, zh: 重大风险提示}
-summary.red_flags_caption: {en: These raise the level whatever the score, zh: 不论评分高低，均上调风险等级}
+summary.red_flags:
+  en: "Red flags, which raise the level whatever the score. {flags}."
+  zh: "重大风险提示（不论评分高低，均上调风险等级）：{flags}。"
 summary.no_red_flags: {en: No red flags in the records that were checked., zh: 已核查的记录中未发现重大风险事项。}
 summary.red_flags_unknown:
   en: Some risk records were not checked or are out of date, so red flags cannot be ruled out.
@@ -102,6 +104,8 @@ coverage.unchecked: {en: Not checked, zh: 未核查}
 records.none: {en: No records found, zh: 未查到记录}
 records.one: {en: 1 record, zh: 1 条}
 records.many: {en: "{count:,} records", zh: "{count:,} 条"}
+records.minimum: {en: "{count:,} or more (list cut)", zh: "至少 {count:,} 条（未列全）"}
+records.partial: {en: Partly checked, zh: 未全部核查}
 records.truncated:
   en: "Showing the first {listed_count:,} of {total_count:,} records. The rest are in the Diligo app."
   zh: "共 {total_count:,} 条，此处列示前 {listed_count:,} 条，其余请在 Diligo 应用中查看。"

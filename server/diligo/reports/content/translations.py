@@ -9,16 +9,27 @@ from pathlib import Path
 import yaml
 
 from diligo.companies.schemas import Money
+from diligo.reports.document import UNKNOWN_VALUE, Text, Tone
+from diligo.reports.schemas import FindingSeverity
 from diligo.schemas import Language, LocalizedText
 
-TEXTS_PATH = Path(__file__).parent / "texts.yaml"
-UNKNOWN_VALUE = "–"
+TEXT_PATHS = [Path(__file__).parent / name for name in ("texts.yaml", "analysis_texts.yaml")]
+SEVERITY_TONES: dict[FindingSeverity, Tone] = {
+    "high": "high",
+    "medium": "medium",
+    "low": "muted",
+    "favorable": "low",
+}
+STAKE_PRECISION = Decimal("0.0001")
 
 
 @cache
 def load_texts() -> dict[str, LocalizedText]:
-    entries = yaml.load(TEXTS_PATH.read_bytes(), yaml.CSafeLoader)
-    return {key: LocalizedText(**entry) for key, entry in entries.items()}
+    return {
+        key: LocalizedText(**entry)
+        for path in TEXT_PATHS
+        for key, entry in yaml.load(path.read_bytes(), yaml.CSafeLoader).items()
+    }
 
 
 @dataclass(frozen=True)
@@ -36,6 +47,15 @@ class Translator:
 
     def join_sentences(self, sentences: Iterable[str]) -> str:
         return self.get_text("separator.sentence").join(sentences)
+
+    def describe_severity(self, severity: FindingSeverity) -> Text:
+        return Text(self.get_text(f"severity.{severity}"), SEVERITY_TONES[severity], is_bold=True)
+
+    def format_stake(self, percent: Decimal | None) -> str:
+        """Keep four decimals, so that 24.999% does not read as the 25% threshold."""
+        if percent is None:
+            return UNKNOWN_VALUE
+        return f"{percent.quantize(STAKE_PRECISION, ROUND_HALF_UP).normalize():f}%"
 
     def format_money(self, money: Money) -> str:
         """Return the exact amount, such as ¥2,380,000.50."""

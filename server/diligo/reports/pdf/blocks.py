@@ -2,7 +2,7 @@
 
 from itertools import accumulate
 
-from diligo.reports.document import FactList, Heading, Paragraph, Table, Text
+from diligo.reports.document import FactList, Heading, ItemList, Paragraph, Table, Text
 from diligo.reports.pdf.grid import Cell, GridRow, Line, TextGrid, TextRun, lay_out_cells
 from diligo.reports.pdf.theme import CONTENT_WIDTH, GREY, LIGHT_NAVY, TEXT_COLORS, WHITE
 from diligo.reports.pdf.typography import TextStyle, measure_text, wrap_text
@@ -12,6 +12,8 @@ TABLE_FONT_SIZE = 8
 TABLE_LEADING = 11.5
 FACT_FONT_SIZE = 8.5
 GUTTER = 14
+MARKER_WIDTH = 20
+TAG_WIDTH = 56
 
 HEADER_STYLE = TextStyle(TABLE_FONT_SIZE, WHITE, is_bold=True)
 DETAIL_STYLE = TextStyle(7.5, GREY)
@@ -53,6 +55,30 @@ def lay_out_facts(fact_list: FactList) -> TextGrid:
             ]
         rows.append(GridRow(lay_out_cells(cells), leading=12.5, padding=3.5, has_rule=True))
     return TextGrid(rows)
+
+
+def lay_out_items(item_list: ItemList) -> TextGrid:
+    text_x = MARKER_WIDTH + (TAG_WIDTH if any(item.tag for item in item_list.items) else 0)
+    text_width = CONTENT_WIDTH - text_x
+    rows = [GridRow([], leading=1, padding=1, has_rule=True)]
+    for item in item_list.items:
+        cells = [
+            Cell(item.marker, TextStyle(FACT_FONT_SIZE, GREY), 0, MARKER_WIDTH),
+            Cell(item.text.value, get_text_style(item.text, 9), text_x, text_width),
+        ]
+        if tag := item.tag:
+            style = get_text_style(tag, FACT_FONT_SIZE)
+            cells.append(Cell(tag.value, style, MARKER_WIDTH, TAG_WIDTH))
+        lines = lay_out_cells(cells)
+        for note in item.notes:
+            style = get_text_style(note, 7.5 if note.tone == "muted" else 9)
+            lines += lay_out_cells([Cell(note.value, style, text_x, text_width)])
+        rows.append(GridRow(lines, leading=13, padding=4, has_rule=True))
+    return TextGrid(rows)
+
+
+def compute_column_widths(table: Table) -> list[float]:
+    return _fit_columns(_measure_columns(table))
 
 
 def lay_out_table(table: Table) -> TextGrid:

@@ -2,7 +2,7 @@
 
 from reportlab.pdfgen.canvas import Canvas
 
-from diligo.reports.document import Document, FactList, Paragraph, Text
+from diligo.reports.document import PRODUCT_NAME, Document, FactList, Paragraph, Text
 from diligo.reports.pdf.blocks import lay_out_facts, lay_out_paragraph
 from diligo.reports.pdf.navigation import draw_form
 from diligo.reports.pdf.theme import (
@@ -21,7 +21,6 @@ from diligo.reports.pdf.theme import (
 )
 from diligo.reports.pdf.typography import TextStyle, truncate_text, wrap_text
 
-PRODUCT_NAME = "Diligo"
 FOOTER_FORM = "footer_{}"
 COVER_BAND_BOTTOM = 360
 RIGHT_EDGE = PAGE_WIDTH - SIDE_MARGIN

@@ -17,8 +17,22 @@ from reportlab.platypus import (
     Spacer,
 )
 
-from diligo.reports.document import Block, Document, FactList, Heading, Paragraph, RiskPanel, Table
-from diligo.reports.pdf import blocks, theme
+from diligo.reports.document import (
+    PRODUCT_NAME,
+    Block,
+    ChainChart,
+    Chart,
+    Document,
+    FactList,
+    Heading,
+    ItemList,
+    Paragraph,
+    RingChart,
+    RiskPanel,
+    Table,
+    TimelineChart,
+)
+from diligo.reports.pdf import blocks, charts, theme
 from diligo.reports.pdf.navigation import (
     Bookmark,
     ChapterTitle,
@@ -28,7 +42,6 @@ from diligo.reports.pdf.navigation import (
 )
 from diligo.reports.pdf.pages import (
     FOOTER_FORM,
-    PRODUCT_NAME,
     draw_cover,
     draw_header_and_footer,
 )
@@ -105,7 +118,8 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
         body += [create_bookmark(chapter.title, 0, str(number)), title]
         for index, block in enumerate(chapter.blocks):
             if isinstance(block, Heading):
-                body += _reserve_height(MIN_HEADING_HEIGHT, HEADING_SPACING if index else 0)
+                height = _measure_opening(chapter.blocks[index:], flowables[index:])
+                body += _reserve_height(height, HEADING_SPACING if index else 0)
                 if block.is_in_contents:
                     body.append(create_bookmark(block.text, 1))
             body.append(flowables[index])
@@ -120,6 +134,21 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
         PageBreak(),
         *body,
     ]
+
+
+def _measure_opening(section_blocks: list[Block], flowables: list[Flowable]) -> float:
+    """Return the height that the heading in section_blocks[0] needs on its page."""
+    height = flowables[0].height
+    for block, flowable in zip(section_blocks[1:], flowables[1:], strict=True):
+        if isinstance(block, Heading):
+            break
+        height += flowable.height
+        # A chart cannot be split.
+        if isinstance(block, Chart):
+            return height
+        if height >= MIN_HEADING_HEIGHT:
+            break
+    return min(height, MIN_HEADING_HEIGHT)
 
 
 def _reserve_height(height: float, spacing: float) -> Iterator[Flowable]:
@@ -143,5 +172,13 @@ def _lay_out_block(block: Block) -> Flowable:
             return blocks.lay_out_facts(block)
         case RiskPanel():
             return RiskPanelFlowable(block)
+        case ItemList():
+            return blocks.lay_out_items(block)
+        case RingChart():
+            return charts.RingFlowable(block)
+        case ChainChart():
+            return charts.ChainFlowable(block)
+        case TimelineChart():
+            return charts.TimelineFlowable(block)
         case _:
             assert_never(block)

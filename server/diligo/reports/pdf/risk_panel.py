@@ -50,7 +50,7 @@ class RiskPanelFlowable(Flowable):
             canvas.setStrokeColor(GRAPHIC_COLORS[tone] if is_rated else RULE)
             bounds = (left, center_y - GAUGE_RADIUS, right, center_y + GAUGE_RADIUS)
             canvas.arc(*bounds, 180 - 1.8 * start, -1.8 * (end - start))
-        if is_rated:
+        if is_rated and panel.score is not None:
             angle = math.pi * (1 - panel.score / 100)
             marker_x = GAUGE_CENTER_X + GAUGE_RADIUS * math.cos(angle)
             canvas.setLineWidth(2)
@@ -59,7 +59,7 @@ class RiskPanelFlowable(Flowable):
             canvas.circle(marker_x, center_y + GAUGE_RADIUS * math.sin(angle), 5.5, fill=1)
 
         TextStyle(30, NAVY if is_rated else GREY, is_bold=True).apply_to(canvas)
-        canvas.drawCentredString(GAUGE_CENTER_X, center_y + 2, str(panel.score))
+        canvas.drawCentredString(GAUGE_CENTER_X, center_y + 2, panel.score_text)
         TextStyle(8, GREY).apply_to(canvas)
         for x, label in ((left, "0"), (GAUGE_CENTER_X, panel.score_label), (right, "100")):
             canvas.drawCentredString(x, center_y - 18, label)

@@ -34,3 +34,8 @@ GRAPHIC_COLORS: dict[Tone, Color] = {
     "medium": HexColor("#D66F0E"),
     "high": HexColor("#D9382C"),
 }
+SERIES_COLORS = [
+    HexColor(value)
+    for value in ("#1D3F73", "#B08A1A", "#1B8A9C", "#7C62C9", "#A63D62", "#5B8FD6", "#9A5B1E")
+]
+GROUP_COLOR = HexColor("#7F8896")
