@@ -21,7 +21,7 @@ MAX_ABBREVIATION_TOKEN_COUNT = 4
 MAX_OPTIONAL_TOKEN_FREQUENCY = 10_000
 
 TOKEN, COMPANY_COUNT = col(SearchTokenFrequency.token), col(SearchTokenFrequency.company_count)
-SELECT_FREQUENCIES = sa.union_all(
+SELECT_FREQUENCIES: sa.CompoundSelect[str, int] = sa.union_all(
     sa.select(TOKEN, COMPANY_COUNT).where(TOKEN.in_(sa.bindparam("tokens"))),
     sa.select(sa.bindparam("character"), sa.func.sum(COMPANY_COUNT)).where(
         TOKEN.like(sa.bindparam("pattern"))
