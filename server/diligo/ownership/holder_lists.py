@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from diligo.companies.models import Relationship
 from diligo.ownership.nodes import Edge, get_edge_order
 
 TENTH = Decimal("0.1")
@@ -18,14 +17,7 @@ def select_holder_list(holdings: Sequence[Edge]) -> list[Edge]:
     """
     if not holdings:
         return []
-    newest = max(
-        holdings,
-        key=lambda edge: (
-            edge.relationship == Relationship.TOP_SHAREHOLDER,
-            edge.as_of,
-            edge.source_id,
-        ),
-    )
+    newest = max(holdings, key=lambda edge: (edge.is_top_ten, edge.as_of, edge.source_id))
     edges = [
         edge
         for edge in holdings

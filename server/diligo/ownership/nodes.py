@@ -48,6 +48,10 @@ class Edge(NamedTuple):
     def role(self) -> Role:
         return ROLE_BY_RELATIONSHIP[self.relationship]
 
+    @property
+    def is_top_ten(self) -> bool:
+        return self.relationship == Relationship.TOP_SHAREHOLDER
+
 
 ROLE_BY_RELATIONSHIP: dict[str, Role] = {
     Relationship.SHAREHOLDER: "shareholder",

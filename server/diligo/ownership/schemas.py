@@ -11,6 +11,7 @@ from diligo.schemas import ApiModel
 # An organization is a company or fund that is not in the registry.
 PartyKind = Literal["company", "person", "organization", "government", "nominee"]
 Role = Literal["shareholder", "officer", "representative", "branch"]
+OwnershipWarning = Literal["over_100_percent", "unknown_stakes", "cross_holding", "limit_reached"]
 
 
 class PersonReference(ApiModel):
@@ -103,7 +104,7 @@ class Ownership(ApiModel):
     beneficial_owners: list[BeneficialOwner]
     traced_ratio: Decimal
     untraced_ratio: Decimal
-    warnings: list[Literal["over_100_percent", "unknown_stakes", "cross_holding", "limit_reached"]]
+    warnings: list[OwnershipWarning]
 
 
 class PersonRole(ApiModel):

@@ -1,0 +1,61 @@
+"""A company's direct holders, investees and officers."""
+
+from collections.abc import Mapping
+from datetime import datetime
+from typing import NamedTuple
+
+from sqlmodel import Session
+
+from diligo.companies.models import Company
+from diligo.ownership.links import load_company_edges, load_party_edges
+from diligo.ownership.nodes import ROLES, Edge, Node, get_company_node
+from diligo.ownership.parties import describe_link, describe_parties
+from diligo.ownership.schemas import Neighborhood, Party
+
+MAX_HOLDER_COUNT = 200
+MAX_INVESTEE_COUNT = 50
+MAX_ROLE_COUNT = 100
+
+
+class NeighborEdges(NamedTuple):
+    """All of a company's edges, of which a response lists the first."""
+
+    center: Node
+    holders: list[Edge]
+    investments: list[Edge]
+    roles: list[Edge]
+
+    def get_listed_edges(self) -> list[Edge]:
+        edges = (
+            self.holders[:MAX_HOLDER_COUNT]
+            + self.investments[:MAX_INVESTEE_COUNT]
+            + self.roles[:MAX_ROLE_COUNT]
+        )
+        # A company's holding in itself is among both its holders and its investments.
+        return list({edge.record_id: edge for edge in edges}.values())
+
+    def get_listed_nodes(self) -> list[Node]:
+        ends = (node for edge in self.get_listed_edges() for node in (edge.party, edge.company))
+        return list({node.id: node for node in (self.center, *ends)}.values())
+
+
+def get_neighborhood(session: Session, company: Company, now: datetime) -> Neighborhood:
+    center = get_company_node(company)
+    edges = load_neighbor_edges(session, center, load_company_edges(session, [center])[center.id])
+    return describe_neighborhood(edges, describe_parties(session, edges.get_listed_nodes(), now))
+
+
+def load_neighbor_edges(session: Session, center: Node, holders: list[Edge]) -> NeighborEdges:
+    investments = load_party_edges(session, [center])[center.id]
+    roles = load_company_edges(session, [center], ROLES)[center.id]
+    return NeighborEdges(center, holders, investments, roles)
+
+
+def describe_neighborhood(edges: NeighborEdges, parties: Mapping[str, Party]) -> Neighborhood:
+    return Neighborhood(
+        center_id=edges.center.id,
+        parties=[parties[node.id] for node in edges.get_listed_nodes()],
+        links=list(map(describe_link, edges.get_listed_edges())),
+        holder_count=len(edges.holders),
+        investee_count=len(edges.investments),
+    )
