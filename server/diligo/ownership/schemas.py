@@ -147,5 +147,6 @@ class Connection(ApiModel):
     max_step_count: int
     # Intermediaries with over 200 links, which the search did not pass through.
     skipped_parties: list[Party]
+    has_more_skipped_parties: bool
     # The search stopped at its limit, so a path may exist although none is listed.
     is_limit_reached: bool
