@@ -171,3 +171,10 @@ def test_both_languages_use_the_same_placeholders():
 
     for key, text in load_texts().items():
         assert get_placeholders(text.en) == get_placeholders(text.zh), key
+
+
+def test_a_company_without_checked_inputs_has_no_score(read_pages):
+    summary = read_pages()[1]
+
+    assert "– 0 Risk score 100" in summary
+    assert "Risk score –" in summary

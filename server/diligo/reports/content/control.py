@@ -1,5 +1,7 @@
 """The chapter on who owns and controls the company."""
 
+from itertools import pairwise
+
 from diligo.ownership.schemas import BeneficialOwner, Chain, Ownership, Party
 from diligo.reports.content.equity import build_equity_chart
 from diligo.reports.content.translations import Translator
@@ -137,7 +139,7 @@ def _build_chain_chart(chain: Chain, number: int, translator: Translator) -> Cha
     ]
     rows = [
         Row([Text(node.name), node.note, Text(node.stake), Text(investee.name)])
-        for node, investee in zip(nodes, nodes[1:], strict=False)
+        for node, investee in pairwise(nodes)
     ]
     stake = translator.format_stake(chain.share_ratio)
     caption = translator.get_text("chain.caption", number=number, stake=stake)
