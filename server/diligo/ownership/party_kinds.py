@@ -46,16 +46,20 @@ def classify_party(
     else:
         base_name = normalized_name
     declared_kind = _classify_type(party_type) if party_type else None
-    if ORGANIZATION_PATTERN.search(normalized_name) and declared_kind != "organization":
-        # Sources also give the type 国家 to state-owned companies, and 自然人 to pooled holders.
-        declared_kind = None if "公司" in base_name or declared_kind == "person" else declared_kind
-    if declared_kind == "government" or GOVERNMENT_PATTERN.fullmatch(base_name):
+    # Sources also give the type 国家 to state-owned companies.
+    is_declared_government = declared_kind == "government" and "公司" not in base_name
+    if is_declared_government or GOVERNMENT_PATTERN.fullmatch(base_name):
         return "government"
-    if declared_kind:
-        return declared_kind
-    if ORGANIZATION_PATTERN.search(normalized_name):
+    if declared_kind not in (None, "person") or _has_organization_word(normalized_name):
         return "organization"
-    return "person" if _is_personal_name(name, base_name, is_officer) else "organization"
+    is_person = declared_kind == "person" or _is_personal_name(name, base_name, is_officer)
+    return "person" if is_person else "organization"
+
+
+def _has_organization_word(normalized_name: str) -> bool:
+    """A given name can be such a word, as in 张国有."""
+    is_full_name = len(normalized_name) == 3 and normalized_name[0] in WORDINGS["surnames"]
+    return not is_full_name and ORGANIZATION_PATTERN.search(normalized_name) is not None
 
 
 def _is_personal_name(name: str, base_name: str, is_officer: bool) -> bool:

@@ -35,7 +35,7 @@ def get_ownership(
 ) -> Ownership:
     """Return the ownership of company. The optional arguments are loaded unless they are given."""
     analysis = analysis or analyze_company(session, company)
-    structure, stakes, control, _ = analysis
+    structure, stakes = analysis.structure, analysis.stakes
     holders = structure.direct_holders
     neighbors = neighbors or load_neighbor_edges(session, structure.root, holders)
     if coverage is None:

@@ -93,7 +93,7 @@ def match_persons(structure: Structure) -> None:
     for node in structure.nodes.values():
         if node.kind == "person":
             namesakes[node.normalized_name].append(node)
-    replacements = {}
+    replacements: dict[str, Node] = {}
     for first, *others in namesakes.values():
         if others and sum(bool(node.identifier) for node in (first, *others)) <= 1:
             structure.matched_ids.add(first.id)
