@@ -5,8 +5,12 @@ import { EditAccountScreen } from '../features/account/screens/EditAccountScreen
 import { CompanyProfileScreen } from '../features/companies/screens/CompanyProfileScreen';
 import { DimensionRecordsScreen } from '../features/companies/screens/DimensionRecordsScreen';
 import { RecordDetailScreen } from '../features/companies/screens/RecordDetailScreen';
+import { FindConnectionScreen } from '../features/connections/screens/FindConnectionScreen';
+import { PersonScreen } from '../features/connections/screens/PersonScreen';
+import { OwnershipGraphScreen } from '../features/ownership/screens/OwnershipGraphScreen';
 import { ReportBuilderScreen } from '../features/reports/screens/ReportBuilderScreen';
 import { ReportDetailScreen } from '../features/reports/screens/ReportDetailScreen';
+import { ReportEvidenceScreen } from '../features/reports/screens/ReportEvidenceScreen';
 import { ReportResendScreen } from '../features/reports/screens/ReportResendScreen';
 import { ReportSectionScreen } from '../features/reports/screens/ReportSectionScreen';
 import { MainTabs } from './MainTabs';
@@ -27,8 +31,16 @@ export function SignedInStack() {
         component={DimensionRecordsScreen}
       />
       <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+      <Stack.Screen
+        name="OwnershipGraph"
+        component={OwnershipGraphScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="Person" component={PersonScreen} />
+      <Stack.Screen name="FindConnection" component={FindConnectionScreen} />
       <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+      <Stack.Screen name="ReportEvidence" component={ReportEvidenceScreen} />
       <Stack.Screen name="ReportResend" component={ReportResendScreen} />
       <Stack.Screen name="ReportSection" component={ReportSectionScreen} />
     </Stack.Navigator>

@@ -90,6 +90,86 @@ export function createScoreComponent(dimension, overrides) {
   };
 }
 
+export const COMPANY_PARTY = createCompanyParty(COMPANY_NAME, CREDIT_CODE);
+
+export function createCompanyParty(name, creditCode = name, overrides = {}) {
+  return {
+    id: `company:${creditCode}`,
+    kind: 'company',
+    name,
+    creditCode,
+    status: 'active',
+    riskLevel: 'low',
+    riskRecordCount: 0,
+    ...overrides,
+  };
+}
+
+export function createPersonParty(name, overrides) {
+  return {
+    id: `person:${name}`,
+    kind: 'person',
+    name,
+    person: { creditCode: CREDIT_CODE, name },
+    ...overrides,
+  };
+}
+
+/** `holders` and `investees` are `[party, shareRatio]` pairs. */
+export function createNeighborhood({
+  center = COMPANY_PARTY,
+  holders = [],
+  investees = [],
+  ...overrides
+} = {}) {
+  const createLink = (source, target, shareRatio) => ({
+    sourceId: source.id,
+    targetId: target.id,
+    role: 'shareholder',
+    shareRatio,
+  });
+  return {
+    centerId: center.id,
+    parties: [center, ...[...holders, ...investees].map(([party]) => party)],
+    links: [
+      ...holders.map(([party, ratio]) => createLink(party, center, ratio)),
+      ...investees.map(([party, ratio]) => createLink(center, party, ratio)),
+    ],
+    holderCount: holders.length,
+    investeeCount: investees.length,
+    ...overrides,
+  };
+}
+
+export function createOwnership({
+  holders,
+  investees,
+  controller,
+  ...overrides
+} = {}) {
+  return {
+    coverage: CURRENT_COVERAGE,
+    isTopTen: false,
+    periodEnd: null,
+    registeredCapital: { amount: '86000000', currency: 'CNY' },
+    neighborhood: createNeighborhood({ holders, investees }),
+    controller: {
+      state: 'not_determined',
+      party: null,
+      votingRatio: null,
+      totalShareRatio: null,
+      chains: [],
+      isIncomplete: false,
+      ...controller,
+    },
+    beneficialOwners: [],
+    tracedRatio: '0',
+    untracedRatio: '100',
+    warnings: [],
+    ...overrides,
+  };
+}
+
 /** `summaries` overrides, by dimension key, the default of a checked zero. */
 export function createProfile({ summaries = {}, ...overrides } = {}) {
   const keys = new Set([
@@ -121,6 +201,7 @@ export function createProfile({ summaries = {}, ...overrides } = {}) {
     isBranch: false,
     headOffice: null,
     risk: createRisk(),
+    ownership: createOwnership(),
     dimensions,
     ...overrides,
   };

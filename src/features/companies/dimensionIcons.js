@@ -1,12 +1,14 @@
 import Award from 'lucide-react-native/icons/award';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
+import Boxes from 'lucide-react-native/icons/boxes';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Copyright from 'lucide-react-native/icons/copyright';
+import Crown from 'lucide-react-native/icons/crown';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gavel from 'lucide-react-native/icons/gavel';
 import GitFork from 'lucide-react-native/icons/git-fork';
@@ -14,8 +16,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Layers from 'lucide-react-native/icons/layers';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Link2 from 'lucide-react-native/icons/link-2';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -32,8 +36,10 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Tag from 'lucide-react-native/icons/tag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
+import Waypoints from 'lucide-react-native/icons/waypoints';
 
 const TAB_ICONS = {
   basic: FileText,
@@ -85,6 +91,16 @@ const DIMENSION_ICONS = {
   shareholders: Users,
   top_shareholders: ChartPie,
   outbound_investments: GitFork,
+  equity_structure: Layers,
+  relationship_graph: Waypoints,
+  actual_controllers: Crown,
+  beneficial_owners: UserRoundCheck,
+  controlled_companies: Building2,
+  group_members: Boxes,
+  officer_external_roles: Briefcase,
+  suspected_affiliates: Link2,
+  related_party_risks: Waypoints,
+  former_outbound_investments: GitFork,
   tenders_and_bids: Megaphone,
   financing_history: HandCoins,
   products: Package,

@@ -9,6 +9,7 @@ export const TABS = [
 
 /** Translation keys by coverage state. Current coverage has no label. */
 export const COVERAGE_LABEL_KEYS = {
+  truncated: 'coverage.truncated',
   stale: 'companies:coverage.stale',
   unchecked: 'common:notChecked',
 };

@@ -253,6 +253,7 @@ describe('navigation', () => {
       { summaries: { shareholders: { records } } },
       { tab: 'ownership' },
     );
+    fireEvent.press(screen.getByText('Shareholders'));
     fireEvent.press(screen.getByText('View company'));
     expect(onNavigate).toHaveBeenCalledWith('CompanyProfile', {
       creditCode: LINKED_CREDIT_CODE,

@@ -37,6 +37,7 @@ export function useCompanyNavigation(company, cachedAt = null) {
         creditCode,
         dimension: dimension.key,
       }),
+    openPerson: person => navigation.push('Person', person),
     openCompany: linkedCreditCode =>
       navigation.push('CompanyProfile', { creditCode: linkedCreditCode }),
   };

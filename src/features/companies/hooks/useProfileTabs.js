@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { findDimension, listTabDimensions, TABS } from '../dimensions';
 
 function listInitiallyExpandedKeys(dimensions, targetKey) {
-  const firstKeys = TABS.map(tab => listTabDimensions(dimensions, tab)[0])
+  // The Ownership tab opens with its overview instead.
+  const firstKeys = TABS.filter(tab => tab !== 'ownership')
+    .map(tab => listTabDimensions(dimensions, tab)[0])
     .filter(dimension => dimension?.count > 0)
     .map(({ key }) => key);
   return targetKey ? [...firstKeys, targetKey] : firstKeys;

@@ -15,6 +15,7 @@ import { createStyles } from './DimensionHeader.styles';
 
 const COVERAGE_MARKS = {
   stale: { icon: ClockAlert, tone: 'medium' },
+  truncated: { icon: CircleDashed, tone: 'medium' },
   unchecked: { icon: CircleDashed, tone: 'neutral' },
 };
 
@@ -42,7 +43,8 @@ export function DimensionHeader({ dimension, isExpanded, onToggle }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { getLabel } = useFormatters();
-  const { count, coverageState } = dimension;
+  const { count, isTruncated } = dimension;
+  const coverageState = isTruncated ? 'truncated' : dimension.coverageState;
   const label = getLabel(dimension.label);
   const emptyText = count === 0 ? t('common:noRecords') : null;
   const coverageMark = COVERAGE_MARKS[coverageState];

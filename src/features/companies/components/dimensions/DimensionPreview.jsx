@@ -27,7 +27,12 @@ export function DimensionPreview({ company, dimension, cachedAt }) {
           showAllFields={tab === 'basic' && count === 1}
         />
       ))}
-      <CoverageNote coverage={coverage} count={count} style={styles.coverage} />
+      <CoverageNote
+        coverage={coverage}
+        count={count}
+        isTruncated={dimension.isTruncated}
+        style={styles.coverage}
+      />
       {count > records.length && (
         <LinkRow
           label={t('records.viewAll', { total: formatCount(count) })}

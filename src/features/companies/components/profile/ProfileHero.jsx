@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import {
   AppText,
-  CompanyFacts,
   CompanyStatusTag,
   CompanyTile,
   RiskLevelTag,
@@ -14,6 +13,7 @@ import { useStyles, useTheme } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
 import { describeRiskReason } from '../../riskReasons';
 import { CreditCodeButton } from './CreditCodeButton';
+import { ProfileFacts } from './ProfileFacts';
 import { createStyles } from './ProfileHero.styles';
 import { RiskBadges } from './RiskBadges';
 
@@ -70,7 +70,7 @@ export function ProfileHero({
           )}
         </View>
       </View>
-      <CompanyFacts company={profile} onHero />
+      <ProfileFacts profile={profile} />
       <View style={styles.risk}>
         <Touchable
           accessibilityHint={t('risk.openHint')}

@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { Hero, OfflineBanner, Screen } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { sizes, useStyles, useTheme } from '../../../../theme';
+import { OwnershipOverview } from '../../../ownership/components/overview/OwnershipOverview';
 import { listTabDimensions } from '../../dimensions';
 import { useProfileScroll } from '../../hooks/useProfileScroll';
 import { useProfileTabs } from '../../hooks/useProfileTabs';
@@ -116,6 +117,7 @@ export function ProfileView({
               onOpenDimension={tabs.jumpToDimension}
             />
           )}
+          {tabs.tab === 'ownership' && <OwnershipOverview profile={profile} />}
           <DimensionList
             company={profile}
             dimensions={listTabDimensions(dimensions, tabs.tab)}

@@ -5,11 +5,16 @@ import { AppText } from '../../../../components';
 import { useFormatters } from '../../../../utils';
 
 /** Names each source that checked a dimension, or explains that none has. */
-export function CoverageNote({ coverage, count, style }) {
+export function CoverageNote({ coverage, count, isTruncated, style }) {
   const { t } = useTranslation('companies');
   const { formatDate } = useFormatters();
   return (
     <View style={style}>
+      {isTruncated && (
+        <AppText variant="caption" tone="medium">
+          {t('coverage.truncatedExplanation')}
+        </AppText>
+      )}
       {coverage.length === 0 && (
         <AppText variant="caption" color="textSecondary">
           {t(

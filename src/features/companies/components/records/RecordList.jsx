@@ -45,7 +45,11 @@ function ListHeader({ dimension, pages }) {
             ? t('common:noRecords')
             : t('records.count', { count, total })}
         </AppText>
-        <CoverageNote coverage={coverage} count={count} />
+        <CoverageNote
+          coverage={coverage}
+          count={count}
+          isTruncated={dimension.isTruncated}
+        />
       </View>
     </View>
   );

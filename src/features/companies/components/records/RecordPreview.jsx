@@ -6,7 +6,11 @@ import { AppText, Touchable } from '../../../../components';
 import { useStyles, useTheme } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
 import { useCompanyNavigation } from '../../hooks/useCompanyNavigation';
-import { getLinkedCreditCode, listPreviewFields } from '../../records';
+import {
+  getLinkedCreditCode,
+  getLinkedPerson,
+  listPreviewFields,
+} from '../../records';
 import { FieldValue } from './FieldValue';
 import { LinkRow } from './LinkRow';
 import { createStyles } from './RecordPreview.styles';
@@ -29,11 +33,18 @@ export function RecordPreview({
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { getLabel, language } = useFormatters();
-  const { openCompany, openRecord } = useCompanyNavigation(company, cachedAt);
+  const { openCompany, openPerson, openRecord } = useCompanyNavigation(
+    company,
+    cachedAt,
+  );
   const linkedCreditCode = getLinkedCreditCode(
     record,
     dimension.titleField,
     company.creditCode,
+  );
+  const person = getLinkedPerson(company, dimension, record);
+  const linkLabel = t(
+    linkedCreditCode ? 'record.viewCompany' : 'record.viewPerson',
   );
 
   return (
@@ -73,17 +84,23 @@ export function RecordPreview({
               field={field}
               value={record.payload[field.key]}
               variant="label"
-              numberOfLines={showAllFields ? 4 : 2}
+              numberOfLines={
+                showAllFields || field.key.endsWith('_path') ? 4 : 2
+              }
               style={styles.value}
             />
           </View>
         ))}
       </Touchable>
-      {linkedCreditCode ? (
+      {linkedCreditCode || person ? (
         <LinkRow
-          label={t('record.viewCompany')}
-          accessibilityLabel={`${t('record.viewCompany')}, ${record.title}`}
-          onPress={() => openCompany(linkedCreditCode)}
+          label={linkLabel}
+          accessibilityLabel={`${linkLabel}, ${record.title}`}
+          onPress={() =>
+            linkedCreditCode
+              ? openCompany(linkedCreditCode)
+              : openPerson(person)
+          }
           style={styles.link}
         />
       ) : null}

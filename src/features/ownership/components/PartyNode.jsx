@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { AppText, Touchable } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { createStyles } from './PartyNode.styles';
+
+const MAXIMUM_FONT_SCALE = 1.15;
+
+/** A box of the graph. A `caption` with a `tone` also colours the outline. */
+export function PartyNode({
+  title,
+  caption,
+  colorName = 'borderControl',
+  lineCount = 2,
+  captionLineCount = 1,
+  isRoot = false,
+  isGroup = false,
+  style,
+  ...containerProps
+}) {
+  const styles = useStyles(createStyles);
+  const { colors, tones } = useTheme();
+  const Container = containerProps.onPress ? Touchable : View;
+  const tone = isRoot ? undefined : caption?.tone;
+  return (
+    <Container
+      accessible
+      style={[
+        styles.node,
+        { borderColor: tone ? tones[tone].graphic : colors[colorName] },
+        tone && { backgroundColor: tones[tone].fill },
+        isGroup && styles.group,
+        isRoot && styles.root,
+        style,
+      ]}
+      {...containerProps}
+    >
+      <AppText
+        variant={isRoot && !caption ? 'bodyStrong' : 'caption'}
+        weight="semibold"
+        color={isRoot ? 'actionText' : 'textPrimary'}
+        align="center"
+        numberOfLines={lineCount}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      {caption && (
+        <AppText
+          variant="micro"
+          weight={caption.tone && 'semibold'}
+          color={isRoot ? 'actionText' : 'textSecondary'}
+          tone={tone}
+          align="center"
+          numberOfLines={captionLineCount}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        >
+          {caption.text}
+        </AppText>
+      )}
+    </Container>
+  );
+}

@@ -1,0 +1,7 @@
+export const createStyles = ({ spacing }) => ({
+  toolbar: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+});

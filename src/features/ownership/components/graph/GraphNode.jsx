@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useStyles } from '../../../../theme';
+import { describeNode } from '../../labels';
+import { PartyNode } from '../PartyNode';
+import { createStyles } from './GraphCanvas.styles';
+
+export function GraphNode({ node, isSelected, onPress }) {
+  const { t } = useTranslation('ownership');
+  const styles = useStyles(createStyles);
+  const { x, y, width, height, lineCount } = node.frame;
+  const { title, caption } = describeNode(node, t);
+  return (
+    <PartyNode
+      title={title}
+      caption={caption}
+      lineCount={lineCount}
+      isRoot={node.isRoot}
+      isGroup={Boolean(node.group)}
+      accessibilityLabel={`${title}, ${caption.text}`}
+      aria-expanded={isSelected}
+      onPress={onPress}
+      style={[
+        styles.node,
+        { left: x - width / 2, top: y - height / 2, width, height },
+        isSelected && styles.selectedNode,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+export const createStyles = ({ colors, radii, spacing }) => ({
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 24,
+  },
+  traced: { gap: 6 },
+  tracedLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.disabledFill,
+  },
+  bar: { height: '100%', backgroundColor: colors.chartSeries1 },
+});

@@ -1,0 +1,2 @@
+export { ControlCard } from './components/overview/ControlCard';
+export { EquityCard } from './components/overview/EquityCard';
