@@ -5,7 +5,7 @@ export const COMPANY = {
   headOffice: null,
 };
 
-const createLabel = text => ({ en: text, zh: text });
+export const createLabel = text => ({ en: text, zh: text });
 
 export const createComponent = (
   dimension,
@@ -62,6 +62,24 @@ const UNCHECKED_DIMENSION = {
   records: [],
 };
 
+export const CITATION = {
+  dimension: 'litigation',
+  itemId: LITIGATION.records[0].itemId,
+};
+
+export const createFinding = fields => ({
+  key: 'litigation',
+  severity: 'medium',
+  title: createLabel('Defendant in 11 cases'),
+  text: createLabel('Most are supplier disputes.'),
+  dimension: 'litigation',
+  dimensionLabel: LITIGATION.label,
+  group: 'risk',
+  recordCount: 11,
+  citations: [CITATION],
+  ...fields,
+});
+
 export const createReport = fields => ({
   id: 'r1',
   kind: 'full',
@@ -115,6 +133,12 @@ export const createReadyReport = ({ risk, ...fields } = {}) =>
         ...risk,
       },
       componentLabels: {},
+      findings: [],
+      questions: [],
+      timeline: null,
+      comparison: null,
+      ownership: null,
+      citedRecords: [LITIGATION],
       sections: [
         {
           group: 'risk',

@@ -55,8 +55,8 @@ export function CoverageGaps({ snapshot: { coverageGaps } }) {
           aria-expanded={isExpanded}
           label={
             isExpanded
-              ? t('gaps.collapse')
-              : t('gaps.expand', { total: gaps.length })
+              ? t('expansion.collapse')
+              : t('expansion.expand', { total: gaps.length })
           }
           onPress={() => setIsExpanded(!isExpanded)}
         />

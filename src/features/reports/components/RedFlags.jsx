@@ -4,21 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { getDimensionIcon } from '../../companies';
-import { DetailCard } from './DetailCard';
+import { ExpandableCard } from './ExpandableCard';
 
 /** A flag links to its records when the report includes their section. */
 export function RedFlags({ snapshot: { risk, sections }, onOpenSection }) {
   const { t } = useTranslation('reports');
   const { getLabel } = useFormatters();
-  if (risk.redFlags.length === 0) return null;
-
   const dimensions = sections.flatMap(section => section.dimensions);
   return (
-    <DetailCard
+    <ExpandableCard
       title={t('redFlags.title')}
       caption={t('redFlags.count', { count: risk.redFlags.length })}
-    >
-      {risk.redFlags.map(flag => {
+      items={risk.redFlags}
+      renderItem={flag => {
         const dimension = dimensions.find(({ key }) => key === flag.dimension);
         return (
           <ListRow
@@ -32,7 +30,7 @@ export function RedFlags({ snapshot: { risk, sections }, onOpenSection }) {
             }
           />
         );
-      })}
-    </DetailCard>
+      }}
+    />
   );
 }

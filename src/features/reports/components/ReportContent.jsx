@@ -14,14 +14,20 @@ import {
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { HeadOfficeCard } from '../../companies';
+import { ControlCard } from '../../ownership';
 import { getReportStatus } from '../utils/lifecycle';
 import { CoverageGaps } from './CoverageGaps';
+import { KeyFindings } from './KeyFindings';
 import { MailFailure } from './MailFailure';
+import { Questions } from './Questions';
 import { RedFlags } from './RedFlags';
+import { ReportChanges } from './ReportChanges';
 import { ReportOverview } from './ReportOverview';
 import { ReportSections } from './ReportSections';
 import { ReportSources } from './ReportSources';
+import { RiskTimeline } from './RiskTimeline';
 import { ScoreBreakdown } from './ScoreBreakdown';
+import { WordFileRow } from './WordFileRow';
 
 /** The screen for a report that has a snapshot. `file` is from `useReportFile`. */
 export function ReportContent({ header, report, cachedAt, file }) {
@@ -34,6 +40,8 @@ export function ReportContent({ header, report, cachedAt, file }) {
   const openResend = () => navigation.navigate('ReportResend', { reportId });
   const openSection = (group, dimension) =>
     navigation.navigate('ReportSection', { reportId, group, dimension });
+  const openEvidence = evidence =>
+    navigation.navigate('ReportEvidence', { reportId, evidence });
   const openCompany = () =>
     navigation.navigate('CompanyProfile', { creditCode: report.companyCode });
 
@@ -74,9 +82,15 @@ export function ReportContent({ header, report, cachedAt, file }) {
       {snapshot.company.headOffice && (
         <HeadOfficeCard profile={snapshot.company} />
       )}
-      <RedFlags snapshot={snapshot} onOpenSection={openSection} />
       <ScoreBreakdown snapshot={snapshot} />
+      <KeyFindings snapshot={snapshot} onOpenEvidence={openEvidence} />
+      <RedFlags snapshot={snapshot} onOpenSection={openSection} />
+      <ReportChanges snapshot={snapshot} onOpenEvidence={openEvidence} />
+      <Questions snapshot={snapshot} />
+      {snapshot.ownership && <ControlCard ownership={snapshot.ownership} />}
+      <RiskTimeline snapshot={snapshot} cachedAt={cachedAt} />
       <ReportSections snapshot={snapshot} onOpenSection={openSection} />
+      <WordFileRow report={report} />
       <CoverageGaps snapshot={snapshot} />
       <ReportSources snapshot={snapshot} />
       <ListGroup>

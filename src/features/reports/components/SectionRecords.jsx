@@ -11,7 +11,9 @@ import { CoverageNote, DimensionHeader, RecordPreview } from '../../companies';
 import { createSectionRows, listSectionDimensions } from '../utils/sectionRows';
 import { createStyles } from './SectionRecords.styles';
 
-function DimensionFooter({ dimension: { records, count, coverage } }) {
+function DimensionFooter({
+  dimension: { records, count, coverage, isTruncated },
+}) {
   const { t } = useTranslation('reports');
   const styles = useStyles(createStyles);
   const { formatCount } = useFormatters();
@@ -25,7 +27,11 @@ function DimensionFooter({ dimension: { records, count, coverage } }) {
           })}
         </AppText>
       )}
-      <CoverageNote coverage={coverage} count={count} />
+      <CoverageNote
+        coverage={coverage}
+        count={count}
+        isTruncated={isTruncated}
+      />
     </View>
   );
 }

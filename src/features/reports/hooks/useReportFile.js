@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useFiles } from '../../../hooks/useFiles';
 import { showError } from '../utils/showError';
 
-/** Opens or shares the PDF of `report`. `pendingAction` is 'open', 'share' or null. */
-export function useReportFile(report) {
+const MIME_TYPES = {
+  pdf: 'application/pdf',
+  docx: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+};
+
+/** Opens or shares `report` in `format`. `pendingAction` is 'open', 'share' or null. */
+export function useReportFile(report, format = 'pdf') {
   const { t } = useTranslation('reports');
   const files = useFiles();
   const [pendingAction, setPendingAction] = useState(null);
@@ -16,9 +21,12 @@ export function useReportFile(report) {
     try {
       await handleFile({
         id: report.id,
-        url: report.fileUrl,
-        name: report.fileName,
-        mimeType: 'application/pdf',
+        url:
+          format === 'pdf'
+            ? report.fileUrl
+            : `${report.fileUrl}?format=${format}`,
+        name: report.fileName.replace(/pdf$/, format),
+        mimeType: MIME_TYPES[format],
       });
     } catch (error) {
       showError(t(`file.${action}Failed`), error);

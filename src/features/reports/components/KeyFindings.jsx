@@ -1,0 +1,47 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components';
+import { useFormatters } from '../../../utils';
+import { getDimensionIcon } from '../../companies';
+import { SEVERITY_TONES } from '../utils/evidence';
+import { ExpandableCard } from './ExpandableCard';
+
+export function KeyFindings({ snapshot: { findings }, onOpenEvidence }) {
+  const { t } = useTranslation('reports');
+  const { getLabel } = useFormatters();
+
+  function renderFinding(finding) {
+    const { key, severity, dimension, group } = finding;
+    const [title, text] = [finding.title, finding.text].map(label =>
+      getLabel(label),
+    );
+    return (
+      <ListRow
+        key={key}
+        icon={
+          severity === 'favorable'
+            ? ShieldCheck
+            : getDimensionIcon({ key: dimension, tab: group })
+        }
+        tone={SEVERITY_TONES[severity]}
+        title={title}
+        subtitle={t('findings.subtitle', {
+          severity: t(`severity.${severity}`),
+          text,
+        })}
+        onPress={() => onOpenEvidence(finding)}
+      />
+    );
+  }
+
+  return (
+    <ExpandableCard
+      title={t('findings.title')}
+      caption={t('findings.count', { count: findings.length })}
+      items={findings}
+      renderItem={renderFinding}
+      collapsedCount={4}
+    />
+  );
+}

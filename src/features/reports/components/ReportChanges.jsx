@@ -1,0 +1,45 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, ListRow } from '../../../components';
+import { useStyles } from '../../../theme';
+import { useFormatters } from '../../../utils';
+import { getDimensionIcon } from '../../companies';
+import { convertChangeToEvidence } from '../utils/evidence';
+import { createStyles } from './DetailCard.styles';
+import { ExpandableCard } from './ExpandableCard';
+
+export function ReportChanges({ snapshot: { comparison }, onOpenEvidence }) {
+  const { t } = useTranslation('reports');
+  const styles = useStyles(createStyles);
+  const { formatDate, getLabel } = useFormatters();
+  if (!comparison) return null;
+
+  const factRows = comparison.facts.map(({ label, before, after }) => ({
+    icon: ArrowRightLeft,
+    title: getLabel(label),
+    subtitle: `${getLabel(before)} → ${getLabel(after)}`,
+  }));
+  const dimensionRows = comparison.dimensions.map(change => ({
+    icon: getDimensionIcon({ key: change.key, tab: change.group }),
+    title: getLabel(change.label),
+    subtitle: getLabel(change.text),
+    onPress:
+      change.citations.length > 0
+        ? () => onOpenEvidence(convertChangeToEvidence(change))
+        : undefined,
+  }));
+  return (
+    <ExpandableCard
+      title={t('changes.title')}
+      caption={formatDate(comparison.previousGeneratedAt)}
+      header={
+        <AppText selectable style={styles.paragraph}>
+          {getLabel(comparison.summary)}
+        </AppText>
+      }
+      items={[...factRows, ...dimensionRows]}
+      renderItem={(row, index) => <ListRow key={index} tone="info" {...row} />}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, IconButton, ListRow } from '../../../components';
+import { useStyles } from '../../../theme';
+import { useReportFile } from '../hooks/useReportFile';
+import { createStyles } from './WordFileRow.styles';
+
+export function WordFileRow({ report }) {
+  const { t } = useTranslation('reports');
+  const styles = useStyles(createStyles);
+  const { pendingAction, openFile, shareFile } = useReportFile(report, 'docx');
+  const isPending = pendingAction !== null;
+  return (
+    <Card padded={false}>
+      <View style={styles.row}>
+        <ListRow
+          icon={FileText}
+          tone="info"
+          title={t('word.open')}
+          subtitle={t(isPending ? 'word.pending' : 'word.description')}
+          showChevron={false}
+          aria-busy={isPending}
+          onPress={openFile}
+          style={styles.openAction}
+        />
+        <IconButton
+          icon={Share}
+          label={t('word.share')}
+          disabled={isPending}
+          onPress={shareFile}
+        />
+      </View>
+    </Card>
+  );
+}
