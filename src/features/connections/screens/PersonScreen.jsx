@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetPersonQuery } from '../../../api';
+import { Screen, ScreenHeader } from '../../../components';
+import { PersonDetails } from '../components/PersonDetails';
+import { QueryStatus } from '../components/QueryStatus';
+
+export function PersonScreen({ navigation, route }) {
+  const { t } = useTranslation('connections');
+  const { creditCode, name } = route.params;
+  const query = useGetPersonQuery(
+    { creditCode, name },
+    { refetchOnMountOrArgChange: true },
+  );
+  const header = (
+    <ScreenHeader
+      title={name}
+      subtitle={t('kinds.person')}
+      onBack={navigation.goBack}
+    />
+  );
+
+  return (
+    <Screen scroll header={header}>
+      <QueryStatus query={query} subject="person">
+        {person => <PersonDetails person={person} />}
+      </QueryStatus>
+    </Screen>
+  );
+}

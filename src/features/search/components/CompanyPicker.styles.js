@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  field: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});
