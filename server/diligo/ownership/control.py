@@ -1,6 +1,5 @@
 """Finds who controls a company by votes. Ratios are exact fractions of 1."""
 
-from collections import defaultdict
 from collections.abc import Mapping
 from fractions import Fraction
 from typing import Literal, NamedTuple
@@ -46,10 +45,11 @@ class VotingGroups:
 
     def count_votes(self, company_id: str) -> dict[str, Fraction]:
         """Return the votes in a company by group head. Nominees have none."""
-        votes: dict[str, Fraction] = defaultdict(Fraction)
+        votes: dict[str, Fraction] = {}
         for holder, stake in self._direct.get(company_id, {}).items():
             if self._nodes[holder].kind != "nominee":
-                votes[self.get_head(holder)] += stake
+                head = self.get_head(holder)
+                votes[head] = votes[head] + stake if head in votes else stake
         return votes
 
     def _merge_controlled_companies(self) -> bool:

@@ -16,11 +16,15 @@ from diligo.ownership.resolution import (
     resolve_edges,
 )
 
-# Rows of other relationships are read for their person identifiers.
+# Rows of other relationships supply person identifiers, which are longer than credit codes.
 SELECT_COMPANY_LINKS = f"""
     SELECT {LINK_COLUMNS} FROM party_links l
     WHERE l.company_id IN %(company_ids)s
-    AND (l.relationship IN %(relationships)s OR CHAR_LENGTH(l.party_identifier) > 18)
+    AND (l.relationship IN %(relationships)s OR CHAR_LENGTH(l.party_identifier) > 18
+        AND (l.company_id, l.normalized_party_name) IN (
+            SELECT company_id, normalized_party_name FROM party_links
+            WHERE company_id IN %(company_ids)s AND relationship IN %(relationships)s
+            AND party_identifier IS NULL))
 """
 SELECT_LINKS = f"""
     SELECT {LINK_COLUMNS}, c.credit_code, c.name, c.normalized_name
@@ -84,17 +88,29 @@ def load_party_edges(
 
     This is the inverse of load_company_edges. An absent key reads as an empty list.
     """
+    return load_limited_party_edges(session, parties, relationships)[0]
+
+
+def load_limited_party_edges(
+    session: Session,
+    parties: Iterable[Node],
+    relationships: Collection[Relationship],
+    row_limit: int | None = None,
+) -> tuple[dict[str, list[Edge]], bool]:
+    """Return what load_party_edges does from at most row_limit links, and whether more exist."""
     nodes = {node.id: node for node in parties}
     keys = _collect_party_keys(session, nodes.values())
     edges: dict[str, list[Edge]] = defaultdict(list)
     if not keys:
-        return edges
+        return edges, False
     statement = " UNION ALL ".join(SELECT_LINKS + PARTY_CLAUSES[key] for key in keys)
+    if row_limit is not None:
+        statement += f" LIMIT {row_limit + 1}"
     rows = fetch_rows(session, statement, relationships=list(map(str, relationships)), **keys)
-    for edge in sorted(_build_edges(session, rows), key=get_edge_order):
+    for edge in sorted(_build_edges(session, rows[:row_limit]), key=get_edge_order):
         if edge.party.id in nodes and edge.relationship in relationships:
             edges[edge.party.id].append(edge)
-    return edges
+    return edges, row_limit is not None and len(rows) > row_limit
 
 
 def find_edges(session: Session, clause: str, **parameters: Any) -> list[Edge]:

@@ -6,7 +6,7 @@ from hashlib import blake2b
 from typing import NamedTuple
 
 from diligo.companies.models import Company, Relationship
-from diligo.ownership.party_kinds import classify_party
+from diligo.ownership.party_kinds import classify_company
 from diligo.ownership.schemas import PartyKind, Role
 
 HOLDINGS = (Relationship.SHAREHOLDER, Relationship.TOP_SHAREHOLDER)
@@ -70,9 +70,7 @@ def get_company_node(company: Company) -> Node:
 
 def build_company_node(company_id: int, credit_code: str, name: str, normalized_name: str) -> Node:
     """A government body or a nominee keeps its kind when it is in the registry."""
-    kind = classify_party(name, normalized_name)
-    if kind not in ("government", "nominee"):
-        kind = "company"
+    kind = classify_company(name, normalized_name)
     return Node(f"company:{credit_code}", kind, name, normalized_name, company_id, credit_code)
 
 

@@ -18,9 +18,8 @@ def _join_wordings(key: str) -> str:
 
 
 NOMINEE_PATTERN = re.compile(_join_wordings("nominee_words"))
-GOVERNMENT_PATTERN = re.compile(
-    f"(?!.*({_join_wordings('non_government_words')})).*({_join_wordings('government_suffixes')})"
-)
+GOVERNMENT_SUFFIXES = tuple(WORDINGS["government_suffixes"])
+NON_GOVERNMENT_PATTERN = re.compile(_join_wordings("non_government_words"))
 ORGANIZATION_PATTERN = re.compile(_join_wordings("organization_words"))
 ORGANIZATION_TYPE_PATTERN = re.compile(_join_wordings("organization_type_words"))
 LATIN_ORGANIZATION_WORDS = frozenset(WORDINGS["latin_organization_words"])
@@ -35,25 +34,39 @@ TRAILING_PARENTHESIS_PATTERN = re.compile(r"(?<=.)[(（][^(（]*[)）]$")
 LATIN_WORD_PATTERN = re.compile("[a-z]+")
 
 
+def classify_company(name: str, normalized_name: str) -> PartyKind:
+    """Return "company" unless the name is a nominee's or a government body's."""
+    if NOMINEE_PATTERN.search(normalized_name):
+        return "nominee"
+    base_name = _get_base_name(name, normalized_name)
+    if base_name.endswith(GOVERNMENT_SUFFIXES) and not NON_GOVERNMENT_PATTERN.search(base_name):
+        return "government"
+    return "company"
+
+
+@lru_cache(maxsize=4096)
 def classify_party(
     name: str, normalized_name: str, party_type: str | None = None, *, is_officer: bool = False
 ) -> PartyKind:
     """Return any kind but "company". An unrecognized holder is an organization, so untraced."""
-    if NOMINEE_PATTERN.search(normalized_name):
-        return "nominee"
-    if TRAILING_PARENTHESIS_PATTERN.search(name):
-        base_name = normalize_text(TRAILING_PARENTHESIS_PATTERN.sub("", name))
-    else:
-        base_name = normalized_name
+    if (kind := classify_company(name, normalized_name)) != "company":
+        return kind
+    base_name = _get_base_name(name, normalized_name)
     declared_kind = _classify_type(party_type) if party_type else None
     # Sources also give the type 国家 to state-owned companies.
-    is_declared_government = declared_kind == "government" and "公司" not in base_name
-    if is_declared_government or GOVERNMENT_PATTERN.fullmatch(base_name):
+    if declared_kind == "government" and "公司" not in base_name:
         return "government"
     if declared_kind not in (None, "person") or _has_organization_word(normalized_name):
         return "organization"
     is_person = declared_kind == "person" or _is_personal_name(name, base_name, is_officer)
     return "person" if is_person else "organization"
+
+
+def _get_base_name(name: str, normalized_name: str) -> str:
+    """Return normalized_name without a trailing parenthesis."""
+    if name.endswith((")", "）")):
+        return normalize_text(TRAILING_PARENTHESIS_PATTERN.sub("", name))
+    return normalized_name
 
 
 def _has_organization_word(normalized_name: str) -> bool:

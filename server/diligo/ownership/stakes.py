@@ -1,6 +1,5 @@
 """Computes each party's total stake in a company, as an exact fraction of 1."""
 
-from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
@@ -41,7 +40,7 @@ def compute_stakes(structure: Structure) -> Stakes:
     """Pass the company's equity up to its holders, one strongly connected component at a time."""
     direct = get_direct_stakes(structure)
     stakes = Stakes(direct)
-    inflows: dict[str, Fraction] = defaultdict(Fraction, {structure.root.id: Fraction(1)})
+    inflows = {structure.root.id: Fraction(1)}
     for members in _sort_components(direct):
         member_inflows = [inflows.pop(member, Fraction(0)) for member in members]
         inflow = sum(member_inflows)
@@ -60,7 +59,8 @@ def compute_stakes(structure: Structure) -> Stakes:
                     stakes.untraced += total * convert_to_fraction(unlisted_ratio)
                 for holder, stake in direct[member].items():
                     if holder not in member_ids:
-                        inflows[holder] += total * stake
+                        flow = stake if total == 1 else total * stake
+                        inflows[holder] = inflows[holder] + flow if holder in inflows else flow
     for leaf, total in inflows.items():
         stakes.totals[leaf] = total
         if structure.nodes[leaf].kind in TRACED_KINDS and leaf != structure.root.id:
