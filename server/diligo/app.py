@@ -18,6 +18,7 @@ from diligo.database import create_database_engine
 from diligo.errors import ErrorResponse, register_error_handlers
 from diligo.lifecycle import run_process_resources
 from diligo.ownership.connection_router import router as connections_router
+from diligo.ownership.profile_router import router as profile_router
 from diligo.ownership.router import router as ownership_router
 from diligo.reports.router import router as reports_router
 from diligo.search.router import router as search_router
@@ -51,6 +52,7 @@ def create_api() -> FastAPI:
     app.include_router(health.router)
     app.include_router(search_router)
     app.include_router(companies_router)
+    app.include_router(profile_router)
     app.include_router(connections_router)
     app.include_router(ownership_router)
     app.include_router(auth_router)

@@ -12,7 +12,8 @@ from diligo.schemas import LocalizedText
 
 CATALOGUE_DIRECTORY = Path(__file__).parent / "catalogue_data"
 
-FieldType = Literal["text", "party", "date", "integer", "money", "percent"]
+# A label is Diligo's own wording, so its value is a LocalizedText.
+FieldType = Literal["text", "label", "party", "date", "integer", "money", "percent"]
 Severity = Literal["info", "low", "medium", "high"]
 RedFlagLevel = Literal["medium", "high"]
 
@@ -108,8 +109,8 @@ def get_history_origins(history_key: str) -> list[Dimension]:
 
 
 @cache
-def get_visible_dimensions() -> dict[str, Dimension]:
-    """Return the dimensions that can hold records, by key, in display order."""
+def get_stored_dimensions() -> dict[str, Dimension]:
+    """Return the dimensions that list stored records, current or removed, by key."""
     return {
         key: dimension
         for key, dimension in get_catalogue().items()

@@ -41,7 +41,7 @@ class Money(ApiModel):
 
 
 # Most values are text, and each alternative that is tried in vain costs time.
-FieldValue = Annotated[str | int | Money, Field(union_mode="left_to_right")]
+FieldValue = Annotated[str | int | Money | LocalizedText, Field(union_mode="left_to_right")]
 
 
 class Record(ApiModel):
@@ -70,6 +70,10 @@ class Coverage(ApiModel):
 class DimensionSummary(ApiModel):
     key: str
     count: int
+    # A derived list was cut at a limit, so count is a minimum.
+    is_truncated: bool = False
+    # The empty list means "Not determined", not that there is none.
+    is_undetermined: bool = False
     # Empty when no source has checked the company in this dimension.
     coverage: list[Coverage]
     # The first three records.
@@ -136,13 +140,3 @@ class HeadOffice(ApiModel):
     # None when the head office is not in the registry.
     credit_code: str | None
     risk_level: RiskLevel | None
-
-
-class CompanyProfile(CompanySummary):
-    source: str
-    as_of: dt.date
-    fetched_at: dt.datetime
-    is_branch: bool
-    head_office: HeadOffice | None
-    risk: RiskAssessment
-    dimensions: list[DimensionSummary]

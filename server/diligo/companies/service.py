@@ -1,28 +1,21 @@
-"""Reads a company and assembles its profile."""
-
-from datetime import datetime
+"""Reads a company and summarizes its stored dimensions."""
 
 from sqlmodel import Session, select
 
-from diligo.companies.branches import find_head_office
-from diligo.companies.catalogue import Dimension, get_history_origins, get_visible_dimensions
-from diligo.companies.coverage import CoverageByDimension, get_coverage
+from diligo.companies.catalogue import Dimension, get_history_origins, get_stored_dimensions
+from diligo.companies.coverage import CoverageByDimension
 from diligo.companies.listings import summarize_listings
-from diligo.companies.models import Company, Source
+from diligo.companies.models import Company
 from diligo.companies.normalization import normalize_credit_code
 from diligo.companies.records import load_records
 from diligo.companies.schemas import (
-    CompanyProfile,
     Coverage,
     DimensionDescription,
     DimensionSummary,
     FieldDescription,
 )
-from diligo.companies.summaries import assess_companies
 from diligo.errors import NotFoundError
 from diligo.schemas import LocalizedText
-
-PREVIEW_RECORD_COUNT = 3
 
 
 def begin_snapshot(session: Session) -> None:
@@ -48,7 +41,7 @@ def get_company(session: Session, credit_code: str) -> Company:
 
 
 def get_dimension(key: str) -> Dimension:
-    dimension = get_visible_dimensions().get(key)
+    dimension = get_stored_dimensions().get(key)
     if dimension is None:
         raise NotFoundError("dimension_not_found", "dimension is not a key of GET /dimensions")
     return dimension
@@ -62,34 +55,10 @@ def describe_dimension(dimension: Dimension) -> DimensionDescription:
     return DimensionDescription.model_validate(dict(dimension) | {"fields": fields})
 
 
-def get_profile(
-    session: Session,
-    company: Company,
-    now: datetime,
-    records_per_dimension: int = PREVIEW_RECORD_COUNT,
-) -> CompanyProfile:
-    """Return the profile in a fixed number of queries. Call begin_snapshot first."""
-    coverage = get_coverage(session, [company.id], now)
-    [(summary, risk)] = assess_companies(session, [company], now, coverage)
-    is_branch, head_office = find_head_office(session, company, now)
-    return CompanyProfile(
-        **dict(summary),
-        source=session.get_one(Source, company.source_id).name,
-        as_of=company.as_of,
-        fetched_at=now,
-        is_branch=is_branch,
-        head_office=head_office,
-        risk=risk,
-        dimensions=_summarize_dimensions(
-            session, company.id, coverage[company.id], records_per_dimension
-        ),
-    )
-
-
-def _summarize_dimensions(
+def summarize_stored_dimensions(
     session: Session, company_id: int, coverage: CoverageByDimension, record_limit: int
 ) -> list[DimensionSummary]:
-    dimensions = get_visible_dimensions()
+    dimensions = get_stored_dimensions()
     counts, record_ids = summarize_listings(session, company_id, record_limit)
     records = load_records(session, record_ids)
     return [

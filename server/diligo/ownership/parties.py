@@ -7,7 +7,7 @@ from fractions import Fraction
 
 from sqlmodel import Session, col, select
 
-from diligo.companies.catalogue import get_visible_dimensions
+from diligo.companies.catalogue import get_catalogue
 from diligo.companies.models import Company
 from diligo.companies.schemas import CompanySummary
 from diligo.companies.summaries import summarize_companies
@@ -66,7 +66,7 @@ def _describe_party(node: Node, summary: CompanySummary | None, is_matched: bool
     if node.person_credit_code:
         party.person = PersonReference(credit_code=node.person_credit_code, name=node.name)
     if summary:
-        dimensions = get_visible_dimensions()
+        dimensions = get_catalogue()
         party.credit_code = summary.credit_code
         party.status = summary.status
         party.risk_level = summary.risk_level

@@ -3,6 +3,7 @@ import pytest
 from diligo.companies import service
 from diligo.companies.models import Relationship
 from diligo.companies.records import list_records
+from diligo.ownership.profiles import build_profile
 from tests.constants import START_TIME
 from tests.factories import (
     SCORE_INPUTS,
@@ -139,7 +140,7 @@ def test_snapshot_ignores_a_concurrent_import(session, context, company):
         service.begin_snapshot(reader)
         snapshot_company = service.get_company(reader, company.credit_code)
         insert_record(session, company, "enforcements")
-        assert service.get_profile(reader, snapshot_company, START_TIME).risk_score == 0
+        assert build_profile(reader, snapshot_company, START_TIME).risk_score == 0
 
 
 def test_connection_returns_to_read_committed_after_a_snapshot(context):
@@ -162,7 +163,7 @@ def test_long_preview_matches_the_listing(session, company):
     insert_records(session, company, "litigation", 3, judged_on="2025-01-02")
     dimension = service.get_dimension("litigation")
 
-    profile = service.get_profile(session, company, START_TIME, records_per_dimension=402)
+    profile = build_profile(session, company, START_TIME, records_per_dimension=402)
 
     [preview] = [item.records for item in profile.dimensions if item.key == dimension.key]
     assert preview == list_records(session, company.id, dimension, page_size=402).items

@@ -72,7 +72,7 @@ def test_bad_cursor_is_refused(get_records, key, cursor):
     ("path", "expected_code"),
     [
         ("lawsuits", "dimension_not_found"),
-        ("actual_controllers", "dimension_not_found"),
+        ("actual_controllers/0123", "record_not_found"),
         ("litigation/0123", "record_not_found"),
     ],
 )

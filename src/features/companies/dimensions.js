@@ -9,7 +9,7 @@ export const TABS = [
 
 /** Translation keys by coverage state. Current coverage has no label. */
 export const COVERAGE_LABEL_KEYS = {
-  truncated: 'coverage.truncated',
+  truncated: 'companies:coverage.truncated',
   stale: 'companies:coverage.stale',
   unchecked: 'common:notChecked',
 };
@@ -24,6 +24,11 @@ const UNCHECKED_SUMMARY = { count: 0, coverage: [], records: [] };
 export function getCoverageState(coverage) {
   if (coverage.length === 0) return 'unchecked';
   return coverage.every(({ isStale }) => isStale) ? 'stale' : 'current';
+}
+
+/** Returns the translation key that describes a dimension without records. */
+export function getEmptyLabelKey({ isUndetermined }) {
+  return isUndetermined ? 'companies:records.undetermined' : 'common:noRecords';
 }
 
 /** Returns the theme tone of a dimension that has `count` records. */
@@ -42,10 +47,9 @@ export function joinDimensions(descriptions, summaries) {
     summaries.map(summary => [summary.key, summary]),
   );
   return descriptions.map(description => {
-    const { count, coverage, records } =
-      summariesByKey.get(description.key) ?? UNCHECKED_SUMMARY;
-    const coverageState = getCoverageState(coverage);
-    return { ...description, count, coverage, coverageState, records };
+    const summary = summariesByKey.get(description.key) ?? UNCHECKED_SUMMARY;
+    const coverageState = getCoverageState(summary.coverage);
+    return { ...description, ...summary, coverageState };
   });
 }
 
@@ -54,8 +58,13 @@ export function findDimension(dimensions, key) {
 }
 
 /** Returns 'populated', or else whether a source has checked the dimension. */
-export function getDimensionGroup({ count, coverageState }) {
-  if (count > 0) return 'populated';
+export function getDimensionGroup({
+  count,
+  coverageState,
+  isTruncated,
+  isUndetermined,
+}) {
+  if (count > 0 || isTruncated || isUndetermined) return 'populated';
   return coverageState === 'unchecked' ? 'unchecked' : 'checked';
 }
 

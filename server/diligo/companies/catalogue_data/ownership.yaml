@@ -60,13 +60,14 @@ equity_structure:
   origin: derived
   identity_fields: [holder, held_company]
   title_field: holder
-  preview_fields: [held_company, share_ratio]
+  preview_fields: [held_company, share_ratio, person_match]
   fields:
     holder: {type: party, en: Holder, zh: 股东}
     held_company: {type: party, en: Company held, zh: 被持股企业}
     depth: {type: integer, en: Level, zh: 层级}
     share_ratio: {type: percent, en: Direct stake, zh: 直接持股比例}
     subscribed_capital: {type: money, en: Subscribed capital, zh: 认缴出资额}
+    person_match: {type: label, en: Identification, zh: 人员匹配方式}
 
 relationship_graph:
   label: {en: Relationship graph, zh: 关系图谱}
@@ -75,11 +76,11 @@ relationship_graph:
   identity_fields: [source_party, target_party, relationship]
   title_field: target_party
   status_field: relationship
-  preview_fields: [source_party, position, share_ratio]
+  preview_fields: [position, share_ratio]
   fields:
     source_party: {type: party, en: Party, zh: 主体}
     target_party: {type: party, en: Related party, zh: 关联对象}
-    relationship: {type: text, en: Relationship, zh: 关系类型}
+    relationship: {type: label, en: Relationship, zh: 关系类型}
     position: {type: text, en: Position, zh: 职务}
     share_ratio: {type: percent, en: Stake, zh: 持股比例}
 
@@ -89,12 +90,15 @@ actual_controllers:
   origin: derived
   identity_fields: [controller]
   title_field: controller
-  preview_fields: [total_share_ratio, voting_ratio, control_path]
+  status_field: control_type
+  preview_fields: [total_share_ratio, voting_ratio, control_path, person_match]
   fields:
     controller: {type: party, en: Controller, zh: 实际控制人}
+    control_type: {type: label, en: Basis, zh: 认定依据}
     total_share_ratio: {type: percent, en: Total stake, zh: 总持股比例}
     voting_ratio: {type: percent, en: Voting rights, zh: 表决权比例}
     control_path: {type: text, en: Chain of control, zh: 控制链}
+    person_match: {type: label, en: Identification, zh: 人员匹配方式}
 
 beneficial_owners:
   label: {en: Beneficial owners (inferred), zh: 受益所有人}
@@ -103,13 +107,14 @@ beneficial_owners:
   identity_fields: [owner]
   title_field: owner
   status_field: benefit_type
-  preview_fields: [total_share_ratio, ownership_path]
+  preview_fields: [total_share_ratio, ownership_path, person_match]
   fields:
     owner: {type: party, en: Beneficial owner, zh: 受益所有人}
-    benefit_type: {type: text, en: Basis, zh: 受益类型}
+    benefit_type: {type: label, en: Basis, zh: 受益类型}
     total_share_ratio: {type: percent, en: Ultimate stake, zh: 最终受益股份}
     position: {type: text, en: Position, zh: 任职类型}
     ownership_path: {type: text, en: Chain of holdings, zh: 股权链}
+    person_match: {type: label, en: Identification, zh: 人员匹配方式}
 
 controlled_companies:
   label: {en: Controlled companies, zh: 控制企业}
@@ -121,7 +126,7 @@ controlled_companies:
   preview_fields: [total_share_ratio, control_path]
   fields:
     controlled_company: {type: party, en: Controlled company, zh: 企业名称}
-    total_share_ratio: {type: percent, en: Total stake, zh: 投资比例}
+    total_share_ratio: {type: percent, en: Stake via controlled companies, zh: 经控制链持股比例}
     depth: {type: integer, en: Level, zh: 持股层级}
     registration_status: {type: text, en: Registration status, zh: 登记状态}
     control_path: {type: text, en: Chain of holdings, zh: 投资链}
@@ -134,10 +139,11 @@ group_members:
   title_field: member
   date_field: founded_on
   status_field: registration_status
-  preview_fields: [controller, registered_capital]
+  preview_fields: [relationship, controller, registered_capital]
   fields:
     member: {type: party, en: Member, zh: 成员企业}
-    controller: {type: party, en: Common controller, zh: 共同实际控制人}
+    relationship: {type: label, en: Relationship, zh: 关联关系}
+    controller: {type: party, en: Group head, zh: 集团控制方}
     registered_capital: {type: money, en: Registered capital, zh: 注册资本}
     registration_status: {type: text, en: Registration status, zh: 登记状态}
     founded_on: {type: date, en: Founded on, zh: 成立日期}
@@ -149,11 +155,12 @@ officer_external_roles:
   identity_fields: [officer, company]
   title_field: company
   status_field: registration_status
-  preview_fields: [officer, position, share_ratio]
+  preview_fields: [officer, role, position, share_ratio]
   fields:
     officer: {type: party, en: Name, zh: 姓名}
     company: {type: party, en: Company, zh: 关联企业}
-    position: {type: text, en: Position, zh: 担任角色}
+    role: {type: label, en: Role, zh: 担任角色}
+    position: {type: text, en: Position, zh: 职务}
     share_ratio: {type: percent, en: Stake, zh: 持股比例}
     registration_status: {type: text, en: Registration status, zh: 登记状态}
 
@@ -167,6 +174,6 @@ suspected_affiliates:
   preview_fields: [match_type, shared_value]
   fields:
     affiliate: {type: party, en: Affiliate, zh: 企业名称}
-    match_type: {type: text, en: Matched by, zh: 疑似关联类型}
+    match_type: {type: label, en: Matched by, zh: 疑似关联类型}
     shared_value: {type: text, en: "Shared phone, e-mail or address", zh: 相同电话、邮箱或地址}
     registration_status: {type: text, en: Registration status, zh: 登记状态}

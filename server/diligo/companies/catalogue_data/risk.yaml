@@ -618,7 +618,7 @@ related_party_risks:
   preview_fields: [risk_dimension, record_count]
   fields:
     related_party: {type: party, en: Related party, zh: 关联方}
-    relationship: {type: text, en: Relationship, zh: 关联关系}
-    risk_dimension: {type: text, en: Type of risk, zh: 风险类型}
+    relationship: {type: label, en: Relationship, zh: 关联关系}
+    risk_dimension: {type: label, en: Type of risk, zh: 风险类型}
     record_count: {type: integer, en: Records, zh: 记录数量}
     latest_event_on: {type: date, en: Latest event, zh: 最近发生日期}

@@ -9,7 +9,11 @@ import { View } from 'react-native';
 import { AppText, CountBadge, Touchable } from '../../../../components';
 import { useStyles, useTheme } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
-import { COVERAGE_LABEL_KEYS, getDimensionTone } from '../../dimensions';
+import {
+  COVERAGE_LABEL_KEYS,
+  getDimensionTone,
+  getEmptyLabelKey,
+} from '../../dimensions';
 import { DimensionIcon } from '../records/DimensionIcon';
 import { createStyles } from './DimensionHeader.styles';
 
@@ -43,10 +47,10 @@ export function DimensionHeader({ dimension, isExpanded, onToggle }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { getLabel } = useFormatters();
-  const { count, isTruncated } = dimension;
+  const { count, isTruncated, isUndetermined } = dimension;
   const coverageState = isTruncated ? 'truncated' : dimension.coverageState;
   const label = getLabel(dimension.label);
-  const emptyText = count === 0 ? t('common:noRecords') : null;
+  const emptyText = count === 0 ? t(getEmptyLabelKey(dimension)) : null;
   const coverageMark = COVERAGE_MARKS[coverageState];
   const coverageText = coverageMark && t(COVERAGE_LABEL_KEYS[coverageState]);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
@@ -77,7 +81,7 @@ export function DimensionHeader({ dimension, isExpanded, onToggle }) {
         {emptyText && (
           <StatusLine
             text={emptyText}
-            icon={coverageMark ? null : CircleCheck}
+            icon={coverageMark || isUndetermined ? null : CircleCheck}
             tone={!coverageMark && dimension.tab === 'risk' ? 'low' : 'neutral'}
           />
         )}

@@ -12,6 +12,7 @@ import {
 } from '../../../../components';
 import { spacing, useStyles, useTheme } from '../../../../theme';
 import { formatCount } from '../../../../utils';
+import { getEmptyLabelKey } from '../../dimensions';
 import { useRecordPages } from '../../hooks/useRecordPages';
 import { useRefresh } from '../../hooks/useRefresh';
 import { CoverageNote } from './CoverageNote';
@@ -42,7 +43,7 @@ function ListHeader({ dimension, pages }) {
       <View style={styles.summary}>
         <AppText variant="bodyStrong">
           {count === 0
-            ? t('common:noRecords')
+            ? t(getEmptyLabelKey(dimension))
             : t('records.count', { count, total })}
         </AppText>
         <CoverageNote

@@ -16,6 +16,12 @@ import { LinkRow } from './LinkRow';
 import { createStyles } from './RecordPreview.styles';
 import { RecordTags } from './RecordTags';
 
+function getLineLimit({ key }, showAllFields) {
+  // A chain of holdings is misleading without its last steps.
+  if (key.endsWith('_path')) return undefined;
+  return showAllFields ? 4 : 2;
+}
+
 /**
  * A record of `company` that opens its detail. `variant` is 'inset' inside a
  * card and 'card' on the screen background.
@@ -84,9 +90,7 @@ export function RecordPreview({
               field={field}
               value={record.payload[field.key]}
               variant="label"
-              numberOfLines={
-                showAllFields || field.key.endsWith('_path') ? 4 : 2
-              }
+              numberOfLines={getLineLimit(field, showAllFields)}
               style={styles.value}
             />
           </View>
