@@ -48,7 +48,6 @@ def _find_listing_companies(session: Session, company: Company) -> list[Company]
         .join(PartyLink, col(PartyLink.company_id) == Company.id)
         .where(
             PartyLink.relationship == Relationship.BRANCH,
-            PartyLink.company_id != company.id,
             or_(
                 PartyLink.party_identifier == company.credit_code,
                 (col(PartyLink.normalized_party_name) == company.normalized_name)
@@ -56,7 +55,8 @@ def _find_listing_companies(session: Session, company: Company) -> list[Company]
             ),
         )
     )
-    return list(session.exec(statement).unique())
+    # In SQL, `company_id != id` makes MySQL scan the primary key of party_links.
+    return [listing for listing in session.exec(statement).unique() if listing.id != company.id]
 
 
 def _describe_head_office(session: Session, company: Company, now: datetime) -> HeadOffice:
