@@ -88,6 +88,12 @@ def test_small_shareholders_are_grouped():
     assert slices[7:] == [("Smaller shareholders (193)", "96.5%")]
 
 
+def test_an_unknown_stake_does_not_hide_the_total_of_small_stakes():
+    slices = list_slices(create_ownership(["10"] * 9 + [None]))
+
+    assert [value for _, value in slices[7:]] == ["20%", "–", "10%"]
+
+
 def test_a_cut_list_states_the_omitted_shareholders():
     slices = list_slices(create_ownership(["30"], holder_count=501))
 
@@ -126,7 +132,7 @@ def test_an_undetermined_controller_names_the_largest_holder(create_document):
 def test_unchecked_shareholders_read_as_not_checked(create_document):
     text = read_pdf_text(create_document(create_ownership([], is_checked=False)))
 
-    assert "Actual controller Not checked" in text
+    assert "Inferred controller Not checked" in text
 
 
 def test_the_word_file_shows_a_chain_as_a_table(create_document):

@@ -4,24 +4,24 @@ severity.medium: {en: Medium, zh: 关注}
 severity.low: {en: Low, zh: 提示}
 severity.favorable: {en: Favourable, zh: 有利}
 
-findings.title: {en: Findings, zh: 分析结论}
+findings.title: {en: Findings, zh: 风险发现}
 findings.caption: {en: Most severe first, zh: 按严重程度排序}
-findings.key_title: {en: Key findings, zh: 主要结论}
+findings.key_title: {en: Key findings, zh: 主要发现}
 findings.key_caption:
   en: "{listed_count} of {total_count}; details in section 1"
   zh: "共 {total_count} 项，列示 {listed_count} 项，详见第 1 节"
 findings.none:
   en: The records that were checked give no findings. The last section lists what was not checked.
-  zh: 已核查的记录未形成分析结论，未核查事项见最后一节。
+  zh: 已核查的记录未形成风险发现，未核查事项见最后一节。
 citation.dimension: {en: "See {label}: {records}", zh: "见“{label}”：{records}"}
-citation.row: {en: "#{number} {title}", zh: "第 {number} 条 {title}"}
+citation.row: {en: "#{rows} {title}", zh: "第 {rows} 条 {title}"}
 citation.unlisted:
   en: "{title} (not listed here; {source}, as of {as_of})"
   zh: "{title}（本报告未列示；{source}，截至 {as_of}）"
 citation.more: {en: "{text}; and {count:,} more", zh: "{text}；另有 {count:,} 条"}
 
 questions.title: {en: Questions to ask the company, zh: 建议向企业核实的问题}
-questions.item: {en: "{text} (Finding {number})", zh: "{text}（结论 {number}）"}
+questions.finding: {en: "Finding {number}", zh: "发现 {number}"}
 
 comparison.title: {en: Since your last report, zh: 较上次报告的变化}
 comparison.caption: {en: "Compared with {date}", zh: "对比 {date} 的报告"}
@@ -63,7 +63,9 @@ equity.kind: {en: Note, zh: 说明}
 equity.stake: {en: Stake, zh: 持股比例}
 equity.investee: {en: Company held, zh: 被持股企业}
 equity.others: {en: "Smaller shareholders ({count:,})", zh: "其他股东（{count:,} 名）"}
+equity.unknown: {en: "Shareholders without a published stake ({count:,})", zh: "未公示持股比例的股东（{count:,} 名）"}
 equity.omitted: {en: "Remainder, with {count:,} more shareholders", zh: "其余股权（含另外 {count:,} 名股东）"}
+equity.outside_top_ten: {en: Outside the top ten, zh: 前十大股东以外}
 equity.unlisted: {en: Not attributed to a holder, zh: 未披露归属的股权}
 equity.source: {en: "Source: {source}, as of {as_of}.", zh: "数据来源：{source}，截至 {as_of}。"}
 equity.stale_source:
@@ -81,6 +83,8 @@ warning.limit_reached:
   zh: 股权层级过深或股东过多，未能全部穿透。
 
 controller.title: {en: Actual controller, zh: 实际控制人}
+controller.inferred: {en: Inferred from published holdings, zh: 依据公示股权推算}
+controller.summary_label: {en: Inferred controller, zh: 实际控制人（推算）}
 controller.determined: {en: "{name}", zh: "{name}"}
 controller.suspected: {en: "{name} (suspected)", zh: "{name}（疑似）"}
 controller.incomplete: {en: "{name} (chain incomplete)", zh: "{name}（控制链不完整）"}
@@ -102,6 +106,7 @@ controller.largest_holder: {en: Largest holder, zh: 第一大股东}
 controller.voting: {en: Votes controlled, zh: 表决权比例}
 controller.total: {en: Total stake, zh: 合计持股比例}
 chain.caption: {en: "Chain {number}: {stake} of the company", zh: "持股路径 {number}：折合持股 {stake}"}
+chain.text: {en: "Chain {number}: {text}", zh: "路径 {number}：{text}"}
 chain.more: {en: More chains exist., zh: 另有其他持股路径未列示。}
 
 party.subject: {en: This company, zh: 本企业}

@@ -27,24 +27,37 @@ class CitationWriter:
     def describe_citations(self, citations: list[Citation], total_count: int) -> tuple[Text, ...]:
         """Return one line for each cited dimension. total_count includes uncited records."""
         translator = self._translator
-        references: dict[str, list[str]] = {}
+        references: dict[str, dict[str, list[int]]] = {}
         for citation in citations:
-            references.setdefault(citation.dimension, []).append(self._describe_record(citation))
+            key = (citation.dimension, citation.item_id)
+            numbers_by_title = references.setdefault(citation.dimension, {})
+            numbers = numbers_by_title.setdefault(self._describe_record(key), [])
+            if number := self._row_numbers.get(key):
+                numbers.append(number)
         lines = [
             translator.get_text(
                 "citation.dimension",
                 label=translator.get_label(self._labels[key]),
-                records=translator.get_text("separator.clause").join(texts),
+                records=self._join_references(numbers_by_title),
             )
-            for key, texts in references.items()
+            for key, numbers_by_title in references.items()
         ]
         if lines and (count := total_count - len(citations)) > 0:
             lines[-1] = translator.get_text("citation.more", text=lines[-1], count=count)
         return tuple(Text(line, "muted") for line in lines)
 
-    def _describe_record(self, citation: Citation) -> str:
+    def _join_references(self, numbers_by_title: dict[str, list[int]]) -> str:
+        translator = self._translator
+        texts = []
+        for title, numbers in sorted(numbers_by_title.items(), key=lambda item: sorted(item[1])):
+            rows = translator.join_items(map(str, sorted(numbers)))
+            texts.append(
+                translator.get_text("citation.row", title=title, rows=rows) if rows else title
+            )
+        return translator.get_text("separator.clause").join(texts)
+
+    def _describe_record(self, key: tuple[str, str]) -> str:
         """A record that no section lists is identified by its source."""
-        key = (citation.dimension, citation.item_id)
         record = self._records[key]
         title = record.title
         if len(title) > MAX_TITLE_LENGTH:
@@ -53,6 +66,4 @@ class CitationWriter:
             return self._translator.get_text(
                 "citation.unlisted", title=title, source=record.source, as_of=record.as_of
             )
-        if number := self._row_numbers[key]:
-            return self._translator.get_text("citation.row", title=title, number=number)
         return title

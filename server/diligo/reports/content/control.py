@@ -110,12 +110,15 @@ def _build_controller_blocks(ownership: Ownership, translator: Translator) -> li
         for key, value in values.items()
         if value
     ]
-    blocks: list[Block] = [Heading(title, is_in_contents=True), FactList(facts)]
-    for index, chain in enumerate(controller.chains):
-        if index < MAX_DRAWN_CHAIN_COUNT:
-            blocks.append(_build_chain_chart(chain, index + 1, translator))
+    caption = translator.get_text("controller.inferred")
+    blocks: list[Block] = [Heading(title, caption, is_in_contents=True), FactList(facts)]
+    for number, chain in enumerate(controller.chains, start=1):
+        if number <= MAX_DRAWN_CHAIN_COUNT:
+            blocks.append(_build_chain_chart(chain, number, translator))
         else:
-            blocks.append(Paragraph(Text(_describe_chain(chain, translator)), is_small=True))
+            blocks.append(
+                Paragraph(Text(_describe_chain(chain, number, translator)), is_small=True)
+            )
     if controller.is_incomplete:
         note = translator.get_text("controller.incomplete_note")
         blocks.append(Paragraph(Text(note, "medium"), is_small=True))
@@ -153,7 +156,7 @@ def _describe_party(party: Party, translator: Translator) -> Text:
     return Text(translator.get_text(f"party.{key}"), "muted")
 
 
-def _describe_chain(chain: Chain, translator: Translator) -> str:
+def _describe_chain(chain: Chain, number: int, translator: Translator) -> str:
     steps = [
         translator.get_text(
             "qualified_value",
@@ -162,7 +165,8 @@ def _describe_chain(chain: Chain, translator: Translator) -> str:
         )
         for step in chain.steps[:-1]
     ]
-    return " → ".join([*steps, chain.steps[-1].party.name])
+    text = " → ".join([*steps, chain.steps[-1].party.name])
+    return translator.get_text("chain.text", number=number, text=text)
 
 
 def _build_owner_blocks(ownership: Ownership, translator: Translator) -> list[Block]:
@@ -189,7 +193,10 @@ def _build_owner_blocks(ownership: Ownership, translator: Translator) -> list[Bl
 
 
 def _build_owner_row(owner: BeneficialOwner, number: int, translator: Translator) -> Row:
-    details = [_describe_chain(chain, translator) for chain in owner.chains]
+    details = [
+        _describe_chain(chain, chain_number, translator)
+        for chain_number, chain in enumerate(owner.chains, start=1)
+    ]
     if owner.has_more_chains:
         details.append(translator.get_text("chain.more"))
     if owner.party.is_matched_by_name:

@@ -45,15 +45,19 @@ def _list_slices(ownership: Ownership, translator: Translator) -> list[Slice]:
         for link in links[:MAX_HOLDER_COUNT]
     ]
     other_stakes = [link.share_ratio for link in links[MAX_HOLDER_COUNT:]]
-    if other_stakes:
-        known_total = sum(filter(None, other_stakes), Decimal(0))
-        total = None if None in other_stakes else known_total
-        label = translator.get_text("equity.others", count=len(other_stakes))
+    if known_stakes := [stake for stake in other_stakes if stake is not None]:
+        total = sum(known_stakes, Decimal(0))
+        label = translator.get_text("equity.others", count=len(known_stakes))
         slices.append(Slice(label, translator.format_stake(total), total, "grouped"))
+    if unknown_count := other_stakes.count(None):
+        label = translator.get_text("equity.unknown", count=unknown_count)
+        slices.append(Slice(label, UNKNOWN_VALUE, None, "grouped"))
     remainder = 100 - sum((item.percent or 0 for item in slices), Decimal(0))
     if slices and remainder >= MIN_REMAINDER:
         omitted_count = graph.holder_count - len(links)
-        key = "equity.omitted" if omitted_count > 0 else "equity.unlisted"
-        label = translator.get_text(key, count=omitted_count)
+        key = "equity.outside_top_ten" if ownership.is_top_ten else "equity.unlisted"
+        label = translator.get_text(
+            "equity.omitted" if omitted_count > 0 else key, count=omitted_count
+        )
         slices.append(Slice(label, translator.format_stake(remainder), remainder, "unlisted"))
     return slices

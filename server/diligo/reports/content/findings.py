@@ -57,10 +57,10 @@ def _build_questions(snapshot: ReportSnapshot, translator: Translator) -> list[B
     finding_numbers = {item.key: number for number, item in enumerate(snapshot.findings, start=1)}
     items = []
     for number, question in enumerate(snapshot.questions, start=1):
-        text = translator.get_label(question.text)
+        tag = None
         if finding_number := finding_numbers.get(question.finding_key):
-            text = translator.get_text("questions.item", text=text, number=finding_number)
-        items.append(ListItem(str(number), Text(text)))
+            tag = Text(translator.get_text("questions.finding", number=finding_number), "muted")
+        items.append(ListItem(str(number), Text(translator.get_label(question.text)), tag))
     return [Heading(translator.get_text("questions.title"), is_in_contents=True), ItemList(items)]
 
 

@@ -22,10 +22,12 @@ def build_section_chapter(section: ReportSection, translator: Translator) -> Cha
 
 
 def _describe_result(dimension: ReportDimension, translator: Translator) -> Text:
-    if dimension.total_count:
+    if dimension.total_count or dimension.is_truncated:
         severity = dimension.severity if dimension.tab == Tab.RISK else "info"
         tone = SEVERITY_TONES.get(severity, "default")
         return Text(_describe_count(dimension, translator), tone, is_bold=True)
+    if dimension.is_undetermined:
+        return Text(translator.get_text("records.undetermined"), "muted")
     if dimension.is_truncated:
         return Text(translator.get_text("records.partial"), "muted")
     if dimension.coverage_state == "current":
@@ -34,6 +36,8 @@ def _describe_result(dimension: ReportDimension, translator: Translator) -> Text
 
 
 def _describe_count(dimension: ReportDimension, translator: Translator) -> str:
+    if dimension.is_truncated:
+        return translator.get_text("records.minimum", count=dimension.total_count)
     key = "records.one" if dimension.total_count == 1 else "records.many"
     if dimension.is_truncated:
         key = "records.minimum"

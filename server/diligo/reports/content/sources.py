@@ -47,7 +47,9 @@ def build_sources_chapter(snapshot: ReportSnapshot, translator: Translator) -> C
         ]
 
     blocks.append(create_heading("method.title"))
-    blocks += [create_paragraph(f"method.{key}") for key in ("score", "level", "records")]
+    blocks += [
+        create_paragraph(f"method.{key}") for key in ("score", "level", "ownership", "records")
+    ]
     return Chapter(translator.get_text("sources.title"), blocks)
 
 

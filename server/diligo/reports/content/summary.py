@@ -1,8 +1,10 @@
 """The one-page summary."""
 
-from diligo.companies.catalogue import Tab, get_score_rules
+from dataclasses import replace
+
+from diligo.companies.catalogue import Tab, get_catalogue, get_score_rules
 from diligo.companies.models import CompanyStatus
-from diligo.companies.schemas import Money, RiskLevel, ScoreComponent
+from diligo.companies.schemas import Money, RedFlag, RiskLevel, ScoreComponent
 from diligo.ownership.schemas import Ownership
 from diligo.reports.content.control import describe_controller, describe_owners
 from diligo.reports.content.translations import Translator
@@ -54,9 +56,7 @@ def _is_unknown(component: ScoreComponent) -> bool:
 
 def _build_red_flags(snapshot: ReportSnapshot, translator: Translator) -> Paragraph:
     if red_flags := snapshot.risk.red_flags:
-        flags = translator.get_text("separator.clause").join(
-            translator.get_label(flag.text) for flag in red_flags
-        )
+        flags = translator.join_items(_describe_flag(flag, translator) for flag in red_flags)
         tone: Tone = "high" if any(flag.level == "high" for flag in red_flags) else "medium"
         text = Text(translator.get_text("summary.red_flags", flags=flags), tone)
         return Paragraph(text, is_small=True)
@@ -68,11 +68,20 @@ def _build_red_flags(snapshot: ReportSnapshot, translator: Translator) -> Paragr
     return Paragraph(Text(translator.join_sentences(sentences)), is_small=True)
 
 
+def _describe_flag(flag: RedFlag, translator: Translator) -> str:
+    dimension = get_catalogue()[flag.dimension]
+    if dimension.red_flag_level is None:
+        return translator.get_label(flag.text)
+    label = translator.get_label(dimension.label)
+    return translator.get_text("summary.flag", label=label, count=flag.record_count)
+
+
 def _build_key_findings(snapshot: ReportSnapshot, translator: Translator) -> list[Block]:
-    facts = [
-        Fact(translator.get_label(finding.title), translator.describe_severity(finding.severity))
-        for finding in snapshot.findings[:MAX_KEY_FINDING_COUNT]
-    ]
+    facts = []
+    for finding in snapshot.findings[:MAX_KEY_FINDING_COUNT]:
+        severity = translator.describe_severity(finding.severity)
+        title = replace(severity, value=translator.get_label(finding.title))
+        facts.append(Fact(severity.value, title))
     if not facts:
         return []
     caption = translator.get_text(
@@ -80,7 +89,7 @@ def _build_key_findings(snapshot: ReportSnapshot, translator: Translator) -> lis
     )
     return [
         Heading(translator.get_text("findings.key_title"), caption),
-        FactList(facts, column_count=2, label_ratio=0.74),
+        FactList(facts, column_count=2, label_ratio=0.22),
     ]
 
 
@@ -167,7 +176,7 @@ def _build_key_facts(
     if ownership:
         untraced = translator.format_stake(ownership.untraced_ratio if ownership.coverage else None)
         ownership_values = {
-            "controller.title": describe_controller(ownership, translator),
+            "controller.summary_label": describe_controller(ownership, translator),
             "owners.title": describe_owners(ownership, translator),
             "owners.untraced_share": Text(untraced),
         }

@@ -57,32 +57,13 @@ summary.title: {en: Summary, zh: 报告摘要}
 summary.score: {en: Risk score, zh: 风险评分}
 summary.key_facts: {en: Key facts, zh: 企业概况}
 summary.red_flags:
-  en: "Red flags, which raise the level whatever the score. {flags}."
+  en: "Red flags, which raise the level whatever the score: {flags}."
   zh: "重大风险提示（不论评分高低，均上调风险等级）：{flags}。"
 summary.no_red_flags: {en: No red flags in the records that were checked., zh: 已核查的记录中未发现重大风险事项。}
 summary.red_flags_unknown:
   en: Some risk records were not checked or are out of date, so red flags cannot be ruled out.
   zh: 部分风险信息未核查或数据已过期，无法排除重大风险事项。
 summary.flag: {en: "{label} ({count:,})", zh: "{label} {count:,} 条"}
-summary.flags:
-  en: "Red flags to verify before extending credit: {flags}."
-  zh: "存在重大风险事项：{flags}。请在授信前核实。"
-summary.many_flags:
-  en: "Red flags to verify before extending credit: {flags} and {count} more."
-  zh: "存在重大风险事项：{flags}，另有 {count} 项。请在授信前核实。"
-summary.largest_input:
-  en: "Largest part of the score: {label} ({count} × {weight})."
-  zh: "评分主要来自{label}（{count} 条，每条 {weight} 分）。"
-summary.no_scored_records: {en: No records were found in the six checks that make up the score., zh: 评分所依据的六类风险信息均未查到记录。}
-summary.gaps:
-  en: "Not checked or out of date: {count} of the 6 score inputs, so the actual risk may be higher."
-  zh: "6 项评分指标中有 {count} 项未核查或数据已过期，实际风险可能更高。"
-summary.claimant_cases:
-  en: The level leaves out the points from cases that the company brought.
-  zh: 风险等级不计入企业作为原告的案件。
-summary.branch:
-  en: "This is a branch, not a legal person: assess its head office, {name}."
-  zh: "该企业为分支机构，不具有法人资格，应同时评估其总公司{name}。"
 
 breakdown.title: {en: Score breakdown, zh: 评分明细}
 breakdown.caption: {en: "Records × weight, capped at 100", zh: 记录数 × 权重，100 分封顶}
@@ -105,7 +86,9 @@ records.none: {en: No records found, zh: 未查到记录}
 records.one: {en: 1 record, zh: 1 条}
 records.many: {en: "{count:,} records", zh: "{count:,} 条"}
 records.minimum: {en: "{count:,} or more (list cut)", zh: "至少 {count:,} 条（未列全）"}
+records.undetermined: {en: Not determined, zh: 无法确定}
 records.partial: {en: Partly checked, zh: 未全部核查}
+records.minimum: {en: "{count:,} or more", zh: "至少 {count:,} 条"}
 records.truncated:
   en: "Showing the first {listed_count:,} of {total_count:,} records. The rest are in the Diligo app."
   zh: "共 {total_count:,} 条，此处列示前 {listed_count:,} 条，其余请在 Diligo 应用中查看。"
@@ -147,6 +130,12 @@ method.level:
     company brought. Red flags raise it. A low level is shown as Incomplete data when a score input
     was not checked or is out of date.
   zh: 0–29 分为低风险，30–59 分为中风险，60 分及以上为高风险，企业作为原告的案件不计入等级；存在重大风险事项时上调等级。评分指标未核查或数据已过期时，不评为低风险，而显示“数据不完整”。
+method.ownership:
+  en: >-
+    Control follows holdings over 50%, adding the stakes that one party controls. A total stake
+    multiplies along each chain and adds across chains. Voting agreements and undisclosed nominee
+    holdings are not visible in public records.
+  zh: 实际控制人沿超过 50% 的持股逐层追溯，同一主体控制的股权合并计算；合计持股比例为各路径持股比例逐层相乘后加总。公开记录无法反映一致行动协议及未披露的股权代持。
 method.records:
   en: >-
     All statements are derived from the records by fixed rules. Names and record text appear as

@@ -58,7 +58,7 @@ class RingFlowable(Flowable):
         canvas.circle(RING_CENTER_X, center_y, RING_RADIUS, stroke=0, fill=1)
         full_percent = max(100, sum(item.percent or 0 for item in chart.slices))
         angle = 90.0
-        canvas.setLineWidth(1)
+        canvas.setLineWidth(0.7)
         for index, (item, row) in enumerate(zip(chart.slices, self._rows, strict=True)):
             canvas.setFillColor(self._get_color(index))
             canvas.roundRect(LEGEND_X, top - 13, 7, 7, 2, stroke=0, fill=1)
@@ -69,6 +69,8 @@ class RingFlowable(Flowable):
                 canvas.wedge(*bounds, angle, extent, stroke=int(-360 < extent < -2), fill=1)
                 angle += extent
             top -= row.height
+            canvas.setStrokeColor(theme.RULE)
+            canvas.line(LEGEND_X, top, self.width, top)
         canvas.setFillColor(theme.WHITE)
         canvas.circle(RING_CENTER_X, center_y, RING_HOLE_RADIUS, stroke=0, fill=1)
         unit_width = measure_text(chart.center_value, TextStyle(1, is_bold=True))
@@ -100,7 +102,10 @@ class ChainFlowable(Flowable):
 
     @staticmethod
     def _wrap_name(name: str) -> list[str]:
-        lines = wrap_text(name, TextStyle(8.5, is_bold=True), NODE_WIDTH - 12)
+        style, width = TextStyle(8.5, is_bold=True), NODE_WIDTH - 12
+        # Lines of equal width leave no single character on the last one.
+        even_width = measure_text(name, style) / max(1, len(wrap_text(name, style, width)))
+        lines = wrap_text(name, style, min(width, even_width + 2 * style.size))
         if len(lines) > MAX_NAME_LINE_COUNT:
             return [*lines[: MAX_NAME_LINE_COUNT - 2], "…", lines[-1]]
         return lines
@@ -192,7 +197,7 @@ class TimelineFlowable(Flowable):
             for x, count in zip(centers, lane.counts, strict=True):
                 if count:
                     radius = min(LANE_HEIGHT / 2 - 0.5, 6 + math.log2(count))
-                    canvas.setFillColor(theme.TEXT_COLORS[lane.tone])
+                    canvas.setFillColor(theme.GRAPHIC_COLORS.get(lane.tone, theme.GREY))
                     canvas.circle(x, y, radius, stroke=0, fill=1)
                     TextStyle(7.5, theme.WHITE, is_bold=True).apply_to(canvas)
                     canvas.drawCentredString(x, y - 2.7, str(count))

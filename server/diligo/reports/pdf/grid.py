@@ -86,7 +86,7 @@ class TextGrid(Flowable):
         canvas.setStrokeColor(RULE)
         canvas.setLineWidth(0.5)
         text_object = canvas.beginText()
-        current_style = None
+        current_font = current_color = None
         top = self.height
         for row in [self._header, *self._rows] if self._header else self._rows:
             bottom = top - row.height
@@ -98,10 +98,12 @@ class TextGrid(Flowable):
             for index, line in enumerate(row.lines):
                 baseline = top - row.padding - (index + 0.75) * row.leading
                 for x, text, style in line:
-                    if style != current_style:
-                        text_object.setFont(style.font_name, style.size)
+                    if (font := (style.font_name, style.size)) != current_font:
+                        text_object.setFont(*font)
+                        current_font = font
+                    if style.color is not current_color:
                         text_object.setFillColor(style.color)
-                        current_style = style
+                        current_color = style.color
                     text_object.setTextOrigin(x, baseline)
                     text_object.textLine(text)
             top = bottom

@@ -15,7 +15,7 @@ from diligo.reports.pdf.typography import TextStyle, measure_text
 
 NUMBER_STYLE = TextStyle(9, GREY)
 CONTENTS_INDENT = 24
-CONTENTS_LEADING = 15
+CONTENTS_LEADING = 12.5
 
 
 def define_number_form(canvas: Canvas, name: str, text: str) -> None:
@@ -84,10 +84,10 @@ class ContentsChapter(Flowable):
         self._headings = headings
         self._row_count = math.ceil(len(headings) / 2)
         self.width = CONTENT_WIDTH
-        self.height = 32 + self._row_count * CONTENTS_LEADING
+        self.height = 27 + self._row_count * CONTENTS_LEADING
 
     def draw(self) -> None:
-        baseline = self.height - 24
+        baseline = self.height - 19
         TextStyle(11, DARK_GOLD, is_bold=True).apply_to(self.canv)
         self.canv.drawString(0, baseline, self._chapter.number)
         chapter_style = TextStyle(11, is_bold=True)
@@ -109,7 +109,7 @@ class ContentsChapter(Flowable):
         canvas.setDash(1, 2)
         canvas.line(left + measure_text(destination.title, style) + 6, y, right - 18, y)
         draw_form(canvas, destination.key, right, y)
-        canvas.linkRect("", destination.key, (left, y - 4, right, y + 11), relative=1)
+        canvas.linkRect("", destination.key, (left, y - 3, right, y + 9), relative=1)
 
 
 def lay_out_contents(destinations: list[Destination]) -> list[ContentsChapter]:

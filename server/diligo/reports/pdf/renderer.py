@@ -53,6 +53,7 @@ MIN_CHAPTER_HEIGHT = 260
 MIN_HEADING_HEIGHT = 150
 CHAPTER_SPACING = 30
 HEADING_SPACING = 16
+SUMMARY_HEADING_SPACING = 12
 
 # ASCII85 encoding makes the file larger and is slow in pure Python.
 rl_config.useA85 = 0
@@ -105,7 +106,7 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
     summary: list[Flowable] = [ChapterTitle(document.summary.title)]
     for block in document.summary.blocks:
         if isinstance(block, Heading):
-            summary.append(Spacer(0, HEADING_SPACING))
+            summary.append(Spacer(0, SUMMARY_HEADING_SPACING))
         summary.append(_lay_out_block(block))
 
     body: list[Flowable] = []
@@ -127,13 +128,16 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
     return [
         PageBreak(),
         summary_bookmark,
-        KeepInFrame(theme.CONTENT_WIDTH, theme.CONTENT_HEIGHT, summary, mode="shrink"),
+        _fit_to_page(summary),
         PageBreak(),
-        ChapterTitle(document.contents_title),
-        *lay_out_contents(destinations),
+        _fit_to_page([ChapterTitle(document.contents_title), *lay_out_contents(destinations)]),
         PageBreak(),
         *body,
     ]
+
+
+def _fit_to_page(flowables: list[Flowable]) -> Flowable:
+    return KeepInFrame(theme.CONTENT_WIDTH, theme.CONTENT_HEIGHT, flowables, mode="shrink")
 
 
 def _measure_opening(section_blocks: list[Block], flowables: list[Flowable]) -> float:

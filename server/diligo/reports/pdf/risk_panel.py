@@ -9,10 +9,10 @@ from diligo.reports.pdf.blocks import get_text_style
 from diligo.reports.pdf.theme import CONTENT_WIDTH, GRAPHIC_COLORS, GREY, INSET, NAVY, RULE, WHITE
 from diligo.reports.pdf.typography import TextStyle, wrap_text
 
-GAUGE_CENTER_X = 88
+GAUGE_CENTER_X = 84
 GAUGE_RADIUS = 54
 GAUGE_BANDS: dict[Tone, tuple[int, int]] = {"low": (0, 27), "medium": (33, 57), "high": (63, 100)}
-TEXT_X = 182
+TEXT_X = 170
 SUMMARY_STYLE = TextStyle(9.5)
 SUMMARY_LEADING = 15
 
@@ -21,10 +21,10 @@ class RiskPanelFlowable(Flowable):
     def __init__(self, panel: RiskPanel) -> None:
         super().__init__()
         self._panel = panel
-        self._lines = wrap_text(panel.summary, SUMMARY_STYLE, CONTENT_WIDTH - TEXT_X - 20)
+        self._lines = wrap_text(panel.summary, SUMMARY_STYLE, CONTENT_WIDTH - TEXT_X - 14)
         self._text_height = 26 + len(self._lines) * SUMMARY_LEADING
         self.width = CONTENT_WIDTH
-        self.height = max(118, self._text_height + 32)
+        self.height = max(118, self._text_height + 24)
 
     def draw(self) -> None:
         canvas = self.canv

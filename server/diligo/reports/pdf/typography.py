@@ -21,10 +21,11 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT = "NotoSansSC_400Regular"
 BOLD_FONT = "NotoSansSC_700Bold"
 
-# A unit that is not broken: a Latin word or number, or one other character, with the opening
-# punctuation before it and the closing punctuation and spaces after it.
+# A unit that is not broken: a Latin word, a number with its Chinese unit, or one other character,
+# with the opening punctuation before it and the closing punctuation and spaces after it.
 SEGMENT_PATTERN = re.compile(
-    r"[（《〈「【〔“‘(\[]*(?:[!-~\u00a1-\u024f]+|.)[，。、；：？！）》〉」】〕”’),.;:\]]* *"
+    r"[（《〈「【〔“‘(\[]*(?:[!-~\u00a1-\u024f]+[年月日万亿元件条项]{0,2}|.)"
+    r"[，。、；：？！）》〉」】〕”’),.;:\]]* *"
 )
 
 
