@@ -43,20 +43,25 @@ def find_head_office(
 
 def _find_listing_companies(session: Session, company: Company) -> list[Company]:
     """Return the companies whose current branch records name company."""
+    # Conditions on company_id or on a null party_identifier make MySQL scan most of party_links,
+    # so they are applied after the query.
     statement = (
-        select(Company)
+        select(Company, PartyLink.party_identifier)
         .join(PartyLink, col(PartyLink.company_id) == Company.id)
         .where(
             PartyLink.relationship == Relationship.BRANCH,
             or_(
                 PartyLink.party_identifier == company.credit_code,
-                (col(PartyLink.normalized_party_name) == company.normalized_name)
-                & col(PartyLink.party_identifier).is_(None),
+                PartyLink.normalized_party_name == company.normalized_name,
             ),
         )
     )
-    # In SQL, `company_id != id` makes MySQL scan the primary key of party_links.
-    return [listing for listing in session.exec(statement).unique() if listing.id != company.id]
+    listing_companies = {
+        listing.id: listing
+        for listing, identifier in session.exec(statement)
+        if listing.id != company.id and identifier in (None, company.credit_code)
+    }
+    return list(listing_companies.values())
 
 
 def _describe_head_office(session: Session, company: Company, now: datetime) -> HeadOffice:
