@@ -48,7 +48,7 @@ def describe_controller(ownership: Ownership, translator: Translator) -> Text:
     controller = ownership.controller
     if controller.state == "not_determined" or controller.party is None:
         return _describe_absence(ownership, translator)
-    key = "incomplete" if controller.is_incomplete else controller.state
+    key: str = "incomplete" if controller.is_incomplete else controller.state
     if controller.state == "suspected" and controller.is_incomplete:
         key = "suspected_incomplete"
     return Text(translator.get_text(f"controller.{key}", name=controller.party.name), is_bold=True)

@@ -52,7 +52,7 @@ def _list_slices(ownership: Ownership, translator: Translator) -> list[Slice]:
     if unknown_count := other_stakes.count(None):
         label = translator.get_text("equity.unknown", count=unknown_count)
         slices.append(Slice(label, UNKNOWN_VALUE, None, "grouped"))
-    remainder = 100 - sum((item.percent or 0 for item in slices), Decimal(0))
+    remainder = Decimal(100) - sum(item.percent or 0 for item in slices)
     if slices and remainder >= MIN_REMAINDER:
         omitted_count = graph.holder_count - len(links)
         key = "equity.outside_top_ten" if ownership.is_top_ten else "equity.unlisted"

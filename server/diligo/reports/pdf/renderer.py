@@ -51,6 +51,7 @@ from diligo.reports.pdf.typography import REGULAR_FONT, register_fonts
 # With less height left on the page, a chapter or a heading starts on the next one.
 MIN_CHAPTER_HEIGHT = 260
 MIN_HEADING_HEIGHT = 150
+MAX_UNSPLIT_SECTION_HEIGHT = 220
 CHAPTER_SPACING = 30
 HEADING_SPACING = 16
 SUMMARY_HEADING_SPACING = 12
@@ -150,9 +151,9 @@ def _measure_opening(section_blocks: list[Block], flowables: list[Flowable]) -> 
         # A chart cannot be split.
         if isinstance(block, Chart):
             return height
-        if height >= MIN_HEADING_HEIGHT:
-            break
-    return min(height, MIN_HEADING_HEIGHT)
+        if height > MAX_UNSPLIT_SECTION_HEIGHT:
+            return MIN_HEADING_HEIGHT
+    return height
 
 
 def _reserve_height(height: float, spacing: float) -> Iterator[Flowable]:
