@@ -3,14 +3,15 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col
+from sqlmodel import Session, col, select
 
 from diligo.context import Context
 from diligo.jobs import MAX_EXPIRED_LEASE_COUNT, claim_job, lock_leased_job, log_job_error
-from diligo.reports.models import Report, StoredSnapshot
+from diligo.reports.analysis.comparison import Baseline
+from diligo.reports.models import Report, StoredBaseline, StoredSnapshot
 from diligo.reports.rendering import render_report_pdf
 from diligo.reports.schemas import ReportSnapshot, ReportState
-from diligo.reports.snapshot import build_snapshot
+from diligo.reports.snapshot import build_baseline, build_snapshot
 
 FILE_KEY_PREFIX = "reports"
 LEASE_DURATION = timedelta(seconds=30)
@@ -44,9 +45,15 @@ def generate_next_report(context: Context, *conditions: ColumnElement[bool]) -> 
 def _generate_report(context: Context, report: Report) -> None:
     adapters = context.adapters
     with context.open_session() as session:
+        previous_baseline = _find_previous_baseline(session, report)
         snapshot = build_snapshot(
-            session, report.company_code, report.groups, adapters.clock.get_time()
+            session,
+            report.company_code,
+            report.groups,
+            adapters.clock.get_time(),
+            previous_baseline,
         )
+        baseline = build_baseline(session, report.id, snapshot)
     snapshot_json = snapshot.model_dump_json()
     content = adapters.process_pool.run_task(
         render_report_pdf, snapshot_json, report.language, report.id
@@ -54,8 +61,19 @@ def _generate_report(context: Context, report: Report) -> None:
     # The token keeps a process whose lease has expired from overwriting its successor's file.
     file_key = f"{FILE_KEY_PREFIX}/{report.id}-{report.lease_token}.pdf"
     adapters.storage.write_file(file_key, content)
-    if not _record_success(context, report, snapshot, snapshot_json, file_key):
+    if not _record_success(context, report, snapshot, snapshot_json, baseline, file_key):
         adapters.storage.delete_file(file_key)
+
+
+def _find_previous_baseline(session: Session, report: Report) -> Baseline | None:
+    content = session.exec(
+        select(StoredBaseline.content)
+        .join(Report)
+        .where(Report.user_id == report.user_id, Report.company_code == report.company_code)
+        .order_by(col(StoredBaseline.id).desc())
+        .limit(1)
+    ).first()
+    return Baseline.model_validate_json(content) if content else None
 
 
 def _record_success(
@@ -63,6 +81,7 @@ def _record_success(
     claimed_report: Report,
     snapshot: ReportSnapshot,
     snapshot_json: str,
+    baseline: Baseline,
     file_key: str,
 ) -> bool:
     """Return False if the report was deleted or claimed by another process."""
@@ -79,6 +98,7 @@ def _record_success(
         report.ready_at = now
         _schedule_delivery(report, now)
         session.add(StoredSnapshot(report_id=report.id, content=snapshot_json))
+        session.add(StoredBaseline(report_id=report.id, content=baseline.model_dump_json()))
         session.commit()
     return True
 

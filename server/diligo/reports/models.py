@@ -69,6 +69,19 @@ class StoredSnapshot(Table, table=True):
     content: str = Field(sa_type=mysql.LONGTEXT)
 
 
+class StoredBaseline(Table, table=True):
+    """A ready report's Baseline as JSON, which the user's next report is compared with."""
+
+    __tablename__ = "report_baselines"
+
+    # Ascends in the order in which reports became ready.
+    id: int = Field(default=None, primary_key=True, sa_type=sa.BigInteger)
+    report_id: str = Field(
+        sa_type=create_ascii_type(32), unique=True, foreign_key="reports.id", ondelete="CASCADE"
+    )
+    content: str = Field(sa_type=mysql.LONGTEXT)
+
+
 class ReportUsage(Table, table=True):
     """Counted apart from reports, so that deleting a report refunds nothing."""
 

@@ -51,6 +51,9 @@ class ReportCompany(CompanySummary):
 class ReportDimension(DimensionDescription):
     # The number of all records; records may hold fewer.
     total_count: int
+    # A derived list was cut at a limit, so total_count is a minimum.
+    is_truncated: bool = False
+    is_undetermined: bool = False
     # Empty when no source has checked the company in this dimension.
     coverage: list[Coverage]
     coverage_state: CoverageState

@@ -8,8 +8,19 @@ from sqlmodel import Session
 from diligo.companies.catalogue import Tab, get_catalogue
 from diligo.companies.risk import get_coverage_state
 from diligo.companies.schemas import DimensionSummary
-from diligo.companies.service import begin_snapshot, describe_dimension, get_company, get_profile
-from diligo.reports.content.conclusion import write_conclusion
+from diligo.companies.service import begin_snapshot, describe_dimension, get_company
+from diligo.ownership.profiles import build_profile
+from diligo.reports.analysis.citations import load_cited_records
+from diligo.reports.analysis.comparison import (
+    Baseline,
+    collect_fingerprints,
+    compare_with_baseline,
+    describe_key_facts,
+)
+from diligo.reports.analysis.evidence import Evidence, list_payload_dimensions, load_facts
+from diligo.reports.analysis.findings import apply_rules, build_finding, list_questions
+from diligo.reports.analysis.summary import write_summary
+from diligo.reports.analysis.timeline import build_timeline
 from diligo.reports.schemas import (
     CoverageGap,
     ReportCompany,
@@ -25,12 +36,32 @@ SEVERITY_ORDER = ("high", "medium", "low", "info")
 
 
 def build_snapshot(
-    session: Session, credit_code: str, groups: list[Tab], now: datetime
+    session: Session,
+    credit_code: str,
+    groups: list[Tab],
+    now: datetime,
+    baseline: Baseline | None = None,
 ) -> ReportSnapshot:
+    """baseline is that of the user's previous report on the company."""
     begin_snapshot(session)
-    profile = get_profile(
-        session, get_company(session, credit_code), now, MAX_RECORDS_PER_DIMENSION
-    )
+    registry_company = get_company(session, credit_code)
+    profile = build_profile(session, registry_company, now, MAX_RECORDS_PER_DIMENSION)
+    facts = load_facts(session, registry_company.id, list_payload_dimensions())
+    evidence = Evidence(profile, facts)
+    observations = apply_rules(evidence)
+    findings = list(map(build_finding, observations))
+    timeline = build_timeline(evidence)
+    comparison = compare_with_baseline(evidence, baseline) if baseline else None
+    citations = [
+        *(citation for finding in findings for citation in finding.citations),
+        *(event.citation for event in timeline.events),
+    ]
+    if comparison:
+        citations += [citation for change in comparison.dimensions for citation in change.citations]
+    cited_dimensions = [
+        _describe_dimension(evidence.dimensions[key].model_copy(update={"records": records}))
+        for key, records in load_cited_records(session, evidence, citations).items()
+    ]
     company = ReportCompany.model_validate(profile)
     dimensions = [_describe_dimension(summary) for summary in profile.dimensions]
     included_dimensions = [item for item in dimensions if item.tab in groups]
@@ -44,11 +75,11 @@ def build_snapshot(
     return ReportSnapshot(
         generated_at=now,
         company=company,
-        summary=write_conclusion(profile.risk, labels, profile.head_office),
+        summary=write_summary(evidence, observations),
         risk=profile.risk,
         component_labels=labels,
         sections=[_build_section(Tab(group), included_dimensions) for group in groups],
-        sources=_list_sources(company, relevant_dimensions),
+        sources=_list_sources(company, [*relevant_dimensions, *cited_dimensions]),
         coverage_gaps=[
             CoverageGap(
                 key=item.key,
@@ -60,6 +91,25 @@ def build_snapshot(
             for item in relevant_dimensions
             if item.coverage_state != "current"
         ],
+        findings=findings,
+        questions=list_questions(observations),
+        timeline=timeline,
+        comparison=comparison,
+        ownership=profile.ownership,
+        cited_records=cited_dimensions,
+    )
+
+
+def build_baseline(session: Session, report_id: str, snapshot: ReportSnapshot) -> Baseline:
+    """Call this in the transaction that build_snapshot began."""
+    facts = load_facts(session, get_company(session, snapshot.company.credit_code).id)
+    return Baseline(
+        report_id=report_id,
+        generated_at=snapshot.generated_at,
+        score=snapshot.risk.score,
+        level=snapshot.risk.level,
+        key_facts=describe_key_facts(snapshot.company, snapshot.ownership),
+        fingerprints=collect_fingerprints(facts),
     )
 
 
@@ -67,6 +117,8 @@ def _describe_dimension(summary: DimensionSummary) -> ReportDimension:
     return ReportDimension(
         **dict(describe_dimension(get_catalogue()[summary.key])),
         total_count=summary.count,
+        is_truncated=summary.is_truncated,
+        is_undetermined=summary.is_undetermined,
         coverage=summary.coverage,
         coverage_state=get_coverage_state(summary.coverage),
         records=summary.records,

@@ -824,6 +824,26 @@ def upgrade() -> None:
     op.create_index(op.f("ix_reports_claimable_at"), "reports", ["claimable_at"], unique=False)
     op.create_index(op.f("ix_reports_file_key"), "reports", ["file_key"], unique=False)
     op.create_table(
+        "report_baselines",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "report_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("content", mysql.LONGTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_baselines_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("report_id", name=op.f("uq_report_baselines_report_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "report_snapshots",
         sa.Column(
             "report_id",

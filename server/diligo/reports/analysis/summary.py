@@ -35,7 +35,7 @@ def _describe_level(evidence: Evidence) -> LocalizedText:
     risk = evidence.profile.risk
     claimant_count = risk.litigation_roles.plaintiff_count
     if risk.level == "incomplete":
-        return compose_text("summary.incomplete", score=risk.score)
+        return compose_text("summary.incomplete")
     min_score = MIN_HIGH_SCORE if risk.level == "high" else MIN_MEDIUM_SCORE
     if risk.red_flags and risk.score < min_score:
         reason = compose_text("summary.red_flags")

@@ -12,9 +12,11 @@ from diligo.reports.analysis.phrases import (
 )
 from diligo.reports.analysis.rules.changes import MAJORITY_PERCENTAGE
 from diligo.reports.schemas import FindingSeverity
+from diligo.schemas import LocalizedText
 
 RELATED_RISKS = "related_party_risks"
 MAX_NAMED_PARTY_COUNT = 3
+MAX_NAMED_RISK_COUNT = 2
 RISKY_LEVELS = ("high", "medium")
 
 
@@ -57,18 +59,13 @@ def find_related_party_risks(evidence: Evidence) -> Observations:
             continue
         names = {party.name for party in parties}
         reported_names |= names
-        descriptions = [
-            compose_text(
-                "rated_party", name=party.name, level=compose_text(f"level.{party.risk_level}")
-            )
-            for party in parties
-        ]
+        descriptions: list[object] = [_describe_rated_party(party, facts) for party in parties]
         yield Observation(
             key,
             highest_severity if parties[0].risk_level == "high" else "medium",
             RELATED_RISKS,
             [fact for fact in facts if fact.title in names],
-            _name_parties(list(descriptions)),
+            _name_parties(descriptions),
         )
     yield from _report_red_flags([fact for fact in facts if fact.title not in reported_names])
 
@@ -83,6 +80,23 @@ def find_untraced_control(evidence: Evidence) -> Observations:
         yield from cite_facts("inconsistent_stakes", "medium", facts)
     elif controller.state == "not_determined" or controller.is_incomplete:
         yield from cite_facts("untraced_control", "low", facts)
+
+
+def _describe_rated_party(party: Party, facts: list[Fact]) -> LocalizedText:
+    """facts lists red flags first, so the first labels are the ones behind the level."""
+    labels = [
+        lowercase_initial(fact.payload["risk_dimension"])
+        for fact in facts
+        if fact.title == party.name
+    ]
+    return compose_text(
+        "rated_party",
+        name=party.name,
+        level=compose_text(f"level.{party.risk_level}"),
+        records=compose_optional_text(
+            "party_records", labels and enumerate_values(labels[:MAX_NAMED_RISK_COUNT], "item")
+        ),
+    )
 
 
 def _report_red_flags(facts: list[Fact]) -> Observations:

@@ -4,7 +4,8 @@ date: {en: "{day.day} {month} {year}", zh: "{year}年{day.month}月{day.day}日"
 others: {en: others, zh: 其他关联方}
 unpublished_value: {en: (not published), zh: （未公示）}
 unknown_value: {en: Not determined, zh: 未能确定}
-rated_party: {en: "{name} ({level})", zh: "{name}（{level}）"}
+rated_party: {en: "{name} ({level}{records})", zh: "{name}（{level}{records}）"}
+party_records: {en: "; {value}", zh: "，有{value}记录"}
 flagged_party: {en: "{name} ({relationship}; {label})", zh: "{name}（{relationship}，{label}）"}
 separator.item: {en: ", ", zh: 、}
 separator.and: {en: " and ", zh: 及}
@@ -46,8 +47,8 @@ summary.level:
   en: "The company is rated {level}, with a risk score of {score} out of 100{reason}."
   zh: "该企业风险等级为{level}，风险评分{score}分（满分100分）{reason}。"
 summary.incomplete:
-  en: "The company cannot be rated: its risk score of {score} out of 100 rests on incomplete data."
-  zh: "该企业数据不完整，暂无法评定风险等级，现有评分{score}分不能作为低风险的依据。"
+  en: "The company cannot be rated: the data is incomplete, so a low score does not mean low risk."
+  zh: "该企业数据不完整，暂无法评定风险等级，现有评分不能作为低风险的依据。"
 summary.red_flags: {en: "; red flags raise the level above what the score alone gives", zh: ，因存在重大风险事项，等级在评分基础上予以上调}
 summary.claimant_points:
   en: "; the level leaves out the {value:case|# cases} that it brought as plaintiff"

@@ -1,0 +1,2 @@
+def create_money(amount, currency="CNY"):
+    return {"amount": str(amount), "currency": currency}

@@ -1,0 +1,66 @@
+import pytest
+
+from tests.factories import cover_company
+from tests.reports.analysis.builders import create_money
+
+
+def test_exposure_counts_only_recent_cases_as_defendant(add_record, get_findings):
+    for role, day in [
+        ("被告", "2023-03-02"),
+        ("被告", "2023-03-01"),
+        ("原告", "2025-01-01"),
+        ("第三人", "2025-01-01"),
+    ]:
+        add_record(
+            "litigation", role=role, judged_on=day, cause="买卖合同纠纷", amount=create_money(900)
+        )
+
+    text = get_findings()["defendant_cases"].text.en
+
+    assert "defendant in 1 case over sales contracts, with a claim of ¥900" in text
+
+
+def test_a_lender_that_sues_has_no_exposure(session, company, add_record, get_findings):
+    cover_company(session, company)
+    add_record("litigation", 40, role="原告", cause="金融借款合同纠纷", judged_on="2026-01-01")
+
+    assert list(get_findings()) == ["plaintiff_cases", "clean_record"]
+
+
+def test_being_sued_over_a_loan_is_a_finding(add_record, get_findings):
+    add_record("litigation", role="被告", cause="民间借贷纠纷")
+    add_record("litigation", role="被告", cause="劳动争议")
+
+    assert get_findings()["lending_disputes"].record_count == 1
+
+
+@pytest.mark.parametrize(("prior_count", "is_expected"), [(2, True), (3, False)])
+def test_litigation_rises_when_it_doubles(add_record, get_findings, prior_count, is_expected):
+    add_record("litigation", 4, role="被告", judged_on="2025-12-01")
+    add_record("litigation", prior_count, role="被告", judged_on="2024-12-01")
+
+    assert ("rising_litigation" in get_findings()) == is_expected
+
+
+def test_a_pending_case_counts_once_and_not_after_its_judgment(
+    session, company, add_record, get_findings
+):
+    cover_company(session, company)
+    for number in ("（2026）浙01民初1号", "（2026）浙01民初2号"):
+        add_record("case_filings", case_number=number, role="被告", filed_on="2026-01-05")
+        add_record("court_hearings", case_number=number, role="被告", hearing_on="2026-02-05")
+    add_record("litigation", case_number="(2026)浙01民初2号", role="被告")
+
+    assert get_findings()["pending_cases"].record_count == 1
+
+
+def test_a_judgment_is_not_called_missing_when_litigation_is_unchecked(add_record, get_findings):
+    add_record("case_filings", role="被告", filed_on="2026-01-05")
+
+    assert "judgment" not in get_findings()["new_cases"].text.en
+
+
+def test_cases_of_unknown_role_are_stated_apart(add_record, get_findings):
+    add_record("litigation", role="上诉人")
+
+    assert set(get_findings()) == {"unknown_role_cases", "coverage_gaps"}
