@@ -11,6 +11,9 @@ from diligo.registry.importer import import_rows
 from diligo.registry.options import ImportOptions
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
+# Rows that the source listed on UNPUBLISHED_AS_OF and has dropped since, which fills History.
+UNPUBLISHED_DIRECTORY = DATA_DIRECTORY / "unpublished"
+UNPUBLISHED_AS_OF = date(2024, 6, 30)
 SOURCE_NAME = "示例数据 (fictional)"
 COMPANY_DIMENSION = "business_registration"
 # Only this company's registration is known, so its profile shows "Not checked".
@@ -38,6 +41,12 @@ class InMemoryRegistrySource:
         for dimension, rows in self._rows.items():
             if self._imported_on.get(dimension) == today:
                 continue
+            path = UNPUBLISHED_DIRECTORY / f"{dimension}.csv"
+            if path.exists():
+                options = ImportOptions(
+                    source=SOURCE_NAME, as_of=UNPUBLISHED_AS_OF, dimension=dimension
+                )
+                import_rows(context.engine, now, options, read_rows(path))
             summary = import_rows(context.engine, now, self._create_options(dimension, today), rows)
             if summary.rejected_count:
                 raise ValueError(f"Rows of {dimension} were rejected: {summary.rejects_sample}")

@@ -65,7 +65,8 @@ def parse_contact(dimension_key: str, payload: Mapping[str, Any]) -> Contact | N
 
 def _parse_address(text: str) -> Contact | None:
     address = normalize_text(text)
-    if len(address) < MIN_ADDRESS_LENGTH or "*" in text or not PREMISES_PATTERN.search(address):
+    is_vague = len(address) < MIN_ADDRESS_LENGTH or address.isdigit() or "*" in text
+    if is_vague or not PREMISES_PATTERN.search(address):
         return None
     return Contact("address", address)
 
