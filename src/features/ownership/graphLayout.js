@@ -10,7 +10,7 @@ const HORIZONTAL_PADDING = 14;
 const BASE_HEIGHT = 32;
 const MARGIN = 16;
 // Separates the two edges of a cross-holding.
-const BACK_EDGE_OFFSET = 24;
+const CYCLE_EDGE_OFFSET = 24;
 
 function getNodeWidth(columnCount) {
   if (columnCount <= 4) return 84;
@@ -28,12 +28,21 @@ export function measureNode({ party }) {
   );
   const lineLength = Math.floor((width - HORIZONTAL_PADDING) / CHARACTER_WIDTH);
   const lineCount = Math.max(2, Math.ceil(columnCount / lineLength));
-  return { width, height: BASE_HEIGHT + lineCount * LINE_HEIGHT, lineCount };
+  // A short name leaves its second line to the caption.
+  const captionLineCount = party && columnCount <= lineLength ? 2 : 1;
+  return {
+    width,
+    height: BASE_HEIGHT + lineCount * LINE_HEIGHT,
+    lineCount,
+    captionLineCount,
+  };
 }
 
-function routeEdge(source, target, points) {
+function routeEdge(source, target, { x, points }, oppositeEdge) {
   const direction = target.y > source.y ? 1 : -1;
-  const offset = direction === 1 ? 0 : BACK_EDGE_OFFSET;
+  const offset = oppositeEdge
+    ? Math.sign(x - oppositeEdge.x) * CYCLE_EDGE_OFFSET
+    : 0;
   return {
     direction,
     points: [
@@ -57,10 +66,15 @@ export function layOutGraph({ nodes, edges }) {
     marginx: MARGIN,
     marginy: MARGIN,
   });
-  nodes.forEach(node => graph.setNode(node.id, measureNode(node)));
-  edges.forEach(({ sourceId, targetId }) =>
-    graph.setEdge(sourceId, targetId, { ...EDGE_LABEL_SIZE, labelpos: 'c' }),
-  );
+  // dagre fills a rank from the right, and the largest stake belongs on the left.
+  [...nodes]
+    .reverse()
+    .forEach(node => graph.setNode(node.id, measureNode(node)));
+  [...edges]
+    .reverse()
+    .forEach(({ sourceId, targetId }) =>
+      graph.setEdge(sourceId, targetId, { ...EDGE_LABEL_SIZE, labelpos: 'c' }),
+    );
   layout(graph);
   const { width, height } = graph.graph();
   return {
@@ -69,12 +83,38 @@ export function layOutGraph({ nodes, edges }) {
     nodes: nodes.map(node => ({ ...node, frame: graph.node(node.id) })),
     edges: edges.map(edge => {
       const { sourceId, targetId } = edge;
-      const { x, y, points } = graph.edge(sourceId, targetId);
+      const route = graph.edge(sourceId, targetId);
       return {
         ...edge,
-        labelCenter: { x, y },
-        ...routeEdge(graph.node(sourceId), graph.node(targetId), points),
+        labelCenter: { x: route.x, y: route.y },
+        ...routeEdge(
+          graph.node(sourceId),
+          graph.node(targetId),
+          route,
+          graph.edge(targetId, sourceId),
+        ),
       };
     }),
   };
+}
+
+/** Returns the center and size of the node with `nodeId` and its neighbors. */
+export function getNeighborBounds({ nodes, edges }, nodeId) {
+  const ids = edges
+    .map(({ sourceId, targetId }) => [sourceId, targetId])
+    .filter(endpoints => endpoints.includes(nodeId))
+    .flat();
+  const frames = nodes
+    .filter(({ id }) => id === nodeId || ids.includes(id))
+    .map(({ frame }) => frame);
+  const getRange = (axis, length) => {
+    const start = Math.min(
+      ...frames.map(frame => frame[axis] - frame[length] / 2),
+    );
+    const end = Math.max(
+      ...frames.map(frame => frame[axis] + frame[length] / 2),
+    );
+    return { [axis]: (start + end) / 2, [length]: end - start + 2 * MARGIN };
+  };
+  return { ...getRange('x', 'width'), ...getRange('y', 'height') };
 }

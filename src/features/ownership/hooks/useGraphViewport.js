@@ -8,18 +8,19 @@ import {
 } from 'react-native-reanimated';
 
 import { durations } from '../../../theme';
+import { getNeighborBounds } from '../graphLayout';
 
 const MAXIMUM_SCALE = 2.5;
 const MINIMUM_SCALE = 0.4;
 // The graph opens no smaller than this, even if it then overflows.
-const LEGIBLE_SCALE = 0.8;
+const LEGIBLE_SCALE = 0.7;
 const ZOOM_FACTOR = 1.4;
 // The length of the graph that a pan leaves in the viewport.
 const VISIBLE_MARGIN = 80;
 
 /**
  * Pans and zooms a `layout`. When the layout changes, the node with `anchorId`,
- * or else the root, moves to the center.
+ * or else the root, moves into view with its neighbors.
  */
 export function useGraphViewport(layout, anchorId) {
   const [size, setSize] = useState(null);
@@ -59,15 +60,17 @@ export function useGraphViewport(layout, anchorId) {
   }
 
   const centerAnchor = useEffectEvent(() => {
-    const { frame } =
+    const anchor =
       layout.nodes.find(({ id }) => id === anchorId) ?? layout.nodes[0];
-    if (isPositionedRef.current) {
-      animateTo(getCenteredTransform(frame, transform.get().scale));
-    } else {
-      const scale = Math.max(fitScale, LEGIBLE_SCALE);
-      transform.set(getCenteredTransform(frame, scale));
-      isPositionedRef.current = true;
-    }
+    const bounds = getNeighborBounds(layout, anchor.id);
+    const scale = Math.min(1, width / bounds.width, height / bounds.height);
+    const target =
+      scale >= LEGIBLE_SCALE
+        ? getCenteredTransform(bounds, scale)
+        : getCenteredTransform(anchor.frame, LEGIBLE_SCALE);
+    if (isPositionedRef.current) animateTo(target);
+    else transform.set(target);
+    isPositionedRef.current = true;
   });
   const isMeasured = size !== null;
   useEffect(() => {

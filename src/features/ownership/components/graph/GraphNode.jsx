@@ -8,13 +8,14 @@ import { createStyles } from './GraphCanvas.styles';
 export function GraphNode({ node, isSelected, onPress }) {
   const { t } = useTranslation('ownership');
   const styles = useStyles(createStyles);
-  const { x, y, width, height, lineCount } = node.frame;
+  const { x, y, width, height, lineCount, captionLineCount } = node.frame;
   const { title, caption } = describeNode(node, t);
   return (
     <PartyNode
       title={title}
       caption={caption}
       lineCount={lineCount}
+      captionLineCount={captionLineCount}
       isRoot={node.isRoot}
       isGroup={Boolean(node.group)}
       accessibilityLabel={`${title}, ${caption.text}`}

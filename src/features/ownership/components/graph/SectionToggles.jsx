@@ -34,6 +34,7 @@ export function SectionToggles({ party, getSectionControl }) {
             variant={isExpanded ? 'primary' : 'secondary'}
             icon={isExpanded ? Minus : SECTION_ICONS[section]}
             label={t(`graph.toggles.${section}`)}
+            accessibilityHint={party.name}
             aria-expanded={isExpanded}
             loading={isLoading}
             onPress={toggle}
