@@ -62,8 +62,8 @@ def index_new_companies(connection: sa.Connection, companies: Iterable[Mapping[s
     _write_postings(connection, [], _build_postings(entries))
 
 
-def index_companies(connection: sa.Connection, company_ids: Collection[int]) -> None:
-    """Update the index for one batch of companies, writing only what differs."""
+def index_companies(connection: sa.Connection, company_ids: Collection[int]) -> int:
+    """Update the index for one batch of companies, and return how many entries differed."""
     stored_rows = connection.execute(
         sa.select(SearchEntry).where(col(SearchEntry.company_id).in_(company_ids))
     )
@@ -80,6 +80,7 @@ def index_companies(connection: sa.Connection, company_ids: Collection[int]) -> 
     old_postings = set(_build_postings(old_entries))
     new_postings = set(_build_postings(new_entries))
     _write_postings(connection, old_postings - new_postings, new_postings - old_postings)
+    return len(new_entries)
 
 
 def compute_static_rank(status: CompanyStatus, capital: Decimal | None) -> int:

@@ -18,7 +18,8 @@ WORD_SEPARATOR_PATTERN = re.compile(r"[\s,，、;；+]+")
 QUALIFIED_STOCK_CODE_PATTERN = re.compile(r"(?:s[hz]|bj|hk)?(\d{5,6})(?:s[hsz]|bj|hk|nq)?")
 
 MAX_ABBREVIATION_TOKEN_COUNT = 4
-MAX_OPTIONAL_TOKEN_FREQUENCY = 10_000
+# A token that more companies have is common: scanning it takes tens of milliseconds.
+MAX_RARE_TOKEN_FREQUENCY = 10_000
 
 TOKEN, COMPANY_COUNT = col(SearchTokenFrequency.token), col(SearchTokenFrequency.company_count)
 SELECT_FREQUENCIES: sa.CompoundSelect[str, int] = sa.union_all(
@@ -48,11 +49,17 @@ class ParsedQuery:
         tokens = sorted(get_bigrams(self.words, prefix))
         return sorted(tokens, key=self.frequencies.__getitem__)[:token_count]
 
+    def is_list_of_common_words(self) -> bool:
+        """Return whether there are several words, each a common token, as in 科技 管理."""
+        return len(self.words) > 1 and all(
+            self.frequencies[word] > MAX_RARE_TOKEN_FREQUENCY for word in self.words
+        )
+
     def get_abbreviation_tokens(self) -> list[str]:
         """A gap breaks one bigram, so n tokens find every name with fewer than n gaps."""
         tokens = self.get_rarest_tokens(MAX_ABBREVIATION_TOKEN_COUNT)
         return tokens[:2] + [
-            token for token in tokens[2:] if self.frequencies[token] <= MAX_OPTIONAL_TOKEN_FREQUENCY
+            token for token in tokens[2:] if self.frequencies[token] <= MAX_RARE_TOKEN_FREQUENCY
         ]
 
     def get_typo_tokens(self) -> dict[str, set[int]]:

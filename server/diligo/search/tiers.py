@@ -83,6 +83,9 @@ class TierBuilder:
                 self._scan_postings(self.query.get_rarest_tokens(1, ALIAS_PREFIX)),
             ),
         ]
+        if self.query.is_list_of_common_words():
+            # Common words are neither abbreviated nor mistyped.
+            return tiers
         if self.query.text.isascii():
             tiers += [self._build_pinyin_tier("pinyin"), self._build_pinyin_tier("initials")]
         elif len(self.query.text) >= MIN_ABBREVIATION_LENGTH:

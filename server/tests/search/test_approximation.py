@@ -72,3 +72,13 @@ def test_pages_hold_each_company_once(session, search, query, templates):
     assert len(items) > 20
     assert len(items) == len(set(get_names(items)))
     assert {name for name in names if name.startswith("澄川")} <= set(get_names(items))
+
+
+@pytest.mark.parametrize(("max_frequency", "expected_count"), [(0, 0), (1, 1)])
+def test_common_words_are_not_read_as_a_typo(
+    session, search, monkeypatch, max_frequency, expected_count
+):
+    monkeypatch.setattr("diligo.search.query.MAX_RARE_TOKEN_FREQUENCY", max_frequency)
+    insert_company(session, "澄川科技管道有限公司")
+    insert_company(session, "北岸管理有限公司")
+    assert len(search("科技 管理")) == expected_count

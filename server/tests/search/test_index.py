@@ -7,6 +7,7 @@ from diligo.companies.models import CompanyStatus
 from diligo.search.index import index_companies
 from diligo.search.models import SearchPosting, SearchTokenFrequency
 from diligo.search.regions import get_core_name
+from diligo.search.reindexing import reindex_companies
 from tests.factories import insert_company
 
 
@@ -16,6 +17,15 @@ from tests.factories import insert_company
         ("杭州澄川科技", "澄川科技"),
         ("浙江省诸暨市澄川科技", "澄川科技"),
         ("宁夏回族自治区盐池县澄川科技", "澄川科技"),
+        ("诸暨澄川科技", "澄川科技"),
+        ("杭州永康科技", "永康科技"),
+        ("阿坝州澄川科技", "澄川科技"),
+        ("那曲县澄川科技", "澄川科技"),
+        ("墨竹工卡县澄川科技", "澄川科技"),
+        ("锡林郭勒盟苏尼特右旗澄川科技", "澄川科技"),
+        ("苏州经济技术开发区澄川科技", "澄川科技"),
+        ("杭州市政工程", "市政工程"),
+        ("澄川红旗商贸", "澄川红旗商贸"),
         ("上海澄川超市", "澄川超市"),
         ("澄川市场管理", "澄川市场管理"),
         ("澄川上海贸易", "澄川上海贸易"),
@@ -54,3 +64,26 @@ def test_frequencies_equal_the_posting_counts_after_a_change(session):
     rows = session.exec(select(SearchTokenFrequency))
     frequencies = Counter({row.token: row.company_count for row in rows})
     assert frequencies == Counter(session.exec(select(SearchPosting.token)))
+
+
+@pytest.fixture
+def outdated_companies(session):
+    """Three companies, of which the first and the last have an outdated entry."""
+    companies = [
+        insert_company(session, f"澄川{trade}有限公司") for trade in ("科技", "物流", "商贸")
+    ]
+    companies[0].normalized_name = "北岸科技有限公司"
+    companies[2].normalized_name = "北岸商贸有限公司"
+    session.commit()
+    return companies
+
+
+def test_reindex_updates_only_outdated_entries(engine, outdated_companies, search):
+    batches = list(reindex_companies(engine, batch_size=2))
+    assert [(batch.company_count, batch.changed_count) for batch in batches] == [(2, 1), (1, 1)]
+    assert len(search("北岸")) == 2
+
+
+def test_reindex_resumes_after_a_company_id(engine, outdated_companies):
+    last_id = outdated_companies[2].id
+    assert list(reindex_companies(engine, after_id=last_id - 1)) == [(last_id, 1, 1)]
