@@ -25,12 +25,16 @@ WEEKDAY_PATTERN = re.compile(r"\(?(?:星期|周)[一二三四五六日天]\)?|^[
 ORDINAL_SUFFIX_PATTERN = re.compile(r"(?<=\d)(?:st|nd|rd|th)\b")
 DASHES = str.maketrans("‐–—−", "----")
 MONTH_NAME_FORMATS = ("%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y")
+# What databases and spreadsheets write for a date that was never set.
+PLACEHOLDER_DATES = frozenset(
+    [SPREADSHEET_EPOCH, date(1899, 12, 31), date(1900, 1, 1), date(1970, 1, 1)]
+)
+ZERO_DATE_PATTERN = re.compile(r"(?:000[01]\D?0?[01]\D?0?[01]|1900\D0?1\D0?0)(?:[ T].*)?")
 
 CHINESE_DIGITS = str.maketrans("〇○零一二三四五六七八九", "000123456789")
 CHINESE_TENS_PATTERN = re.compile(r"(\d?)十(\d?)")
 
 
-@lru_cache(maxsize=1 << 15)
 def parse_date(text: str, order: str = "") -> date:
     """Return the date that text spells. order, one of DATE_ORDERS, settles 01/02/2024."""
     try:
@@ -44,6 +48,15 @@ def parse_date(text: str, order: str = "") -> date:
     if parsed_date is None or parsed_date.year < MIN_YEAR:
         raise InvalidValueError(f"{text!r} is not a date; write it as YYYY-MM-DD")
     return parsed_date
+
+
+@lru_cache(maxsize=1 << 15)
+def parse_optional_date(text: str, order: str = "") -> date | None:
+    """Return None if text is a placeholder, such as 1900-01-01 or 0000-00-00."""
+    if ZERO_DATE_PATTERN.fullmatch(text):
+        return None
+    parsed_date = parse_date(text, order)
+    return None if parsed_date in PLACEHOLDER_DATES else parsed_date
 
 
 def _match_date(text: str, order: str) -> date | None:

@@ -38,5 +38,15 @@ def _read_rows(read_lines: Callable[[], Iterator[str]], delimiter: str) -> Itera
         except csv.Error as error:
             yield Row(line_number, [], f"malformed quoting up to line {reader.line_num}: {error}")
         else:
-            if any(map(str.strip, cells)):
+            if reader.line_num > line_number and _has_merged_rows(cells, delimiter):
+                yield Row(
+                    line_number, [], f"a stray quote joins the rows up to line {reader.line_num}"
+                )
+            elif any(map(str.strip, cells)):
                 yield Row(line_number, cells)
+
+
+def _has_merged_rows(cells: list[str], delimiter: str) -> bool:
+    """Return whether each line of a multi-line row has as many cells as the whole row."""
+    lines = delimiter.join(cells).split("\n")
+    return len(cells) > 1 and all(line.count(delimiter) == len(cells) - 1 for line in lines)

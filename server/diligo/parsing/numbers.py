@@ -60,6 +60,7 @@ COUNT_UNITS = frozenset(
 )
 COMPOUND_PATTERN = re.compile(r"(?<![\d.,])(\d+)亿(\d{1,4}(?:\.\d+)?)万")
 EXPONENT_PATTERN = re.compile(r"-?[\d.]+[Ee][+-]?\d+")
+REPEATED_MULTIPLIER_PATTERN = re.compile(r"[万萬].*[万萬]|[亿億].*[万萬亿億]")
 DIGIT_PATTERN = re.compile(r"\d")
 
 
@@ -159,6 +160,8 @@ def _parse_quantity(text: str, column_unit: str) -> tuple[Decimal, Unit]:
     if match is None:
         raise InvalidValueError(f"{text!r} is not a number; write it as 1234.5 or 1,234.5")
     prefix = match["prefix"]
+    if REPEATED_MULTIPLIER_PATTERN.search(prefix + match["suffix"]):
+        raise InvalidValueError(f"{text!r} states its multiplier twice")
     unit = _parse_unit(prefix.replace("-", "", 1).removeprefix("+") + match["suffix"])
     # A cell that names a currency but no multiplier could still be in the column's multiplier.
     column_exponent = _parse_unit(column_unit).exponent

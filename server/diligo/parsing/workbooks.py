@@ -13,15 +13,18 @@ import openpyxl
 import xlrd
 
 from diligo.parsing.errors import UnreadableFileError
+from diligo.parsing.numbers import MULTIPLIER_EXPONENTS, is_money_unit
 from diligo.parsing.sheets import Row, Sheet
 
 # A spreadsheet keeps 15 significant digits.
 MAX_EXACT_NUMBER = 10**15
 FORMAT_LITERAL_PATTERN = re.compile(r'"[^"]*"|[\\_*].|\[[^\]]*\]')
 ZERO_PADDED_FORMAT_PATTERN = re.compile(r"00+")
-# A unit that is displayed after an unscaled number, as in 0.00"万元".
-UNIT_FORMAT_PATTERN = re.compile(r'(?:#,##)?0(?:\.0+)?"([^"]*[万亿元币%][^"]*)"')
-FOREIGN_SYMBOL_PATTERN = re.compile(r"(?<!\[)(?:HK|US)?\$|[€£]")
+# A comma after the digits divides the displayed number by 1,000, as in 0!.0,"万".
+SCALED_FORMAT_PATTERN = re.compile(r"[0#?],+(?![0#?,])")
+# Padding, colors, conditions and locales, but not the symbol of [$USD] or [$€-2].
+FORMAT_DIRECTIVE_PATTERN = re.compile(r"[_*].|\[(?!\$)[^\]]*\]|\[\$|(?:-[\w-]+)?\]")
+FORMAT_SYNTAX_PATTERN = re.compile(r'General|G/通用格式|[\d#?.,@!"\\\s()+-]', re.IGNORECASE)
 
 
 def open_xlsx(name: str, content: bytes) -> list[Sheet]:
@@ -111,7 +114,13 @@ def _parse_number_format(number_format: str) -> tuple[int, int, str]:
         return 2, 0, "%"
     if ZERO_PADDED_FORMAT_PATTERN.fullmatch(section):
         return 0, len(section), ""
-    if match := UNIT_FORMAT_PATTERN.fullmatch(section):
-        return 0, 0, match[1]
-    match = FOREIGN_SYMBOL_PATTERN.search(section)
-    return 0, 0, match[0] if match else ""
+    unit = FORMAT_SYNTAX_PATTERN.sub("", FORMAT_DIRECTIVE_PATTERN.sub("", section))
+    if SCALED_FORMAT_PATTERN.search(section):
+        # The multiplier describes the displayed number, and not the stored one.
+        unit = "".join(character for character in unit if character not in MULTIPLIER_EXPONENTS)
+    # Accounting formats show the yuan sign by default, whatever the column's unit.
+    unit = unit.strip("¥￥")
+    has_unit = (
+        unit == "%" or is_money_unit(unit) or not MULTIPLIER_EXPONENTS.keys().isdisjoint(unit)
+    )
+    return 0, 0, unit if has_unit else ""

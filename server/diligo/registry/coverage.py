@@ -80,9 +80,23 @@ def write_source_coverage(
             summary.add_warning("--complete-list was ignored: a rejected row names no company")
         return
     if options.complete_list:
+        if summary.file_names and not options.allow_removals:
+            _refuse_empty_first_list(connection, run, staging)
         _write_complete_coverage(connection, run, staging)
     if run.is_snapshot:
         _advance_snapshot_coverage(connection, run, staging)
+
+
+def _refuse_empty_first_list(connection: sa.Connection, run: Run, staging: Staging) -> None:
+    """A failed export would mark every company as clean. A later file may just have no news."""
+    query = sa.select(CompleteCoverage).filter_by(
+        dimension=run.dimension.key, source_id=run.source_id
+    )
+    if staging.row_count == 0 and connection.execute(query).first() is None:
+        raise ImportRefusedError(
+            "the source's first complete list has no valid rows; pass --allow-removals if the "
+            "list is really empty"
+        )
 
 
 def _write_complete_coverage(connection: sa.Connection, run: Run, staging: Staging) -> None:

@@ -7,11 +7,18 @@ from dataclasses import replace
 from itertools import islice, zip_longest
 
 from diligo.parsing.errors import InvalidValueError
-from diligo.parsing.numbers import DIGIT_PATTERN, is_money_unit, is_unit, parse_percent
+from diligo.parsing.numbers import (
+    DIGIT_PATTERN,
+    is_count_unit,
+    is_money_unit,
+    is_unit,
+    parse_percent,
+)
 from diligo.parsing.sheets import Row, Sheet
 from diligo.parsing.text import fold_width
+from diligo.registry.aliases import split_header
 from diligo.registry.errors import ImportRefusedError
-from diligo.registry.headers import choose_layout, is_usable, match_header
+from diligo.registry.headers import SheetUnits, choose_layout, is_usable, match_header
 from diligo.registry.layouts import COMPANY_KEYS, Layout
 from diligo.registry.mapped_layouts import describe_mismatch, match_mapping
 from diligo.registry.mappings import SourceMapping, get_builtin_mappings
@@ -19,8 +26,11 @@ from diligo.registry.options import get_imported_dimensions
 
 MAX_HEADER_ROW_COUNT = 30
 SCALE_SAMPLE_ROW_COUNT = 5000
-# A title row such as 单位：万元 gives the unit of every amount below it.
-SHEET_UNIT_PATTERN = re.compile(r"单位\s*:\s*([^\s,;、。)]+)|\(([^()]*元[^()]*)\)")
+# A title row such as 单位：万元 gives the unit of every amount below it, and 万股 that of shares.
+SHEET_UNIT_PATTERN = re.compile(
+    r"单位\s*[:为是\s]\s*((?:(?!单位)[^。)])+)|\(([^():]*[元股][^():]*)\)"
+)
+UNIT_LIST_SEPARATOR_PATTERN = re.compile(r"[\s,;、/(]+")
 
 
 def find_layouts(
@@ -28,21 +38,21 @@ def find_layouts(
 ) -> list[Layout]:
     """Return one layout, or several if a mapping says so. Without a key, the header decides."""
     rows = list(islice(sheet.read_rows(), MAX_HEADER_ROW_COUNT))
-    sheet_unit = ""
+    sheet_units: SheetUnits = {}
     if not rows:
         raise ImportRefusedError(f"{sheet.name} is empty")
     for row, next_row in zip_longest(rows, rows[1:]):
-        sheet_unit = _find_sheet_unit(row, is_header=True) or sheet_unit
+        sheet_units = {**sheet_units, **_find_sheet_units(row, is_header=True)}
         if mapping:
-            layouts = match_mapping(row, mapping, sheet_unit)
+            layouts = match_mapping(row, mapping, sheet_units)
         else:
-            layouts = _match_known_headers(sheet.name, row, dimension_key, sheet_unit)
+            layouts = _match_known_headers(sheet.name, row, dimension_key, sheet_units)
         if layouts:
             for layout in layouts:
                 _check_repeated_headers(sheet.name, layout)
             layouts = [_apply_unit_row(layout, next_row) for layout in layouts]
             return [_mark_unscaled_columns(sheet, layout) for layout in layouts]
-        sheet_unit = _find_sheet_unit(row, is_header=False) or sheet_unit
+        sheet_units = {**sheet_units, **_find_sheet_units(row, is_header=False)}
     if mapping:
         raise ImportRefusedError(
             f"{sheet.name} fits no table of the mapping: {describe_mismatch(rows, mapping)}"
@@ -55,28 +65,35 @@ def find_layouts(
 
 
 def _match_known_headers(
-    sheet_name: str, row: Row, dimension_key: str | None, sheet_unit: str
+    sheet_name: str, row: Row, dimension_key: str | None, sheet_units: SheetUnits
 ) -> list[Layout]:
     dimensions = get_imported_dimensions()
     keys = [dimension_key] if dimension_key else list(dimensions)
     for mapping in get_builtin_mappings():
         tables = {key: table for key, table in mapping.items() if key in keys}
-        if layouts := match_mapping(row, tables, sheet_unit):
+        if layouts := match_mapping(row, tables, sheet_units):
             return layouts
     layouts = list(
-        filter(is_usable, (match_header(row, dimensions[key], sheet_unit) for key in keys))
+        filter(is_usable, (match_header(row, dimensions[key], sheet_units) for key in keys))
     )
     return [choose_layout(sheet_name, layouts)] if layouts and not dimension_key else layouts
 
 
-def _find_sheet_unit(row: Row, *, is_header: bool) -> str:
-    """In a header, only a cell of its own states the sheet's unit."""
-    find_match = SHEET_UNIT_PATTERN.fullmatch if is_header else SHEET_UNIT_PATTERN.search
-    for cell in row.cells:
-        match = find_match(fold_width(cell))
-        if match and is_money_unit(unit := match[1] or match[2]):
-            return unit
-    return ""
+def _find_sheet_units(row: Row, *, is_header: bool) -> SheetUnits:
+    """In a header, only a cell of its own states the sheet's units."""
+    cells = list(map(fold_width, row.cells))
+    if is_header:
+        matches = list(filter(None, map(SHEET_UNIT_PATTERN.fullmatch, cells)))
+    else:
+        matches = list(SHEET_UNIT_PATTERN.finditer(" ".join(cells)))
+    units: dict[str, str] = {}
+    for match in matches:
+        for unit in filter(None, UNIT_LIST_SEPARATOR_PATTERN.split(match[1] or match[2])):
+            if is_money_unit(unit):
+                units.setdefault("money", unit)
+            elif unit.endswith("股") and is_count_unit(unit):
+                units.setdefault("shares", unit)
+    return units
 
 
 def _apply_unit_row(layout: Layout, row: Row | None) -> Layout:
@@ -92,10 +109,16 @@ def _apply_unit_row(layout: Layout, row: Row | None) -> Layout:
         or DIGIT_PATTERN.search("".join(row.cells))
     ):
         return layout
+    # A header's own unit wins over the row's, which wins over the title's.
+    row_units = {
+        key: unit
+        for key, unit in row_units.items()
+        if not split_header(layout.header.cells[layout.columns[key]])[1]
+    }
     return replace(
         layout,
         header=layout.header._replace(line_number=row.line_number),
-        units={key: unit or row_units.get(key, "") for key, unit in layout.units.items()},
+        units=layout.units | row_units,
     )
 
 

@@ -1,6 +1,7 @@
 """Matching of a header to a dimension and its fields, through the aliases."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from types import MappingProxyType
 
 from diligo.companies.catalogue import Dimension
 from diligo.parsing.sheets import Row
@@ -9,8 +10,14 @@ from diligo.registry.errors import ImportRefusedError
 from diligo.registry.layouts import COMPANY_KEYS, Layout
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
 
+# The units that a title row states, under the keys money and shares.
+SheetUnits = Mapping[str, str]
+NO_SHEET_UNITS: SheetUnits = MappingProxyType({})
 
-def match_header(header: Row, dimension: Dimension, sheet_unit: str = "") -> Layout:
+
+def match_header(
+    header: Row, dimension: Dimension, sheet_units: SheetUnits = NO_SHEET_UNITS
+) -> Layout:
     aliases = get_aliases(dimension.key)
     matches = [
         (*aliases[name], position)
@@ -21,7 +28,7 @@ def match_header(header: Row, dimension: Dimension, sheet_unit: str = "") -> Lay
     for _, key, position in sorted(matches):
         columns.setdefault(key, position)
     units = {
-        key: get_column_unit(dimension, key, header.cells[position], sheet_unit)
+        key: get_column_unit(dimension, key, header.cells[position], sheet_units)
         for key, position in columns.items()
     }
     unknown_headers = [
@@ -32,9 +39,13 @@ def match_header(header: Row, dimension: Dimension, sheet_unit: str = "") -> Lay
     return Layout(dimension, header, columns, units, unknown_headers)
 
 
-def get_column_unit(dimension: Dimension, key: str, header_cell: str, sheet_unit: str) -> str:
-    is_money = key in dimension.fields and dimension.fields[key].type == "money"
-    return split_header(header_cell)[1] or (sheet_unit if is_money else "")
+def get_column_unit(
+    dimension: Dimension, key: str, header_cell: str, sheet_units: SheetUnits
+) -> str:
+    field = dimension.fields.get(key)
+    is_share_count = field is not None and field.type == "integer" and "share_count" in key
+    kind = "shares" if is_share_count else field.type if field else ""
+    return split_header(header_cell)[1] or sheet_units.get(kind, "")
 
 
 def is_usable(layout: Layout) -> bool:

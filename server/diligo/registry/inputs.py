@@ -11,6 +11,7 @@ from diligo.companies.normalization import normalize_credit_code
 from diligo.parsing.errors import InvalidValueError, UnreadableFileError
 from diligo.parsing.sheets import Row, Sheet
 from diligo.parsing.tables import open_file
+from diligo.parsing.text import clean_cell
 from diligo.registry.detection import find_layouts
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.headers import match_header
@@ -33,12 +34,18 @@ class InputTable:
     def read_rows(self, on_skip: Callable[[], None] = lambda: None) -> Iterator[InputRow]:
         """Yield the rows below the header. on_skip is called for each that a filter leaves out."""
         header, filters = self.layout.header, self.layout.filters
+        header_texts = set(filter(None, map(clean_cell, header.cells)))
         try:
             for row in self.sheet.read_rows():
                 if self.sheet.has_ragged_rows:
                     row.cells.extend([""] * (len(header.cells) - len(row.cells)))
+                if row.line_number <= header.line_number:
+                    continue
                 # Joined files repeat their header.
-                if row.line_number <= header.line_number or row.cells == header.cells:
+                if row.cells == header.cells:
+                    continue
+                if _is_header(row, header_texts):
+                    self._check_repeated_header(row)
                     continue
                 if filters and _is_filtered(self.layout, row):
                     on_skip()
@@ -46,6 +53,14 @@ class InputTable:
                     yield _create_input_row(self.sheet.name, self.layout, row)
         except UnreadableFileError as error:
             raise ImportRefusedError(str(error)) from error
+
+    def _check_repeated_header(self, row: Row) -> None:
+        """The rows below another header could have other columns or units."""
+        if list(map(clean_cell, row.cells)) != list(map(clean_cell, self.layout.header.cells)):
+            raise ImportRefusedError(
+                f"{self.sheet.name}:{row.line_number} is a second header that differs from the "
+                "first; save each table as its own file or sheet"
+            )
 
 
 def open_tables(path: Path, options: ImportOptions) -> tuple[list[InputTable], list[str]]:
@@ -110,6 +125,13 @@ def _select_mapping(options: ImportOptions) -> SourceMapping | None:
             f"mapping {options.mapping_path.name} has no table for --dimension {options.dimension}"
         )
     return {options.dimension: mapping[options.dimension]}
+
+
+def _is_header(row: Row, header_texts: set[str]) -> bool:
+    """One cell is not enough, since a value can equal its header, as with 被执行人."""
+    if header_texts.isdisjoint(row.cells):
+        return False
+    return len(header_texts.intersection(map(clean_cell, row.cells))) > 1
 
 
 def _is_filtered(layout: Layout, row: Row) -> bool:

@@ -8,16 +8,16 @@ from diligo.parsing.sheets import Row
 from diligo.parsing.text import fold_code
 from diligo.registry.aliases import split_header
 from diligo.registry.errors import ImportRefusedError
-from diligo.registry.headers import get_column_unit, is_usable, match_header
+from diligo.registry.headers import SheetUnits, get_column_unit, is_usable, match_header
 from diligo.registry.layouts import Layout, RowFilter
 from diligo.registry.mappings import SourceMapping, TableMapping
 from diligo.registry.options import get_imported_dimensions
 
 
-def match_mapping(header: Row, mapping: SourceMapping, sheet_unit: str) -> list[Layout]:
+def match_mapping(header: Row, mapping: SourceMapping, sheet_units: SheetUnits) -> list[Layout]:
     """Return a layout for each table whose source headers are all in header."""
     layouts = [
-        _create_layout(header, key, table, sheet_unit)
+        _create_layout(header, key, table, sheet_units)
         for key, table in mapping.items()
         if not _find_missing_headers(header, table)
     ]
@@ -62,7 +62,9 @@ def _find_missing_headers(header: Row, table: TableMapping) -> list[str]:
     return [name for name in table.get_source_headers() if not _find_positions(header, name)]
 
 
-def _create_layout(header: Row, dimension_key: str, table: TableMapping, sheet_unit: str) -> Layout:
+def _create_layout(
+    header: Row, dimension_key: str, table: TableMapping, sheet_units: SheetUnits
+) -> Layout:
     dimension = get_imported_dimensions()[dimension_key]
     positions = {}
     for name in table.get_source_headers():
@@ -76,9 +78,9 @@ def _create_layout(header: Row, dimension_key: str, table: TableMapping, sheet_u
         "" if position in mapped_positions or table.ignore_other_columns else cell
         for position, cell in enumerate(header.cells)
     ]
-    layout = match_header(header._replace(cells=other_cells), dimension, sheet_unit)
+    layout = match_header(header._replace(cells=other_cells), dimension, sheet_units)
     units = {
-        key: get_column_unit(dimension, key, header.cells[position], sheet_unit)
+        key: get_column_unit(dimension, key, header.cells[position], sheet_units)
         for key, position in columns.items()
     }
     used_positions = {*positions.values(), *(layout.columns | columns).values()}

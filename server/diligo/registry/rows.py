@@ -9,7 +9,7 @@ from diligo.companies.catalogue import Dimension, FieldType
 from diligo.companies.models import MAX_NAME_LENGTH
 from diligo.companies.normalization import normalize_credit_code
 from diligo.companies.provinces import parse_province
-from diligo.parsing.dates import parse_date
+from diligo.parsing.dates import parse_optional_date
 from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.numbers import format_decimal, parse_amount, parse_integer, parse_percent
 from diligo.parsing.text import fold_width
@@ -59,6 +59,7 @@ def parse_row(row: InputRow) -> ParsedRow:
         raise InvalidValueError(f"the row has no value in any field of {dimension.key}")
     if dimension.is_whole_list and dimension.title_field not in payload:
         raise InvalidValueError(f"{dimension.title_field} is blank")
+    _check_resolution_date(dimension, payload)
     if dimension.key == REGISTRATION_DIMENSION:
         attributes = _parse_company_attributes(row)
     else:
@@ -84,6 +85,16 @@ def find_identity(row: InputRow) -> str | None:
         return _compute_identity(dimension, _parse_fields(row, dimension.identity_fields))
     except InvalidValueError:
         return None
+
+
+def _check_resolution_date(dimension: Dimension, payload: Payload) -> None:
+    """A resolution date that precedes the record's own date would hide a current record."""
+    start_key = dimension.date_field
+    end_key = dimension.resolution.date_field if dimension.resolution else None
+    if start_key in payload and end_key in payload and payload[end_key] < payload[start_key]:
+        raise InvalidValueError(
+            f"{end_key} {payload[end_key]} is earlier than {start_key} {payload[start_key]}"
+        )
 
 
 def _compute_identity(dimension: Dimension, payload: Payload) -> str | None:
@@ -115,16 +126,19 @@ def _parse_fields(row: InputRow, keys: Iterable[str]) -> Payload:
         if text in BLANK_WORDINGS.get(field_type, ()):
             continue
         try:
-            payload[key] = _parse_value(row, key, field_type, text)
+            value = _parse_value(row, key, field_type, text)
         except InvalidValueError as error:
             raise InvalidValueError(f"{key}: {error}") from error
+        if value is not None:
+            payload[key] = value
     return payload
 
 
 def _parse_value(row: InputRow, key: str, field_type: FieldType, text: str) -> Any:
     unit = row.layout.units.get(key, "")
     if field_type == "date":
-        return parse_date(text, unit).isoformat()
+        parsed_date = parse_optional_date(text, unit)
+        return parsed_date.isoformat() if parsed_date else None
     if field_type == "integer":
         is_unchanged = key == "share_count_change" and text in NO_CHANGE_WORDINGS
         return 0 if is_unchanged else parse_integer(text, unit)
@@ -149,9 +163,7 @@ def _parse_company_attributes(row: InputRow) -> Payload:
             raise InvalidValueError(f"{key} exceeds {MAX_NAME_LENGTH} characters")
     if "founded_on" in cells:
         try:
-            attributes["founded_on"] = parse_date(
-                cells["founded_on"], row.layout.units.get("founded_on", "")
-            ).isoformat()
+            attributes["founded_on"] = _parse_value(row, "founded_on", "date", cells["founded_on"])
         except InvalidValueError as error:
             raise InvalidValueError(f"founded_on: {error}") from error
     if "province" in cells:

@@ -2,7 +2,9 @@
 
 import pytest
 
+from diligo.registry.errors import ImportRefusedError
 from tests.registry.harness import FIRST_CODE, MARCH, SECOND_CODE, create_cases
+from tests.registry.reading.reader import write_text
 
 SECOND_NAME = "厦门澄江商行"
 INVALID_CASES = create_cases(1, filed_on="soon")
@@ -79,3 +81,12 @@ def test_a_snapshot_keeps_the_earlier_date_for_a_rejected_row_only(registry, get
     registry.import_records("enforcements", rows, snapshot=True, as_of=MARCH)
     assert get_check_dates(FIRST_CODE) == ["2026-02-01"]
     assert get_check_dates(SECOND_CODE) == ["2026-03-01"]
+
+
+def test_an_empty_file_as_the_first_complete_list_checks_nobody(
+    registry, get_check_dates, tmp_path
+):
+    path = write_text(tmp_path, "企业名称,案号,执行标的\n")
+    with pytest.raises(ImportRefusedError, match="no valid rows"):
+        registry.import_file(path, dimension="enforcements", complete_list=True, as_of=MARCH)
+    assert get_check_dates(FIRST_CODE) == []

@@ -44,7 +44,18 @@ def test_a_workbook_row_may_end_early(tmp_path):
 
 @pytest.mark.parametrize(
     ("number_format", "amount", "currency"),
-    [('0.00"万元"', "50000", "CNY"), ("[$$-409]#,##0", "5", "USD"), ("[$¥-804]#,##0", "5", "CNY")],
+    [
+        ('0.00"万元"', "50000", "CNY"),
+        ("[$$-409]#,##0", "5", "USD"),
+        ("[$¥-804]#,##0", "5", "CNY"),
+        ('General"万元"', "50000", "CNY"),
+        ('#,##0.00_ "万美元"', "50000", "USD"),
+        (r"0.00\万\元", "50000", "CNY"),
+        ('0!.0,"万"', "5", "CNY"),
+        ("[$USD] #,##0", "5", "USD"),
+        ("[$HK$-C04]#,##0", "5", "HKD"),
+        ("[Red]0.00_);(0.00)", "5", "CNY"),
+    ],
 )
 def test_a_number_format_gives_an_amount_its_unit(tmp_path, number_format, amount, currency):
     rows = [["企业名称", "股东名称", "认缴出资额"], ["澄川贸易", "王磊", 5]]

@@ -17,8 +17,8 @@ TIMEOUT_SECONDS = 30
 INVALID_ROW = "not-a-code,（2025）沪01执999号\n".encode()
 
 
-def create_content(row_count):
-    rows = [f"{FIRST_CODE},（2025）沪01执{number}号\n" for number in range(row_count)]
+def create_content(row_count, credit_code=FIRST_CODE):
+    rows = [f"{credit_code},（2025）沪01执{number}号\n" for number in range(row_count)]
     return "".join(["credit_code,case_number\n", *rows]).encode()
 
 

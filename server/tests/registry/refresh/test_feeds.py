@@ -5,6 +5,7 @@ import pytest
 
 from diligo.registry.refresh.models import RefreshRun
 from tests.constants import START_TIME
+from tests.registry.harness import FIRST_CODE, SECOND_CODE
 from tests.registry.refresh.harness import (
     DIMENSION,
     INVALID_ROW,
@@ -49,7 +50,8 @@ def test_feed_is_requested_conditionally_at_its_interval(refresh, feed, server, 
 def test_unchanged_feed_keeps_coverage_current(
     refresh, server, clock, get_coverage, complete_list, headers
 ):
-    server.publish(create_content(0 if complete_list else 2), **headers)
+    credit_code = SECOND_CODE if complete_list else FIRST_CODE
+    server.publish(create_content(2, credit_code), **headers)
     feed = create_feed_source(server, complete_list=complete_list)
     refresh(feed)
     clock.advance(timedelta(days=2))
