@@ -188,14 +188,14 @@ class ReportSnapshot(ApiModel):
     sources: list[ReportSource]
     coverage_gaps: list[CoverageGap]
     # Most severe first, favorable last. They use every group, whichever the report includes.
-    findings: list[Finding] = []
-    questions: list[Question] = []
+    findings: list[Finding]
+    questions: list[Question]
     timeline: Timeline | None = None
     # None in the user's first report on the company.
     comparison: ReportComparison | None = None
     ownership: Ownership | None = None
     # Every cited record, by dimension, whether or not sections lists it.
-    cited_records: list[ReportDimension] = []
+    cited_records: list[ReportDimension]
 
 
 class ReportRequest(ApiModel):
