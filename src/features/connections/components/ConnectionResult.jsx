@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import { useStyles } from '../../../theme';
 import { createStyles } from './ConnectionResult.styles';
-import { PartyRow } from './PartyRow';
+import { PartySummary } from './PartySummary';
 import { PathCard } from './PathCard';
 
 function Paths({ connection: { paths, hasMorePaths, isLimitReached } }) {
@@ -68,7 +68,7 @@ export function ConnectionResult({ connection }) {
               {t('connection.skipped.message')}
             </AppText>
             {skippedParties.map(party => (
-              <PartyRow key={party.id} party={party} />
+              <PartySummary key={party.id} party={party} />
             ))}
             {connection.hasMoreSkippedParties && (
               <AppText variant="bodySmall" color="textSecondary">

@@ -8,7 +8,7 @@ import { AppText, Card } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { useFormatters } from '../../../utils';
 import { describeRole } from '../roles';
-import { PartyRow } from './PartyRow';
+import { PartySummary } from './PartySummary';
 import { createStyles } from './PathCard.styles';
 
 /** The arrow points from the link's source to its target. */
@@ -76,7 +76,7 @@ export function PathCard({ path: { parties, links }, title }) {
               lowerParty={party}
             />
           )}
-          <PartyRow party={party} />
+          <PartySummary party={party} />
         </Fragment>
       ))}
     </Card>

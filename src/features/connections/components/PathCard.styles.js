@@ -1,4 +1,4 @@
-import { TILE_SIZE } from './PartyRow.styles';
+import { TILE_SIZE } from './PartySummary.styles';
 
 export const createStyles = ({ colors, radii, spacing, tones }) => ({
   title: { marginBottom: spacing.sm },

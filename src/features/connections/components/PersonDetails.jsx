@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
+  Card,
   FactsStrip,
   ListGroup,
   ListRow,
@@ -68,7 +69,9 @@ export function PersonDetails({ person }) {
       {isIdentified ? (
         <>
           <Notice icon={BadgeCheck} message={t('person.identified')} />
-          <FactsStrip facts={facts} />
+          <Card>
+            <FactsStrip facts={facts} />
+          </Card>
         </>
       ) : (
         <Notice message={t('person.unidentified')} />

@@ -5,7 +5,7 @@ import { AppText, Card, Divider, Tag } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
 import { describeRole } from '../roles';
-import { PartyRow } from './PartyRow';
+import { PartySummary } from './PartySummary';
 import { createStyles } from './RoleCard.styles';
 
 /** A person's `roles` in one `company`, with their sources. */
@@ -24,7 +24,7 @@ export function RoleCard({ company, roles }) {
 
   return (
     <Card style={styles.card}>
-      <PartyRow party={company} />
+      <PartySummary party={company} />
       <Divider />
       <View style={styles.roles}>
         {[...labels].map(label => (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -15,7 +14,8 @@ import {
   Touchable,
 } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
-import { createStyles, TILE_SIZE } from './PartyRow.styles';
+import { useOpenParty } from '../../ownership/hooks/useOpenParty';
+import { createStyles, TILE_SIZE } from './PartySummary.styles';
 
 function PartyTile({ party: { kind, name, creditCode } }) {
   if (kind === 'company') {
@@ -37,26 +37,27 @@ function PartyTags({ party }) {
     <>
       <CompanyStatusTag status={party.status} />
       <RiskLevelTag level={party.riskLevel} />
+      {party.riskRecordCount > 0 && (
+        <Tag
+          label={t('ownership:party.riskRecords', {
+            count: party.riskRecordCount,
+          })}
+        />
+      )}
     </>
   );
 }
 
-function getPartyRoute({ kind, creditCode, person }) {
-  if (person) return ['Person', person];
-  return kind === 'company' ? ['CompanyProfile', { creditCode }] : null;
-}
-
 /** A party with its status and risk. Opens its profile or person page, if it has one. */
-export function PartyRow({ party }) {
+export function PartySummary({ party }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const navigation = useNavigation();
-  const route = getPartyRoute(party);
-  const Container = route ? Touchable : View;
-  const pressProps = route && { onPress: () => navigation.push(...route) };
+  const getOpenHandler = useOpenParty();
+  const onPress = getOpenHandler(party);
+  const Container = onPress ? Touchable : View;
 
   return (
-    <Container style={styles.row} {...pressProps}>
+    <Container style={styles.row} {...(onPress && { onPress })}>
       <PartyTile party={party} />
       <View style={styles.identity}>
         <AppText variant="bodyStrong">{party.name}</AppText>
@@ -64,7 +65,7 @@ export function PartyRow({ party }) {
           <PartyTags party={party} />
         </View>
       </View>
-      {route && <ChevronRight size={18} color={colors.textSecondary} />}
+      {onPress && <ChevronRight size={18} color={colors.textSecondary} />}
     </Container>
   );
 }
