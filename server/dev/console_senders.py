@@ -1,7 +1,7 @@
 """The fakes of the dev entry, which also print what they send."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from datetime import UTC, datetime
 from pathlib import Path
 
@@ -47,6 +47,12 @@ class ConsoleSmsSender(FakeSmsSender):
 
 
 class ConsolePushSender(FakePushSender):
-    def send(self, user_id: str, text: str, data: Mapping[str, str]) -> None:
-        super().send(user_id, text, data)
+    def send(
+        self,
+        user_id: str,
+        text: str,
+        data: Mapping[str, str],
+        skipped_device_ids: Collection[str] = (),
+    ) -> None:
+        super().send(user_id, text, data, skipped_device_ids)
         print(f"Push to user {user_id}: {text}", flush=True)

@@ -1,6 +1,6 @@
 """Stand-ins for the external systems. Each records what it was asked to send."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Collection, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from threading import Lock
@@ -68,7 +68,13 @@ class FakePushSender:
     messages: list[SentPush] = field(default_factory=list)
     is_failing: bool = False
 
-    def send(self, user_id: str, text: str, data: Mapping[str, str]) -> None:
+    def send(
+        self,
+        user_id: str,
+        text: str,
+        data: Mapping[str, str],
+        skipped_device_ids: Collection[str] = (),
+    ) -> None:
         if self.is_failing:
             raise PushError("FakePushSender.is_failing is set")
         self.messages.append(SentPush(user_id, text, dict(data)))

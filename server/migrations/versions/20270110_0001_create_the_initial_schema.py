@@ -697,6 +697,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "event_counters",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "topic",
+            sa.Enum("alerts", "reports", name="eventtopic", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_counters_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "topic"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "pending_pushes",
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column("claimable_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "lease_token",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column("expired_lease_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("data_json", sa.Text(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("settled_device_ids", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_pushes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_pending_pushes_claimable_at"), "pending_pushes", ["claimable_at"], unique=False
+    )
+    op.create_index(op.f("ix_pending_pushes_user_id"), "pending_pushes", ["user_id"], unique=False)
+    op.create_table(
         "rejected_rows",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("run_id", sa.Integer(), nullable=False),
@@ -823,6 +876,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_claimable_at"), "reports", ["claimable_at"], unique=False)
     op.create_index(op.f("ix_reports_file_key"), "reports", ["file_key"], unique=False)
+    op.create_table(
+        "push_tokens",
+        sa.Column(
+            "access_token_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "token",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=512),
+            nullable=False,
+        ),
+        sa.Column(
+            "provider",
+            sa.Enum("apns", "fcm", "huawei", name="pushprovider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["access_token_id"],
+            ["access_tokens.id"],
+            name=op.f("fk_push_tokens_access_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("access_token_id"),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
     op.create_table(
         "report_baselines",
         sa.Column("id", sa.BigInteger(), nullable=False),
