@@ -138,10 +138,10 @@ def _build_chain_chart(chain: Chain, number: int, translator: Translator) -> Cha
     nodes.append(ChainNode(chain.steps[-1].party.name, subject, ""))
     columns = [
         Column(translator.get_text(f"equity.{key}"), is_numeric=key == "stake")
-        for key in ("holder", "kind", "stake", "investee")
+        for key in ("holder", "kind", "investee", "stake")
     ]
     rows = [
-        Row([Text(node.name), node.note, Text(node.stake), Text(investee.name)])
+        Row([Text(node.name), node.note, Text(investee.name), Text(node.stake)])
         for node, investee in pairwise(nodes)
     ]
     stake = translator.format_stake(chain.share_ratio)

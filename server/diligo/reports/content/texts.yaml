@@ -164,22 +164,3 @@ mail.body:
     Diligo
 push.ready: {en: "Your report on {company} is ready.", zh: "{company}的尽调报告已生成。"}
 push.failed: {en: "Your report on {company} could not be generated.", zh: "{company}的尽调报告生成失败。"}
-summary.largest_input:
-  en: "Largest part of the score: {label} ({count} × {weight})."
-  zh: "评分主要来自{label}（{count} 条，每条 {weight} 分）。"
-summary.claimant_cases:
-  en: The level leaves out the points from cases that the company brought.
-  zh: 风险等级不计入企业作为原告的案件。
-summary.no_scored_records: {en: No records were found in the six checks that make up the score., zh: 评分所依据的六类风险信息均未查到记录。}
-summary.gaps:
-  en: "Not checked or out of date: {count} of the 6 score inputs, so the actual risk may be higher."
-  zh: "6 项评分指标中有 {count} 项未核查或数据已过期，实际风险可能更高。"
-summary.branch:
-  en: "This is a branch, not a legal person: assess its head office, {name}."
-  zh: "该企业为分支机构，不具有法人资格，应同时评估其总公司{name}。"
-summary.flags:
-  en: "Red flags to verify before extending credit: {flags}."
-  zh: "存在重大风险事项：{flags}。请在授信前核实。"
-summary.many_flags:
-  en: "Red flags to verify before extending credit: {flags} and {count} more."
-  zh: "存在重大风险事项：{flags}，另有 {count} 项。请在授信前核实。"

@@ -114,4 +114,5 @@ def _add_table(word_document: WordDocument, table: BaseOxmlElement) -> None:
     # Word joins two tables that have no paragraph between them.
     if section_properties.getprevious().tag == table.tag:
         word_document.add_paragraph()
+    section_properties.getprevious().get_or_add_pPr().keepNext_val = True
     section_properties.addprevious(table)

@@ -27,7 +27,7 @@ PARAGRAPH_STYLES = {
     "Header": (8, 0, 0, theme.GREY),
     "Footer": (8, 0, 0, theme.GREY),
     NOTE_STYLE: (8.5, 3, 4, theme.GREY),
-    TABLE_TEXT_STYLE: (8.5, 2, 2, theme.NAVY),
+    TABLE_TEXT_STYLE: (8, 2, 2, theme.NAVY),
 }
 
 
@@ -43,6 +43,10 @@ def apply_styles(word_document: WordDocument, language: Language) -> None:
     styles = word_document.styles
     for name in (NOTE_STYLE, TABLE_TEXT_STYLE):
         styles.add_style(name, WD_STYLE_TYPE.PARAGRAPH).base_style = styles["Normal"]
+    # Automatic spacing between digits and Chinese characters would wrap case numbers.
+    table_properties = styles[TABLE_TEXT_STYLE].element.get_or_add_pPr()
+    for tag in ("autoSpaceDE", "autoSpaceDN"):
+        table_properties.append(parse_xml(f'<w:{tag} {nsdecls("w")} w:val="0"/>'))
     for name, (size, space_before, space_after, color) in PARAGRAPH_STYLES.items():
         style = styles[name]
         # The template's properties name theme fonts, which take precedence over named fonts.

@@ -37,11 +37,13 @@ def build_table(table: Table) -> BaseOxmlElement:
     rows = [_write_row(labels, "<w:cantSplit/><w:tblHeader/>")]
     for row in table.rows:
         cells = zip(row.cells, table.columns, strict=True)
-        rows.append(_write_row([_write_cell([text], column.is_numeric) for text, column in cells]))
+        open_edge = "bottom" if row.details else None
+        values = [_write_cell([text], item.is_numeric, open_edge=open_edge) for text, item in cells]
+        rows.append(_write_row(values, "<w:cantSplit/>"))
         if row.details:
             details = [Text(detail, "muted") for detail in row.details]
-            cell = _write_cell(details, column_span=len(table.columns) - 1, is_continuation=True)
-            rows.append(_write_row([_write_cell([], is_continuation=True), cell]))
+            cell = _write_cell(details, column_span=len(table.columns) - 1, open_edge="top")
+            rows.append(_write_row([_write_cell([], open_edge="top"), cell]))
     return _parse_table(compute_column_widths(table), rows)
 
 
@@ -72,7 +74,7 @@ def build_item_table(item_list: ItemList) -> BaseOxmlElement:
         cells = [_write_cell([Text(item.marker, "muted")])]
         if has_tags:
             cells.append(_write_cell([item.tag] if item.tag else []))
-        rows.append(_write_row([*cells, _write_cell([item.text, *item.notes])]))
+        rows.append(_write_row([*cells, _write_cell([item.text, *item.notes])], "<w:cantSplit/>"))
     return _parse_table([*widths, theme.CONTENT_WIDTH - sum(widths)], rows)
 
 
@@ -95,13 +97,13 @@ def _write_cell(
     is_right_aligned: bool = False,
     *,
     is_header: bool = False,
-    is_continuation: bool = False,
+    open_edge: str | None = None,
     column_span: int = 1,
 ) -> str:
     cell_properties = f'<w:gridSpan w:val="{column_span}"/>' if column_span > 1 else ""
     paragraph_properties = f'<w:pStyle w:val="{TABLE_TEXT_STYLE}"/>'
-    if is_continuation:
-        cell_properties += '<w:tcBorders><w:top w:val="nil"/></w:tcBorders>'
+    if open_edge:
+        cell_properties += f'<w:tcBorders><w:{open_edge} w:val="nil"/></w:tcBorders>'
     if is_header:
         cell_properties += f'<w:shd w:val="clear" w:fill="{format_color(theme.INSET)}"/>'
         paragraph_properties += "<w:keepNext/>"

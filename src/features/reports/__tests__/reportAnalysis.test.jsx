@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../testing';
+import { createOwnership } from '../../../testing/companyFixtures';
 import { ReportDetailScreen } from '../screens/ReportDetailScreen';
 import { ReportEvidenceScreen } from '../screens/ReportEvidenceScreen';
 import {
@@ -80,6 +81,17 @@ test('lists the questions to ask', async () => {
   const text = createLabel('Why is the supplier unpaid?');
   await renderAnalysis({ questions: [{ findingKey: 'litigation', text }] });
   expect(screen.getByText(text.en)).toBeOnTheScreen();
+});
+
+test("names the snapshot's controller", async () => {
+  const party = { id: 'p1', kind: 'person', name: '示例股东' };
+  const ownership = createOwnership({
+    controller: { state: 'determined', party },
+  });
+  await renderAnalysis({ ownership });
+  expect(screen.getByTestId('controller')).toHaveTextContent(party.name, {
+    exact: false,
+  });
 });
 
 test('a first report has no comparison', async () => {

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { HeadOfficeCard } from '../../companies';
-import { ControlCard } from '../../ownership';
+import { ControlCard, EquityCard } from '../../ownership';
 import { getReportStatus } from '../utils/lifecycle';
 import { CoverageGaps } from './CoverageGaps';
 import { KeyFindings } from './KeyFindings';
@@ -87,7 +87,12 @@ export function ReportContent({ header, report, cachedAt, file }) {
       <RedFlags snapshot={snapshot} onOpenSection={openSection} />
       <ReportChanges snapshot={snapshot} onOpenEvidence={openEvidence} />
       <Questions snapshot={snapshot} />
-      {snapshot.ownership && <ControlCard ownership={snapshot.ownership} />}
+      {snapshot.ownership && (
+        <>
+          <EquityCard ownership={snapshot.ownership} />
+          <ControlCard ownership={snapshot.ownership} />
+        </>
+      )}
       <RiskTimeline snapshot={snapshot} cachedAt={cachedAt} />
       <ReportSections snapshot={snapshot} onOpenSection={openSection} />
       <WordFileRow report={report} />

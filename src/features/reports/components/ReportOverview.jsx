@@ -38,7 +38,9 @@ export function ReportOverview({ report }) {
           </AppText>
         </View>
       </View>
-      <AppText selectable>{getLabel(summary)}</AppText>
+      <AppText selectable variant="bodySmall">
+        {getLabel(summary)}
+      </AppText>
     </Card>
   );
 }
