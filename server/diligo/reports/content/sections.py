@@ -22,7 +22,7 @@ def build_section_chapter(section: ReportSection, translator: Translator) -> Cha
 
 
 def _describe_result(dimension: ReportDimension, translator: Translator) -> Text:
-    if dimension.total_count or dimension.is_truncated:
+    if dimension.total_count:
         severity = dimension.severity if dimension.tab == Tab.RISK else "info"
         tone = SEVERITY_TONES.get(severity, "default")
         return Text(_describe_count(dimension, translator), tone, is_bold=True)
