@@ -12,13 +12,13 @@ export function OwnershipOverview({ profile }) {
   const { t } = useTranslation('ownership');
   const navigation = useNavigation();
   const { creditCode, isBranch, ownership } = profile;
-  const { holderCount, links } = ownership.neighborhood;
+  const { holderCount, investeeCount } = ownership.neighborhood;
   // A branch is not a legal person, so it has no equity of its own.
   const hasEquity = !isBranch || holderCount > 0;
   return (
     <>
       {hasEquity && <EquityCard ownership={ownership} />}
-      {links.length > 0 && (
+      {holderCount + investeeCount > 0 && (
         <GraphPreviewCard
           neighborhood={ownership.neighborhood}
           onExpand={initialView =>
