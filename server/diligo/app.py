@@ -17,6 +17,7 @@ from diligo.context import Adapters, Context
 from diligo.database import create_database_engine
 from diligo.errors import ErrorResponse, register_error_handlers
 from diligo.lifecycle import run_process_resources
+from diligo.monitoring.router import router as monitoring_router
 from diligo.ownership.connection_router import router as connections_router
 from diligo.ownership.profile_router import router as profile_router
 from diligo.ownership.router import router as ownership_router
@@ -58,6 +59,7 @@ def create_api() -> FastAPI:
     app.include_router(auth_router)
     app.include_router(accounts_router)
     app.include_router(reports_router)
+    app.include_router(monitoring_router)
     return app
 
 

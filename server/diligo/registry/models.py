@@ -100,7 +100,7 @@ class RegistryChange(Table, table=True):
 
     id: int = Field(default=None, primary_key=True, sa_type=sa.BigInteger)
     run_id: int
-    company_id: int
+    company_id: int = Field(index=True)
     dimension: str = Field(sa_type=create_ascii_type(48))
     item_id: str = Field(sa_type=create_ascii_type(32))
     kind: ChangeKind = Field(sa_type=create_enum_type(ChangeKind))

@@ -11,6 +11,36 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "alert_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("change_id", sa.BigInteger(), nullable=True),
+        sa.Column("run_id", sa.Integer(), nullable=True),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.Column(
+            "severity",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=8),
+            nullable=False,
+        ),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("change_id", name=op.f("uq_alert_events_change_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_alert_events_created_at"), "alert_events", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_alert_events_is_push_pending"), "alert_events", ["is_push_pending"], unique=False
+    )
+    op.create_table(
         "code_usage",
         sa.Column("day", sa.Date(), nullable=False),
         sa.Column(
@@ -132,6 +162,16 @@ def upgrade() -> None:
         sa.Column("source_id", sa.Integer(), nullable=False),
         sa.Column("as_of", sa.Date(), nullable=False),
         sa.PrimaryKeyConstraint("dimension", "source_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "controller_checks",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -456,6 +496,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
+        op.f("ix_registry_changes_company_id"), "registry_changes", ["company_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_registry_changes_processed_at"), "registry_changes", ["processed_at"], unique=False
     )
     op.create_table(
@@ -697,6 +740,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("event_id", sa.BigInteger(), nullable=False),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.Column(
+            "severity",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=8),
+            nullable=False,
+        ),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["alert_events.id"], name=op.f("fk_alerts_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("event_id", "user_id", name=op.f("uq_alerts_event_id_user_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        "ix_alerts_feed",
+        "alerts",
+        ["user_id", "id", "company_id", "dimension", "severity"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_alerts_unread", "alerts", ["user_id", "is_read", "company_id"], unique=False
+    )
+    op.create_table(
         "event_counters",
         sa.Column(
             "user_id",
@@ -713,6 +797,25 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_event_counters_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "topic"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "muted_dimensions",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "dimension",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=48),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_muted_dimensions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "dimension"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -876,6 +979,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_claimable_at"), "reports", ["claimable_at"], unique=False)
     op.create_index(op.f("ix_reports_file_key"), "reports", ["file_key"], unique=False)
+    op.create_table(
+        "watches",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("company_id", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_change_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "controller_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column("controller_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("is_controller_suspected", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_watches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "company_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_watches_company_id"), "watches", ["company_id"], unique=False)
     op.create_table(
         "push_tokens",
         sa.Column(
