@@ -2,6 +2,7 @@
 
 import re
 from functools import cache, lru_cache
+from itertools import product
 
 from pypinyin import lazy_pinyin, load_phrases_dict, load_single_dict
 from pypinyin.constants import PHRASES_DICT
@@ -10,6 +11,8 @@ from diligo.search.regions import REGION_NAMES, REGION_SUFFIXES, get_core_name
 
 # Readings in company names that differ from pypinyin's, which are those of running text.
 CHARACTER_READINGS = {"长": "chang", "厦": "xia", "晟": "sheng", "藏": "zang", "朝": "chao"}
+# The other reading that people type for those characters.
+OTHER_READINGS = {"长": "zhang", "厦": "sha", "晟": "cheng", "藏": "cang", "朝": "zhao"}
 PHRASE_READINGS = {
     "支行": "zhi hang",
     "分行": "fen hang",
@@ -58,13 +61,28 @@ def insert_region_suffixes(text: str, *, is_initials: bool) -> set[tuple[str, in
     }
 
 
+def replace_other_readings(text: str, *, is_initials: bool) -> list[tuple[str, str]]:
+    """Return text with one other reading replaced by the indexed one, and that character.
+
+    dingcheng gives dingsheng and 晟.
+    """
+    length = 1 if is_initials else None
+    return [
+        (text[: match.start()] + CHARACTER_READINGS[item][:length] + text[match.end() :], item)
+        for item, reading in OTHER_READINGS.items()
+        for match in re.finditer(reading[:length], text)
+    ]
+
+
 def find_spelled_text(text: str, name: str) -> str:
     """Return the part of name whose pinyin or initials start with text."""
     for is_initials in (False, True):
         syllables = get_initials(get_syllables(name)) if is_initials else get_syllables(name)
         variants = sorted(insert_region_suffixes(text, is_initials=is_initials))
         core_start = len(name) - len(get_core_name(name))
-        for prefix, start in [(text, core_start), (text, 0), *((item[0], 0) for item in variants)]:
+        readings = [text, *dict(replace_other_readings(text, is_initials=is_initials))]
+        candidates = [*product(readings, (core_start, 0)), *((item[0], 0) for item in variants)]
+        for prefix, start in candidates:
             for end in range(start + 1, len(name) + 1):
                 if "".join(syllables[start:end]).startswith(prefix):
                     return name[start:end]

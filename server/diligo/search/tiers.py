@@ -16,7 +16,7 @@ from diligo.search.approximation import (
     get_typo_patterns,
     score_abbreviation,
 )
-from diligo.search.pinyin import insert_region_suffixes
+from diligo.search.pinyin import insert_region_suffixes, replace_other_readings
 from diligo.search.query import ParsedQuery
 from diligo.search.regions import REGION_SUFFIXES
 from diligo.search.statements import StatementRunner
@@ -135,18 +135,24 @@ class TierBuilder:
 
     def _build_pinyin_tier(self, column: str) -> Tier:
         text, suffixes = self.query.text, self.runner.bind_value(list(REGION_SUFFIXES))
-        variants = sorted(insert_region_suffixes(text, is_initials=column == "initials"))
-        conditions = [
-            self._match(f"core_{column}", f"{text}%"),
-            self._match(column, f"{text}%"),
-            *(
-                self._match(column, f"{variant}%")
-                + f" AND SUBSTR(entry.name, {suffix_index + 1}, 1) IN {suffixes}"
-                for variant, suffix_index in variants
-            ),
+        is_initials = column == "initials"
+        core_conditions = self._match_readings(f"core_{column}", is_initials=is_initials)
+        conditions = self._match_readings(column, is_initials=is_initials) + [
+            self._match(column, f"{variant}%")
+            + f" AND SUBSTR(entry.name, {suffix_index + 1}, 1) IN {suffixes}"
+            for variant, suffix_index in sorted(
+                insert_region_suffixes(text, is_initials=is_initials)
+            )
         ]
-        scans = [Scan(conditions[0]), Scan(" OR ".join(conditions[1:]))]
-        return Tier(MatchedValue.PINYIN, " OR ".join(conditions), scans)
+        scans = [Scan(" OR ".join(core_conditions)), Scan(" OR ".join(conditions))]
+        return Tier(MatchedValue.PINYIN, " OR ".join(core_conditions + conditions), scans)
+
+    def _match_readings(self, column: str, *, is_initials: bool) -> list[str]:
+        text = self.query.text
+        return [self._match(column, f"{text}%")] + [
+            f"{self._match(column, f'{variant}%')} AND {self._match('name', f'%{character}%')}"
+            for variant, character in replace_other_readings(text, is_initials=is_initials)
+        ]
 
     def _build_abbreviation_tier(self) -> Tier:
         text = self.query.text

@@ -53,3 +53,14 @@ def test_latin_name_precedes_pinyin(session, search):
     insert_company(session, "澄川科技有限公司", registered_capital=10**9)
     insert_company(session, "CCK光电有限公司")
     assert get_names(search("cck")) == ["CCK光电有限公司", "澄川科技有限公司"]
+
+
+@pytest.mark.parametrize("query", ["dingshengmaoyi", "dingchengmaoyi", "dsmy", "dcmy"])
+def test_polyphone_matches_in_either_reading(session, search, query):
+    insert_company(session, "杭州鼎晟贸易有限公司")
+    assert list(map(format_match, search(query))) == [("pinyin", "杭州[鼎晟贸易]有限公司")]
+
+
+def test_other_reading_does_not_match_a_homophone(session, search):
+    insert_company(session, "杭州鼎盛贸易有限公司")
+    assert search("dingchengmaoyi") == []
