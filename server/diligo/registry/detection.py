@@ -30,6 +30,8 @@ SCALE_SAMPLE_ROW_COUNT = 5000
 SHEET_UNIT_PATTERN = re.compile(
     r"单位\s*[:为是\s]\s*((?:(?!单位)[^。)])+)|\(([^():]*[元股][^():]*)\)"
 )
+# An unknown currency still counts as the unit, so that its amounts are rejected, not read as yuan.
+CURRENCY_LIKE_PATTERN = re.compile(r"[百千万亿].*[元币镑盾铢]|.*(卢布|卢比|比索|克朗|法郎|林吉特)")
 UNIT_LIST_SEPARATOR_PATTERN = re.compile(r"[\s,;、/(]+")
 
 
@@ -89,7 +91,7 @@ def _find_sheet_units(row: Row, *, is_header: bool) -> SheetUnits:
     units: dict[str, str] = {}
     for match in matches:
         for unit in filter(None, UNIT_LIST_SEPARATOR_PATTERN.split(match[1] or match[2])):
-            if is_money_unit(unit):
+            if is_money_unit(unit) or CURRENCY_LIKE_PATTERN.fullmatch(unit):
                 units.setdefault("money", unit)
             elif unit.endswith("股") and is_count_unit(unit):
                 units.setdefault("shares", unit)

@@ -145,6 +145,8 @@ def _parse_value(row: InputRow, key: str, field_type: FieldType, text: str) -> A
     if field_type == "money":
         currency_cell = row.cells.get(key + CURRENCY_SUFFIX) or row.cells.get(CURRENCY_KEY, "")
         amount = parse_amount(text, unit, currency_cell)
+        if amount.value < 0 and "capital" in key:
+            raise InvalidValueError(f"{text!r} is a negative capital")
         return {"amount": format_decimal(amount.value), "currency": amount.currency}
     percent = parse_percent(text, unit)
     if key in row.layout.unscaled_keys and text[-1].isdigit() and 0 < percent <= 1:

@@ -69,3 +69,13 @@ def test_rows_between_two_stray_quotes_are_rejected(tmp_path):
     text = 'name,案号,执行法院\n澄川贸易,执1号,"甲法院\n北岸商行,执2号,乙法院"\n'
     (reason,) = read_values(write_text(tmp_path, text), dimension="enforcements")
     assert "stray quote" in reason
+
+
+def test_an_unknown_currency_in_a_title_rejects_the_amount(tmp_path):
+    (reason,) = read_values(write_text(tmp_path, "单位：万卢布\nname,注册资本\n澄川贸易,20"))
+    assert "unknown currency" in reason
+
+
+def test_a_negative_capital_is_rejected(tmp_path):
+    (reason,) = read_values(write_text(tmp_path, "name,注册资本\n澄川贸易,-20万"))
+    assert "negative capital" in reason
