@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { LearningScreen } from '../features/learning/screens/LearningScreen';
+import { useUnreadCount } from '../features/monitoring';
 import { MonitoringScreen } from '../features/monitoring/screens/MonitoringScreen';
 import { ReportsScreen } from '../features/reports/screens/ReportsScreen';
 import { HomeStack } from './HomeStack';
@@ -25,6 +26,7 @@ const TABS = [
 
 export function MainTabs() {
   const { t } = useTranslation('navigation');
+  const badgeCounts = { Monitoring: useUnreadCount() };
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -35,7 +37,11 @@ export function MainTabs() {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(`tabs.${name}`), tabBarIcon: icon }}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarIcon: icon,
+            tabBarBadge: badgeCounts[name],
+          }}
         />
       ))}
     </Tab.Navigator>

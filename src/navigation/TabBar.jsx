@@ -1,13 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Touchable } from '../components';
+import { UnreadBadge } from '../features/monitoring';
 import { useStyles, useTheme } from '../theme';
 import { createStyles } from './TabBar.styles';
 
 // Five labels share the width, so they scale less than the system setting.
 const MAX_LABEL_SCALE = 1.3;
 
-function TabBarItem({ title, icon: Icon, isSelected, onPress }) {
+function TabBarItem({ title, icon: Icon, badgeCount, isSelected, onPress }) {
+  const { t } = useTranslation('monitoring');
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const color = isSelected ? 'textBrand' : 'textSecondary';
@@ -15,7 +18,11 @@ function TabBarItem({ title, icon: Icon, isSelected, onPress }) {
   return (
     <Touchable
       role="tab"
-      aria-label={title}
+      aria-label={
+        badgeCount > 0
+          ? t('withUnread', { name: title, total: badgeCount })
+          : title
+      }
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.item}
@@ -36,6 +43,7 @@ function TabBarItem({ title, icon: Icon, isSelected, onPress }) {
       >
         {title}
       </AppText>
+      <UnreadBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -66,6 +74,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           key={route.key}
           title={descriptors[route.key].options.title}
           icon={descriptors[route.key].options.tabBarIcon}
+          badgeCount={descriptors[route.key].options.tabBarBadge}
           isSelected={index === state.index}
           onPress={() => selectTab(route, index === state.index)}
         />

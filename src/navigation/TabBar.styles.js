@@ -17,5 +17,6 @@ export const createStyles = ({ colors, radii, sizes, spacing }) => ({
     borderRadius: 15,
     overflow: 'hidden',
   },
+  badge: { top: -4, left: '54%', right: 'auto' },
   selectedPill: { backgroundColor: colors.brandSubtle },
 });

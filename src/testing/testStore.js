@@ -5,6 +5,7 @@ import { connectivityChanged } from '../store/slices/connectivitySlice';
 import { languageSelected } from '../store/slices/preferencesSlice';
 import { createFakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
+import { createMonitoringRoutes } from './monitoringFixtures';
 
 export const TEST_USER = {
   id: 'user-1',
@@ -38,6 +39,7 @@ export async function createTestStore({
   const server = createFakeServer({
     'GET /me': user,
     'PATCH /me': ({ body }) => ({ ...user, ...body }),
+    ...createMonitoringRoutes(),
     ...routes,
   });
   server.isReachable = isOnline;

@@ -40,14 +40,14 @@ test.each([
   await renderApp();
   await pressTab(tabName);
 
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('opens Search from the empty watch list', async () => {
   await renderApp();
   await pressTab('Monitoring');
   await userEvent.press(
-    screen.getByRole('button', { name: 'Search companies' }),
+    await screen.findByRole('button', { name: 'Search companies' }),
   );
 
   expect(await screen.findByPlaceholderText(/credit code/)).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { ProfileView } from '../components/profile/ProfileView';
 import { useCompanyProfile } from '../hooks/useCompanyProfile';
 
 export function CompanyProfileScreen({ navigation, route }) {
-  const { creditCode, tab, dimension } = route.params;
+  const { creditCode, tab, dimension, itemId } = route.params;
   const { profile, dimensions, cachedAt, error, refetch } =
     useCompanyProfile(creditCode);
   useRecordCompanyView(profile);
@@ -20,11 +20,11 @@ export function CompanyProfileScreen({ navigation, route }) {
   }
   return (
     <ProfileView
-      key={[creditCode, tab, dimension].join('/')}
+      key={[creditCode, tab, dimension, itemId].join('/')}
       profile={profile}
       dimensions={dimensions}
       cachedAt={cachedAt}
-      initial={{ tab, dimension }}
+      initial={{ tab, dimension, itemId }}
       onRefresh={refetch}
       onBack={navigation.goBack}
     />

@@ -8,11 +8,13 @@ import {
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStyles } from '../../../theme';
+import { sortWatchesByUnread, useWatchList } from '../../monitoring';
 import { RecentSearches } from '../../search/components/RecentSearches';
 import { SearchGuide } from '../../search/components/SearchGuide';
 import { useRecentSearches } from '../../search/hooks/useRecentSearches';
 import { HomeHero } from '../components/HomeHero';
 import { RecentCompanies } from '../components/RecentCompanies';
+import { UnreadTiles } from '../components/UnreadTiles';
 import { useRecentCompanies } from '../hooks/useRecentCompanies';
 import { createStyles } from './HomeScreen.styles';
 
@@ -22,6 +24,11 @@ export function HomeScreen({ navigation }) {
   const isOnline = useIsOnline();
   const { searches, clearSearches } = useRecentSearches();
   const { items: companies, clearItems: clearCompanies } = useRecentCompanies();
+  const watchList = useWatchList();
+  const watches = watchList.data?.items ?? [];
+  const unreadWatches = sortWatchesByUnread(watches).filter(
+    watch => watch.latestUnreadAlert,
+  );
 
   function renderSections() {
     if (!searches || !companies) {
@@ -68,9 +75,15 @@ export function HomeScreen({ navigation }) {
     >
       {!isOnline && (
         <OfflineBanner
+          asOf={unreadWatches.length > 0 ? watchList.cachedAt : null}
           message={t('search:offline.message')}
           style={styles.banner}
         />
+      )}
+      {unreadWatches.length > 0 && (
+        <Entrance>
+          <UnreadTiles watches={unreadWatches} watchCount={watches.length} />
+        </Entrance>
       )}
       {renderSections()}
     </Screen>

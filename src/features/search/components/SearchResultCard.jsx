@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
+import { MonitoredTag } from '../../monitoring';
 import { summarizeRisk } from '../riskSummary';
 import { HighlightedText } from './HighlightedText';
 import { RiskLine } from './RiskLine';
@@ -59,6 +60,7 @@ export function SearchResultCard({ company, descriptions, onPress }) {
             {ELEVATED_LEVELS.includes(company.riskLevel) && (
               <RiskLevelTag level={company.riskLevel} />
             )}
+            <MonitoredTag creditCode={company.creditCode} />
           </View>
         </View>
       </View>

@@ -12,7 +12,8 @@ import { DimensionPreview } from './DimensionPreview';
 /**
  * Adjacent collapsed dimensions of one group share a card. The rows stay
  * siblings, so a toggle keeps its accessibility focus when the cards regroup.
- * `targetRef` is attached to the row of `targetKey`.
+ * `targetRef` is attached to the row of `targetKey`. `targetRecord` is the
+ * `{dimension, itemId}` of a record to highlight.
  */
 export function DimensionList({
   company,
@@ -22,6 +23,7 @@ export function DimensionList({
   onToggle,
   targetKey,
   targetRef,
+  targetRecord,
 }) {
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
@@ -67,6 +69,11 @@ export function DimensionList({
                 company={company}
                 dimension={dimension}
                 cachedAt={cachedAt}
+                targetItemId={
+                  dimension.key === targetRecord?.dimension
+                    ? targetRecord.itemId
+                    : null
+                }
               />
             )}
           </View>

@@ -8,25 +8,41 @@ import { CoverageNote } from '../records/CoverageNote';
 import { LinkRow } from '../records/LinkRow';
 import { RecordPreview } from '../records/RecordPreview';
 import { createStyles } from './DimensionPreview.styles';
+import { TargetRecord } from './TargetRecord';
 
 /** The body of an expanded dimension: its first records and their sources. */
-export function DimensionPreview({ company, dimension, cachedAt }) {
+export function DimensionPreview({
+  company,
+  dimension,
+  cachedAt,
+  targetItemId,
+}) {
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
   const { openRecordList } = useCompanyNavigation(company);
   const { count, coverage, records, tab } = dimension;
   return (
     <View style={styles.preview}>
-      {records.map(record => (
-        <RecordPreview
-          key={record.itemId}
+      {targetItemId && (
+        <TargetRecord
           company={company}
           dimension={dimension}
-          record={record}
+          itemId={targetItemId}
           cachedAt={cachedAt}
-          showAllFields={tab === 'basic' && count === 1}
         />
-      ))}
+      )}
+      {records
+        .filter(({ itemId }) => itemId !== targetItemId)
+        .map(record => (
+          <RecordPreview
+            key={record.itemId}
+            company={company}
+            dimension={dimension}
+            record={record}
+            cachedAt={cachedAt}
+            showAllFields={tab === 'basic' && count === 1}
+          />
+        ))}
       <CoverageNote
         coverage={coverage}
         count={count}

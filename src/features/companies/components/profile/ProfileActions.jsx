@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomActionBar, Button } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { MonitorButton } from '../../../monitoring';
 
 export function ProfileActions({ creditCode, isCached }) {
   const { t } = useTranslation('companies');
@@ -13,6 +14,7 @@ export function ProfileActions({ creditCode, isCached }) {
     : 'profile.generateOffline';
   return (
     <BottomActionBar note={isCached ? t(noteKey) : undefined}>
+      <MonitorButton creditCode={creditCode} />
       <Button
         label={t('profile.generateReport')}
         icon={FilePlus}

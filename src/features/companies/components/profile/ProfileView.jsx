@@ -23,7 +23,7 @@ const STICKY_INDICES = [1];
 // Extends the backdrop under the top bar and the pull-to-refresh gap.
 const BACKDROP_EXTRA_HEIGHT = 320;
 
-/** A loaded profile. `initial` is the `{tab, dimension}` at which it opens. */
+/** A loaded profile. `initial` is the `{tab, dimension, itemId}` to open at. */
 export function ProfileView({
   profile,
   dimensions,
@@ -126,6 +126,7 @@ export function ProfileView({
             onToggle={tabs.toggleDimension}
             targetKey={tabs.scrollRequest?.dimensionKey}
             targetRef={targetRef}
+            targetRecord={initial}
           />
         </View>
       </ScrollView>

@@ -1,0 +1,62 @@
+import { createElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Card, CompanyTile, Divider } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { useFormatters } from '../../../utils';
+import { getDimensionIcon } from '../../companies/dimensionIcons';
+import { getAlertTone } from '../../monitoring';
+import { createStyles } from './UnreadTile.styles';
+
+export function UnreadTile({ watch, onPress }) {
+  const { t } = useTranslation('home');
+  const styles = useStyles(createStyles);
+  const { tones } = useTheme();
+  const { formatRelativeDateTime, getLabel } = useFormatters();
+  const { company, companyCode, latestUnreadAlert: alert, unread } = watch;
+  const tone = getAlertTone(alert);
+  const icon = getDimensionIcon({
+    key: alert.dimension,
+    tab: alert.target.tab,
+  });
+
+  return (
+    <Card padded={false} onPress={onPress} style={styles.tile}>
+      <View style={styles.identity}>
+        <CompanyTile name={company.name} creditCode={companyCode} size={36} />
+        <AppText
+          variant="label"
+          weight="semibold"
+          numberOfLines={3}
+          style={styles.text}
+        >
+          {company.name}
+        </AppText>
+      </View>
+      <View style={styles.change}>
+        {createElement(icon, { size: 14, color: tones[tone].text })}
+        <AppText
+          variant="caption"
+          weight="medium"
+          tone={tone}
+          numberOfLines={2}
+          style={styles.text}
+        >
+          {getLabel(alert.dimensionLabel)}
+        </AppText>
+      </View>
+      <Divider />
+      <View style={styles.footer}>
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
+          {formatRelativeDateTime(alert.occurredAt)}
+        </AppText>
+        <View style={styles.badge}>
+          <AppText variant="tag" color="badgeText">
+            {t('unread.count', { total: unread })}
+          </AppText>
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+export const createStyles = ({ colors, radii, spacing }) => ({
+  tile: { flexGrow: 1, flexBasis: '45%', gap: spacing.sm, padding: 10 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+  change: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  badge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.badgeFill,
+  },
+});

@@ -1,0 +1,12 @@
+export const createStyles = ({ colors, radii, spacing }) => ({
+  strip: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  item: { minWidth: 62, alignItems: 'center', gap: 2, paddingTop: spacing.xs },
+  ring: {
+    padding: 2,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selectedRing: { borderColor: colors.actionFill },
+  badge: { top: -5, right: -6 },
+});

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 6 },
+});

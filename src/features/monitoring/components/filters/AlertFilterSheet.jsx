@@ -1,0 +1,124 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, ListGroup, ListRow, Sheet } from '../../../../components';
+import { useStyles } from '../../../../theme';
+import { SEVERITIES } from '../../alerts';
+import { countCriteria, toggleValue } from '../../filters';
+import { createStyles } from './AlertFilterSheet.styles';
+import { DimensionOptions } from './DimensionOptions';
+import { OptionChips } from './OptionChips';
+
+/** Applies each choice at once through `onUpdate(criteria)`. */
+export function AlertFilterSheet({
+  visible,
+  filter,
+  watches,
+  companyName,
+  onUpdate,
+  onClear,
+  onClose,
+}) {
+  const { t } = useTranslation('monitoring');
+  const styles = useStyles(createStyles);
+  const [page, setPage] = useState('overview');
+  const { dimensions, severities, companyCode } = filter;
+
+  function closeSheet() {
+    setPage('overview');
+    onClose();
+  }
+
+  function selectCompany(code) {
+    onUpdate({ companyCode: code });
+    setPage('overview');
+  }
+
+  return (
+    <Sheet visible={visible} title={t(`filters.${page}`)} onClose={closeSheet}>
+      {page === 'overview' && (
+        <>
+          <ListGroup>
+            <ListRow
+              icon={Layers}
+              tone="info"
+              title={t('filters.dimension')}
+              value={
+                dimensions.length > 0
+                  ? t('filters.selected', { total: dimensions.length })
+                  : t('filters.any')
+              }
+              onPress={() => setPage('dimension')}
+            />
+            <ListRow
+              icon={Building2}
+              tone="info"
+              title={t('filters.company')}
+              value={companyName ?? t('filters.any')}
+              onPress={() => setPage('company')}
+            />
+          </ListGroup>
+          <OptionChips
+            title={t('filters.severity')}
+            options={SEVERITIES.map(value => ({
+              value,
+              label: t(`severities.${value}`),
+            }))}
+            selectedValues={severities}
+            onPress={value =>
+              onUpdate({ severities: toggleValue(severities, value) })
+            }
+          />
+        </>
+      )}
+      {page === 'dimension' && (
+        <DimensionOptions
+          selectedKeys={dimensions}
+          onToggle={key =>
+            onUpdate({ dimensions: toggleValue(dimensions, key) })
+          }
+        />
+      )}
+      {page === 'company' && (
+        <OptionChips
+          role="radio"
+          options={[
+            { value: undefined, label: t('filters.any') },
+            ...watches.map(watch => ({
+              value: watch.companyCode,
+              label: watch.company.name,
+            })),
+          ]}
+          selectedValues={[companyCode]}
+          onPress={selectCompany}
+        />
+      )}
+      <View style={styles.actions}>
+        {page === 'overview' ? (
+          <Button
+            variant="secondary"
+            label={t('filters.reset')}
+            disabled={countCriteria(filter) === 0}
+            onPress={onClear}
+            style={styles.secondaryAction}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('common:actions.back')}
+            onPress={() => setPage('overview')}
+            style={styles.secondaryAction}
+          />
+        )}
+        <Button
+          label={t('filters.done')}
+          onPress={closeSheet}
+          style={styles.mainAction}
+        />
+      </View>
+    </Sheet>
+  );
+}

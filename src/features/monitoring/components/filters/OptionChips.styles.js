@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
