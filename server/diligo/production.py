@@ -10,7 +10,8 @@ import threading
 import uvicorn
 from fastapi import FastAPI
 
-from diligo.adapters.clock import SystemClock
+from diligo.adapters.clock import Clock, SystemClock
+from diligo.adapters.gorush import GorushPushSender
 from diligo.adapters.sms_gateway import HttpSmsSender
 from diligo.adapters.smtp import SmtpMailSender
 from diligo.adapters.storage import DirectoryStorage
@@ -20,6 +21,8 @@ from diligo.context import Adapters, Context
 from diligo.database import create_database_engine
 from diligo.lifecycle import run_process_resources
 from diligo.logs import configure_logging
+from diligo.notifications.devices import DatabaseDeviceStore
+from diligo.notifications.sockets import MAX_MESSAGE_BYTES
 from diligo.settings import Settings
 from diligo.worker import run_scheduler
 
@@ -32,11 +35,22 @@ def create_production_adapters(settings: Settings) -> Adapters:
         secret = settings.sms_gateway_token
         token = secret.get_secret_value() if secret else None
         sms = HttpSmsSender(str(settings.sms_gateway_url), token, settings.sms_timeout_seconds)
+    clock = SystemClock()
     return Adapters(
-        clock=SystemClock(),
+        clock=clock,
         mail=SmtpMailSender(settings),
         storage=DirectoryStorage(settings.storage_directory),
         sms=sms,
+        push=create_push_sender(settings, clock),
+    )
+
+
+def create_push_sender(settings: Settings, clock: Clock) -> GorushPushSender | None:
+    if settings.gorush_url is None:
+        return None
+    device_store = DatabaseDeviceStore(create_database_engine(settings), clock)
+    return GorushPushSender(
+        str(settings.gorush_url), settings.apns_topic, settings.gorush_timeout_seconds, device_store
     )
 
 
@@ -85,6 +99,7 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         access_log=False,
         log_config=None,
         server_header=False,
+        ws_max_size=MAX_MESSAGE_BYTES,
     )
 
 

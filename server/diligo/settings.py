@@ -59,6 +59,10 @@ class Settings(RefreshSettings):
     sms_gateway_token: SecretStr | None = None
     sms_timeout_seconds: float = Field(default=5, gt=0)
 
+    gorush_url: HttpUrl | None = None
+    gorush_timeout_seconds: float = Field(default=15, gt=0, le=30)
+    apns_topic: str = "com.diligo.app"
+
     daily_codes_per_identifier: int = Field(default=10, ge=1)
     daily_codes_per_client: int = Field(default=1000, ge=1)
 

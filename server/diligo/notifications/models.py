@@ -1,6 +1,5 @@
 """Push tokens, the push outbox and the counters that WebSockets watch."""
 
-from datetime import datetime
 from enum import StrEnum
 
 import sqlalchemy as sa
@@ -55,7 +54,6 @@ class PendingPush(LeasedJob, table=True):
     )
     text: str = Field(sa_type=sa.Text)
     data_json: str = Field(sa_type=sa.Text)
-    created_at: datetime
     failure_count: int = 0
     # The space-separated ids of the devices that an earlier attempt has settled.
     settled_device_ids: str = Field(default="", sa_type=sa.Text)

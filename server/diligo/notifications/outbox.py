@@ -32,7 +32,6 @@ def enqueue_pushes(session: Session, messages: Iterable[PushMessage], now: datet
             "user_id": message.user_id,
             "text": _truncate_text(message.text),
             "data_json": json.dumps(dict(message.data)),
-            "created_at": now,
             "claimable_at": now,
             "expired_lease_count": 0,
             "failure_count": 0,

@@ -1,4 +1,4 @@
-"""A report's second step: the push that announces a slow report, and the e-mail."""
+"""A report's second step: the e-mail."""
 
 import logging
 from datetime import timedelta
@@ -6,9 +6,9 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement
 
 from diligo.adapters.mail import Attachment, Mail, MailError
-from diligo.adapters.push import PushError
 from diligo.context import Context
-from diligo.jobs import claim_job, lock_leased_job, log_job_error
+from diligo.jobs import claim_job, log_job_error
+from diligo.reports.announcements import announce_change, lock_claimed_report
 from diligo.reports.content.translations import Translator
 from diligo.reports.generation import IS_UNFINISHED
 from diligo.reports.models import Report
@@ -33,38 +33,24 @@ def deliver_next_report(context: Context, *conditions: ColumnElement[bool]) -> b
         return False
 
     is_mail_sent = False
-    if not claimed_report.has_exhausted_leases:
-        if claimed_report.is_push_pending:
-            _send_push(context, claimed_report)
-        if _is_mail_due(claimed_report):
-            is_mail_sent = _send_mail(context, claimed_report)
+    if not claimed_report.has_exhausted_leases and _is_mail_due(claimed_report):
+        is_mail_sent = _send_mail(context, claimed_report)
 
     with context.open_session() as session:
-        if report := lock_leased_job(session, claimed_report):
+        if report := lock_claimed_report(session, claimed_report):
             if is_mail_sent:
                 report.state = ReportState.EMAILED
                 report.mail_state = MailState.SENT
             elif _is_mail_due(report):
                 report.mail_state = MailState.FAILED
-            report.is_push_pending = False
             report.finish_work()
+            announce_change(session, report)
             session.commit()
     return True
 
 
 def _is_mail_due(report: Report) -> bool:
     return report.state == ReportState.READY and report.mail_state == MailState.PENDING
-
-
-def _send_push(context: Context, report: Report) -> None:
-    if context.adapters.push is None:
-        return
-    key = "push.failed" if report.state == ReportState.FAILED else "push.ready"
-    text = Translator(report.language).get_text(key, company=report.company_name)
-    try:
-        context.adapters.push.send(report.user_id, text, {"type": "report", "reportId": report.id})
-    except PushError as error:
-        logger.warning("The push for report %s was not sent: %s", report.id, error)
 
 
 def _send_mail(context: Context, report: Report) -> bool:

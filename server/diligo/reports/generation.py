@@ -1,13 +1,14 @@
 """A report's first step: take the snapshot, render it and store the file."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, select
 
 from diligo.context import Context
-from diligo.jobs import MAX_EXPIRED_LEASE_COUNT, claim_job, lock_leased_job, log_job_error
+from diligo.jobs import MAX_EXPIRED_LEASE_COUNT, claim_job, log_job_error
 from diligo.reports.analysis.comparison import Baseline
+from diligo.reports.announcements import announce_result, lock_claimed_report
 from diligo.reports.models import Report, StoredBaseline, StoredSnapshot
 from diligo.reports.rendering import render_report_pdf
 from diligo.reports.schemas import ReportSnapshot, ReportState
@@ -15,8 +16,6 @@ from diligo.reports.snapshot import build_baseline, build_snapshot
 
 FILE_KEY_PREFIX = "reports"
 LEASE_DURATION = timedelta(seconds=30)
-# After this long, the app tells the user to expect a notification.
-PUSH_THRESHOLD = timedelta(seconds=30)
 
 IS_UNFINISHED = col(Report.state).in_([ReportState.QUEUED, ReportState.GENERATING])
 
@@ -86,7 +85,7 @@ def _record_success(
 ) -> bool:
     """Return False if the report was deleted or claimed by another process."""
     with context.open_session() as session:
-        report = lock_leased_job(session, claimed_report)
+        report = lock_claimed_report(session, claimed_report)
         if report is None:
             return False
         now = context.adapters.clock.get_time()
@@ -96,22 +95,19 @@ def _record_success(
         report.risk_level = snapshot.risk.level
         report.file_key = file_key
         report.ready_at = now
-        _schedule_delivery(report, now)
+        report.schedule_work(now)
         session.add(StoredSnapshot(report_id=report.id, content=snapshot_json))
         session.add(StoredBaseline(report_id=report.id, content=baseline.model_dump_json()))
+        announce_result(session, report, now)
         session.commit()
     return True
 
 
 def _record_failure(context: Context, claimed_report: Report, error: str) -> None:
     with context.open_session() as session:
-        if report := lock_leased_job(session, claimed_report):
+        if report := lock_claimed_report(session, claimed_report):
             report.state = ReportState.FAILED
             report.error = error
-            _schedule_delivery(report, context.adapters.clock.get_time())
+            report.finish_work()
+            announce_result(session, report, context.adapters.clock.get_time())
             session.commit()
-
-
-def _schedule_delivery(report: Report, now: datetime) -> None:
-    report.is_push_pending = now - report.queued_at >= PUSH_THRESHOLD
-    report.schedule_work(now)

@@ -31,7 +31,6 @@ class Report(LeasedJob, IdempotentResource, table=True):
     state: ReportState = Field(sa_type=create_enum_type(ReportState))
     mail_state: MailState = Field(sa_type=create_enum_type(MailState))
     email_to: str = Field(max_length=254)
-    is_push_pending: bool = False
     risk_score: int | None = None
     risk_level: RiskLevel | None = Field(default=None, sa_type=create_ascii_type(16))
     file_key: str | None = Field(default=None, sa_type=create_ascii_type(100), index=True)

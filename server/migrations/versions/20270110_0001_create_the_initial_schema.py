@@ -14,7 +14,8 @@ def upgrade() -> None:
         "alert_events",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("change_id", sa.BigInteger(), nullable=True),
-        sa.Column("run_id", sa.Integer(), nullable=True),
+        sa.Column("first_report_id", sa.BigInteger(), nullable=False),
+        sa.Column("run_id", sa.Integer(), nullable=False),
         sa.Column("company_id", sa.Integer(), nullable=False),
         sa.Column(
             "dimension",
@@ -170,7 +171,6 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("company_id", sa.Integer(), nullable=False),
         sa.Column("run_id", sa.Integer(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
@@ -838,7 +838,6 @@ def upgrade() -> None:
         ),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("data_json", sa.Text(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("settled_device_ids", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -950,7 +949,6 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("email_to", sqlmodel.sql.sqltypes.AutoString(length=254), nullable=False),
-        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
         sa.Column("risk_score", sa.Integer(), nullable=True),
         sa.Column(
             "risk_level",

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 import pytest
 
+from diligo.notifications.delivery import deliver_pending_pushes
 from diligo.reports import delivery, generation
 from diligo.reports.jobs import (
     delete_unreferenced_report_files,
@@ -16,6 +17,7 @@ from diligo.reports.jobs import (
 def run_worker_jobs(context):
     generate_pending_reports(context)
     deliver_pending_reports(context)
+    deliver_pending_pushes(context)
 
 
 @pytest.fixture
