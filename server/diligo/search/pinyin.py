@@ -79,9 +79,13 @@ def find_spelled_text(text: str, name: str) -> str:
     for is_initials in (False, True):
         syllables = get_initials(get_syllables(name)) if is_initials else get_syllables(name)
         variants = sorted(insert_region_suffixes(text, is_initials=is_initials))
-        core_start = len(name) - len(get_core_name(name))
-        readings = [text, *dict(replace_other_readings(text, is_initials=is_initials))]
-        candidates = [*product(readings, (core_start, 0)), *((item[0], 0) for item in variants)]
+        starts = (len(name) - len(get_core_name(name)), 0)
+        other_readings = replace_other_readings(text, is_initials=is_initials)
+        candidates = [
+            *product([text], starts),
+            *((variant, 0) for variant, _ in variants),
+            *product((reading for reading, item in other_readings if item in name), starts),
+        ]
         for prefix, start in candidates:
             for end in range(start + 1, len(name) + 1):
                 if "".join(syllables[start:end]).startswith(prefix):
