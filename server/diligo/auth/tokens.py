@@ -20,7 +20,7 @@ def issue_token(session: Session, context: Context, user_id: str) -> str:
     row = AccessToken(user_id=user_id, expires_at=expires_at)
     session.add(row)
     claims = {"jti": row.id, "sub": user_id, "aud": AUDIENCE, "exp": expires_at}
-    return jwt.encode(claims, context.settings.token_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _load_key(context), ALGORITHM)
 
 
 def decode_token_id(context: Context, token: str) -> str:
@@ -28,7 +28,7 @@ def decode_token_id(context: Context, token: str) -> str:
     try:
         claims = jwt.decode(
             token,
-            context.settings.token_secret.get_secret_value(),
+            _load_key(context),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             # get_token_user checks the expiry, against the clock adapter.
@@ -58,3 +58,7 @@ def revoke_token(session: Session, token_id: str) -> None:
 def revoke_user_tokens(session: Session, user_id: str) -> int:
     """Revoke all tokens of a user and return their number."""
     return session.exec(delete(AccessToken).where(col(AccessToken.user_id) == user_id)).rowcount
+
+
+def _load_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.token_secret.get_secret_value(), ALGORITHM)
