@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo';
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import App from '../src/App';
@@ -16,6 +16,8 @@ const services = {
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
   }),
   ...(Platform.OS === 'web' && browserServices),
+  // Expo Go has no remote notifications.
+  ...(isRunningInExpoGo() && { push: fakePush }),
   billing: fakeBilling,
 };
 

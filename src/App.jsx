@@ -11,7 +11,7 @@ SplashScreen.preventAutoHideAsync();
 
 /**
  * The root component. `services` holds `apiUrl`, `billing`, `crashReporting`,
- * `files`, `push` and an optional axios `httpAdapter`.
+ * `createWebSocket`, `files`, `push` and an optional axios `httpAdapter`.
  */
 export default function App({ services }) {
   const [store, setStore] = useState(null);

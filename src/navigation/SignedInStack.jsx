@@ -7,6 +7,11 @@ import { DimensionRecordsScreen } from '../features/companies/screens/DimensionR
 import { RecordDetailScreen } from '../features/companies/screens/RecordDetailScreen';
 import { FindConnectionScreen } from '../features/connections/screens/FindConnectionScreen';
 import { PersonScreen } from '../features/connections/screens/PersonScreen';
+import {
+  useEventStream,
+  usePushNavigation,
+  usePushRegistration,
+} from '../features/notifications';
 import { OwnershipGraphScreen } from '../features/ownership/screens/OwnershipGraphScreen';
 import { ReportBuilderScreen } from '../features/reports/screens/ReportBuilderScreen';
 import { ReportDetailScreen } from '../features/reports/screens/ReportDetailScreen';
@@ -20,6 +25,9 @@ const Stack = createNativeStackNavigator();
 /** Holds the tabs and the screens that cover the tab bar. */
 export function SignedInStack() {
   useAccountSync();
+  useEventStream();
+  usePushNavigation();
+  usePushRegistration();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

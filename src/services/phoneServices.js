@@ -12,6 +12,7 @@ export function createPhoneServices({ apiUrl, sentryDsn }) {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     billing,
     crashReporting: startCrashReporting(sentryDsn),
+    createWebSocket: url => new WebSocket(url),
     files,
     push,
   };

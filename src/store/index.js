@@ -10,6 +10,7 @@ import { createHttpClient } from '../api/httpClient';
 import { addPersistenceListeners, loadPersistedState } from './persistence';
 import { connectivitySlice } from './slices/connectivitySlice';
 import { languageSelected, preferencesSlice } from './slices/preferencesSlice';
+import { pushSlice } from './slices/pushSlice';
 import {
   sessionEnded,
   sessionExpired,
@@ -21,6 +22,7 @@ const reducer = combineSlices(
   api,
   connectivitySlice,
   preferencesSlice,
+  pushSlice,
   sessionSlice,
 );
 

@@ -27,5 +27,7 @@ export const endSession =
   () =>
   async (dispatch, getState, { services }) => {
     dispatch(sessionEnded());
+    // Also stops pushes when the request that revokes the session has failed.
+    services.push.unregister();
     await clearUserData(services);
   };

@@ -1,5 +1,5 @@
 /** Creates the `services` prop of `App`, with a Jest mock for each function. */
-export function createFakeServices(httpAdapter) {
+export function createFakeServices(httpAdapter, push) {
   const savedFileIds = new Set();
   return {
     apiUrl: 'https://api.example.test',
@@ -10,6 +10,7 @@ export function createFakeServices(httpAdapter) {
       reportError: jest.fn(),
       reportApiFailure: jest.fn(),
     },
+    createWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     files: {
       exists: jest.fn(async ({ id }) => savedFileIds.has(id)),
       save: jest.fn(async ({ id }) => savedFileIds.add(id)),
@@ -18,6 +19,12 @@ export function createFakeServices(httpAdapter) {
       remove: jest.fn(async id => savedFileIds.delete(id)),
       clear: jest.fn(async () => savedFileIds.clear()),
     },
-    push: { register: jest.fn(async () => ({ status: 'unavailable' })) },
+    push: {
+      register: jest.fn(async () => ({ status: 'undetermined' })),
+      unregister: jest.fn(async () => {}),
+      subscribeToToken: jest.fn(() => () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+      ...push,
+    },
   };
 }

@@ -29,12 +29,14 @@ afterEach(() => {
 /**
  * Creates the app's store on a fake server with `routes`. A null `user` keeps
  * the stored session, which is signed out at the start of each test.
+ * `push` overrides functions of the push service.
  */
 export async function createTestStore({
   routes,
   user = TEST_USER,
   isOnline = true,
   language = 'en',
+  push,
 } = {}) {
   const server = createFakeServer({
     'GET /me': user,
@@ -43,7 +45,7 @@ export async function createTestStore({
     ...routes,
   });
   server.isReachable = isOnline;
-  const services = createFakeServices(server.adapter);
+  const services = createFakeServices(server.adapter, push);
 
   const store = await createStore(services);
   stores.push(store);

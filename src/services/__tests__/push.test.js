@@ -1,11 +1,24 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { push } from '../push';
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+});
 
 test('returns the device token when permission is granted', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
@@ -16,13 +29,15 @@ test('returns the device token when permission is granted', async () => {
 
   expect(await push.register()).toEqual({
     status: 'granted',
-    platform: 'ios',
-    token: 'device-token',
+    device: { provider: 'apns', token: 'device-token' },
   });
 });
 
 test('returns denied when permission is refused', async () => {
-  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
+  Notifications.requestPermissionsAsync.mockResolvedValue({
+    granted: false,
+    canAskAgain: true,
+  });
 
   expect(await push.register()).toEqual({ status: 'denied' });
 });
@@ -34,4 +49,44 @@ test('returns unavailable without a push service', async () => {
   );
 
   expect(await push.register()).toEqual({ status: 'unavailable' });
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])(
+  'reads canAskAgain %s as %s without a prompt',
+  async (canAskAgain, status) => {
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      granted: false,
+      canAskAgain,
+    });
+
+    expect(await push.register({ shouldPrompt: false })).toEqual({ status });
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  },
+);
+
+test('creates the Android channel before the prompt', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await push.register();
+
+  const getCallOrder = name => Notifications[name].mock.invocationCallOrder[0];
+  expect(getCallOrder('setNotificationChannelAsync')).toBeLessThan(
+    getCallOrder('requestPermissionsAsync'),
+  );
+});
+
+test('consumes the tap that started the app', () => {
+  const data = { type: 'report', reportId: '1' };
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { content: { data } } },
+  });
+  const onTap = jest.fn();
+
+  push.subscribeToTaps(onTap);
+
+  expect(onTap.mock.calls).toEqual([[data]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

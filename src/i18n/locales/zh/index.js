@@ -7,6 +7,7 @@ export { default as home } from './home.json';
 export { default as learning } from './learning.json';
 export { default as monitoring } from './monitoring.json';
 export { default as navigation } from './navigation.json';
+export { default as notifications } from './notifications.json';
 export { default as ownership } from './ownership.json';
 export { default as reports } from './reports.json';
 export { default as search } from './search.json';

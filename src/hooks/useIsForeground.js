@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(onChange) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+const isForeground = () => AppState.currentState !== 'background';
+
+export function useIsForeground() {
+  return useSyncExternalStore(subscribeToAppState, isForeground);
+}
