@@ -79,5 +79,5 @@ class EventPoller:
                     if token_id not in counters_by_token:
                         counters_by_token[token_id] = dict.fromkeys(EventTopic, 0)
                     if topic is not None:
-                        counters_by_token[token_id][topic] = event_count
+                        counters_by_token[token_id][EventTopic(topic)] = event_count
         return counters_by_token

@@ -72,9 +72,9 @@ test('creates the Android channel before the prompt', async () => {
 
   await push.register();
 
-  const getCallOrder = name => Notifications[name].mock.invocationCallOrder[0];
-  expect(getCallOrder('setNotificationChannelAsync')).toBeLessThan(
-    getCallOrder('requestPermissionsAsync'),
+  const getCallOrder = ({ mock }) => mock.invocationCallOrder[0];
+  expect(getCallOrder(Notifications.setNotificationChannelAsync)).toBeLessThan(
+    getCallOrder(Notifications.requestPermissionsAsync),
   );
 });
 
