@@ -20,7 +20,7 @@ def main() -> None:
     drop_database(database_url)
     with TemporaryDirectory() as storage_directory:
         os.environ.update(DATABASE_URL=database_url, STORAGE_DIRECTORY=storage_directory)
-        run_dev_server()
+        run_dev_server(has_demo_account=False)
 
 
 if __name__ == "__main__":

@@ -7,13 +7,14 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from dev.app import allow_preview_origins, create_dev_app
+from dev.demo_account import create_demo_account
 from dev.settings import TEST_LOGIN, DevSettings
 from diligo.command_errors import CommandError
 from diligo.database import create_database, migrate_database
 from diligo.logs import configure_logging
 
 
-def run_dev_server() -> None:
+def run_dev_server(*, has_demo_account: bool = True) -> None:
     settings = DevSettings()
     configure_logging()
     _create_dev_database(settings.database_url)
@@ -21,6 +22,8 @@ def run_dev_server() -> None:
     app = create_dev_app(settings)
     migrate_database(app.state.context.engine)
     print("Importing the fictional companies...", flush=True)
+    if has_demo_account:
+        create_demo_account(app.state.context, app.state.registry_source, app.state.fakes.clock)
     app.state.registry_source.refresh(app.state.context)
 
     print(

@@ -10,6 +10,8 @@ from dev.registry.source import InMemoryRegistrySource
 from diligo.context import Context
 from diligo.dependencies import ContextDep
 from diligo.errors import InvalidInputError, NotFoundError
+from diligo.monitoring.jobs import process_alerts
+from diligo.notifications.delivery import deliver_pending_pushes
 from diligo.registry.errors import ImportRefusedError
 
 router = APIRouter(prefix="/registry")
@@ -49,3 +51,5 @@ def _import_changes(source: InMemoryRegistrySource, context: Context) -> None:
         source.refresh(context)
     except (ValueError, ImportRefusedError) as error:
         raise InvalidInputError("invalid_rows", str(error)) from error
+    process_alerts(context)
+    deliver_pending_pushes(context)

@@ -28,6 +28,9 @@ class InMemoryRegistrySource:
         self._rows = {key: read_rows(path) for key, path in paths.items() if path.exists()}
         self._imported_on: dict[str, date] = {}
 
+    def get_rows(self, credit_code: str, dimension: str) -> list[Row]:
+        return [row for row in self._rows[dimension] if row["credit_code"] == credit_code]
+
     def set_rows(self, credit_code: str, dimension: str, rows: list[Row]) -> None:
         """Replace one company's rows in one dimension. The next refresh imports them."""
         other_rows = [row for row in self._rows[dimension] if row["credit_code"] != credit_code]

@@ -114,11 +114,11 @@ def _build_record(dimension: Dimension, row: RecordRow, links: dict[str, str]) -
         source=row.source_name,
         as_of=row.as_of,
         removed_at=row.removed_at,
-        removal_reason=_get_displayed_reason(origin, reason),
+        removal_reason=get_displayed_reason(origin, reason),
     )
 
 
-def _get_displayed_reason(
+def get_displayed_reason(
     origin: Dimension, reason: RemovalReason | None
 ) -> DisplayedRemovalReason | None:
     if reason == RemovalReason.REPLACED and origin.key == "top_shareholders":

@@ -21,12 +21,15 @@ class Controller(NamedTuple):
     key: str | None = None
     name: str | None = None
     is_suspected: bool = False
+    # The controller is an organization whose own controller is not known.
+    is_incomplete: bool = False
 
     def get_columns(self) -> TableRow:
         return {
             "controller_key": self.key,
             "controller_name": self.name,
             "is_controller_suspected": self.is_suspected,
+            "is_controller_incomplete": self.is_incomplete,
         }
 
 
@@ -44,4 +47,4 @@ def _convert_control(control: Control) -> Controller:
     # A person's node id depends on the chain, and a company's name can change.
     identity = node.id if node.kind == "company" else node.normalized_name
     key = blake2b(identity.encode(), digest_size=16).hexdigest()
-    return Controller(key, node.name, is_suspected=control.state != "determined")
+    return Controller(key, node.name, control.state == "suspected", control.is_incomplete)

@@ -17,6 +17,8 @@ from diligo.monitoring.schemas import (
     MarkAllReadRequest,
     UnreadCount,
 )
+from diligo.notifications.events import publish_event
+from diligo.notifications.models import EventTopic
 from diligo.schemas import Page
 
 
@@ -69,12 +71,14 @@ def mark_user_alert_read(session: Session, user_id: str, alert_id: int) -> None:
     statement = sa.update(Alert).filter_by(id=alert_id, user_id=user_id).values(is_read=True)
     if not session.connection().execute(statement).rowcount:
         raise NotFoundError("alert_not_found", "The user has no alert with this alertId")
+    publish_event(session, EventTopic.ALERTS, [user_id])
 
 
 def mark_filtered_alerts_read(session: Session, user_id: str, request: MarkAllReadRequest) -> None:
     conditions = _build_conditions(session, user_id, request.model_copy(update={"unread": True}))
     conditions.append(col(Alert.id) <= request.newest_alert_id)
     session.connection().execute(sa.update(Alert).where(*conditions).values(is_read=True))
+    publish_event(session, EventTopic.ALERTS, [user_id])
 
 
 def _build_conditions(

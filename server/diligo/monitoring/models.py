@@ -25,6 +25,7 @@ class Watch(Table, table=True):
     controller_key: str | None = Field(default=None, sa_type=create_ascii_type(32))
     controller_name: str | None = Field(default=None, max_length=MAX_NAME_LENGTH)
     is_controller_suspected: bool = False
+    is_controller_incomplete: bool = False
 
 
 class AlertEvent(Table, table=True):
@@ -35,7 +36,9 @@ class AlertEvent(Table, table=True):
     id: int = Field(default=None, primary_key=True, sa_type=sa.BigInteger)
     # None for a change of actual controller, which is not in the change log.
     change_id: int | None = Field(default=None, sa_type=sa.BigInteger, unique=True)
-    run_id: int | None = None
+    # The earlier change that reported the same fact, or 0. Its recipients get no second alert.
+    first_report_id: int = Field(default=0, sa_type=sa.BigInteger)
+    run_id: int
     company_id: int
     dimension: str = Field(sa_type=create_ascii_type(48))
     severity: Severity = Field(sa_type=create_ascii_type(8))
@@ -72,7 +75,6 @@ class ControllerCheck(Table, table=True):
     id: int = Field(default=None, primary_key=True, sa_type=sa.BigInteger)
     company_id: int
     run_id: int
-    created_at: datetime
 
 
 class MutedDimension(Table, table=True):

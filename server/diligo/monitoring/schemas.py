@@ -30,7 +30,7 @@ class ValueChange(ApiModel):
 
 
 class AlertTarget(ApiModel):
-    """Where the profile shows the record now. A removed record is on the History tab."""
+    """Where the profile shows the record: History for a removed one, if its kind is kept there."""
 
     tab: Tab
     dimension: str
@@ -48,7 +48,7 @@ class AlertContent(ApiModel):
     event_date: date | None = None
     # A newly collected historical record: event_date is over 180 days before occurred_at.
     is_historical: bool = False
-    changes: list[ValueChange] = []
+    changes: list[ValueChange] = Field(default=[])
     target: AlertTarget
     # The time at which the change reached the registry.
     occurred_at: datetime
@@ -62,8 +62,8 @@ class AlertPublic(AlertContent):
 
 
 class AlertFilter(ApiModel):
-    dimensions: list[DimensionKey] = []
-    severities: list[Severity] = []
+    dimensions: list[DimensionKey] = Field(default=[])
+    severities: list[Severity] = Field(default=[])
     company_code: str | None = None
     unread: bool = False
 

@@ -6,7 +6,7 @@ from datetime import datetime
 import sqlalchemy as sa
 from sqlmodel import Session, col, select
 
-from diligo.auth.models import User
+from diligo.auth.users import lock_user
 from diligo.bulk import insert_rows, match_ids
 from diligo.companies.models import Company
 from diligo.companies.schemas import CoverageState, RiskAssessment
@@ -28,7 +28,7 @@ def watch_companies(
 
     The caller commits, which releases the lock on the user's row.
     """
-    session.exec(select(User.id).where(User.id == user_id).with_for_update()).one()
+    lock_user(session, user_id)
     watched_ids = set(session.exec(select(Watch.company_id).where(Watch.user_id == user_id)))
     new_companies = {company.id: company for company in companies if company.id not in watched_ids}
     if not new_companies:

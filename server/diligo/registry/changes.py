@@ -65,7 +65,7 @@ def _compare_registration(
     after = record.row["payload"] | get_attributes(company)
     keys = [key for key in find_conflicts(before, after) if key not in UNLOGGED_KEYS]
     is_first_status = "registration_status" in after.keys() - before.keys()
-    if is_first_status and _is_adverse_status(after["registration_status"]):
+    if is_first_status and is_adverse_status(after["registration_status"]):
         keys.append("registration_status")
     return _select_values(before, after, keys)
 
@@ -77,5 +77,5 @@ def _select_values(before: Payload, after: Payload, keys: list[str]) -> Differen
     return ChangeKind.CHANGED, values_before, {key: after[key] for key in keys}
 
 
-def _is_adverse_status(wording: str) -> bool:
+def is_adverse_status(wording: str) -> bool:
     return classify_status(wording) != CompanyStatus.ACTIVE or has_status_warning(wording)

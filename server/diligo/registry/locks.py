@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager
 
 import sqlalchemy as sa
+from sqlmodel import Session
 
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.fingerprints import compute_hash
@@ -22,6 +23,12 @@ def hold_import_lock(engine: sa.Engine) -> Iterator[sa.Connection]:
             _acquire_lock(connection, name)
             connection.execute(sa.select(sa.func.release_lock(name)))
         yield connection
+
+
+def is_import_running(session: Session) -> bool:
+    """Unlike a run's status, the lock does not outlive a killed import."""
+    name = _get_lock_name(session.connection().engine, "import")
+    return session.scalar(sa.select(sa.func.is_used_lock(name))) is not None
 
 
 def hold_writer_lock(engine: sa.Engine, writer_index: int) -> AbstractContextManager[sa.Connection]:

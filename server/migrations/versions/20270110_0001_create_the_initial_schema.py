@@ -994,6 +994,7 @@ def upgrade() -> None:
         ),
         sa.Column("controller_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
         sa.Column("is_controller_suspected", sa.Boolean(), nullable=False),
+        sa.Column("is_controller_incomplete", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_watches_user_id"), ondelete="CASCADE"
         ),
