@@ -111,7 +111,8 @@ def _build_event_rows(session: Session, changes: Sequence[RegistryChange]) -> li
     for change in watched_changes:
         related = related_changes[change.company_id]
         if merged_change := merge_succession(change, related):
-            content = describe_change(merged_change, roles[change.id] or CompanyRole.UNKNOWN)
+            role = CompanyRole(roles[change.id] or CompanyRole.UNKNOWN)
+            content = describe_change(merged_change, role)
             rows.append(
                 build_event_row(content, change.company_id, change.run_id)
                 | {"change_id": change.id, "first_report_id": find_first_report_id(change, related)}

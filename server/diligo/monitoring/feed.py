@@ -1,6 +1,7 @@
 """Reads a user's alerts and marks them read."""
 
 from collections.abc import Collection
+from typing import Any
 
 import sqlalchemy as sa
 from sqlmodel import Session, col, select
@@ -38,7 +39,7 @@ def load_alerts(session: Session, alert_ids: Collection[int]) -> list[AlertPubli
     """Return the alerts with alert_ids, newest first."""
     if not alert_ids:
         return []
-    rows = session.connection().execute(
+    rows: sa.Result[Any] = session.connection().execute(
         sa.select(
             col(Alert.id),
             col(Alert.is_read).label("read"),

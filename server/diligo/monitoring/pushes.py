@@ -17,10 +17,12 @@ from diligo.monitoring.schemas import AlertContent
 from diligo.monitoring.sentences import compose_sentence
 from diligo.notifications.outbox import PushMessage, enqueue_pushes
 from diligo.registry.models import ChangeKind
-from diligo.schemas import LocalizedText
+from diligo.schemas import Language, LocalizedText
 
 COMPANY_BATCH_SIZE = 100
 SEVERITIES = get_args(Severity)
+
+Rank = tuple[int, bool, bool]
 
 
 def enqueue_alert_pushes(session: Session, last_run_id: int, now: datetime) -> int:
@@ -68,7 +70,7 @@ def _build_messages(session: Session, events: dict[int, AlertEvent]) -> list[Pus
     contents = {key: AlertContent.model_validate(event.content) for key, event in events.items()}
     ranks = {key: _rank_content(content) for key, content in contents.items()}
     company_ids = {key: event.company_id for key, event in events.items()}
-    groups = defaultdict(list)
+    groups: dict[tuple[str, Language, int], list[tuple[Rank, int, int]]] = defaultdict(list)
     for user_id, language, event_id, alert_id in rows:
         group = groups[user_id, language, company_ids[event_id]]
         group.append((ranks[event_id], event_id, alert_id))
@@ -96,7 +98,7 @@ def _build_messages(session: Session, events: dict[int, AlertEvent]) -> list[Pus
     return messages
 
 
-def _rank_content(content: AlertContent) -> tuple[int, bool, bool]:
+def _rank_content(content: AlertContent) -> Rank:
     is_removal = content.change_type == ChangeKind.REMOVED
     return SEVERITIES.index(content.severity), not content.is_historical, not is_removal
 

@@ -83,7 +83,7 @@ def merge_succession(
     if change.kind == ChangeKind.REMOVED:
         return None
     appointment = {"approved_on": str(change.event_date)} if change.event_date else {}
-    replacements = {
+    replacements: dict[str, Any] = {
         "dimension": REGISTRATION_DIMENSION,
         "kind": ChangeKind.CHANGED,
         "values_before": {"legal_rep": removed[0].title},

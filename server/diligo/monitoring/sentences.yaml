@@ -6,7 +6,7 @@ added: {en: "New record: {subject}", zh: "新增{label}：{subject}"}
 added.respondent: {en: "Named as a defendant or respondent[ in a {amount} claim]: [{cause}, ]{subject}", zh: "作为被告或被申请人新增{label}：[{cause}，]{subject}[，涉案金额{amount}]"}
 added.claimant: {en: "Named as the claimant[ in a {amount} claim]: [{cause}, ]{subject}", zh: "作为原告或申请人新增{label}：[{cause}，]{subject}[，涉案金额{amount}]"}
 added.third_party: {en: "Named as a third party: [{cause}, ]{subject}", zh: "作为第三人新增{label}：[{cause}，]{subject}"}
-changed: {en: "{subject} changed. {differences}", zh: "{subject}信息变更。{differences}"}
+changed: {en: "{subject} · {differences}", zh: "{subject}：{differences}"}
 resolved: {en: "Resolved: {subject}[, {amount}]", zh: "{label}已了结：{subject}[，金额{amount}]"}
 unpublished: {en: "No longer published: {subject}[, {amount}]. The source does not say that it was resolved", zh: "{label}不再公示：{subject}[，金额{amount}]。数据源未说明是否已了结"}
 replaced: {en: "No longer listed: {subject}", zh: "{subject}不再列入{label}"}

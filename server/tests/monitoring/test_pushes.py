@@ -43,9 +43,8 @@ def test_muted_dimension_is_left_out_of_the_push_but_not_the_feed(monitor, clien
 def test_settings_update_keeps_omitted_dimensions(client):
     for prefs in ({"patents": False, "news": False}, {"news": True}):
         response = client.patch("/me/notification-settings", json={"notifyPrefs": prefs})
-    assert [key for key, value in response.json()["notifyPrefs"].items() if not value] == [
-        "patents"
-    ]
+    settings = response.json()["notifyPrefs"]
+    assert [key for key, is_enabled in settings.items() if not is_enabled] == ["patents"]
 
 
 def test_push_waits_for_the_running_import_but_the_alert_does_not(monitor, context):
