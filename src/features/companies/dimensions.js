@@ -10,6 +10,7 @@ export const TABS = [
 /** Translation keys by coverage state. Current coverage has no label. */
 export const COVERAGE_LABEL_KEYS = {
   truncated: 'companies:coverage.truncated',
+  partial: 'companies:coverage.partial',
   stale: 'companies:coverage.stale',
   unchecked: 'common:notChecked',
 };
@@ -24,6 +25,12 @@ const UNCHECKED_SUMMARY = { count: 0, coverage: [], records: [] };
 export function getCoverageState(coverage) {
   if (coverage.length === 0) return 'unchecked';
   return coverage.every(({ isStale }) => isStale) ? 'stale' : 'current';
+}
+
+/** Returns the coverage state, or 'truncated' or 'partial' for an incomplete list. */
+export function getListState({ count, coverageState, isTruncated }) {
+  if (isTruncated) return 'truncated';
+  return coverageState === 'unchecked' && count > 0 ? 'partial' : coverageState;
 }
 
 /** Returns the translation key that describes a dimension without records. */

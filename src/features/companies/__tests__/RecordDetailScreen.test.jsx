@@ -135,3 +135,25 @@ it.each([
   );
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+it('opens the person whom the record names', async () => {
+  const person = { creditCode: CREDIT_CODE, name: '沈知远' };
+  const description = createDescription('officers', 'Officers', {
+    titleField: 'officer',
+    fields: [
+      { key: 'officer', type: 'party', label: { en: 'Name', zh: '姓名' } },
+    ],
+  });
+  const record = createRecord('1', { payload: { officer: person.name } });
+  const { onNavigate } = await renderScreen(RecordDetailScreen, {
+    params: {
+      ...PARAMS,
+      companyName: COMPANY_NAME,
+      description,
+      record,
+      person,
+    },
+  });
+  fireEvent.press(screen.getByRole('link', { name: person.name }));
+  expect(onNavigate).toHaveBeenCalledWith('Person', person);
+});

@@ -48,3 +48,12 @@ test('an undetermined dimension does not read as empty', async () => {
   expect(dimension).toHaveTextContent(/Not determined/);
   expect(dimension).not.toHaveTextContent(/No records found/);
 });
+
+test('a list with records and no coverage reads as partly checked', async () => {
+  const dimension = await renderDimension({
+    records: [createRecord('1')],
+    coverage: [],
+  });
+  expect(dimension).toHaveTextContent(/Partly checked/);
+  expect(dimension).not.toHaveTextContent(/Not checked/);
+});

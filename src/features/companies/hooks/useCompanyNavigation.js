@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { getLinkedPerson } from '../records';
+
 /**
  * Returns the actions that open the records of `company` and other companies.
  * `cachedAt` is the time of the offline data that the caller displays.
@@ -17,6 +19,7 @@ export function useCompanyNavigation(company, cachedAt = null) {
       dimension: key,
       itemId: record.itemId,
       record,
+      person: getLinkedPerson(company, dimension, record),
       description: {
         key,
         tab,

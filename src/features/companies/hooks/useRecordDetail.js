@@ -33,6 +33,7 @@ export function useRecordDetail(params) {
     company: {
       creditCode,
       name: params.companyName ?? companyQuery.data?.name,
+      ownership: companyQuery.data?.ownership,
     },
     description,
     record: params.record ?? recordQuery.data,

@@ -10,10 +10,12 @@ import { useFormatters } from '../../../utils';
 import { LoadFailure } from '../components/LoadFailure';
 import { RecordDetail } from '../components/records/RecordDetail';
 import { useRecordDetail } from '../hooks/useRecordDetail';
+import { getLinkedPerson } from '../records';
 
 /**
  * Requires the params `creditCode`, `dimension` and `itemId`. Optional params
- * replace requests: `record`, its dimension's `description` and `companyName`.
+ * replace requests: `record`, its dimension's `description`, `companyName` and
+ * the `person` whom it names.
  */
 export function RecordDetailScreen({ navigation, route }) {
   const { t } = useTranslation('companies');
@@ -36,6 +38,9 @@ export function RecordDetailScreen({ navigation, route }) {
           company={company}
           dimension={description}
           record={record}
+          person={
+            route.params.person ?? getLinkedPerson(company, description, record)
+          }
         />
       )}
       {!isLoaded &&

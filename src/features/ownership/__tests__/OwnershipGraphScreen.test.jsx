@@ -84,3 +84,20 @@ test('the list form names grouped holders with their stakes', async () => {
     screen.getByRole('button', { name: 'Holder 6, 5%' }),
   ).toBeOnTheScreen();
 });
+
+test('a cut holder list opens the equity structure', async () => {
+  const neighborhood = {
+    ...createNeighborhood({ holders: createHolders('10') }),
+    holderCount: 301,
+  };
+  const { onNavigate } = await renderWithOwnership(
+    OwnershipGraphScreen,
+    { neighborhood },
+    { params: { initialView: 'list' } },
+  );
+  pressButton(/300/);
+  expect(onNavigate).toHaveBeenCalledWith(
+    'DimensionRecords',
+    expect.objectContaining({ dimension: 'equity_structure' }),
+  );
+});

@@ -148,3 +148,12 @@ test.each([
     ),
   );
 });
+
+test('the summary follows the findings', async () => {
+  await renderAnalysis({ findings: [createFinding()] });
+  const [finding, summary] = screen.getAllByText(
+    /^Defendant in 11 cases$|^The registration is active/,
+  );
+  expect(finding).toHaveTextContent(/Defendant/);
+  expect(summary).toHaveTextContent(/registration/);
+});

@@ -25,6 +25,7 @@ import { ReportChanges } from './ReportChanges';
 import { ReportOverview } from './ReportOverview';
 import { ReportSections } from './ReportSections';
 import { ReportSources } from './ReportSources';
+import { ReportSummary } from './ReportSummary';
 import { RiskTimeline } from './RiskTimeline';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { WordFileRow } from './WordFileRow';
@@ -84,6 +85,7 @@ export function ReportContent({ header, report, cachedAt, file }) {
       )}
       <ScoreBreakdown snapshot={snapshot} />
       <KeyFindings snapshot={snapshot} onOpenEvidence={openEvidence} />
+      <ReportSummary snapshot={snapshot} />
       <RedFlags snapshot={snapshot} onOpenSection={openSection} />
       <ReportChanges snapshot={snapshot} onOpenEvidence={openEvidence} />
       <Questions snapshot={snapshot} />

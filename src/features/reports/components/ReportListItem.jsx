@@ -12,7 +12,7 @@ import {
   Touchable,
 } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
-import { useFormatters } from '../../../utils';
+import { UNKNOWN_VALUE, useFormatters } from '../../../utils';
 import { getReportStatus } from '../utils/lifecycle';
 import { ReportHeading } from './ReportHeading';
 import { createStyles } from './ReportListItem.styles';
@@ -27,7 +27,7 @@ function Score({ report }) {
         align="center"
         tone={getRiskTone(report.riskLevel)}
       >
-        {report.riskScore}
+        {report.riskScore ?? UNKNOWN_VALUE}
       </AppText>
       <AppText variant="micro" align="center" color="textSecondary">
         {t('list.score')}

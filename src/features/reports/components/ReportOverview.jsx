@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card, Divider, RiskLevelTag } from '../../../components';
 import { useStyles } from '../../../theme';
-import { useFormatters } from '../../../utils';
 import { getBandIndex, getLevelBasis, RISK_BANDS } from '../utils/riskBands';
 import { ReportHeading } from './ReportHeading';
 import { createStyles } from './ReportOverview.styles';
@@ -16,8 +15,7 @@ const INLINE_STATUS_MIN_WIDTH = 360;
 export function ReportOverview({ report }) {
   const { t } = useTranslation('reports');
   const styles = useStyles(createStyles);
-  const { getLabel } = useFormatters();
-  const { risk, summary } = report.snapshot;
+  const { risk } = report.snapshot;
   const isNarrow = useWindowDimensions().width < INLINE_STATUS_MIN_WIDTH;
   const statusTag = <ReportStatusTag report={report} />;
   return (
@@ -38,9 +36,6 @@ export function ReportOverview({ report }) {
           </AppText>
         </View>
       </View>
-      <AppText selectable variant="bodySmall">
-        {getLabel(summary)}
-      </AppText>
     </Card>
   );
 }

@@ -13,11 +13,13 @@ import {
   COVERAGE_LABEL_KEYS,
   getDimensionTone,
   getEmptyLabelKey,
+  getListState,
 } from '../../dimensions';
 import { DimensionIcon } from '../records/DimensionIcon';
 import { createStyles } from './DimensionHeader.styles';
 
 const COVERAGE_MARKS = {
+  partial: { icon: CircleDashed, tone: 'neutral' },
   stale: { icon: ClockAlert, tone: 'medium' },
   truncated: { icon: CircleDashed, tone: 'medium' },
   unchecked: { icon: CircleDashed, tone: 'neutral' },
@@ -47,8 +49,8 @@ export function DimensionHeader({ dimension, isExpanded, onToggle }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { getLabel } = useFormatters();
-  const { count, isTruncated, isUndetermined } = dimension;
-  const coverageState = isTruncated ? 'truncated' : dimension.coverageState;
+  const { count, isUndetermined } = dimension;
+  const coverageState = getListState(dimension);
   const label = getLabel(dimension.label);
   const emptyText = count === 0 ? t(getEmptyLabelKey(dimension)) : null;
   const coverageMark = COVERAGE_MARKS[coverageState];
@@ -67,9 +69,7 @@ export function DimensionHeader({ dimension, isExpanded, onToggle }) {
       <DimensionIcon
         dimension={dimension}
         count={count}
-        style={
-          coverageState === 'unchecked' && count === 0 && styles.uncheckedIcon
-        }
+        style={coverageState === 'unchecked' && styles.uncheckedIcon}
       />
       <View style={styles.texts}>
         <View style={styles.titleRow}>

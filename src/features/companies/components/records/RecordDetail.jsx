@@ -17,11 +17,19 @@ import { createStyles } from './RecordDetail.styles';
 import { RecordField } from './RecordField';
 import { RecordTags } from './RecordTags';
 
-export function RecordDetail({ company, dimension, record }) {
+export function RecordDetail({ company, dimension, record, person }) {
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
-  const { openCompany } = useCompanyNavigation(company);
+  const { openCompany, openPerson } = useCompanyNavigation(company);
   const removalReason = getRemovalReason(record);
+
+  function getLinkHandler({ key }) {
+    const creditCode = getLinkedCreditCode(record, key, company.creditCode);
+    if (creditCode) return () => openCompany(creditCode);
+    if (person && key === dimension.titleField) return () => openPerson(person);
+    return undefined;
+  }
+
   return (
     <>
       <Card style={styles.summary}>
@@ -50,23 +58,14 @@ export function RecordDetail({ company, dimension, record }) {
         />
       )}
       <ListGroup>
-        {dimension.fields.map(field => {
-          const linkedCreditCode = getLinkedCreditCode(
-            record,
-            field.key,
-            company.creditCode,
-          );
-          return (
-            <RecordField
-              key={field.key}
-              field={field}
-              value={record.payload[field.key]}
-              onPress={
-                linkedCreditCode && (() => openCompany(linkedCreditCode))
-              }
-            />
-          );
-        })}
+        {dimension.fields.map(field => (
+          <RecordField
+            key={field.key}
+            field={field}
+            value={record.payload[field.key]}
+            onPress={getLinkHandler(field)}
+          />
+        ))}
       </ListGroup>
       <ListGroup>
         <ListRow title={t('record.source')} value={record.source} />

@@ -29,8 +29,9 @@ function SectionFooter({ list }) {
       onPress={() =>
         navigation.push('DimensionRecords', {
           creditCode: center.creditCode,
+          // equity_structure starts with the holder list that the graph uses.
           dimension:
-            section === 'holders' ? 'shareholders' : 'outbound_investments',
+            section === 'holders' ? 'equity_structure' : 'outbound_investments',
         })
       }
     />
