@@ -18,6 +18,7 @@ from diligo.database import create_database_engine
 from diligo.errors import ErrorResponse, register_error_handlers
 from diligo.lifecycle import run_process_resources
 from diligo.monitoring.router import router as monitoring_router
+from diligo.monitoring.watch_list_router import router as watch_list_router
 from diligo.notifications.router import router as notifications_router
 from diligo.ownership.connection_router import router as connections_router
 from diligo.ownership.profile_router import router as profile_router
@@ -62,6 +63,7 @@ def create_api() -> FastAPI:
     app.include_router(reports_router)
     app.include_router(notifications_router)
     app.include_router(monitoring_router)
+    app.include_router(watch_list_router)
     return app
 
 
