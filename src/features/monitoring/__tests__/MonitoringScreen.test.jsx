@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import i18n from '../../../i18n';
+import { pushStatusRead } from '../../../store/slices/pushSlice';
 import { createErrorResponse, renderScreen } from '../../../testing';
 import {
   COMPANY_NAME,
@@ -152,6 +154,13 @@ test('a failed feed shows an error and can be retried', async () => {
   await expectText('Alerts unavailable');
   server.routes['GET /alerts'] = { items: [createAlert(7)], nextCursor: null };
   await press(/Try again|Retry/);
+  await expectText('Summary 7');
+});
+
+test('denied notifications show a banner above the alerts', async () => {
+  const { store } = await renderMonitoring();
+  await act(async () => store.dispatch(pushStatusRead('denied')));
+  await expectText(i18n.t('notifications:denied.title'));
   await expectText('Summary 7');
 });
 

@@ -1,4 +1,9 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import {
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { createErrorResponse, renderScreen } from '../../../testing';
 import {
@@ -43,6 +48,14 @@ test('Monitor watches the company', async () => {
   expect(server.getRequests('POST /watches')[0].body).toEqual({
     companyCode: CREDIT_CODE,
   });
+});
+
+test('watching asks for push permission', async () => {
+  const { services } = await renderProfile({ 'POST /watches': createWatch() });
+  const button = await findButton('Monitor');
+  services.push.register.mockClear();
+  await userEvent.press(button);
+  await waitFor(() => expect(services.push.register).toHaveBeenCalledTimes(1));
 });
 
 test('Unmonitor removes the watch', async () => {

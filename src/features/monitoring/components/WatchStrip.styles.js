@@ -1,6 +1,6 @@
 export const createStyles = ({ colors, radii, spacing }) => ({
-  strip: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
-  item: { minWidth: 62, alignItems: 'center', gap: 2, paddingTop: spacing.xs },
+  strip: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  item: { minWidth: 58, alignItems: 'center', gap: 2, paddingTop: spacing.xs },
   ring: {
     padding: 2,
     borderRadius: radii.card,

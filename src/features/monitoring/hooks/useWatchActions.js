@@ -7,12 +7,14 @@ import {
   useDeleteWatchMutation,
 } from '../../../api';
 import { showToast } from '../../../components';
+import { useRequestPushPermission } from '../../notifications';
 import { showFailure } from '../showFailure';
 
 /** Each action shows its outcome in a toast and resolves to true on success. */
 export function useWatchActions() {
   const { t } = useTranslation('monitoring');
   const dispatch = useDispatch();
+  const requestPushPermission = useRequestPushPermission();
   const [createWatch, creation] = useCreateWatchMutation();
   const [deleteWatch, deletion] = useDeleteWatchMutation();
 
@@ -38,6 +40,7 @@ export function useWatchActions() {
     }
     replaceCachedWatch(creditCode, [watch]);
     showToast({ type: 'success', message: t('watch.done') });
+    requestPushPermission();
     return true;
   }
 

@@ -12,6 +12,7 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { openSearch } from '../../../navigation/actions';
 import { useStyles } from '../../../theme';
+import { PushPermissionBanner } from '../../notifications';
 import { AlertFeed } from '../components/feed/AlertFeed';
 import { EmptyFeed } from '../components/feed/EmptyFeed';
 import { AlertFilterBar } from '../components/filters/AlertFilterBar';
@@ -92,6 +93,10 @@ export function MonitoringScreen({ navigation, route }) {
           style={styles.notice}
         />
       )}
+      <PushPermissionBanner
+        expectsPushes={watches.length > 0}
+        style={styles.notice}
+      />
       {hasNoWatches && hasAlerts && (
         <Notice
           title={t('empty.title')}

@@ -1,4 +1,5 @@
 import Building2 from 'lucide-react-native/icons/building-2';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,15 @@ export function AlertFilterSheet({
 
   return (
     <Sheet visible={visible} title={t(`filters.${page}`)} onClose={closeSheet}>
+      {page !== 'overview' && (
+        <Button
+          variant="link"
+          icon={ChevronLeft}
+          label={t('filters.back')}
+          onPress={() => setPage('overview')}
+          style={styles.back}
+        />
+      )}
       {page === 'overview' && (
         <>
           <ListGroup>
@@ -97,22 +107,14 @@ export function AlertFilterSheet({
         />
       )}
       <View style={styles.actions}>
-        {page === 'overview' ? (
-          <Button
-            variant="secondary"
-            label={t('filters.reset')}
-            disabled={countCriteria(filter) === 0}
-            onPress={onClear}
-            style={styles.secondaryAction}
-          />
-        ) : (
-          <Button
-            variant="secondary"
-            label={t('common:actions.back')}
-            onPress={() => setPage('overview')}
-            style={styles.secondaryAction}
-          />
-        )}
+        <Button
+          variant="secondary"
+          label={t('filters.reset')}
+          disabled={countCriteria(filter) === 0}
+          onPress={onClear}
+          style={styles.secondaryAction}
+        />
+
         <Button
           label={t('filters.done')}
           onPress={closeSheet}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, ErrorState, SkeletonList } from '../../../../components';
+import { ErrorState, SkeletonList } from '../../../../components';
 import { useFormatters } from '../../../../utils';
 import { TABS } from '../../../companies/dimensions';
 import { useCatalogue } from '../../../companies/hooks/useCatalogue';
@@ -29,12 +29,15 @@ export function DimensionOptions({ selectedKeys, onToggle }) {
     <>
       <OptionChips
         role="radio"
+        title={t('monitoring:filters.category')}
         options={TABS.map(tab => ({ value: tab, label: formatTab(tab) }))}
         selectedValues={[selectedTab]}
         onPress={setSelectedTab}
       />
-      <Divider />
       <OptionChips
+        title={t('monitoring:filters.dimensionsOf', {
+          tab: t(`tabs.${selectedTab}`),
+        })}
         options={listDimensions(selectedTab).map(({ key, label }) => ({
           value: key,
           label: getLabel(label),
