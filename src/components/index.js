@@ -21,6 +21,7 @@ export { FactsStrip } from './lists/FactsStrip';
 export { IconTile } from './lists/IconTile';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
+export { SwipeableCard } from './lists/SwipeableCard';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { Sheet } from './overlays/Sheet';
 export { ToastHost, showToast } from './overlays/ToastHost';

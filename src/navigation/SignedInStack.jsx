@@ -18,6 +18,8 @@ import { ReportDetailScreen } from '../features/reports/screens/ReportDetailScre
 import { ReportEvidenceScreen } from '../features/reports/screens/ReportEvidenceScreen';
 import { ReportResendScreen } from '../features/reports/screens/ReportResendScreen';
 import { ReportSectionScreen } from '../features/reports/screens/ReportSectionScreen';
+import { AddWatchesScreen } from '../features/watchlist/screens/AddWatchesScreen';
+import { WatchListScreen } from '../features/watchlist/screens/WatchListScreen';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -51,6 +53,8 @@ export function SignedInStack() {
       <Stack.Screen name="ReportEvidence" component={ReportEvidenceScreen} />
       <Stack.Screen name="ReportResend" component={ReportResendScreen} />
       <Stack.Screen name="ReportSection" component={ReportSectionScreen} />
+      <Stack.Screen name="WatchList" component={WatchListScreen} />
+      <Stack.Screen name="AddWatches" component={AddWatchesScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,11 +1,11 @@
 export const createStyles = ({ colors, radii, spacing }) => ({
   container: { marginBottom: spacing.sm, borderRadius: radii.card },
-  // Opaque, so the delete action does not show through the pressed card.
+  // Opaque, so the action does not show through the pressed card.
   foreground: {
     borderRadius: radii.card,
     backgroundColor: colors.backgroundScreen,
   },
-  deleteAction: {
+  action: {
     minWidth: 80,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,0 +1,81 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createErrorResponse, renderScreen } from '../../../testing';
+import { AddWatchesScreen } from '../screens/AddWatchesScreen';
+import { createEntry, createSummary } from './fixtures';
+
+const BATCH_ROUTE = 'POST /watches/batch';
+const ENTRIES = [
+  createEntry('matched', ['澄川']),
+  createEntry('ambiguous', ['远岫', '远山']),
+  createEntry('conflict', ['青禾']),
+  createEntry('not_found', [], { name: '砚川' }),
+];
+
+const findField = () => screen.findByLabelText('Names or credit codes');
+const pressControl = async (role, name) =>
+  fireEventAsync.press(await screen.findByRole(role, { name }));
+
+async function submitList(routes) {
+  const result = await renderScreen(AddWatchesScreen, {
+    routes: {
+      'GET /watches': { items: [], limit: 1 },
+      'GET /companies': { items: [createSummary('砚川材料')] },
+      'POST /watches/matches': { items: ENTRIES, duplicateCount: 0 },
+      [BATCH_ROUTE]: {
+        added: ['澄川'],
+        alreadyWatched: [],
+        overLimit: ['远山'],
+      },
+      ...routes,
+    },
+  });
+  await fireEventAsync.changeText(await findField(), '名单');
+  await pressControl('button', 'Find matches');
+  return result;
+}
+
+test('preselects only the exact match', async () => {
+  await submitList();
+  await screen.findByRole('checkbox', { name: /砚川材料/ });
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
+    /澄川/,
+  );
+});
+
+test('warns when the selection exceeds the limit', async () => {
+  await submitList();
+  await pressControl('checkbox', /远山/);
+  expect(screen.getByText(/room for 1 more, so 1 of/)).toBeVisible();
+});
+
+test('lists the companies and entries that were not added', async () => {
+  const { server } = await submitList();
+  await pressControl('checkbox', /远山/);
+  await pressControl('button', 'Monitor 2');
+  expect(await screen.findByText('1 company added')).toBeVisible();
+  expect(server.getRequests(BATCH_ROUTE)[0].body.companyCodes).toEqual([
+    '澄川',
+    '远山',
+  ]);
+  expect(screen.getByText('杭州远山有限公司')).toBeVisible();
+  expect(screen.getByText('砚川')).toBeVisible();
+  expect(screen.queryByText('Ambiguous')).toBeNull();
+});
+
+test('keeps the text when the list is refused', async () => {
+  await submitList({
+    'POST /watches/matches': createErrorResponse(422, 'too_many_entries'),
+  });
+  expect(await screen.findByText(/more than 100 entries/)).toBeVisible();
+  expect(await findField()).toHaveDisplayValue('名单');
+});
+
+test('keeps the selection when adding fails', async () => {
+  await submitList({
+    [BATCH_ROUTE]: createErrorResponse(500, 'internal_error'),
+  });
+  await pressControl('button', 'Monitor 1');
+  expect(await screen.findByText(/Couldn't confirm/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Monitor 1' })).toBeEnabled();
+});

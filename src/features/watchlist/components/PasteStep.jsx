@@ -1,0 +1,62 @@
+import { getStringAsync } from 'expo-clipboard';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BottomActionBar,
+  Button,
+  OfflineBanner,
+  Screen,
+  showToast,
+  TextField,
+} from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { getErrorMessage } from '../../../i18n';
+
+export function PasteStep({ header, addMany }) {
+  const { t } = useTranslation('watchlist');
+  const isOnline = useIsOnline();
+  const { text, match, changeText, matchText } = addMany;
+
+  async function appendClipboardText() {
+    const clipboardText = await getStringAsync().catch(() => '');
+    if (clipboardText)
+      changeText(text ? `${text}\n${clipboardText}` : clipboardText);
+    else showToast({ type: 'info', message: t('paste.emptyClipboard') });
+  }
+
+  const footer = (
+    <BottomActionBar note={t('paste.note')}>
+      <Button
+        variant="secondary"
+        icon={ClipboardPaste}
+        label={t('paste.paste')}
+        onPress={appendClipboardText}
+      />
+      <Button
+        label={t('paste.submit')}
+        disabled={!text.trim() || !isOnline}
+        loading={match.isLoading}
+        onPress={matchText}
+      />
+    </BottomActionBar>
+  );
+
+  return (
+    <Screen scroll header={header} footer={footer}>
+      {!isOnline && <OfflineBanner message={t('paste.offline')} />}
+      <TextField
+        multiline
+        numberOfLines={10}
+        autoCorrect={false}
+        autoCapitalize="none"
+        label={t('paste.label')}
+        placeholder={t('paste.placeholder')}
+        hint={t('paste.hint')}
+        error={match.error && getErrorMessage(match.error, 'watchlist')}
+        value={text}
+        onChangeText={changeText}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BottomActionBar,
+  Button,
+  ListGroup,
+  ListRow,
+  Notice,
+  Screen,
+  SectionTitle,
+} from '../../../components';
+
+/** States what was added, and lists each company or entry that was not. */
+export function ResultStep({ header, addMany, onDone }) {
+  const { t } = useTranslation('watchlist');
+  const { selection, match, creation } = addMany;
+  const { added, alreadyWatched, overLimit } = creation.data;
+  const selectedEntryKeys = new Set(
+    [...selection.values()].map(item => item.entryKey),
+  );
+  const unresolvedEntries = match.data.items.filter(
+    (entry, key) =>
+      entry.outcome !== 'matched' &&
+      !selectedEntryKeys.has(key) &&
+      !entry.candidates.some(
+        ({ company, isWatched }) =>
+          isWatched || selection.has(company.creditCode),
+      ),
+  );
+
+  const footer = (
+    <BottomActionBar>
+      <Button label={t('common:actions.done')} onPress={onDone} />
+    </BottomActionBar>
+  );
+
+  return (
+    <Screen scroll header={header} footer={footer}>
+      <Notice
+        tone={added.length > 0 ? 'low' : 'neutral'}
+        icon={added.length > 0 ? CircleCheck : undefined}
+        title={t('result.added', { count: added.length })}
+        message={
+          alreadyWatched.length > 0 &&
+          t('result.alreadyWatched', { total: alreadyWatched.length })
+        }
+      />
+      {overLimit.length > 0 && (
+        <>
+          <Notice
+            tone="medium"
+            title={t('monitoring:errors.watch_list_full')}
+            message={t('result.overLimit', { total: overLimit.length })}
+          />
+          <ListGroup>
+            {overLimit.map(code => (
+              <ListRow
+                key={code}
+                title={selection.get(code).name}
+                subtitle={code}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      {unresolvedEntries.length > 0 && (
+        <>
+          <SectionTitle title={t('result.unresolved')} />
+          <ListGroup>
+            {unresolvedEntries.map(({ name, code, outcome }, index) => (
+              <ListRow
+                key={index}
+                title={name ?? code}
+                subtitle={t(`groups.${outcome}`)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ConfirmDialog,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../../components';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useStyles } from '../../../theme';
+import { useWatchActions, useWatchList } from '../../monitoring';
+import { CompanyPicker } from '../../search/components/CompanyPicker';
+import { PasteStep } from '../components/PasteStep';
+import { ResultStep } from '../components/ResultStep';
+import { ReviewStep } from '../components/ReviewStep';
+import { useAddMany } from '../hooks/useAddMany';
+import { createStyles } from './AddWatchesScreen.styles';
+
+const MODES = ['many', 'single'];
+
+export function AddWatchesScreen({ navigation }) {
+  const { t } = useTranslation('watchlist');
+  const styles = useStyles(createStyles);
+  const { data: watchList } = useWatchList();
+  const { watchCompany, isPending } = useWatchActions();
+  const addMany = useAddMany();
+  const [mode, setMode] = useState(MODES[0]);
+  const hasUnsavedText = addMany.text.trim() !== '' && !addMany.creation.data;
+  const dialogProps = useDiscardGuard(hasUnsavedText);
+
+  async function addCompany({ creditCode }) {
+    if (isPending || !(await watchCompany(creditCode))) return;
+    if (hasUnsavedText) setMode('many');
+    else navigation.goBack();
+  }
+
+  const header = (
+    <>
+      <ScreenHeader
+        title={t('add.title')}
+        subtitle={
+          watchList &&
+          t('list.watched', {
+            total: watchList.items.length,
+            limit: watchList.limit,
+          })
+        }
+        onBack={() => navigation.goBack()}
+      />
+      {!addMany.match.data && (
+        <SegmentedControl
+          label={t('add.title')}
+          options={MODES.map(value => ({ value, label: t(`add.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+          style={styles.modes}
+        />
+      )}
+    </>
+  );
+
+  function renderStep() {
+    if (addMany.creation.data) {
+      return (
+        <ResultStep
+          header={header}
+          addMany={addMany}
+          onDone={() => navigation.goBack()}
+        />
+      );
+    }
+    if (addMany.match.data)
+      return (
+        <ReviewStep header={header} addMany={addMany} watchList={watchList} />
+      );
+    if (mode === 'single')
+      return <CompanyPicker header={header} onSelect={addCompany} />;
+    return <PasteStep header={header} addMany={addMany} />;
+  }
+
+  return (
+    <>
+      {renderStep()}
+      <ConfirmDialog {...dialogProps} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  modes: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});
