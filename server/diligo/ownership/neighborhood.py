@@ -7,23 +7,26 @@ from typing import NamedTuple
 from sqlmodel import Session
 
 from diligo.companies.models import Company
-from diligo.ownership.links import load_company_edges, load_party_edges
-from diligo.ownership.nodes import ROLES, Edge, Node, get_company_node
+from diligo.ownership.links import load_company_edges, load_limited_party_edges
+from diligo.ownership.nodes import HOLDINGS, ROLES, Edge, Node, get_company_node
 from diligo.ownership.parties import describe_link, describe_parties
 from diligo.ownership.schemas import Neighborhood, Party
 
 MAX_HOLDER_COUNT = 200
 MAX_INVESTEE_COUNT = 50
 MAX_ROLE_COUNT = 100
+MAX_LOADED_INVESTMENT_COUNT = 5000
 
 
 class NeighborEdges(NamedTuple):
-    """All of a company's edges, of which a response lists the first."""
+    """A company's edges, of which a response lists the first."""
 
     center: Node
     holders: list[Edge]
     investments: list[Edge]
     roles: list[Edge]
+    # The company has more than MAX_LOADED_INVESTMENT_COUNT investments.
+    are_investments_cut: bool = False
 
     def get_listed_edges(self) -> list[Edge]:
         edges = (
@@ -46,9 +49,11 @@ def get_neighborhood(session: Session, company: Company, now: datetime) -> Neigh
 
 
 def load_neighbor_edges(session: Session, center: Node, holders: list[Edge]) -> NeighborEdges:
-    investments = load_party_edges(session, [center])[center.id]
+    investments, is_cut = load_limited_party_edges(
+        session, [center], HOLDINGS, MAX_LOADED_INVESTMENT_COUNT
+    )
     roles = load_company_edges(session, [center], ROLES)[center.id]
-    return NeighborEdges(center, holders, investments, roles)
+    return NeighborEdges(center, holders, investments[center.id], roles, is_cut)
 
 
 def describe_neighborhood(edges: NeighborEdges, parties: Mapping[str, Party]) -> Neighborhood:

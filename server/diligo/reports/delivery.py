@@ -70,6 +70,7 @@ def _compose_mail(report: Report, content: bytes) -> Mail:
     translator = Translator(report.language)
     # A header cannot hold a line break.
     company_name = " ".join(report.company_name.split())
+    score_key = "coverage.unchecked" if report.risk_score is None else "mail.score"
     return Mail(
         recipient=report.email_to,
         subject=translator.get_text("mail.subject", company=company_name),
@@ -78,7 +79,7 @@ def _compose_mail(report: Report, content: bytes) -> Mail:
             company=company_name,
             credit_code=report.company_code,
             level=translator.get_text(f"level.{report.risk_level}"),
-            score=report.risk_score,
+            score=translator.get_text(score_key, score=report.risk_score),
         ),
         attachments=(Attachment(report.file_name, PDF_MEDIA_TYPE, content),),
     )

@@ -91,7 +91,7 @@ def _record_success(
         now = context.adapters.clock.get_time()
         report.state = ReportState.READY
         report.company_name = snapshot.company.name
-        report.risk_score = snapshot.risk.score
+        report.risk_score = snapshot.known_score
         report.risk_level = snapshot.risk.level
         report.file_key = file_key
         report.ready_at = now

@@ -59,6 +59,11 @@ class ReportDimension(DimensionDescription):
     coverage_state: CoverageState
     records: list[Record]
 
+    @property
+    def is_partial(self) -> bool:
+        """Whether the search was cut, or found records without being complete."""
+        return self.is_truncated or (self.coverage_state == "unchecked" and self.total_count > 0)
+
 
 class ReportSection(ApiModel):
     group: Tab
@@ -196,6 +201,15 @@ class ReportSnapshot(ApiModel):
     ownership: Ownership | None = None
     # Every cited record, by dimension, whether or not sections lists it.
     cited_records: list[ReportDimension]
+
+    @property
+    def known_score(self) -> int | None:
+        """None when no score input has a check or a record."""
+        is_known = any(
+            component.coverage_state != "unchecked" or component.record_count
+            for component in self.risk.components
+        )
+        return self.risk.score if is_known else None
 
 
 class ReportRequest(ApiModel):

@@ -19,6 +19,7 @@ from diligo.reports.analysis.comparison import (
 )
 from diligo.reports.analysis.evidence import Evidence, list_payload_dimensions, load_facts
 from diligo.reports.analysis.findings import apply_rules, build_finding, list_questions
+from diligo.reports.analysis.phrases import compose_text
 from diligo.reports.analysis.summary import write_summary
 from diligo.reports.analysis.timeline import build_timeline
 from diligo.reports.schemas import (
@@ -50,7 +51,7 @@ def build_snapshot(
     evidence = Evidence(profile, facts)
     observations = apply_rules(evidence)
     findings = list(map(build_finding, observations))
-    timeline = build_timeline(evidence)
+    timeline = build_timeline(evidence, observations)
     comparison = compare_with_baseline(evidence, baseline) if baseline else None
     citations = [
         *(citation for finding in findings for citation in finding.citations),
@@ -81,15 +82,9 @@ def build_snapshot(
         sections=[_build_section(Tab(group), included_dimensions) for group in groups],
         sources=_list_sources(company, [*relevant_dimensions, *cited_dimensions]),
         coverage_gaps=[
-            CoverageGap(
-                key=item.key,
-                group=item.tab,
-                label=item.label,
-                state=item.coverage_state,
-                is_score_input=item.key in labels,
-            )
+            _describe_gap(item, is_score_input=item.key in labels)
             for item in relevant_dimensions
-            if item.coverage_state != "current"
+            if item.coverage_state != "current" or item.is_truncated
         ],
         findings=findings,
         questions=list_questions(observations),
@@ -122,6 +117,17 @@ def _describe_dimension(summary: DimensionSummary) -> ReportDimension:
         coverage=summary.coverage,
         coverage_state=get_coverage_state(summary.coverage),
         records=summary.records,
+    )
+
+
+def _describe_gap(dimension: ReportDimension, is_score_input: bool) -> CoverageGap:
+    label = dimension.label
+    return CoverageGap(
+        key=dimension.key,
+        group=dimension.tab,
+        label=compose_text("partly_checked", label=label) if dimension.is_partial else label,
+        state="stale" if dimension.coverage_state == "stale" else "unchecked",
+        is_score_input=is_score_input,
     )
 
 

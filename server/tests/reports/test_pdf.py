@@ -55,7 +55,7 @@ def test_the_contents_name_the_page_of_a_heading(session, company, read_pages):
     pages = read_pages()
 
     page_number = int(re.search(r"Patents (\d+)", pages[2])[1])
-    assert "Patents 2 records Source" in pages[page_number - 1]
+    assert "Patents At least 2 records Source" in pages[page_number - 1]
 
 
 def test_pages_are_numbered(read_pages):
@@ -178,3 +178,13 @@ def test_a_company_without_checked_inputs_has_no_score(read_pages):
 
     assert "– 0 Risk score 100" in summary
     assert "Risk score –" in summary
+
+
+def test_a_restriction_that_vanished_is_not_called_lifted(session, company, read_pages):
+    record = insert_record(session, company, "consumption_restrictions")
+    remove_record(session, record, RemovalReason.UNPUBLISHED)
+
+    text = " ".join(read_pages())
+
+    assert "Removal noticed on" in text
+    assert "Lifted" not in text

@@ -91,3 +91,10 @@ def test_the_summary_names_the_red_flags(session, create_report):
     summary = create_report(companyCode=company.credit_code)["snapshot"]["summary"]["en"]
 
     assert "revoked business licence and dishonest-debtor listing" in summary
+
+
+def test_an_unchecked_company_is_mailed_without_a_score(adapters, create_report):
+    report = create_report()
+
+    assert report["riskScore"] is None
+    assert "Risk score: Not checked" in adapters.mail.messages[0].text

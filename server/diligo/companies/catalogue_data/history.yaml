@@ -114,10 +114,10 @@ removed_dishonest_debtors:
     performance_status: {type: text, en: Performance, zh: 履行情况}
     amount: {type: money, en: Amount involved, zh: 涉案金额}
     published_on: {type: date, en: Published on, zh: 发布日期}
-    removed_on: {type: date, en: Removed on, zh: 移出日期}
+    removed_on: {type: date, en: Removal noticed on, zh: 发现移出日期}
 
 closed_enforcements:
-  label: {en: Closed enforcements, zh: 历史被执行人}
+  label: {en: Former enforcements, zh: 历史被执行人}
   severity: info
   origin: derived
   identity_fields: [case_number]
@@ -131,7 +131,7 @@ closed_enforcements:
     amount: {type: money, en: Amount under enforcement, zh: 执行标的}
     filed_on: {type: date, en: Filed on, zh: 立案日期}
     status: {type: text, en: Status, zh: 执行状态}
-    removed_on: {type: date, en: Removed on, zh: 移出日期}
+    removed_on: {type: date, en: Removal noticed on, zh: 发现移出日期}
 
 removed_abnormal_operations:
   label: {en: Removed abnormal-operation listings, zh: 历史经营异常}
@@ -181,7 +181,7 @@ removed_administrative_penalties:
     removed_on: {type: date, en: Publication ended on, zh: 停止公示日期}
 
 lifted_consumption_restrictions:
-  label: {en: Lifted high-consumption restrictions, zh: 历史限制高消费}
+  label: {en: Former high-consumption restrictions, zh: 历史限制高消费}
   severity: info
   origin: derived
   identity_fields: [case_number, restricted_person]
@@ -194,10 +194,10 @@ lifted_consumption_restrictions:
     applicant: {type: party, en: Applicant, zh: 申请人}
     court: {type: text, en: Enforcing court, zh: 执行法院}
     published_on: {type: date, en: Published on, zh: 发布日期}
-    removed_on: {type: date, en: Lifted on, zh: 解除日期}
+    removed_on: {type: date, en: Removal noticed on, zh: 发现移出日期}
 
 lifted_equity_freezes:
-  label: {en: Lifted equity freezes, zh: 历史股权冻结}
+  label: {en: Former equity freezes, zh: 历史股权冻结}
   severity: info
   origin: derived
   identity_fields: [notice_number, holder, target_company]
@@ -213,10 +213,10 @@ lifted_equity_freezes:
     court: {type: text, en: Enforcing court, zh: 执行法院}
     frozen_from: {type: date, en: Frozen from, zh: 冻结开始日期}
     status: {type: text, en: Status, zh: 状态}
-    removed_on: {type: date, en: Lifted on, zh: 解除日期}
+    removed_on: {type: date, en: Removal noticed on, zh: 发现移出日期}
 
 released_equity_pledges:
-  label: {en: Released equity pledges, zh: 历史股权出质}
+  label: {en: Former equity pledges, zh: 历史股权出质}
   severity: info
   origin: derived
   identity_fields: [registration_number]
@@ -232,4 +232,4 @@ released_equity_pledges:
     amount: {type: money, en: Equity pledged, zh: 出质股权数额}
     registered_on: {type: date, en: Registered on, zh: 登记日期}
     status: {type: text, en: Status, zh: 状态}
-    removed_on: {type: date, en: Released on, zh: 注销日期}
+    removed_on: {type: date, en: Removal noticed on, zh: 发现移出日期}

@@ -31,9 +31,6 @@ comparison.after: {en: Now, zh: 本次}
 
 timeline.title: {en: Risk timeline, zh: 风险时间轴}
 timeline.caption: {en: Current risk records by year, zh: 当前风险记录按年度分布}
-timeline.high: {en: High severity, zh: 重大事项}
-timeline.medium: {en: Medium severity, zh: 关注事项}
-timeline.low: {en: Low severity, zh: 提示事项}
 timeline.total:
   en: "Records: {count:,}, leaving out cases that the company brought."
   zh: "共 {count:,} 条，不含企业作为原告的案件。"

@@ -36,11 +36,9 @@ def _describe_result(dimension: ReportDimension, translator: Translator) -> Text
 
 
 def _describe_count(dimension: ReportDimension, translator: Translator) -> str:
-    if dimension.is_truncated:
+    if dimension.is_partial:
         return translator.get_text("records.minimum", count=dimension.total_count)
     key = "records.one" if dimension.total_count == 1 else "records.many"
-    if dimension.is_truncated:
-        key = "records.minimum"
     return translator.get_text(key, count=dimension.total_count)
 
 

@@ -30,7 +30,7 @@ MAX_KEY_FINDING_COUNT = 6
 
 def build_summary_chapter(snapshot: ReportSnapshot, translator: Translator) -> Chapter:
     panel = RiskPanel(
-        score=None if all(map(_is_unknown, snapshot.risk.components)) else snapshot.risk.score,
+        score=snapshot.known_score,
         score_label=translator.get_text("summary.score"),
         level=_describe_level(snapshot.risk.level, translator),
         summary=translator.get_label(snapshot.summary),

@@ -108,7 +108,7 @@ sources.as_of: {en: Data as of, zh: 数据日期}
 sources.dimension_count: {en: Dimensions, zh: 覆盖维度数}
 gaps.unchecked: {en: What was not checked, zh: 未核查事项}
 gaps.unchecked_note:
-  en: No source has checked the company in these dimensions. This does not mean that it has no records.
+  en: No source has fully checked the company in these dimensions. This does not mean that it has no records.
   zh: 以下维度暂无数据源覆盖该企业，不代表该企业不存在相关记录。
 gaps.none: {en: Every dimension in this report was checked., zh: 本报告所列维度均已核查。}
 gaps.stale: {en: What is out of date, zh: 数据已过期事项}
@@ -143,12 +143,13 @@ method.records:
   zh: 报告结论均由固定规则依据记录得出。名称及记录内容按公示原文列示，“–”表示数据源未提供该项。
 
 mail.subject: {en: "Due-diligence report: {company}", zh: "企业尽职调查报告：{company}"}
+mail.score: {en: "{score} out of 100", zh: "{score} 分（满分 100 分，分数越高风险越高）"}
 mail.body:
   en: |
     The due-diligence report on {company} ({credit_code}) is attached.
 
     Risk level: {level}
-    Risk score: {score} out of 100
+    Risk score: {score}
 
     The report's last section lists its sources and what was not checked.
 
@@ -157,7 +158,7 @@ mail.body:
     {company}（{credit_code}）的尽职调查报告已生成，请查收附件。
 
     风险等级：{level}
-    风险评分：{score} 分（满分 100 分，分数越高风险越高）
+    风险评分：{score}
 
     数据来源及未核查事项见报告最后一节。
 

@@ -48,7 +48,7 @@ def _build_chart(timeline: Timeline, translator: Translator) -> TimelineChart:
     }
     lanes = [
         TimelineLane(
-            translator.get_text(f"timeline.{severity}"),
+            translator.describe_severity(severity).value,
             translator.describe_severity(severity).tone,
             counts,
         )

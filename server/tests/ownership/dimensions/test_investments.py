@@ -105,3 +105,11 @@ def test_imported_exit_and_removed_holding_count_once(network):
     network.import_records("former_shareholders", [(SUBSIDIARY, exit_fields)])
     payloads = network.list_payloads("former_outbound_investments")
     assert [item["exited_on"] for item in payloads] == ["2025-03-04"]
+
+
+@pytest.mark.parametrize("key", ["outbound_investments", "controlled_companies"])
+def test_investments_beyond_the_limit_make_a_partial_list(network, monkeypatch, key):
+    monkeypatch.setattr("diligo.ownership.neighborhood.MAX_LOADED_INVESTMENT_COUNT", 1)
+    network.import_holdings((BORROWER, 60, SUBSIDIARY), (BORROWER, 60, SIBLING))
+    summary = network.get_summary(key)
+    assert (summary["count"], summary["isTruncated"]) == (1, True)

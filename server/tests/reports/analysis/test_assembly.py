@@ -1,4 +1,6 @@
 from diligo.companies.catalogue import Tab
+from diligo.reports.analysis.phrases import load_templates
+from diligo.reports.content.translations import load_texts
 from tests.factories import cover_company
 
 
@@ -50,5 +52,38 @@ def test_the_timeline_accounts_for_every_adverse_record(add_record, get_snapshot
 
     timeline = get_snapshot().timeline
 
-    assert [year.high_count for year in timeline.years] == [0, 0, 0, 0, 2, 0]
+    assert [year.medium_count for year in timeline.years] == [0, 0, 0, 0, 2, 0]
     assert (timeline.total_count, timeline.earlier_count, timeline.undated_count) == (4, 1, 1)
+
+
+def test_a_timeline_event_has_the_severity_of_its_finding(add_record, get_snapshot):
+    add_record("serious_violations", listed_on="2025-07-01")
+    add_record("abnormal_operations", listed_on="2025-06-01")
+    add_record("administrative_penalties", decided_on="2025-05-01")
+
+    snapshot = get_snapshot()
+
+    expected_severities = [item.severity for item in snapshot.findings if item.citations]
+    assert expected_severities == ["high", "medium", "low"]
+    assert [event.severity for event in snapshot.timeline.events] == expected_severities
+
+
+def test_another_listing_rules_out_the_clean_record(session, company, add_record, get_findings):
+    cover_company(session, company)
+    add_record("disciplinary_listings")
+
+    assert list(get_findings()) == ["disciplinary_listings", "partly_clean_record"]
+
+
+def test_a_list_with_records_and_no_coverage_is_partly_checked(add_record, get_snapshot):
+    add_record("patents")
+
+    labels = {gap.key: gap.label.en for gap in get_snapshot().coverage_gaps}
+
+    assert (labels["patents"], labels["trademarks"]) == ("Patents (partly checked)", "Trademarks")
+
+
+def test_english_text_has_no_quotes_that_the_pdf_font_sets_full_width():
+    texts = load_templates() | load_texts()
+
+    assert [key for key, text in texts.items() if set(text.en) & set("“”‘’")] == []

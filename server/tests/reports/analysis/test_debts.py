@@ -110,3 +110,10 @@ def test_a_penalty_in_both_lists_counts_once(add_record, get_findings):
     )
 
     assert "1 published penalty, with a fine of ¥800" in get_findings()["penalties"].text.en
+
+
+def test_a_serious_violation_is_not_attributed_to_the_market_regulator(add_record, get_findings):
+    add_record("serious_violations", listing_reason="拖欠工资")
+
+    expected_text = 'The company is listed for serious violations ("拖欠工资").'
+    assert get_findings()["serious_violations"].text.en == expected_text

@@ -64,3 +64,18 @@ def test_cases_of_unknown_role_are_stated_apart(add_record, get_findings):
     add_record("litigation", role="上诉人")
 
     assert set(get_findings()) == {"unknown_role_cases", "coverage_gaps"}
+
+
+@pytest.mark.parametrize(
+    ("notice_type", "is_expected"), [("起诉状副本及开庭传票", True), ("裁判文书", False)]
+)
+def test_a_published_summons_is_an_open_case(add_record, get_findings, notice_type, is_expected):
+    add_record("court_notices", role="被告", notice_type=notice_type, published_on="2026-01-05")
+
+    assert ("new_cases" in get_findings()) == is_expected
+
+
+def test_a_loan_case_counts_before_its_judgment(add_record, get_findings):
+    add_record("case_filings", role="被告", cause="金融借款合同纠纷", filed_on="2026-01-05")
+
+    assert get_findings()["lending_disputes"].severity == "medium"

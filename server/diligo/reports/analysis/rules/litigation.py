@@ -15,6 +15,7 @@ MIN_FREQUENT_CASE_COUNT = 5
 MIN_RISING_CASE_COUNT = 3
 MATERIAL_CLAIM_PERCENTAGE = 10
 LENDING_CAUSE_PATTERN = re.compile("借款|借贷|票据|融资租赁|保理|保证合同|追偿权|债券")
+SUMMONS_PATTERN = re.compile("起诉|应诉|开庭|传票")
 
 
 def find_cases_as_defendant(evidence: Evidence) -> Observations:
@@ -36,7 +37,7 @@ def find_cases_as_defendant(evidence: Evidence) -> Observations:
 def find_lending_disputes(evidence: Evidence) -> Observations:
     cases = [
         fact
-        for fact in _select_cases(evidence, CompanyRole.RESPONDENT)
+        for fact in _select_cases(evidence, CompanyRole.RESPONDENT) + _select_open_cases(evidence)
         if LENDING_CAUSE_PATTERN.search(fact.payload.get("cause", ""))
     ]
     yield from cite_facts(
@@ -53,8 +54,19 @@ def find_litigation_trend(evidence: Evidence) -> Observations:
 
 
 def find_pending_cases(evidence: Evidence) -> Observations:
+    cases = _select_open_cases(evidence)
+    key = "pending_cases" if evidence.is_checked("litigation") else "new_cases"
+    yield from cite_facts(key, "medium" if len(cases) >= MIN_RISING_CASE_COUNT else "low", cases)
+
+
+def _select_open_cases(evidence: Evidence) -> list[Fact]:
+    """Return the cases against the company of the last 12 months that have no judgment."""
     judged_numbers = set(map(get_case_number, evidence.get_facts("litigation"))) - {""}
-    facts = evidence.get_facts("case_filings", "court_hearings")
+    facts = evidence.get_facts("case_filings", "court_hearings") + [
+        fact
+        for fact in evidence.get_facts("court_notices")
+        if SUMMONS_PATTERN.search(fact.get_normalized_text("notice_type"))
+    ]
     closed_numbers = {
         get_case_number(fact)
         for fact in facts
@@ -68,9 +80,7 @@ def find_pending_cases(evidence: Evidence) -> Observations:
         and evidence.is_recent(fact, 1)
         and get_case_number(fact) not in excluded_numbers
     ]
-    cases = remove_duplicates(open_facts, get_case_number)
-    key = "pending_cases" if evidence.is_checked("litigation") else "new_cases"
-    yield from cite_facts(key, "medium" if len(cases) >= MIN_RISING_CASE_COUNT else "low", cases)
+    return remove_duplicates(open_facts, get_case_number)
 
 
 def find_cases_of_unknown_role(evidence: Evidence) -> Observations:

@@ -177,7 +177,10 @@ def find_clean_record(evidence: Evidence) -> Observations:
     ]
     if keys and not evidence.profile.is_branch:
         day = min(max(check.as_of for check in evidence.dimensions[key].coverage) for key in keys)
-        is_complete = len(keys) == len(CLEAN_RECORD_DIMENSIONS)
+        # The title of clean_record denies every adverse listing, not only those in keys.
+        is_complete = (
+            len(keys) == len(CLEAN_RECORD_DIMENSIONS) and not evidence.profile.risk.red_flags
+        )
         yield Observation(
             "clean_record" if is_complete else "partly_clean_record",
             "favorable",

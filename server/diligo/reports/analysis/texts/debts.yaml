@@ -53,7 +53,7 @@ consumption_restrictions.text:
 
 serious_violations.title: {en: Serious-violation listing, zh: 严重违法失信记录}
 serious_violations.text:
-  en: "The market regulator lists the company for serious violations (“{title}”){dated}."
+  en: "The company is listed for serious violations (\"{title}\"){dated}."
   zh: "该企业被列入严重违法失信名单，原因为“{title}”{dated}。"
 serious_violations.question:
   en: "What has been done to remedy the serious violation, and has credit repair been applied for?"
@@ -77,7 +77,7 @@ simplified_cancellations.question:
 
 abnormal_operations.title: {en: Abnormal-operation listing, zh: 经营异常}
 abnormal_operations.text:
-  en: "The company has {count:# current entry|# current entries} on the abnormal-operations list{dated} (“{title}”)."
+  en: "The company has {count:# current entry|# current entries} on the abnormal-operations list{dated} (\"{title}\")."
   zh: "该企业有{count}条经营异常记录尚未移出{dated}，列入原因为“{title}”。"
 abnormal_operations.question:
   en: "Has the cause of the abnormal-operation listing been corrected, and when will it be removed?"
@@ -98,7 +98,7 @@ exit_restrictions.text:
 
 tax_violations.title: {en: Major tax violation, zh: 重大税收违法}
 tax_violations.text:
-  en: "Tax authorities have published {count:# major violation|# major violations} by the company{dated} (“{title}”)."
+  en: "Tax authorities have published {count:# major violation|# major violations} by the company{dated} (\"{title}\")."
   zh: "该企业被公布重大税收违法案件{count}件{dated}，案件性质为“{title}”。"
 tax_violations.question:
   en: "Have the back tax and fines been paid, and does the violation affect the revenue in the accounts?"
@@ -114,7 +114,7 @@ abnormal_taxpayers.question:
 
 disciplinary_listings.title: {en: Disciplinary listing, zh: 联合惩戒记录}
 disciplinary_listings.text:
-  en: "The company has {count:# entry|# entries} on official disciplinary lists{dated} (“{title}”)."
+  en: "The company has {count:# entry|# entries} on official disciplinary lists{dated} (\"{title}\")."
   zh: "该企业有{count}条惩戒名单记录{dated}，名单类型为“{title}”。"
 disciplinary_listings.question:
   en: "Does the disciplinary listing bar the company from tenders or licences?"

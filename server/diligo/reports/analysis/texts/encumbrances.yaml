@@ -64,7 +64,7 @@ land_mortgages.question:
 
 guarantees.title: {en: Guarantees for others, zh: 对外担保}
 guarantees.text:
-  en: "The company has {count:# outstanding guarantee|# outstanding guarantees}{total}, {count:given for|including one for} {party}{dated}."
+  en: "The company's records show {count:# outstanding guarantee|# outstanding guarantees}{total}, {count:given for|including one for} {party}{dated}."
   zh: "未履行完毕的对外担保{count}笔，担保金额{total}，被担保方包括{party}{dated}。"
 guarantees.question:
   en: "Is {party} servicing the guaranteed debt, and does the company hold a counter-guarantee?"

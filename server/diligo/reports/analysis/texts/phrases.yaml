@@ -40,7 +40,7 @@ cause.金融借款合同纠纷: {en: bank loans, zh: 金融借款合同纠纷}
 cause.借款合同纠纷: {en: loans, zh: 借款合同纠纷}
 cause.民间借贷纠纷: {en: private lending, zh: 民间借贷纠纷}
 cause.票据追索权纠纷: {en: recourse on bills, zh: 票据追索权纠纷}
-cause.劳务合同纠纷: {en: labour contracts, zh: 劳务合同纠纷}
+cause.劳务合同纠纷: {en: labour-service contracts, zh: 劳务合同纠纷}
 cause.劳动争议: {en: employment, zh: 劳动争议}
 
 summary.level:
@@ -84,3 +84,5 @@ comparison.level.same: {en: "the company is still {after}", zh: "风险等级仍
 comparison.level.changed: {en: "the company has gone from {before} to {after}", zh: "风险等级由{before}变为{after}"}
 comparison.records: {en: "Records: {counts}.", zh: "记录{counts}。"}
 comparison.no_records: {en: "No record was added, changed or removed.", zh: 各项记录无变化。}
+
+partly_checked: {en: "{label} (partly checked)", zh: "{label}（部分核查）"}

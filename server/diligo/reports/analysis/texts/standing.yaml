@@ -24,7 +24,7 @@ in_liquidation.question:
 
 irregular_status.title: {en: Irregular registration status, zh: 登记状态异常}
 irregular_status.text:
-  en: "As of {as_of} the registration status is “{status}”, which does not confirm normal trading."
+  en: "As of {as_of} the registration status is \"{status}\", which does not confirm normal trading."
   zh: "截至{as_of}，登记状态为“{status}”，无法确认其正常经营。"
 irregular_status.question:
   en: "Is the company trading normally? Provide the current business licence."
