@@ -55,7 +55,7 @@ def test_the_contents_name_the_page_of_a_heading(session, company, read_pages):
     pages = read_pages()
 
     page_number = int(re.search(r"Patents (\d+)", pages[2])[1])
-    assert "Patents At least 2 records Source" in pages[page_number - 1]
+    assert "Patents 2 or more Source" in pages[page_number - 1]
 
 
 def test_pages_are_numbered(read_pages):

@@ -85,7 +85,6 @@ coverage.unchecked: {en: Not checked, zh: 未核查}
 records.none: {en: No records found, zh: 未查到记录}
 records.one: {en: 1 record, zh: 1 条}
 records.many: {en: "{count:,} records", zh: "{count:,} 条"}
-records.minimum: {en: "{count:,} or more (list cut)", zh: "至少 {count:,} 条（未列全）"}
 records.undetermined: {en: Not determined, zh: 无法确定}
 records.partial: {en: Partly checked, zh: 未全部核查}
 records.minimum: {en: "{count:,} or more", zh: "至少 {count:,} 条"}
