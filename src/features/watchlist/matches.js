@@ -7,7 +7,7 @@ export const GROUP_TONES = {
   watched: 'info',
 };
 
-export function getGroup({ outcome, candidates }) {
+function getGroup({ outcome, candidates }) {
   return outcome === 'matched' && candidates[0].isWatched ? 'watched' : outcome;
 }
 
@@ -22,14 +22,11 @@ export function groupEntries(entries) {
     .filter(section => section.entries.length > 0);
 }
 
-/** Returns `{name}` by credit code. Only exact, unique matches start selected. */
-export function getInitialSelection(entries) {
-  return new Map(
-    entries
-      .filter(entry => getGroup(entry) === 'matched')
-      .map(({ candidates: [{ company }] }) => [
-        company.creditCode,
-        { name: company.name },
-      ]),
+/** Returns `{entryKey, company}` choices. Only exact, unique matches start selected. */
+export function getInitialChoices(entries) {
+  return entries.flatMap((entry, entryKey) =>
+    getGroup(entry) === 'matched'
+      ? [{ entryKey, company: entry.candidates[0].company }]
+      : [],
   );
 }

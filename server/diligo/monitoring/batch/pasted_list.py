@@ -63,7 +63,8 @@ def parse_pasted_list(text: str) -> list[PastedEntry]:
     for line in text.splitlines():
         cells = line.split("\t")
         tokens = _split_tokens(line)
-        if _is_header(tokens):
+        is_labelled_value = "\t" not in line and ":" in line
+        if not is_labelled_value and _is_header(tokens, is_first_row=not entries):
             column_indexes = [index for index, cell in enumerate(cells) if _is_label(cell)]
             continue
         selected_cells = [cells[index] for index in column_indexes if index < len(cells)]
@@ -78,11 +79,11 @@ def _is_label(text: str) -> bool:
     return bool(NAME_HEADER_PATTERN.fullmatch(label) or CODE_HEADER_PATTERN.fullmatch(label))
 
 
-def _is_header(tokens: list[Token]) -> bool:
+def _is_header(tokens: list[Token], is_first_row: bool) -> bool:
+    """A later row needs two labels, since a value such as 企业 also reads as one."""
     values = [token for token in tokens if not _is_label(token.text)]
-    has_label = len(values) < len(tokens)
-    is_labelled_value = len(tokens) == 2 and len(values) == 1 and _is_label(tokens[0].text)
-    return has_label and not is_labelled_value and all(token.kind == "text" for token in values)
+    has_labels = len(tokens) - len(values) >= (1 if is_first_row else 2)
+    return has_labels and all(token.kind == "text" for token in values)
 
 
 def _split_tokens(line: str) -> list[Token]:

@@ -8,7 +8,7 @@ const BATCH_ROUTE = 'POST /watches/batch';
 const ENTRIES = [
   createEntry('matched', ['澄川']),
   createEntry('ambiguous', ['远岫', '远山']),
-  createEntry('conflict', ['青禾']),
+  createEntry('conflict', ['澄川']),
   createEntry('not_found', [], { name: '砚川' }),
 ];
 
@@ -60,6 +60,7 @@ test('lists the companies and entries that were not added', async () => {
   ]);
   expect(screen.getByText('杭州远山有限公司')).toBeVisible();
   expect(screen.getByText('砚川')).toBeVisible();
+  expect(screen.getByText('Name and code differ')).toBeVisible();
   expect(screen.queryByText('Ambiguous')).toBeNull();
 });
 

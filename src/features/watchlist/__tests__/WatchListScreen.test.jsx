@@ -12,11 +12,13 @@ jest.mock('@gorhom/bottom-sheet', () =>
 const WATCHES = [
   createWatch('安', 'low', { unread: 2 }),
   createWatch('中', 'incomplete', {
+    unread: 1,
     missingDimensions: ['litigation'],
     staleDimensions: ['enforcements'],
   }),
   createWatch('北', 'high'),
 ];
+const DELETE_ROUTE = `DELETE /watches/${encodeURIComponent('北')}`;
 const EXPORT_ROUTE = 'GET /watches/export?days=90&language=en';
 
 const renderList = routes =>
@@ -28,7 +30,7 @@ const pressControl = async (role, name) =>
 
 test.each([
   ['risk', '北中安'],
-  ['unread', '安北中'],
+  ['unread', '安中北'],
   ['name', '安北中'],
 ])('sorts by %s', (sortKey, expected) => {
   const codes = sortWatches(WATCHES, sortKey).map(watch => watch.companyCode);
@@ -42,7 +44,7 @@ test('names missing and stale coverage', async () => {
 });
 
 test('unmonitors through the accessibility action after a confirmation', async () => {
-  const { server } = await renderList({ 'DELETE /watches/北': null });
+  const { server } = await renderList({ [DELETE_ROUTE]: null });
   await fireEventAsync(
     await screen.findByRole('button', { name: /杭州北/ }),
     'accessibilityAction',
@@ -50,7 +52,7 @@ test('unmonitors through the accessibility action after a confirmation', async (
   server.routes['GET /watches'] = { items: WATCHES.slice(0, 2), limit: 100 };
   await pressControl('button', 'Unmonitor');
   expect(await screen.findByText('2 of 100 watched')).toBeVisible();
-  expect(server.getRequests('DELETE /watches/北')).toHaveLength(1);
+  expect(server.getRequests(DELETE_ROUTE)).toHaveLength(1);
 });
 
 test('downloads a fresh file of the chosen period for each export', async () => {

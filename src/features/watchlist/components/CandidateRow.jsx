@@ -31,7 +31,7 @@ export function CandidateRow({
     return <ListRow value={t('monitoring:watch.tag')} {...rowProps} />;
   return (
     <CheckboxRow
-      checked={addMany.selection.has(creditCode)}
+      checked={Boolean(addMany.findChoice(company, entryKey))}
       disabled={addMany.creation.isLoading}
       onChange={() => addMany.toggleCompany(company, entryKey)}
       {...rowProps}

@@ -14,19 +14,12 @@ import {
 /** States what was added, and lists each company or entry that was not. */
 export function ResultStep({ header, addMany, onDone }) {
   const { t } = useTranslation('watchlist');
-  const { selection, match, creation } = addMany;
+  const { choices, namesByCode, match, creation } = addMany;
   const { added, alreadyWatched, overLimit } = creation.data;
-  const selectedEntryKeys = new Set(
-    [...selection.values()].map(item => item.entryKey),
-  );
   const unresolvedEntries = match.data.items.filter(
     (entry, key) =>
       entry.outcome !== 'matched' &&
-      !selectedEntryKeys.has(key) &&
-      !entry.candidates.some(
-        ({ company, isWatched }) =>
-          isWatched || selection.has(company.creditCode),
-      ),
+      !choices.some(choice => choice.entryKey === key),
   );
 
   const footer = (
@@ -57,7 +50,7 @@ export function ResultStep({ header, addMany, onDone }) {
             {overLimit.map(code => (
               <ListRow
                 key={code}
-                title={selection.get(code).name}
+                title={namesByCode.get(code)}
                 subtitle={code}
               />
             ))}

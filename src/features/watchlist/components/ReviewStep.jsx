@@ -21,7 +21,7 @@ import { createStyles } from './ReviewStep.styles';
 export function ReviewStep({ header, addMany, watchList }) {
   const { t } = useTranslation('watchlist');
   const styles = useStyles(createStyles);
-  const { text, selection, match, creation } = addMany;
+  const { text, namesByCode, match, creation } = addMany;
   const { items: entries, duplicateCount } = match.data;
   const sections = groupEntries(entries);
   const watchedCodes = new Set(
@@ -69,12 +69,12 @@ export function ReviewStep({ header, addMany, watchList }) {
           style={styles.notice}
         />
       )}
-      {selection.size > capacity && (
+      {namesByCode.size > capacity && (
         <Notice
           tone="medium"
           message={t('review.overLimit', {
             capacity,
-            excess: selection.size - capacity,
+            excess: namesByCode.size - capacity,
           })}
           style={styles.notice}
         />
@@ -87,8 +87,8 @@ export function ReviewStep({ header, addMany, watchList }) {
           onPress={() => addMany.changeText(text)}
         />
         <Button
-          label={t('review.submit', { total: selection.size })}
-          disabled={selection.size === 0}
+          label={t('review.submit', { total: namesByCode.size })}
+          disabled={namesByCode.size === 0}
           loading={creation.isLoading}
           onPress={addMany.watchSelection}
         />

@@ -5,18 +5,22 @@ import {
   useMatchCompaniesMutation,
 } from '../../../api';
 import { useRequestPushPermission } from '../../notifications';
-import { getInitialSelection } from '../matches';
+import { getInitialChoices } from '../matches';
 
 /**
  * The state of adding a pasted list: `text`, then `match.data` with the
- * `selection` (`{name, entryKey}` by credit code), then `creation.data`.
+ * `choices`, then `creation.data`.
  */
 export function useAddMany() {
   const requestPushPermission = useRequestPushPermission();
   const [text, setText] = useState('');
-  const [selection, setSelection] = useState(new Map());
+  const [choices, setChoices] = useState([]);
   const [matchCompanies, match] = useMatchCompaniesMutation();
   const [createWatches, creation] = useCreateWatchesMutation();
+
+  const namesByCode = new Map(
+    choices.map(({ company }) => [company.creditCode, company.name]),
+  );
 
   function changeText(nextText) {
     setText(nextText);
@@ -26,28 +30,39 @@ export function useAddMany() {
 
   async function matchText() {
     const { data } = await matchCompanies({ matchRequest: { text } });
-    if (data) setSelection(getInitialSelection(data.items));
+    if (data) setChoices(getInitialChoices(data.items));
   }
 
-  function toggleCompany({ creditCode, name }, entryKey) {
-    setSelection(previousSelection => {
-      const nextSelection = new Map(previousSelection);
-      if (!nextSelection.delete(creditCode))
-        nextSelection.set(creditCode, { name, entryKey });
-      return nextSelection;
-    });
+  // A choice belongs to its entry: one row's match does not settle another row.
+  function findChoice({ creditCode }, entryKey) {
+    return choices.find(
+      choice =>
+        choice.entryKey === entryKey &&
+        choice.company.creditCode === creditCode,
+    );
+  }
+
+  function toggleCompany(company, entryKey) {
+    const existingChoice = findChoice(company, entryKey);
+    setChoices(
+      existingChoice
+        ? choices.filter(choice => choice !== existingChoice)
+        : [...choices, { entryKey, company }],
+    );
   }
 
   async function watchSelection() {
     const { data } = await createWatches({
-      batchWatchRequest: { companyCodes: [...selection.keys()] },
+      batchWatchRequest: { companyCodes: [...namesByCode.keys()] },
     });
     if (data?.added.length > 0) requestPushPermission();
   }
 
   return {
     text,
-    selection,
+    choices,
+    namesByCode,
+    findChoice,
     match,
     creation,
     changeText,
