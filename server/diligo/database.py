@@ -18,6 +18,8 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 # Connections beyond the request pool, for background tasks.
 BACKGROUND_CONNECTION_COUNT = 20
+# MariaDB's maximum. GROUP_CONCAT truncates with only a warning, by default at 1 kB on MySQL.
+MAX_GROUP_CONCAT_BYTES = 2**30
 
 SQLModel.metadata.naming_convention = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -61,7 +63,10 @@ def create_database_engine(settings: DatabaseSettings) -> sa.Engine:
         max_overflow=BACKGROUND_CONNECTION_COUNT,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4"},
+        connect_args={
+            "charset": "utf8mb4",
+            "init_command": f"SET group_concat_max_len = {MAX_GROUP_CONCAT_BYTES}",
+        },
     )
 
 

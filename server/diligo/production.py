@@ -28,6 +28,9 @@ from diligo.worker import run_scheduler
 
 logger = logging.getLogger(__name__)
 
+# Python's default of 700 collects dozens of times while a request loads thousands of links.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_production_adapters(settings: Settings) -> Adapters:
     sms = None
@@ -81,6 +84,7 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, create_production_adapters(settings))
     # A full garbage collection would otherwise scan every imported module during a request.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 

@@ -38,9 +38,9 @@ HAS_IMPORTED_EXIT = (
     " OR exits.event_date >= dimension_records.as_of - INTERVAL 1 YEAR))"
 )
 
-# One index scan instead of a subquery per dimension. The hint gives MySQL MariaDB's default limit.
+# One index scan instead of a subquery per dimension.
 DIMENSION_TOTALS = sa.text(
-    "SELECT /*+ SET_VAR(group_concat_max_len = 1048576) */ dimension, COUNT(*), COUNT(removed_at),"
+    "SELECT dimension, COUNT(*), COUNT(removed_at),"
     " SUBSTRING_INDEX(GROUP_CONCAT(IF(removed_at IS NULL, id, NULL)"
     " ORDER BY event_date DESC, id DESC), ',', :limit)"
     " FROM dimension_records FORCE INDEX (ix_dimension_records_listing)"

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Sequence
 
 from opencc import OpenCC
 
@@ -13,10 +14,21 @@ _simplifier = OpenCC("t2s")
 
 def normalize_text(text: str) -> str:
     """Fold width, case and traditional characters, and drop spaces and punctuation."""
-    folded_text = NON_ALPHANUMERIC_PATTERN.sub("", unicodedata.normalize("NFKC", text).casefold())
-    if folded_text.isascii():
-        return folded_text
-    simplified_text: str = _simplifier.convert(folded_text)
+    return _simplify_text(_fold_text(text))
+
+
+def normalize_texts(texts: Sequence[str]) -> list[str]:
+    """Return normalize_text of each of texts, with one call to OpenCC."""
+    # Folding removes line breaks, so they can separate the texts.
+    return _simplify_text("\n".join(map(_fold_text, texts))).split("\n") if texts else []
+
+
+def _fold_text(text: str) -> str:
+    return NON_ALPHANUMERIC_PATTERN.sub("", unicodedata.normalize("NFKC", text).casefold())
+
+
+def _simplify_text(text: str) -> str:
+    simplified_text: str = text if text.isascii() else _simplifier.convert(text)
     return simplified_text
 
 

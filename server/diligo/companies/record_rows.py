@@ -1,8 +1,4 @@
-"""Fetches stored records by id.
-
-Each row travels as a JSON array: PyMySQL decodes columns in Python, which for a profile's few
-hundred records takes longer than the query.
-"""
+"""Fetches stored records by id."""
 
 from collections.abc import Collection
 from datetime import UTC, date, datetime
@@ -11,6 +7,7 @@ from typing import Annotated, Any, NamedTuple
 from pydantic import AfterValidator, TypeAdapter
 from sqlmodel import Session
 
+from diligo.companies.json_rows import fetch_json_rows
 from diligo.companies.models import CompanyRole, RemovalReason
 
 UtcDatetime = Annotated[datetime, AfterValidator(lambda value: value.replace(tzinfo=UTC))]
@@ -35,22 +32,22 @@ class RecordRow(NamedTuple):
     party_identifier: str | None
 
 
-ROW_ADAPTER = TypeAdapter(RecordRow)
+RECORD_ROWS = TypeAdapter(list[RecordRow])
 SELECT_RECORDS = """
-    SELECT JSON_ARRAY(
+    SELECT GROUP_CONCAT(JSON_ARRAY(
         records.id, dimension, item_id, event_date, title, payload, company_role, records.as_of,
         removed_at, removal_reason, sources.name, credit_code, party_name, party_identifier
-    )
+    ))
     FROM dimension_records AS records
     STRAIGHT_JOIN sources ON sources.id = records.source_id
     STRAIGHT_JOIN companies ON companies.id = records.company_id
     LEFT JOIN party_links ON party_links.company_id = records.company_id AND record_id = records.id
-    WHERE records.id IN %s
+    WHERE records.id IN %(ids)s
 """
 
 
 def fetch_record_rows(session: Session, record_ids: Collection[int]) -> dict[int, RecordRow]:
     if not record_ids:
         return {}
-    result = session.connection().exec_driver_sql(SELECT_RECORDS, (tuple(record_ids),))
-    return {row.id: row for row in map(ROW_ADAPTER.validate_json, result.scalars().all())}
+    rows = fetch_json_rows(session, RECORD_ROWS, SELECT_RECORDS, ids=list(record_ids))
+    return {row.id: row for row in rows}

@@ -12,7 +12,7 @@ from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import Dimension, get_catalogue, get_history_origins
 from diligo.companies.listings import select_page_ids
 from diligo.companies.models import DimensionRecord, RemovalReason
-from diligo.companies.normalization import normalize_text
+from diligo.companies.normalization import normalize_texts
 from diligo.companies.parties import resolve_company_names
 from diligo.companies.record_rows import RecordRow, fetch_record_rows
 from diligo.companies.record_rules import get_resolution_date
@@ -79,14 +79,15 @@ def get_removal_date(
 def _resolve_links(session: Session, rows: Iterable[RecordRow]) -> dict[int, dict[str, str]]:
     """Return credit codes by record id and party field. A company does not link to itself."""
     parties = [
-        (row, key, normalize_text(row.payload[key]))
+        (row, key)
         for row in rows
         for key, field in get_catalogue()[row.dimension].fields.items()
         if field.type == "party" and key in row.payload
     ]
-    credit_codes = resolve_company_names(session, {name for _, _, name in parties})
+    names = normalize_texts([row.payload[key] for row, key in parties])
+    credit_codes = resolve_company_names(session, set(names))
     links: dict[int, dict[str, str]] = defaultdict(dict)
-    for row, key, name in parties:
+    for (row, key), name in zip(parties, names, strict=True):
         credit_code = credit_codes.get(name)
         # The source's own identifier for the party overrules a match by name.
         identifier = row.party_identifier if row.payload[key] == row.party_name else None

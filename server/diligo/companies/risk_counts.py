@@ -4,17 +4,34 @@ from collections import Counter, defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import date
-from functools import cache, lru_cache
-from typing import Any
+from functools import lru_cache
 
-import sqlalchemy as sa
-from sqlmodel import Session, col
+from pydantic import TypeAdapter
+from sqlmodel import Session
 
 from diligo.companies.catalogue import Tab, get_catalogue, get_score_rules
-from diligo.companies.models import CompanyRole, DimensionRecord
-from diligo.companies.normalization import normalize_text
+from diligo.companies.json_rows import fetch_json_rows
+from diligo.companies.models import CompanyRole
+from diligo.companies.normalization import normalize_texts
 
 RoleCounts = Counter[CompanyRole]
+
+# Grouping by company_role, which is not next in the index, would need a temporary table.
+KNOWN_ROLES = [role for role in CompanyRole if role != CompanyRole.UNKNOWN]
+ROLE_SUMS = ", ".join(f"SUM(company_role = '{role}')" for role in KNOWN_ROLES)
+COUNT_RECORDS = f"""
+    SELECT JSON_ARRAY(company_id, dimension, {{is_expired}}, COUNT(*), JSON_ARRAY({ROLE_SUMS}))
+    FROM dimension_records FORCE INDEX (ix_dimension_records_listing)
+    WHERE company_id IN %(company_ids)s AND removed_at IS NULL AND {{condition}}
+    GROUP BY company_id, dimension
+"""
+COUNT_ROWS = TypeAdapter(list[tuple[int, str, bool, int, list[int]]])
+SELECT_VALUES = """
+    SELECT GROUP_CONCAT(JSON_ARRAY(company_id, dimension, JSON_VALUE(payload, %(path)s)))
+    FROM dimension_records
+    WHERE company_id IN %(company_ids)s AND dimension IN %(keys)s AND removed_at IS NULL
+"""
+VALUE_ROWS = TypeAdapter(list[tuple[int, str, str | None]])
 
 
 @dataclass
@@ -31,15 +48,24 @@ class RiskCounts:
 def count_risk_records(
     session: Session, company_ids: Collection[int], today: date
 ) -> dict[int, RiskCounts]:
+    if not company_ids:
+        return {}
     score_rules = get_score_rules()
     statement = _build_count_statement(today)
-    rows = session.connection().execute(statement, {"company_ids": list(company_ids)}).all()
+    rows = fetch_json_rows(session, COUNT_ROWS, statement, company_ids=list(company_ids))
 
     counts = {company_id: RiskCounts() for company_id in company_ids}
-    for company_id, key, role, record_count, expired_count in rows:
-        counts[company_id].current[key][role] = record_count
+    for company_id, key, is_expired, record_count, role_counts in rows:
+        roles: RoleCounts = Counter(dict(zip(KNOWN_ROLES, role_counts, strict=True)))
+        roles[CompanyRole.UNKNOWN] = record_count - sum(role_counts)
+        # Unary plus drops the roles without a record.
+        roles = +roles
+        if is_expired:
+            counts[company_id].scored[key].subtract(roles)
+            continue
+        counts[company_id].current[key] = roles
         if key in score_rules:
-            counts[company_id].scored[key][role] = record_count - expired_count
+            counts[company_id].scored[key].update(roles)
     for key, rule in score_rules.items():
         if rule.merged_dimension and rule.merge_field:
             _add_merged_records(session, counts, key, rule.merged_dimension, rule.merge_field)
@@ -53,28 +79,17 @@ def subtract_years(day: date, year_count: int) -> date:
 
 
 @lru_cache(maxsize=1)
-def _build_count_statement(today: date) -> sa.Select[*tuple[Any, ...]]:
+def _build_count_statement(today: date) -> str:
+    """Count the current records, then those that have left a score's time window."""
     risk_keys = [key for key, dimension in get_catalogue().items() if dimension.tab == Tab.RISK]
-    is_expired = sa.or_(
-        sa.false(),
-        *(
-            (col(DimensionRecord.dimension) == key)
-            & (col(DimensionRecord.event_date) < subtract_years(today, rule.window_years))
-            for key, rule in get_score_rules().items()
-            if rule.window_years
-        ),
-    )
-    group = (
-        col(DimensionRecord.company_id),
-        col(DimensionRecord.dimension),
-        col(DimensionRecord.company_role),
-    )
-    return (
-        sa.select(*group, sa.func.count(), sa.func.count(sa.case((is_expired, 1))))
-        .with_hint(DimensionRecord, "FORCE INDEX (ix_dimension_records_listing)")
-        .where(_is_current_record(risk_keys))
-        .group_by(*group)
-    )
+    is_risk = f"dimension IN ({', '.join(map(repr, risk_keys))})"
+    selects = [COUNT_RECORDS.format(is_expired=False, condition=is_risk)]
+    for key, rule in get_score_rules().items():
+        if rule.window_years:
+            start_date = subtract_years(today, rule.window_years)
+            condition = f"dimension = '{key}' AND event_date < '{start_date}'"
+            selects.append(COUNT_RECORDS.format(is_expired=True, condition=condition))
+    return " UNION ALL ".join(selects)
 
 
 def _add_merged_records(
@@ -84,30 +99,20 @@ def _add_merged_records(
     company_ids = [company_id for company_id in counts if merged_key in counts[company_id].current]
     if not company_ids:
         return
-    statement = _build_value_statement(key, merged_key, merge_field)
-    rows = session.connection().execute(statement, {"company_ids": company_ids}).all()
+    rows = fetch_json_rows(
+        session,
+        VALUE_ROWS,
+        SELECT_VALUES,
+        company_ids=company_ids,
+        keys=[key, merged_key],
+        path=f"$.{merge_field}",
+    )
     values: dict[tuple[int, str], set[str | int]] = defaultdict(set)
-    for index, (company_id, dimension_key, value) in enumerate(rows):
+    normalized_values = normalize_texts([value or "" for _, _, value in rows])
+    for index, (company_id, dimension_key, _) in enumerate(rows):
         # A record without a value matches no other.
-        values[company_id, dimension_key].add(normalize_text(value or "") or index)
+        values[company_id, dimension_key].add(normalized_values[index] or index)
     for company_id in company_ids:
         new_values = values[company_id, merged_key] - values[company_id, key]
         counts[company_id].scored[key][CompanyRole.UNKNOWN] += len(new_values)
         counts[company_id].merged[merged_key] = len(new_values)
-
-
-@cache
-def _build_value_statement(key: str, merged_key: str, field_key: str) -> sa.Select[int, str, Any]:
-    return sa.select(
-        col(DimensionRecord.company_id),
-        col(DimensionRecord.dimension),
-        sa.func.json_value(DimensionRecord.payload, f"$.{field_key}"),
-    ).where(_is_current_record([key, merged_key]))
-
-
-def _is_current_record(keys: list[str]) -> sa.ColumnElement[bool]:
-    return sa.and_(
-        col(DimensionRecord.company_id).in_(sa.bindparam("company_ids")),
-        col(DimensionRecord.dimension).in_(keys),
-        col(DimensionRecord.removed_at).is_(None),
-    )

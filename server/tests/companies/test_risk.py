@@ -165,7 +165,7 @@ def test_many_companies_are_assessed_in_three_queries(session, context):
     for index, company in enumerate(companies):
         insert_records(session, company, "environmental_penalties", index)
     statements = []
-    sa.event.listen(context.engine, "after_execute", lambda *event: statements.append(event))
+    sa.event.listen(context.engine, "after_cursor_execute", lambda *event: statements.append(event))
     summaries = summarize_companies(session, companies, START_TIME)
     assert [summary.risk_score for summary in summaries] == list(range(0, 24, 3))
     assert len(statements) == 3
