@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, renderScreen } from '../../../testing';
 import { AddWatchesScreen } from '../screens/AddWatchesScreen';
-import { createEntry, createSummary } from './fixtures';
+import { createEntry, createSummary, createWatch } from './fixtures';
 
 const BATCH_ROUTE = 'POST /watches/batch';
 const ENTRIES = [
@@ -79,4 +79,18 @@ test('keeps the selection when adding fails', async () => {
   await pressControl('button', 'Monitor 1');
   expect(await screen.findByText(/Couldn't confirm/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Monitor 1' })).toBeEnabled();
+});
+
+test('watches a single company from the search', async () => {
+  const { server } = await submitList({
+    'POST /watches': createWatch('砚川材料', 'low'),
+  });
+  await pressControl('button', 'Edit list');
+  await pressControl('radio', 'Search for one');
+  await fireEventAsync.changeText(screen.getByDisplayValue(''), '砚川');
+  await pressControl('button', /砚川材料/);
+  await waitFor(() =>
+    expect(server.getRequests('POST /watches')).toHaveLength(1),
+  );
+  expect(await findField()).toHaveDisplayValue('名单');
 });
