@@ -9,7 +9,6 @@ from diligo.auth.commands import users_app
 from diligo.command_errors import ErrorReportingGroup
 from diligo.registry.commands import registry_app
 from diligo.registry.refresh.commands import run_refresh
-from diligo.search.commands import search_app
 
 app = typer.Typer(
     cls=ErrorReportingGroup,
@@ -19,7 +18,6 @@ app = typer.Typer(
 )
 registry_app.command("refresh")(run_refresh)
 app.add_typer(registry_app, name="registry")
-app.add_typer(search_app, name="search")
 app.add_typer(users_app, name="users")
 
 

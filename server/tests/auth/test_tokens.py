@@ -29,7 +29,9 @@ def test_malformed_token_is_refused(driver):
     assert get_error(driver.get_account("not-a-token")) == (401, "invalid_token")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("x" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.load("x" * 32, "HS256"), "HS256"), (None, "none")]
+)
 def test_token_without_the_servers_signature_is_refused(driver, key, algorithm):
     claims = jwt.decode(driver.sign_in()["accessToken"], options={"verify_signature": False})
 
@@ -38,7 +40,8 @@ def test_token_without_the_servers_signature_is_refused(driver, key, algorithm):
 
 def test_token_for_another_audience_is_refused(driver, settings):
     claims = jwt.decode(driver.sign_in()["accessToken"], options={"verify_signature": False})
-    token = jwt.encode({**claims, "aud": "other"}, settings.token_secret.get_secret_value())
+    key = jwt.Key.load(settings.token_secret.get_secret_value(), "HS256")
+    token = jwt.encode({**claims, "aud": "other"}, key, "HS256")
 
     assert driver.get_account(token).status_code == 401
 

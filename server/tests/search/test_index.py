@@ -4,10 +4,10 @@ import pytest
 from sqlmodel import select
 
 from diligo.companies.models import CompanyStatus
+from diligo.registry.reindexing import reindex_companies
 from diligo.search.index import index_companies
 from diligo.search.models import SearchPosting, SearchTokenFrequency
 from diligo.search.regions import get_core_name
-from diligo.search.reindexing import reindex_companies
 from tests.factories import insert_company
 
 
