@@ -9,8 +9,6 @@ from typing import Literal
 
 from pydantic import Field, FilePath, HttpUrl, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
-from sqlalchemy import make_url
-from sqlalchemy.exc import ArgumentError
 
 # Looser than email-validator, since an internal relay may use a domain such as bank.local.
 ADDRESS_PATTERN = re.compile(r"[\w.+=-]+@[\w-]+(\.[\w-]+)*", re.ASCII)
@@ -27,6 +25,10 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def check_database_url(cls, database_url: str) -> str:
+        # Imported here, so that commands without a database start quickly.
+        from sqlalchemy import make_url
+        from sqlalchemy.exc import ArgumentError
+
         with suppress(ArgumentError, ValueError):
             url = make_url(database_url)
             if url.drivername == "mysql+pymysql" and url.database:
