@@ -1,12 +1,13 @@
 """Stand-ins for the external systems. Each records what it was asked to send."""
 
-from collections.abc import Callable, Collection, Mapping
+from collections.abc import Callable, Collection, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from threading import Lock
 from typing import Any
 
 from diligo.adapters.clock import SystemClock
+from diligo.adapters.isolated_runner import TaskLimits
 from diligo.adapters.mail import Mail, MailError
 from diligo.adapters.process_pool import ResultT
 from diligo.adapters.push import PushError
@@ -78,6 +79,21 @@ class FakePushSender:
         if self.is_failing:
             raise PushError("FakePushSender.is_failing is set")
         self.messages.append(SentPush(user_id, text, dict(data)))
+
+
+@dataclass
+class InlineRunner:
+    """Runs a task in the calling thread, without limits. replacement runs instead, if set."""
+
+    replacement: Callable[..., Any] | None = None
+
+    def start(self, preloaded_modules: Sequence[str]) -> None:
+        pass
+
+    def run_task(
+        self, limits: TaskLimits, function: Callable[..., ResultT], *arguments: Any
+    ) -> ResultT:
+        return (self.replacement or function)(*arguments)
 
 
 @dataclass

@@ -1,6 +1,6 @@
 """The limit on a request body's size."""
 
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
 from starlette.types import Message, Receive, Scope, Send
 
 from diligo.errors import create_error_response
@@ -16,7 +16,9 @@ class JsonBodyLimitMiddleware(RequestBodyLimitMiddleware):
             nonlocal is_replaced
             if message["type"] == "http.response.start" and message["status"] == 413:
                 is_replaced = True
-                detail = f"The request body exceeds {self.max_body_size} bytes"
+                # An upload route has a limit of its own.
+                max_body_size = scope.get(MAX_BODY_SIZE_SCOPE_KEY, self.max_body_size)
+                detail = f"The request body exceeds {max_body_size} bytes"
                 await create_error_response(413, "body_too_large", detail)(scope, receive, send)
             elif not is_replaced:
                 await send(message)

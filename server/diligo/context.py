@@ -6,6 +6,7 @@ from sqlalchemy import Engine
 from sqlmodel import Session
 
 from diligo.adapters.clock import Clock
+from diligo.adapters.isolated_runner import ForkServerRunner, IsolatedRunner
 from diligo.adapters.mail import MailSender
 from diligo.adapters.process_pool import ProcessPool, SpawnedProcessPool
 from diligo.adapters.push import PushSender
@@ -24,6 +25,7 @@ class Adapters:
     sms: SmsSender | None = None
     push: PushSender | None = None
     process_pool: ProcessPool = field(default_factory=SpawnedProcessPool)
+    isolated_runner: IsolatedRunner = field(default_factory=ForkServerRunner)
 
 
 @dataclass(frozen=True)

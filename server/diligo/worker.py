@@ -23,6 +23,7 @@ from diligo.reports.jobs import (
     deliver_pending_reports,
     generate_pending_reports,
 )
+from diligo.statements.jobs import delete_unreferenced_statement_files, recognize_pending_statements
 
 logger = logging.getLogger(__name__)
 
@@ -36,6 +37,8 @@ SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
     (generate_pending_reports, timedelta(seconds=5)),
     (deliver_pending_reports, timedelta(seconds=5)),
     (deliver_pending_pushes, timedelta(seconds=2)),
+    (recognize_pending_statements, timedelta(seconds=5)),
+    (delete_unreferenced_statement_files, timedelta(minutes=15)),
     (delete_unreferenced_report_files, timedelta(minutes=15)),
 )
 

@@ -9,7 +9,14 @@ from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 from typer.testing import CliRunner
 
-from dev.fakes import FakeClock, FakeMailSender, FakePushSender, FakeSmsSender, InlineProcessPool
+from dev.fakes import (
+    FakeClock,
+    FakeMailSender,
+    FakePushSender,
+    FakeSmsSender,
+    InlineProcessPool,
+    InlineRunner,
+)
 from dev.settings import DEFAULT_DATABASE_URL
 from diligo import cli
 from diligo.adapters.storage import DirectoryStorage
@@ -71,6 +78,7 @@ def adapters(settings):
         sms=FakeSmsSender(),
         push=FakePushSender(),
         process_pool=InlineProcessPool(),
+        isolated_runner=InlineRunner(),
     )
 
 

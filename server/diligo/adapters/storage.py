@@ -14,6 +14,9 @@ class FileStorage(Protocol):
 
     def read_file(self, key: str) -> bytes: ...
 
+    def get_path(self, key: str) -> Path:
+        """Return a path at which a child process can read the file."""
+
     def delete_file(self, key: str) -> None: ...
 
     def list_keys(self, prefix: str, modified_before: datetime) -> Iterator[str]: ...
@@ -33,6 +36,9 @@ class DirectoryStorage:
 
     def read_file(self, key: str) -> bytes:
         return (self._directory / key).read_bytes()
+
+    def get_path(self, key: str) -> Path:
+        return self._directory / key
 
     def delete_file(self, key: str) -> None:
         (self._directory / key).unlink(missing_ok=True)

@@ -17,6 +17,7 @@ class EventTopic(StrEnum):
 
     ALERTS = "alerts"
     REPORTS = "reports"
+    STATEMENTS = "statements"
 
 
 class EventCounter(Table, table=True):

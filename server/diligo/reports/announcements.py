@@ -4,9 +4,7 @@ from datetime import datetime, timedelta
 
 from sqlmodel import Session
 
-from diligo.auth.models import User
-from diligo.jobs import lock_leased_job
-from diligo.notifications.events import publish_event
+from diligo.notifications.events import lock_announced_job, publish_event
 from diligo.notifications.models import EventTopic
 from diligo.notifications.outbox import PushMessage, enqueue_pushes
 from diligo.reports.content.translations import Translator
@@ -18,10 +16,7 @@ PUSH_THRESHOLD = timedelta(seconds=30)
 
 
 def lock_claimed_report(session: Session, claimed_report: Report) -> Report | None:
-    """Lock the report as lock_leased_job does, for a change that will be announced."""
-    # An announcement's foreign key locks the user. Requests lock the user before the report.
-    session.get(User, claimed_report.user_id, with_for_update={"read": True})
-    return lock_leased_job(session, claimed_report)
+    return lock_announced_job(session, claimed_report, claimed_report.user_id)
 
 
 def announce_change(session: Session, report: Report) -> None:

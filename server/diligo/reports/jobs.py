@@ -1,19 +1,19 @@
 """The entry points of background work: one for a request, the others for the worker."""
 
 import asyncio
+from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
-from datetime import timedelta
 
-from sqlmodel import col, select
+from sqlmodel import Session, col, select
 
 from diligo.adapters.process_pool import PROCESS_COUNT
 from diligo.context import Context
+from diligo.file_cleanup import delete_unreferenced_files
 from diligo.reports.delivery import deliver_next_report
 from diligo.reports.generation import FILE_KEY_PREFIX, generate_next_report
 from diligo.reports.models import Report
 from diligo.reports.word_file import to_word_path
 
-UNREFERENCED_FILE_RETENTION = timedelta(hours=1)
 DELIVERY_THREAD_COUNT = 8
 
 # Separate executors keep a burst of reports from occupying the threads that serve requests, and
@@ -41,11 +41,10 @@ def deliver_pending_reports(context: Context) -> None:
 
 
 def delete_unreferenced_report_files(context: Context) -> None:
-    """Delete the files that a killed process or a deleted account left behind."""
-    storage = context.adapters.storage
-    modified_before = context.adapters.clock.get_time() - UNREFERENCED_FILE_RETENTION
-    old_keys = set(storage.list_keys(FILE_KEY_PREFIX, modified_before))
-    with context.open_session() as session:
-        referenced_keys = {key for key in session.exec(select(Report.file_key)) if key}
-    for key in old_keys - referenced_keys - set(map(to_word_path, referenced_keys)):
-        storage.delete_file(key)
+    delete_unreferenced_files(context, FILE_KEY_PREFIX, _load_file_keys)
+
+
+def _load_file_keys(session: Session) -> Iterator[str]:
+    for key in filter(None, session.exec(select(Report.file_key))):
+        yield key
+        yield to_word_path(key)

@@ -10,7 +10,7 @@ from diligo.auth.users import lock_user
 from diligo.companies.catalogue import Tab
 from diligo.companies.service import get_company
 from diligo.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
-from diligo.idempotency import find_repeated_resource, hash_request
+from diligo.idempotency import find_repeated_resource, find_user_resource, hash_request
 from diligo.reports.models import MAX_RETRY_COUNT, Report, StoredSnapshot
 from diligo.reports.quota import DAILY_MAIL_LIMIT, reserve_report, try_reserve_mail
 from diligo.reports.schemas import (
@@ -77,11 +77,8 @@ def list_user_reports(session: Session, user_id: str, cursor: str | None) -> Pag
 def get_user_report(
     session: Session, user_id: str, report_id: str, *, for_update: bool = False
 ) -> Report:
-    # The database refuses to compare an ASCII column with other characters.
-    is_valid_id = report_id.isascii()
-    lock = for_update or None
-    report = session.get(Report, report_id, with_for_update=lock) if is_valid_id else None
-    if report is None or report.user_id != user_id:
+    report = find_user_resource(session, Report, user_id, report_id, for_update=for_update)
+    if report is None:
         raise NotFoundError("report_not_found", "The user has no report with this reportId")
     return report
 

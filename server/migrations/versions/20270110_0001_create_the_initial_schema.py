@@ -299,6 +299,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_import_runs_status"), "import_runs", ["status"], unique=False)
     op.create_table(
+        "industry_benchmarks",
+        sa.Column(
+            "industry_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=3),
+            nullable=False,
+        ),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column(
+            "ratio",
+            sa.Enum(
+                "current_ratio",
+                "debt_ratio",
+                "roe",
+                "gross_margin",
+                "receivable_turnover",
+                "quick_ratio",
+                "inventory_turnover",
+                "net_margin",
+                "roa",
+                "interest_cover",
+                "cash_flow_cover",
+                "revenue_growth",
+                "profit_growth",
+                "asset_growth",
+                name="ratiokey",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "origin",
+            sa.Enum("imported", "computed", name="benchmarkorigin", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("p25", sa.Numeric(precision=20, scale=8), nullable=False),
+        sa.Column("median", sa.Numeric(precision=20, scale=8), nullable=False),
+        sa.Column("p75", sa.Numeric(precision=20, scale=8), nullable=False),
+        sa.Column("population", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=True),
+        sa.Column("sample_size", sa.Integer(), nullable=True),
+        sa.PrimaryKeyConstraint("industry_code", "year", "ratio", "origin"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "party_links",
         sa.Column("company_id", sa.Integer(), nullable=False),
         sa.Column("record_id", sa.BigInteger(), nullable=False),
@@ -789,7 +834,9 @@ def upgrade() -> None:
         ),
         sa.Column(
             "topic",
-            sa.Enum("alerts", "reports", name="eventtopic", native_enum=False, length=32),
+            sa.Enum(
+                "alerts", "reports", "statements", name="eventtopic", native_enum=False, length=32
+            ),
             nullable=False,
         ),
         sa.Column("event_count", sa.Integer(), nullable=False),
@@ -915,7 +962,9 @@ def upgrade() -> None:
         ),
         sa.Column("expired_lease_count", sa.Integer(), nullable=False),
         sa.Column(
-            "kind", sa.Enum("full", name="reportkind", native_enum=False, length=32), nullable=False
+            "kind",
+            sa.Enum("full", "financial", name="reportkind", native_enum=False, length=32),
+            nullable=False,
         ),
         sa.Column(
             "company_code",
@@ -978,6 +1027,112 @@ def upgrade() -> None:
     op.create_index(op.f("ix_reports_claimable_at"), "reports", ["claimable_at"], unique=False)
     op.create_index(op.f("ix_reports_file_key"), "reports", ["file_key"], unique=False)
     op.create_table(
+        "statement_upload_usage",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("upload_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_statement_upload_usage_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "day"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "statements",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "idempotency_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=255),
+            nullable=True,
+        ),
+        sa.Column(
+            "request_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column("claimable_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "lease_token",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column("expired_lease_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "company_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=18),
+            nullable=False,
+        ),
+        sa.Column("company_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column(
+            "period",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=16),
+            nullable=True,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("upload", "manual", name="statementsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "uploaded",
+                "recognising",
+                "review",
+                "analysed",
+                "failed",
+                name="statementstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit", sa.BigInteger(), nullable=False),
+        sa.Column("is_unit_assumed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "currency",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=3),
+            nullable=False,
+        ),
+        sa.Column("file_names", sa.JSON(), nullable=False),
+        sa.Column("excluded_files", sa.JSON(), nullable=False),
+        sa.Column(
+            "error_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column("error_detail", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_statements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_statements_user_id_idempotency_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_statements_claimable_at"), "statements", ["claimable_at"], unique=False
+    )
+    op.create_table(
         "watches",
         sa.Column(
             "user_id",
@@ -1004,6 +1159,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_watches_company_id"), "watches", ["company_id"], unique=False)
     op.create_table(
+        "line_items",
+        sa.Column(
+            "statement_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "code", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64), nullable=False
+        ),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=False),
+        sa.Column("value", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("prior_value", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("confidence", sa.Double(), nullable=False),
+        sa.Column("source_text", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=True),
+        sa.Column("reasons", sa.JSON(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("edited", sa.Boolean(), nullable=False),
+        sa.Column("confirmed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["statement_id"],
+            ["statements.id"],
+            name=op.f("fk_line_items_statement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("statement_id", "code"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "push_tokens",
         sa.Column(
             "access_token_id",
@@ -1028,6 +1212,32 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("access_token_id"),
         sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "recognized_line_items",
+        sa.Column(
+            "statement_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "code", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64), nullable=False
+        ),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=False),
+        sa.Column("value", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("prior_value", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("confidence", sa.Double(), nullable=False),
+        sa.Column("source_text", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=True),
+        sa.Column("reasons", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["statement_id"],
+            ["statements.id"],
+            name=op.f("fk_recognized_line_items_statement_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("statement_id", "code"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )

@@ -104,7 +104,7 @@ def test_a_deletion_during_rendering_leaves_no_file(
 
 def test_the_cleanup_keeps_the_file(context, create_report, download_word, list_files, monkeypatch):
     download_word(create_report()["id"])
-    monkeypatch.setattr("diligo.reports.jobs.UNREFERENCED_FILE_RETENTION", timedelta(days=-36500))
+    monkeypatch.setattr("diligo.file_cleanup.UNREFERENCED_FILE_RETENTION", timedelta(days=-36500))
 
     delete_unreferenced_report_files(context)
 
