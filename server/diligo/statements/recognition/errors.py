@@ -7,6 +7,7 @@ RefusalCode = Literal[
     "encrypted_file",
     "damaged_file",
     "too_many_pages",
+    "too_many_scanned_pages",
     "image_too_large",
     "unzipped_too_large",
     "no_statement_found",

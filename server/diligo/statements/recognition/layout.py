@@ -27,6 +27,7 @@ from diligo.statements.recognition.layout_text import (
     is_period_header,
     is_statement_title,
 )
+from diligo.statements.recognition.layout_wrapping import join_wrapped_amounts
 from diligo.statements.recognition.tables import Cell, CellTable, ReaderKind, Word
 
 
@@ -44,7 +45,7 @@ def lay_out_words(words: Sequence[Word], reader: ReaderKind, page_number: int) -
     return [
         CellTable(_build_rows(block), reader, page_number=page_number)
         for panel in _split_panels(words)
-        for section in _split_at_titles(panel)
+        for section in _split_at_titles(join_wrapped_amounts(panel))
         for block in _split_at_column_changes(section)
     ]
 

@@ -47,6 +47,14 @@ def extract_words(text_page: pypdfium2.PdfTextPage) -> list[Word]:
     return words
 
 
+def is_text_invisible(text_page: pypdfium2.PdfTextPage) -> bool:
+    """True if most characters are not drawn, as in the text that a scanner's OCR adds."""
+    indexes = range(0, min(text_page.count_chars(), MAX_CHARACTER_COUNT), 10)
+    text_objects = [pypdfium2.raw.FPDFText_GetTextObject(text_page, index) for index in indexes]
+    modes = [pypdfium2.raw.FPDFTextObj_GetTextRenderMode(item) for item in text_objects if item]
+    return modes.count(pypdfium2.raw.FPDF_TEXTRENDERMODE_INVISIBLE) > len(modes) / 2
+
+
 def _read_characters(text_page: pypdfium2.PdfTextPage) -> list[_Character]:
     characters = []
     for index in range(min(text_page.count_chars(), MAX_CHARACTER_COUNT)):
