@@ -18,7 +18,6 @@ from diligo.statements.recognition.layout_lines import (
     group_lines,
     join_words,
     remove_skew,
-    split_merged_word,
 )
 from diligo.statements.recognition.layout_text import (
     is_amount,
@@ -39,7 +38,7 @@ def lay_out_words(words: Sequence[Word], reader: ReaderKind, page_number: int) -
     """
     words = [word._replace(text=word.text.strip()) for word in words if word.text.strip()]
     if reader == "ocr" and words:
-        words = [part for word in remove_skew(words) for part in split_merged_word(word)]
+        words = remove_skew(words)
     if not words:
         return []
     return [

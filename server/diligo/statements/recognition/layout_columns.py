@@ -19,6 +19,7 @@ from diligo.statements.recognition.tables import Word
 
 # The share of a word's width, at each end, that may overlap the neighbouring column.
 EDGE_SHARE = 0.15
+MIN_SUBTOTAL_ROWS = 2
 
 
 @dataclass(frozen=True)
@@ -115,11 +116,37 @@ def find_columns(lines: Sequence[Line]) -> list[Column]:
     columns = find_value_columns(lines)
     if not columns:
         return [Column(0, 0, is_label=True)]
+    columns = _merge_subtotal_columns(lines, columns)
     columns = _sort_columns(columns + _find_label_columns(lines, columns))
     for line in lines:
         if not is_data_line(line):
             columns = _sort_columns(columns + _find_blank_columns(line, columns))
     return columns
+
+
+def _merge_subtotal_columns(lines: Sequence[Line], columns: list[Column]) -> list[Column]:
+    """Merges an inner column of items with the outer column of subtotals under the same header."""
+    amount_rows: dict[int, set[int]] = defaultdict(set)
+    header_indexes = set()
+    for row_index, line in enumerate(lines):
+        for word in line:
+            if is_formatted_amount(word.text):
+                amount_rows[find_column_index(word, columns)].add(row_index)
+            elif is_period_header(word.text) and word.right > columns[0].left:
+                header_indexes.add(find_column_index(word, columns))
+    merged = [columns[0]]
+    for index, column in enumerate(columns[1:], start=1):
+        inner_rows, outer_rows = amount_rows[index - 1], amount_rows[index]
+        if (
+            merged[-1] is columns[index - 1]
+            and min(len(inner_rows), len(outer_rows)) >= MIN_SUBTOTAL_ROWS
+            and inner_rows.isdisjoint(outer_rows)
+            and len(header_indexes & {index - 1, index}) == 1
+        ):
+            merged[-1] = Column(merged[-1].left, column.right, False, column.is_right_aligned)
+        else:
+            merged.append(column)
+    return merged
 
 
 def _sort_columns(columns: list[Column]) -> list[Column]:

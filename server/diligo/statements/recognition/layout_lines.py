@@ -1,10 +1,8 @@
 """Groups positioned words into lines of phrases, each phrase being at most one cell."""
 
-import re
 from collections.abc import Sequence
-from itertools import accumulate, pairwise
+from itertools import pairwise
 from statistics import median
-from unicodedata import east_asian_width
 
 from diligo.statements.recognition.layout_text import (
     is_dash,
@@ -25,11 +23,6 @@ PHRASE_GAP = 0.8
 # Up to 3.4 degrees in either direction, the smallest slopes first.
 CANDIDATE_SLOPES = sorted((step / 500 for step in range(-30, 31)), key=abs)
 CURRENCY_SIGNS = frozenset(["$", "¥", "￥", "£", "€", "₹", "US$", "HK$"])
-
-_EMBEDDED_AMOUNT = re.compile(
-    r"(?:[-−–—(（])?(?:\d{1,3}(?:[,，]\d{2,3})*[,，]\d{3}(?:\.\d\d)?|\d+\.\d\d)[)）%]?"
-)
-_LINE_NUMBER_SUFFIX = re.compile(r"(?<=[\u4e00-\u9fff)）])\s*\d{1,3}\s*$")
 
 
 def get_center_x(word: Word) -> float:
@@ -67,39 +60,6 @@ def remove_skew(words: Sequence[Word]) -> list[Word]:
     return rotated
 
 
-def split_merged_word(word: Word) -> list[Word]:
-    """Splits a box that spans several cells at its amounts, estimating each part's position."""
-    text = word.text
-    cuts = {0, len(text)}
-    for match in _EMBEDDED_AMOUNT.finditer(text):
-        if is_formatted_amount(match.group()):
-            cuts.update(match.span())
-    parts = [text[start:end].strip() for start, end in pairwise(sorted(cuts))]
-    # A remainder of digits that touches an amount may belong to it, so the box stays whole.
-    for index, cut in enumerate(sorted(cuts)[1:-1]):
-        touches = re.fullmatch(r"[\d,.，]{2}", text[cut - 1 : cut + 1])
-        if touches and not all(map(_EMBEDDED_AMOUNT.fullmatch, parts[index : index + 2])):
-            return [word]
-    suffix = _LINE_NUMBER_SUFFIX.search(text[: sorted(cuts)[1]])
-    if suffix and not is_note_reference(parts[0]) and not is_period_header(parts[0]):
-        cuts.add(suffix.start())
-    offsets = [0.0, *accumulate(map(_estimate_character_width, text))]
-    scale = (word.right - word.left) / offsets[-1]
-    return [
-        word._replace(
-            text=text[start:end].strip(),
-            left=word.left + scale * (offsets[start] + 0.1),
-            right=word.left + scale * (offsets[end] - 0.1),
-        )
-        for start, end in pairwise(sorted(cuts))
-        if text[start:end].strip(" |")
-    ]
-
-
-def _estimate_character_width(character: str) -> float:
-    return 2.0 if east_asian_width(character) in "WF" else 1.0
-
-
 def group_lines(words: Sequence[Word]) -> list[Line]:
     """Returns the lines from top to bottom, each with its phrases from left to right."""
     text_height = measure_text_height(words)
@@ -118,14 +78,21 @@ def group_lines(words: Sequence[Word]) -> list[Line]:
 
 def _join_phrases(line: Line, text_height: float) -> Line:
     phrases: Line = []
+    previous: Word | None = None
     for word in sorted(line, key=lambda word: word.left):
-        if word.text in CURRENCY_SIGNS:
+        if word.text in CURRENCY_SIGNS or (previous and _is_overprint(previous, word)):
             continue
+        previous = word
         if phrases and _is_same_phrase(phrases[-1], word, text_height):
             phrases[-1] = join_words(phrases[-1], word)
         else:
             phrases.append(word)
     return phrases
+
+
+def _is_overprint(first: Word, second: Word) -> bool:
+    """Some PDF writers simulate bold type by drawing the text again, slightly shifted."""
+    return first.text == second.text and second.left - first.left < (first.bottom - first.top) / 8
 
 
 def _is_same_phrase(first: Word, second: Word, text_height: float) -> bool:

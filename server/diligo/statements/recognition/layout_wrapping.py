@@ -21,10 +21,10 @@ def join_wrapped_amounts(lines: list[Line]) -> list[Line]:
             # A vertically centred label is a line of its own between the two parts.
             for next_line in lines[index + 1 : index + 3]:
                 tail = next((word for word in next_line if _is_continuation(head, word)), None)
+                if tail is None:
+                    continue
                 # A dash is a nil amount, not a sign, when each line has a label of its own.
-                if tail is None or (
-                    head.text == "-" and _has_label(line) and _has_label(next_line)
-                ):
+                if head.text == "-" and _has_label(line) and _has_label(next_line):
                     continue
                 line.remove(head)
                 next_line.remove(tail)
