@@ -16,6 +16,9 @@ from diligo.companies.normalization import normalize_texts
 
 RoleCounts = Counter[CompanyRole]
 
+# Makes a condition on dimension a filter instead of index ranges. Most companies have few records,
+# so scanning their index entries costs less than one seek for each company and dimension.
+FILTERED_DIMENSION = "CONCAT(dimension)"
 # Grouping by company_role, which is not next in the index, would need a temporary table.
 KNOWN_ROLES = [role for role in CompanyRole if role != CompanyRole.UNKNOWN]
 ROLE_SUMS = ", ".join(f"SUM(company_role = '{role}')" for role in KNOWN_ROLES)
@@ -51,7 +54,7 @@ def count_risk_records(
     if not company_ids:
         return {}
     score_rules = get_score_rules()
-    statement = _build_count_statement(today)
+    statement = _build_count_statement(today, is_single_company=len(company_ids) == 1)
     rows = fetch_json_rows(session, COUNT_ROWS, statement, company_ids=list(company_ids))
 
     counts = {company_id: RiskCounts() for company_id in company_ids}
@@ -78,11 +81,12 @@ def subtract_years(day: date, year_count: int) -> date:
     return day.replace(year=day.year - year_count, day=28 if is_leap_day else day.day)
 
 
-@lru_cache(maxsize=1)
-def _build_count_statement(today: date) -> str:
+@lru_cache(maxsize=2)
+def _build_count_statement(today: date, *, is_single_company: bool) -> str:
     """Count the current records, then those that have left a score's time window."""
     risk_keys = [key for key, dimension in get_catalogue().items() if dimension.tab == Tab.RISK]
-    is_risk = f"dimension IN ({', '.join(map(repr, risk_keys))})"
+    column = "dimension" if is_single_company else FILTERED_DIMENSION
+    is_risk = f"{column} IN ({', '.join(map(repr, risk_keys))})"
     selects = [COUNT_RECORDS.format(is_expired=False, condition=is_risk)]
     for key, rule in get_score_rules().items():
         if rule.window_years:

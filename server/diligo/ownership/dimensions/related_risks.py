@@ -6,6 +6,7 @@ from functools import cache
 from diligo.companies.catalogue import get_catalogue, get_score_rules
 from diligo.companies.coverage import get_coverage
 from diligo.companies.models import CompanyRole
+from diligo.companies.risk_counts import FILTERED_DIMENSION
 from diligo.companies.schemas import Coverage
 from diligo.ownership.dimensions.entries import Derivation, Entry
 from diligo.ownership.dimensions.investments import list_group_members
@@ -24,7 +25,8 @@ SELECT_RISKS = f"""
         SELECT company_id, dimension, COUNT(*) AS record_count,
             MAX(event_date) AS latest_event_on, MAX(id) AS last_id
         FROM dimension_records FORCE INDEX (ix_dimension_records_listing)
-        WHERE company_id IN %(company_ids)s AND dimension IN %(dimensions)s AND removed_at IS NULL
+        WHERE company_id IN %(company_ids)s AND {FILTERED_DIMENSION} IN %(dimensions)s
+        AND removed_at IS NULL
         AND company_role IN ('{CompanyRole.RESPONDENT}', '{CompanyRole.UNKNOWN}')
         GROUP BY company_id, dimension
     ) AS risks STRAIGHT_JOIN dimension_records r ON r.id = last_id
