@@ -30,7 +30,11 @@ from diligo.statements.schemas import (
 RECOGNITION_LIMITS = TaskLimits(timeout_seconds=60, memory_bytes=2 * 1024**3)
 LEASE_DURATION = timedelta(seconds=RECOGNITION_LIMITS.timeout_seconds + 30)
 # Each child imports the main script again, which is free once diligo.cli is loaded.
-PRELOADED_MODULES = ("diligo.cli", "diligo.statements.recognition.recognizer")
+PRELOADED_MODULES = (
+    "diligo.cli",
+    "diligo.statements.recognition.recognizer",
+    "diligo.statements.recognition.ocr.page",
+)
 
 PERIOD_SUFFIXES = {3: "Q1", 6: "H1", 9: "Q3", 12: "FY"}
 

@@ -1,0 +1,46 @@
+import multiprocessing
+import os
+import time
+
+import pytest
+
+from diligo.adapters.isolated_runner import ForkServerRunner, ProcessExitError, TaskLimits
+
+LIMITS = TaskLimits(timeout_seconds=60, memory_bytes=1024**3)
+
+
+@pytest.fixture
+def runner():
+    return ForkServerRunner()
+
+
+def test_each_task_runs_in_a_new_process(runner):
+    assert len({os.getpid(), *(runner.run_task(LIMITS, os.getpid) for _ in range(2))}) == 3
+
+
+def test_task_runs_at_low_priority(runner):
+    assert runner.run_task(LIMITS, os.nice, 0) > os.nice(0)
+
+
+def test_task_exception_is_raised_in_the_caller(runner):
+    with pytest.raises(ValueError, match="invalid literal"):
+        runner.run_task(LIMITS, int, "text")
+
+
+def test_process_is_killed_at_its_timeout(runner):
+    children = set(multiprocessing.active_children())
+
+    with pytest.raises(TimeoutError):
+        runner.run_task(LIMITS._replace(timeout_seconds=0.2), time.sleep, 600)
+
+    assert set(multiprocessing.active_children()) <= children
+
+
+def test_allocation_above_the_limit_fails(runner):
+    with pytest.raises(MemoryError):
+        runner.run_task(LIMITS, bytearray, LIMITS.memory_bytes)
+
+
+def test_exit_without_a_result_is_reported(runner):
+    with pytest.raises(ProcessExitError, match="3"):
+        runner.run_task(LIMITS, os._exit, 3)
