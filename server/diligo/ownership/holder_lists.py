@@ -17,7 +17,8 @@ def select_holder_list(holdings: Sequence[Edge]) -> list[Edge]:
     """
     if not holdings:
         return []
-    newest = max(holdings, key=lambda edge: (edge.is_top_ten, edge.as_of, edge.source_id))
+    samples = {(edge.relationship, edge.as_of, edge.source_id): edge for edge in holdings}
+    newest = max(samples.values(), key=lambda edge: (edge.is_top_ten, edge.as_of, edge.source_id))
     edges = [
         edge
         for edge in holdings
@@ -32,9 +33,12 @@ def get_unlisted_ratio(edges: Sequence[Edge]) -> Decimal:
     """Return 100 less the known stakes, or 0 if their rounding explains the difference."""
     ratios = [edge.share_ratio for edge in edges if edge.share_ratio]
     difference = Decimal(100) - sum(ratios)
-    if difference and abs(difference) > sum(map(_get_rounding_error, ratios)):
+    # The bounds decide most lists without examining each stake.
+    if abs(difference) <= len(ratios) * HALF_HUNDREDTH:
+        return Decimal(0)
+    if abs(difference) > len(ratios) * HALF_TENTH:
         return difference
-    return Decimal(0)
+    return difference if abs(difference) > sum(map(_get_rounding_error, ratios)) else Decimal(0)
 
 
 def _get_rounding_error(ratio: Decimal) -> Decimal:

@@ -1,17 +1,20 @@
 """Counts the links of parties from the indexes alone, before any link is loaded."""
 
-from collections import Counter
 from collections.abc import Collection
 from typing import Any
 
+from pydantic import TypeAdapter
 from sqlmodel import Session
 
+from diligo.companies.json_rows import fetch_json_rows
 from diligo.ownership.nodes import Node
-from diligo.ownership.resolution import fetch_rows
 
+COUNT_ROWS = TypeAdapter(list[tuple[str, int | str | None, int]])
 COUNT_LINKS = """
-    SELECT '{column}', CONCAT({column}), COUNT(*) FROM party_links
-    WHERE {column} IN %({column})s GROUP BY {column}
+    SELECT GROUP_CONCAT(JSON_ARRAY('{column}', {column}, link_count)) FROM (
+        SELECT {column}, COUNT(*) AS link_count FROM party_links
+        WHERE {column} IN %({column})s GROUP BY {column}
+    ) AS counts
 """
 
 
@@ -28,13 +31,11 @@ def count_links(session: Session, nodes: Collection[Node]) -> dict[str, int]:
             if value is not None:
                 values.setdefault(column, []).append(value)
     statement = " UNION ALL ".join(COUNT_LINKS.format(column=column) for column in values)
-    rows = fetch_rows(session, statement, **values) if values else []
-    counts = Counter({(column, value): count for column, value, count in rows})
+    rows = fetch_json_rows(session, COUNT_ROWS, statement, **values) if values else []
+    counts = {(column, value): count for column, value, count in rows}
     link_counts = {}
     for node_id, node_keys in keys.items():
-        incoming_count, *outgoing_counts = (
-            counts[column, str(value)] for column, value in node_keys.items()
-        )
+        incoming_count, *outgoing_counts = [counts.get(key, 0) for key in node_keys.items()]
         link_counts[node_id] = incoming_count + max(outgoing_counts)
     return link_counts
 

@@ -4,21 +4,32 @@ from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from typing import Any
 
+from pydantic import TypeAdapter
 from sqlmodel import Session
 
+from diligo.companies.json_rows import fetch_json_rows
 from diligo.companies.models import AliasKind, Relationship
 from diligo.ownership.holder_lists import select_holder_list
 from diligo.ownership.nodes import HOLDINGS, Edge, Node, build_company_node, get_edge_order
 from diligo.ownership.resolution import (
-    LINK_COLUMNS,
     LinkRow,
     fetch_rows,
     resolve_edges,
 )
 
+# The fields of LinkRow. A stake is text, because a JSON number would be read as a float.
+LINK_JSON = """JSON_ARRAY(
+    l.company_id, l.record_id, l.relationship, l.party_name, l.normalized_party_name,
+    l.party_identifier, l.party_type, l.position, CAST(l.share_ratio AS CHAR), l.source_id, l.as_of
+)"""
+# A link, then the credit code, name and normalized name of its company.
+JoinedRow = tuple[LinkRow, str, str, str]
+LINK_ROWS = TypeAdapter(list[LinkRow])
+JOINED_ROWS = TypeAdapter(list[JoinedRow])
+
 # Rows of other relationships supply person identifiers, which are longer than credit codes.
 SELECT_COMPANY_LINKS = f"""
-    SELECT {LINK_COLUMNS} FROM party_links l
+    SELECT GROUP_CONCAT({LINK_JSON}) FROM party_links l
     WHERE l.company_id IN %(company_ids)s
     AND (l.relationship IN %(relationships)s OR CHAR_LENGTH(l.party_identifier) > 18
         AND (l.company_id, l.normalized_party_name) IN (
@@ -27,7 +38,7 @@ SELECT_COMPANY_LINKS = f"""
             AND party_identifier IS NULL))
 """
 SELECT_LINKS = f"""
-    SELECT {LINK_COLUMNS}, c.credit_code, c.name, c.normalized_name
+    SELECT JSON_ARRAY({LINK_JSON}, c.credit_code, c.name, c.normalized_name)
     FROM party_links l JOIN companies c ON c.id = l.company_id
 """
 # By parameter: the clause that selects the candidate links of parties.
@@ -65,13 +76,14 @@ def load_company_edges(
     edges: dict[str, list[Edge]] = defaultdict(list)
     if not nodes:
         return edges
-    rows = fetch_rows(
+    rows = fetch_json_rows(
         session,
+        LINK_ROWS,
         SELECT_COMPANY_LINKS,
         company_ids=list(nodes),
         relationships=list(map(str, relationships)),
     )
-    for edge in resolve_edges(session, list(map(LinkRow._make, rows)), nodes):
+    for edge in resolve_edges(session, rows, nodes):
         if edge.relationship in relationships:
             edges[edge.company.id].append(edge)
     for node_id, company_edges in edges.items():
@@ -106,7 +118,9 @@ def load_limited_party_edges(
     statement = " UNION ALL ".join(SELECT_LINKS + PARTY_CLAUSES[key] for key in keys)
     if row_limit is not None:
         statement += f" LIMIT {row_limit + 1}"
-    rows = fetch_rows(session, statement, relationships=list(map(str, relationships)), **keys)
+    rows = fetch_json_rows(
+        session, JOINED_ROWS, statement, relationships=list(map(str, relationships)), **keys
+    )
     for edge in sorted(_build_edges(session, rows[:row_limit]), key=get_edge_order):
         if edge.party.id in nodes and edge.relationship in relationships:
             edges[edge.party.id].append(edge)
@@ -118,7 +132,8 @@ def find_edges(session: Session, clause: str, **parameters: Any) -> list[Edge]:
 
     clause is SQL from WHERE on. Holdings outside a company's chosen list are dropped.
     """
-    return _build_edges(session, fetch_rows(session, SELECT_LINKS + clause, **parameters))
+    rows = fetch_json_rows(session, JOINED_ROWS, SELECT_LINKS + clause, **parameters)
+    return _build_edges(session, rows)
 
 
 def _collect_party_keys(session: Session, parties: Collection[Node]) -> dict[str, list[Any]]:
@@ -138,10 +153,12 @@ def _collect_party_keys(session: Session, parties: Collection[Node]) -> dict[str
     return keys
 
 
-def _build_edges(session: Session, rows: Sequence[Any]) -> list[Edge]:
-    column_count = len(LinkRow._fields)
-    links = {row[1]: LinkRow._make(row[:column_count]) for row in rows}
-    companies = {row[0]: build_company_node(row[0], *row[column_count:]) for row in rows}
+def _build_edges(session: Session, rows: Sequence[JoinedRow]) -> list[Edge]:
+    links = {row[0].record_id: row[0] for row in rows}
+    companies = {
+        link.company_id: build_company_node(link.company_id, credit_code, name, normalized_name)
+        for link, credit_code, name, normalized_name in rows
+    }
     edges = resolve_edges(session, list(links.values()), companies)
     held_ids = {edge.company.company_id for edge in edges if edge.relationship in HOLDINGS}
     if not held_ids:
@@ -152,6 +169,8 @@ def _build_edges(session: Session, rows: Sequence[Any]) -> list[Edge]:
         company_ids=list(held_ids),
         relationships=list(map(str, HOLDINGS)),
     )
+    if not irregular_rows:
+        return edges
     holder_lists = load_company_edges(session, [companies[row[0]] for row in irregular_rows])
     chosen_edges = {edge.record_id: edge for holders in holder_lists.values() for edge in holders}
     return [

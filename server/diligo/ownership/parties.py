@@ -18,16 +18,28 @@ PERCENT_DECIMAL_PLACES = 6
 
 
 def describe_parties(
-    session: Session, nodes: Iterable[Node], now: datetime, matched_ids: Collection[str] = ()
+    session: Session,
+    nodes: Iterable[Node],
+    now: datetime,
+    matched_ids: Collection[str] = (),
+    known_summaries: Iterable[CompanySummary] = (),
 ) -> dict[str, Party]:
-    """Return parties by node id. matched_ids are the persons that were matched by name."""
+    """Return parties by node id. matched_ids are the persons that were matched by name.
+
+    The companies of known_summaries are not assessed again.
+    """
     unique_nodes: dict[str, Node] = {}
     for node in nodes:
         unique_nodes.setdefault(node.id, node)
-    company_ids = [node.company_id for node in unique_nodes.values() if node.company_id]
+    summaries = {item.credit_code: item for item in known_summaries}
+    company_ids = [
+        node.company_id
+        for node in unique_nodes.values()
+        if node.company_id and node.credit_code not in summaries
+    ]
     statement = select(Company).where(col(Company.id).in_(company_ids))
     companies = session.exec(statement).all() if company_ids else []
-    summaries = {item.credit_code: item for item in summarize_companies(session, companies, now)}
+    summaries |= {item.credit_code: item for item in summarize_companies(session, companies, now)}
     return {
         node.id: _describe_party(
             node, summaries.get(node.credit_code or ""), node.id in matched_ids

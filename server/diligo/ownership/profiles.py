@@ -8,7 +8,6 @@ from diligo.companies.catalogue import get_catalogue
 from diligo.companies.models import Company, Source
 from diligo.companies.schemas import CompanySummary, DimensionSummary, HeadOffice, RiskAssessment
 from diligo.companies.service import summarize_stored_dimensions
-from diligo.companies.summaries import assess_companies
 from diligo.ownership.dimensions.relations import Relations
 from diligo.ownership.dimensions.service import summarize_dimensions
 from diligo.ownership.schemas import Ownership
@@ -36,7 +35,7 @@ def build_profile(
     """Return the profile, with all dimensions in display order. Call begin_snapshot first."""
     relations = Relations(session, company, now)
     coverage = relations.coverage
-    [(summary, risk)] = assess_companies(session, [company], now, {company.id: coverage})
+    summary, risk = relations.assessment
     is_branch, head_office = relations.branch_status
     dimensions = {
         dimension.key: dimension

@@ -37,9 +37,6 @@ class LinkRow(NamedTuple):
     as_of: date
 
 
-LINK_COLUMNS = ", ".join(f"l.{column}" for column in LinkRow._fields)
-
-
 def fetch_rows(session: Session, statement: str, **parameters: Any) -> Sequence[Any]:
     """Run driver-level SQL, which expands long lists faster than SQLAlchemy does."""
     return session.connection().exec_driver_sql(statement, parameters).all()

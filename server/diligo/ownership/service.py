@@ -8,7 +8,7 @@ from sqlmodel import Session, col, func, select
 
 from diligo.companies.coverage import CoverageByDimension, get_coverage
 from diligo.companies.models import Company, DimensionRecord, Source
-from diligo.companies.schemas import Coverage, Money
+from diligo.companies.schemas import CompanySummary, Coverage, Money
 from diligo.ownership.analysis import Analysis, Owner, analyze_company
 from diligo.ownership.chains import Path, describe_chain, find_paths
 from diligo.ownership.neighborhood import NeighborEdges, describe_neighborhood, load_neighbor_edges
@@ -32,6 +32,7 @@ def get_ownership(
     analysis: Analysis | None = None,
     neighbors: NeighborEdges | None = None,
     coverage: CoverageByDimension | None = None,
+    summary: CompanySummary | None = None,
 ) -> Ownership:
     """Return the ownership of company. The optional arguments are loaded unless they are given."""
     analysis = analysis or analyze_company(session, company)
@@ -47,7 +48,9 @@ def get_ownership(
     nodes = neighbors.get_listed_nodes() + [owner.node for owner in owners]
     for paths in (control_paths, *(paths for paths, _ in owner_paths)):
         nodes += [structure.nodes[node_id] for path in paths for node_id in path]
-    parties = describe_parties(session, nodes, now, structure.matched_ids)
+    parties = describe_parties(
+        session, nodes, now, structure.matched_ids, [summary] if summary else []
+    )
     untraced_ratio = convert_to_percent(stakes.untraced / (stakes.traced + stakes.untraced))
     is_top_ten = any(edge.is_top_ten for edge in holders)
     return Ownership(

@@ -1,11 +1,14 @@
 """What a derived dimension lists. Only the entries that are shown become records."""
 
-from collections.abc import Mapping
+from collections.abc import Callable, Iterator, Mapping, Sequence
+from dataclasses import dataclass
 from datetime import date
-from typing import NamedTuple
+from typing import Any, Generic, NamedTuple, TypeVar
 
 from diligo.companies.schemas import Coverage
 from diligo.ownership.nodes import Edge
+
+ItemT = TypeVar("ItemT")
 
 
 class Entry(NamedTuple):
@@ -21,8 +24,25 @@ class Entry(NamedTuple):
     holding_record_id: int | None = None
 
 
+@dataclass
+class LazyEntries(Generic[ItemT]):
+    """One entry for each of items, built only when a slice includes it."""
+
+    items: Sequence[ItemT]
+    build_entry: Callable[[ItemT], Entry]
+
+    def __len__(self) -> int:
+        return len(self.items)
+
+    def __getitem__(self, indexes: slice) -> list[Entry]:
+        return list(map(self.build_entry, self.items[indexes]))
+
+    def __iter__(self) -> Iterator[Entry]:
+        return map(self.build_entry, self.items)
+
+
 class Derivation(NamedTuple):
-    entries: list[Entry]
+    entries: list[Entry] | LazyEntries[Any]
     coverage: list[Coverage]
     is_truncated: bool = False
     is_undetermined: bool = False

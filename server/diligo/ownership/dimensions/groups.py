@@ -56,8 +56,8 @@ def load_group(session: Session, analysis: Analysis, neighbors: NeighborEdges) -
     requested_ids = {root.id}
     loaded_ids = set() if neighbors.are_investments_cut else {root.id}
     remaining_link_count = MAX_LINK_COUNT
+    members = [(head, find_subsidiaries(head, investments)) for head, _ in heads]
     for depth in range(MAX_DEPTH + 1):
-        members = [(head, find_subsidiaries(head, investments)) for head, _ in heads]
         nodes = [*officers.values(), *(node for item in members for node in _list_nodes(*item))]
         frontier = {node.id: node for node in nodes if node.id not in requested_ids}
         parties = list(frontier.values())[: MAX_EXPANDED_PARTY_COUNT + 1 - len(requested_ids)]
@@ -69,6 +69,13 @@ def load_group(session: Session, analysis: Analysis, neighbors: NeighborEdges) -
         )
         edges = [edge for party in parties for edge in edges_by_party[party.id]]
         add_holdings(edges)
+        # Only a family with a newly loaded party can have grown.
+        members = [
+            (head, find_subsidiaries(head, investments))
+            if any(party.id == head.id or party.id in subsidiaries for party in parties)
+            else (head, subsidiaries)
+            for head, subsidiaries in members
+        ]
         roles += [edge for edge in edges if edge.party.id in officers]
         requested_ids.update(party.id for party in parties)
         loaded_ids.update(() if is_cut else (party.id for party in parties))

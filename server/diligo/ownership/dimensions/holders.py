@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from diligo.ownership.dimensions.chains import format_chain
-from diligo.ownership.dimensions.entries import Derivation, Entry, build_edge_entry
+from diligo.ownership.dimensions.entries import Derivation, Entry, LazyEntries, build_edge_entry
 from diligo.ownership.dimensions.labels import (
     BENEFIT_LABELS,
     CONTROL_LABELS,
@@ -32,19 +32,18 @@ def derive_head_office(relations: Relations) -> Derivation:
 
 def derive_equity_structure(relations: Relations) -> Derivation:
     structure = relations.analysis.structure
-    entries = [
-        build_edge_entry(
+    entries = LazyEntries(
+        [edge for edges in structure.holders.values() for edge in edges],
+        lambda edge: build_edge_entry(
             edge,
             (str(edge.record_id),),
             holder=edge.party,
             held_company=edge.company,
-            depth=structure.depths[company_id] + 1,
+            depth=structure.depths[edge.company.id] + 1,
             share_ratio=edge.share_ratio,
             person_match=_get_match_label(relations, edge.party),
-        )
-        for company_id, edges in structure.holders.items()
-        for edge in edges
-    ]
+        ),
+    )
     return Derivation(entries, relations.ownership.coverage, structure.is_cut)
 
 

@@ -3,10 +3,10 @@
 from typing import NamedTuple
 
 from diligo.ownership.dimensions.chains import format_chain
-from diligo.ownership.dimensions.entries import Derivation, build_edge_entry
+from diligo.ownership.dimensions.entries import Derivation, Entry, LazyEntries, build_edge_entry
 from diligo.ownership.dimensions.labels import RELATIONSHIP_LABELS
 from diligo.ownership.dimensions.relations import Relations
-from diligo.ownership.dimensions.subsidiaries import compute_stakes, list_main_chain
+from diligo.ownership.dimensions.subsidiaries import Subsidiary, compute_stakes, list_main_chain
 from diligo.ownership.nodes import Edge, Node
 from diligo.ownership.parties import convert_to_percent
 
@@ -20,16 +20,16 @@ class Member(NamedTuple):
 
 
 def derive_outbound_investments(relations: Relations) -> Derivation:
-    entries = [
-        build_edge_entry(
+    entries = LazyEntries(
+        relations.investments,
+        lambda edge: build_edge_entry(
             edge,
             (str(edge.record_id),),
             edge.company.company_id,
             investee=edge.company,
             share_ratio=edge.share_ratio,
-        )
-        for edge in relations.investments
-    ]
+        ),
+    )
     coverage = relations.get_investment_coverage(has_results=bool(entries))
     return Derivation(entries, coverage, relations.neighbors.are_investments_cut)
 
@@ -37,11 +37,12 @@ def derive_outbound_investments(relations: Relations) -> Derivation:
 def derive_controlled_companies(relations: Relations) -> Derivation:
     root, subsidiaries, _, is_cut = relations.group.families[0]
     stakes = compute_stakes(root, subsidiaries)
-    entries = []
-    for node, depth, main_holding, _ in subsidiaries.values():
+
+    def build_entry(subsidiary: Subsidiary) -> Entry:
+        node, depth, main_holding, _ = subsidiary
         chain = list_main_chain(node.id, subsidiaries)
         steps = [(edge.party.name, edge.share_ratio) for edge in chain]
-        entry = build_edge_entry(
+        return build_edge_entry(
             main_holding,
             (node.id,),
             node.company_id,
@@ -50,7 +51,8 @@ def derive_controlled_companies(relations: Relations) -> Derivation:
             depth=depth,
             control_path=format_chain([*steps, (node.name, None)]),
         )
-        entries.append(entry)
+
+    entries = LazyEntries(list(subsidiaries.values()), build_entry)
     return Derivation(entries, relations.get_investment_coverage(has_results=bool(entries)), is_cut)
 
 

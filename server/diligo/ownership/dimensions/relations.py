@@ -12,6 +12,7 @@ from diligo.companies.coverage import CoverageByDimension, get_coverage
 from diligo.companies.models import Company
 from diligo.companies.schemas import Coverage, HeadOffice
 from diligo.companies.service import find_company
+from diligo.companies.summaries import AssessedCompany, assess_companies
 from diligo.ownership.analysis import Analysis, analyze_company
 from diligo.ownership.dimensions.groups import Group, load_group
 from diligo.ownership.neighborhood import NeighborEdges, load_neighbor_edges
@@ -30,6 +31,12 @@ class Relations:
     now: datetime
 
     @cached_property
+    def assessment(self) -> AssessedCompany:
+        return assess_companies(self.session, [self.company], self.now, self._coverage_by_company)[
+            0
+        ]
+
+    @cached_property
     def analysis(self) -> Analysis:
         return analyze_company(self.session, self.company)
 
@@ -46,7 +53,13 @@ class Relations:
     @cached_property
     def ownership(self) -> Ownership:
         return get_ownership(
-            self.session, self.company, self.now, self.analysis, self.neighbors, self.coverage
+            self.session,
+            self.company,
+            self.now,
+            self.analysis,
+            self.neighbors,
+            self.coverage,
+            self.assessment.summary,
         )
 
     @cached_property

@@ -2,31 +2,34 @@
 
 from collections import defaultdict
 
-from diligo.ownership.dimensions.entries import Derivation, Entry, build_edge_entry
+from diligo.ownership.dimensions.entries import Derivation, Entry, LazyEntries, build_edge_entry
 from diligo.ownership.dimensions.labels import ROLE_LABELS
 from diligo.ownership.dimensions.relations import Relations
-from diligo.ownership.nodes import Edge
+from diligo.ownership.nodes import Edge, Node
 from diligo.schemas import LocalizedText
 
 
 def derive_relationship_graph(relations: Relations) -> Derivation:
     neighbors = relations.neighbors
-    entries = [
-        build_edge_entry(
+
+    def build_entry(link: tuple[Edge, Node, str]) -> Entry:
+        edge, party, role = link
+        return build_edge_entry(
             edge,
             (str(edge.record_id),),
             source_party=neighbors.center,
             target_party=party,
-            relationship=label,
+            relationship=ROLE_LABELS[role],
             position=edge.position,
             share_ratio=edge.share_ratio,
         )
-        for edge, party, label in [
-            *((edge, edge.party, ROLE_LABELS[edge.role]) for edge in neighbors.holders),
-            *((edge, edge.party, ROLE_LABELS[edge.role]) for edge in neighbors.roles),
-            *((edge, edge.company, ROLE_LABELS["investee"]) for edge in relations.investments),
-        ]
+
+    links: list[tuple[Edge, Node, str]] = [
+        *((edge, edge.party, edge.role) for edge in neighbors.holders),
+        *((edge, edge.party, edge.role) for edge in neighbors.roles),
+        *((edge, edge.company, "investee") for edge in relations.investments),
     ]
+    entries = LazyEntries(links, build_entry)
     is_checked = relations.coverage["officers"]
     coverage = relations.get_holder_coverage() if is_checked else []
     return Derivation(entries, coverage, neighbors.are_investments_cut)

@@ -3,6 +3,7 @@
 from collections import defaultdict, deque
 from collections.abc import Mapping, Sequence
 from contextlib import suppress
+from decimal import Decimal
 from fractions import Fraction
 from graphlib import CycleError, TopologicalSorter
 from typing import NamedTuple
@@ -27,6 +28,7 @@ def find_subsidiaries(
     """Return by node id, nearest first, the companies of which parent's side holds over half."""
     subsidiaries: dict[str, Subsidiary] = {}
     holdings: dict[str, list[Edge]] = defaultdict(list)
+    voting_percents: dict[str, Decimal] = defaultdict(Decimal)
     queue = deque([parent.id])
     while queue:
         for edge in investments.get(queue.popleft(), ()):
@@ -35,8 +37,8 @@ def find_subsidiaries(
                 continue
             edges = holdings[company.id]
             edges.append(edge)
-            voting_percent = sum(item.share_ratio or 0 for item in edges)
-            if company.id not in subsidiaries and voting_percent > MAJORITY_PERCENT:
+            voting_percents[company.id] += edge.share_ratio or 0
+            if company.id not in subsidiaries and voting_percents[company.id] > MAJORITY_PERCENT:
                 main_holding = max(edges, key=lambda item: item.share_ratio or 0)
                 holder = subsidiaries.get(main_holding.party.id)
                 depth = holder.depth + 1 if holder else 1
