@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAccountSync } from '../features/account/hooks/useAccountSync';
 import { EditAccountScreen } from '../features/account/screens/EditAccountScreen';
+import { StatementAnalysisScreen } from '../features/analysis/screens/StatementAnalysisScreen';
 import { CompanyProfileScreen } from '../features/companies/screens/CompanyProfileScreen';
 import { DimensionRecordsScreen } from '../features/companies/screens/DimensionRecordsScreen';
 import { RecordDetailScreen } from '../features/companies/screens/RecordDetailScreen';
@@ -53,6 +54,10 @@ export function SignedInStack() {
       <Stack.Screen name="ReportEvidence" component={ReportEvidenceScreen} />
       <Stack.Screen name="ReportResend" component={ReportResendScreen} />
       <Stack.Screen name="ReportSection" component={ReportSectionScreen} />
+      <Stack.Screen
+        name="StatementAnalysis"
+        component={StatementAnalysisScreen}
+      />
       <Stack.Screen name="WatchList" component={WatchListScreen} />
       <Stack.Screen name="AddWatches" component={AddWatchesScreen} />
     </Stack.Navigator>

@@ -13,36 +13,20 @@ import {
   Screen,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { HeadOfficeCard } from '../../companies';
-import { ControlCard, EquityCard } from '../../ownership';
 import { getReportStatus } from '../utils/lifecycle';
-import { CoverageGaps } from './CoverageGaps';
-import { KeyFindings } from './KeyFindings';
+import { FinancialReportBody } from './FinancialReportBody';
+import { FullReportBody } from './FullReportBody';
 import { MailFailure } from './MailFailure';
-import { Questions } from './Questions';
-import { RedFlags } from './RedFlags';
-import { ReportChanges } from './ReportChanges';
-import { ReportOverview } from './ReportOverview';
-import { ReportSections } from './ReportSections';
-import { ReportSources } from './ReportSources';
-import { ReportSummary } from './ReportSummary';
-import { RiskTimeline } from './RiskTimeline';
-import { ScoreBreakdown } from './ScoreBreakdown';
-import { WordFileRow } from './WordFileRow';
 
 /** The screen for a report that has a snapshot. `file` is from `useReportFile`. */
 export function ReportContent({ header, report, cachedAt, file }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { id: reportId, snapshot } = report;
+  const reportId = report.id;
   const status = getReportStatus(report);
 
   const openResend = () => navigation.navigate('ReportResend', { reportId });
-  const openSection = (group, dimension) =>
-    navigation.navigate('ReportSection', { reportId, group, dimension });
-  const openEvidence = evidence =>
-    navigation.navigate('ReportEvidence', { reportId, evidence });
   const openCompany = () =>
     navigation.navigate('CompanyProfile', { creditCode: report.companyCode });
 
@@ -79,27 +63,11 @@ export function ReportContent({ header, report, cachedAt, file }) {
       {status === 'notSent' && (
         <MailFailure report={report} onChangeAddress={openResend} />
       )}
-      <ReportOverview report={report} />
-      {snapshot.company.headOffice && (
-        <HeadOfficeCard profile={snapshot.company} />
+      {report.financialSnapshot ? (
+        <FinancialReportBody report={report} />
+      ) : (
+        <FullReportBody report={report} cachedAt={cachedAt} />
       )}
-      <ScoreBreakdown snapshot={snapshot} />
-      <KeyFindings snapshot={snapshot} onOpenEvidence={openEvidence} />
-      <ReportSummary snapshot={snapshot} />
-      <RedFlags snapshot={snapshot} onOpenSection={openSection} />
-      <ReportChanges snapshot={snapshot} onOpenEvidence={openEvidence} />
-      <Questions snapshot={snapshot} />
-      {snapshot.ownership && (
-        <>
-          <EquityCard ownership={snapshot.ownership} />
-          <ControlCard ownership={snapshot.ownership} />
-        </>
-      )}
-      <RiskTimeline snapshot={snapshot} cachedAt={cachedAt} />
-      <ReportSections snapshot={snapshot} onOpenSection={openSection} />
-      <WordFileRow report={report} />
-      <CoverageGaps snapshot={snapshot} />
-      <ReportSources snapshot={snapshot} />
       <ListGroup>
         <ListRow
           icon={Building}

@@ -20,15 +20,18 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatters } from '../../../utils';
 import { TABS } from '../../companies';
+import { describePeriod } from '../../statements/utils/periods';
 import { reportsApi } from '../api/reportsApi';
 import { useCreateReport } from '../hooks/useCreateReport';
 import { reportRequestSchema } from '../utils/formSchemas';
 import { showError } from '../utils/showError';
 import { CompanyHeading } from './CompanyHeading';
 import { EmailField } from './EmailField';
+import { FinancialContents } from './FinancialContents';
 import { GroupsField } from './GroupsField';
 
-export function ReportForm({ header, company, onCreated }) {
+/** With `statement`, an `{id, period}`, the form requests a financial report. */
+export function ReportForm({ header, company, statement, onCreated }) {
   const { t } = useTranslation('reports');
   const { language, formatDateTime } = useFormatters();
   const isOnline = useIsOnline();
@@ -48,9 +51,12 @@ export function ReportForm({ header, company, onCreated }) {
   const isLimitReached =
     isQuotaUsed || createError?.code === 'daily_limit_reached';
 
-  async function submitRequest(values) {
+  async function submitRequest({ groups, ...values }) {
     const { data, error } = await createReport({
       companyCode: company.creditCode,
+      ...(statement
+        ? { kind: 'financial', statementId: statement.id }
+        : { groups }),
       ...values,
     });
     if (data) {
@@ -89,19 +95,28 @@ export function ReportForm({ header, company, onCreated }) {
         />
       )}
       <Card>
-        <CompanyHeading name={company.name} creditCode={company.creditCode} />
+        <CompanyHeading
+          name={company.name}
+          creditCode={company.creditCode}
+          caption={
+            statement &&
+            t('financial.subject', {
+              period: describePeriod(statement.period, t),
+            })
+          }
+        />
       </Card>
       <Notice
         tone="brand"
         icon={Sparkles}
         title={t('builder.aiTitle')}
-        message={t('builder.aiMessage')}
+        message={t(statement ? 'financial.aiMessage' : 'builder.aiMessage')}
       />
       <EmailField
         control={control}
         hint={defaultEmail ? undefined : t('email.missingHint')}
       />
-      <GroupsField control={control} />
+      {statement ? <FinancialContents /> : <GroupsField control={control} />}
       <Controller
         control={control}
         name="language"

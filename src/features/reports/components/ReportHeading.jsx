@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../utils';
+import { describePeriod } from '../../statements/utils/periods';
 import { CompanyHeading } from './CompanyHeading';
 
 export function ReportHeading({ report, ...headingProps }) {
@@ -10,10 +11,14 @@ export function ReportHeading({ report, ...headingProps }) {
     <CompanyHeading
       name={report.companyName}
       creditCode={report.companyCode}
-      caption={t('caption', {
-        time: formatRelativeDateTime(report.createdAt),
-        count: report.groups.length,
-      })}
+      caption={t(
+        report.kind === 'financial' ? 'financial.caption' : 'caption',
+        {
+          time: formatRelativeDateTime(report.createdAt),
+          count: report.groups.length,
+          period: report.period && describePeriod(report.period, t),
+        },
+      )}
       {...headingProps}
     />
   );

@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +8,10 @@ import {
   getRiskTone,
   RiskLevelTag,
   SwipeableCard,
+  Tag,
 } from '../../../components';
 import { UNKNOWN_VALUE, useFormatters } from '../../../utils';
+import { describePeriod } from '../../statements/utils/periods';
 import { getReportStatus } from '../utils/lifecycle';
 import { ReportHeading } from './ReportHeading';
 import { ReportStatusTag } from './ReportStatusTag';
@@ -35,8 +38,11 @@ export function ReportListItem({ report, onOpen, onDelete }) {
   const { t } = useTranslation('reports');
   const { formatRelativeDateTime } = useFormatters();
   const hasLevel = report.riskLevel !== null;
+  const isFinancial = report.kind === 'financial';
   const accessibilityLabel = [
     report.companyName,
+    isFinancial &&
+      t('financial.subject', { period: describePeriod(report.period, t) }),
     hasLevel && t(`common:riskLevel.${report.riskLevel}`),
     t(`status.${getReportStatus(report)}`),
     formatRelativeDateTime(report.createdAt),
@@ -62,6 +68,9 @@ export function ReportListItem({ report, onOpen, onDelete }) {
         }
       >
         {hasLevel && <RiskLevelTag level={report.riskLevel} />}
+        {isFinancial && (
+          <Tag tone="info" icon={ChartColumn} label={t('financial.title')} />
+        )}
         <ReportStatusTag report={report} />
       </ReportHeading>
     </SwipeableCard>

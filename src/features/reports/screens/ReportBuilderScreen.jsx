@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../../api';
 import { ScreenHeader } from '../../../components';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
+import { AnalysisFallback, useAnalysis } from '../../analysis';
 import { QueryFallback } from '../components/QueryFallback';
 import { ReportForm } from '../components/ReportForm';
 import { ReportProgress } from '../components/ReportProgress';
@@ -35,15 +36,51 @@ function CreatedReport({ header, createdReport, navigation }) {
   );
 }
 
-export function ReportBuilderScreen({ navigation, route }) {
+function FullReportForm({ creditCode, header, onCreated }) {
   const { t } = useTranslation('reports');
-  const { creditCode } = route.params;
-  const [createdReport, setCreatedReport] = useState(null);
-  const companyQuery = useCachedQuery(
+  const query = useCachedQuery(
     api.endpoints.getCompany,
     { creditCode },
     { refetchOnMountOrArgChange: false },
   );
+  return query.data ? (
+    <ReportForm header={header} company={query.data} onCreated={onCreated} />
+  ) : (
+    <QueryFallback
+      header={header}
+      query={query}
+      message={t('builder.companyUnavailable')}
+    />
+  );
+}
+
+function FinancialReportForm({ statementId, header, onCreated }) {
+  const query = useAnalysis(statementId);
+  if (!query.data) {
+    return (
+      <AnalysisFallback
+        header={header}
+        query={query}
+        statementId={statementId}
+      />
+    );
+  }
+  const { companyCode, companyName, period } = query.data;
+  return (
+    <ReportForm
+      header={header}
+      company={{ creditCode: companyCode, name: companyName }}
+      statement={{ id: statementId, period }}
+      onCreated={onCreated}
+    />
+  );
+}
+
+/** The route takes `creditCode` for a full report, or `statementId` for a financial one. */
+export function ReportBuilderScreen({ navigation, route }) {
+  const { t } = useTranslation('reports');
+  const { creditCode, statementId } = route.params;
+  const [createdReport, setCreatedReport] = useState(null);
   const header = (
     <ScreenHeader title={t('builder.title')} onBack={navigation.goBack} />
   );
@@ -57,20 +94,10 @@ export function ReportBuilderScreen({ navigation, route }) {
       />
     );
   }
-  if (!companyQuery.data) {
-    return (
-      <QueryFallback
-        header={header}
-        query={companyQuery}
-        message={t('builder.companyUnavailable')}
-      />
-    );
-  }
-  return (
-    <ReportForm
-      header={header}
-      company={companyQuery.data}
-      onCreated={setCreatedReport}
-    />
+  const formProps = { header, onCreated: setCreatedReport };
+  return statementId ? (
+    <FinancialReportForm statementId={statementId} {...formProps} />
+  ) : (
+    <FullReportForm creditCode={creditCode} {...formProps} />
   );
 }

@@ -19,9 +19,10 @@ export function ReportDetailScreen({ navigation, route }) {
     navigation.goBack(),
   );
 
+  const hasSnapshot = Boolean(report?.snapshot ?? report?.financialSnapshot);
   const actions = report && (
     <>
-      {report.snapshot && (
+      {hasSnapshot && (
         <IconButton
           icon={Share}
           label={t('file.share')}
@@ -37,7 +38,9 @@ export function ReportDetailScreen({ navigation, route }) {
   );
   const header = (
     <ScreenHeader
-      title={t('detail.title')}
+      title={t(
+        report?.kind === 'financial' ? 'financial.title' : 'detail.title',
+      )}
       onBack={navigation.goBack}
       right={actions}
     />
@@ -46,7 +49,7 @@ export function ReportDetailScreen({ navigation, route }) {
   if (!report) return <QueryFallback header={header} query={query} />;
   return (
     <>
-      {report.snapshot ? (
+      {hasSnapshot ? (
         <ReportContent
           header={header}
           report={report}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, ListRow } from '../../../components';
+import { useFormatters } from '../../../utils';
+import { ExpandableCard } from './ExpandableCard';
+
+export function StatementItems({ snapshot: { analysis, generatedAt } }) {
+  const { t } = useTranslation('reports');
+  const { formatDateTime, formatExactMoney, formatMoney, getLabel } =
+    useFormatters();
+  const { items, currency } = analysis;
+  return (
+    <ExpandableCard
+      title={t('financial.itemsTitle')}
+      caption={formatDateTime(generatedAt)}
+      items={items}
+      renderItem={({ code, label, value, priorValue, origin }) => (
+        <ListRow
+          key={code}
+          title={getLabel(label)}
+          subtitle={t('financial.itemDetail', {
+            amount: formatMoney(priorValue, currency),
+            origin: t(`financial.origins.${origin}`),
+          })}
+          trailing={
+            <AppText variant="label">
+              {formatExactMoney(value, currency)}
+            </AppText>
+          }
+        />
+      )}
+    />
+  );
+}
