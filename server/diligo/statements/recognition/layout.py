@@ -12,15 +12,17 @@ from diligo.statements.recognition.layout_columns import (
     is_data_line,
     measure_overlap,
 )
+from diligo.statements.recognition.layout_headers import expand_spanning_headers
 from diligo.statements.recognition.layout_lines import (
+    PHRASE_GAP,
     Line,
     get_center_x,
     group_lines,
     join_words,
-    remove_skew,
 )
 from diligo.statements.recognition.layout_text import (
     is_amount,
+    is_dash,
     is_formatted_amount,
     is_number,
     is_period_header,
@@ -37,8 +39,6 @@ def lay_out_words(words: Sequence[Word], reader: ReaderKind, page_number: int) -
     separate tables, while the two sides of one balance sheet stay in one.
     """
     words = [word._replace(text=word.text.strip()) for word in words if word.text.strip()]
-    if reader == "ocr" and words:
-        words = remove_skew(words)
     if not words:
         return []
     return [
@@ -120,7 +120,7 @@ def _has_column_conflict(line: Line, columns: list[Column]) -> bool:
 def _build_rows(lines: list[Line]) -> list[list[Cell]]:
     columns = find_columns(lines)
     rows = []
-    for line in lines:
+    for line in expand_spanning_headers(lines, columns):
         cell_words: list[list[Word]] = [[] for _ in columns]
         if len(line) > 1 and is_statement_title("".join(word.text for word in line)):
             # A letter-spaced title is one cell.
@@ -134,8 +134,14 @@ def _build_rows(lines: list[Line]) -> list[list[Cell]]:
 def _build_cell(words: list[Word]) -> Cell:
     if not words:
         return Cell("")
-    text = " ".join(word.text for word in words)
-    if sum(is_number(word.text) for word in words) > 1:
-        # Two numbers in one cell must not be parsed as one.
-        text = " | ".join(word.text for word in words)
+    if len(words) == 2 and _is_detached_sign(*words):
+        words = [join_words(words[0]._replace(text="-"), words[1])]
+    # Two values in one cell must not be parsed as one.
+    has_only_values = all(is_number(word.text) or is_dash(word.text) for word in words)
+    text = (" | " if has_only_values else " ").join(word.text for word in words)
     return Cell(text, min(word.confidence for word in words))
+
+
+def _is_detached_sign(first: Word, second: Word) -> bool:
+    is_close = second.left - first.right < PHRASE_GAP * (second.bottom - second.top)
+    return is_close and is_dash(first.text) and is_number(second.text)

@@ -101,8 +101,9 @@ def _is_same_phrase(first: Word, second: Word, text_height: float) -> bool:
         return False
     if first.text in ("(", "（") or second.text in (")", "）"):
         return True
-    if is_dash(first.text):
-        return gap < SPACE_WIDTH and not is_dash(second.text)
+    if is_dash(first.text) or is_dash(second.text):
+        # Only the columns tell a sign from the previous column's nil amount.
+        return False
     if is_formatted_amount(first.text) or is_formatted_amount(second.text):
         return False
     if is_number(first.text) and is_number(second.text):

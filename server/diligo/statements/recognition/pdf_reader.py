@@ -8,6 +8,7 @@ import pypdfium2.raw
 
 from diligo.statements.recognition.errors import RecognitionError
 from diligo.statements.recognition.layout import lay_out_words
+from diligo.statements.recognition.layout_lines import remove_skew
 from diligo.statements.recognition.pdf_pages import (
     PageSummary,
     select_statement_pages,
@@ -15,7 +16,7 @@ from diligo.statements.recognition.pdf_pages import (
 )
 from diligo.statements.recognition.pdf_scans import read_scanned_pages
 from diligo.statements.recognition.pdf_words import extract_words, is_text_invisible
-from diligo.statements.recognition.tables import CellTable, ReaderKind
+from diligo.statements.recognition.tables import CellTable
 
 MAX_PAGE_COUNT = 400
 TRAILER_SEARCH_BYTES = 4096
@@ -90,5 +91,7 @@ def _is_scan(page: pypdfium2.PdfPage, text: str) -> bool:
 
 def _read_text_page(document: pypdfium2.PdfDocument, index: int) -> list[CellTable]:
     with closing(document[index]) as page, closing(page.get_textpage()) as text_page:
-        reader: ReaderKind = "ocr" if is_text_invisible(text_page) else "text_pdf"
-        return lay_out_words(extract_words(text_page), reader, index + 1)
+        words = extract_words(text_page)
+        if words and is_text_invisible(text_page):
+            return lay_out_words(remove_skew(words), "ocr", index + 1)
+        return lay_out_words(words, "text_pdf", index + 1)

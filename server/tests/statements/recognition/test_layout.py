@@ -1,6 +1,7 @@
 import pytest
 
 from diligo.statements.recognition.layout import lay_out_words
+from diligo.statements.recognition.layout_lines import remove_skew
 from diligo.statements.recognition.tables import Word
 
 TEXT_HEIGHT = 10
@@ -28,8 +29,8 @@ def build_words(rows, edges=(0, 300, 450), top=0):
     ]
 
 
-def lay_out_texts(words, reader="text_pdf"):
-    tables = lay_out_words(words, reader, 1)
+def lay_out_texts(words):
+    tables = lay_out_words(words, "text_pdf", 1)
     return [[[cell.text for cell in row] for row in table.rows] for table in tables]
 
 
@@ -75,6 +76,34 @@ def test_a_centred_header_belongs_to_the_right_aligned_amounts_of_its_cell():
     assert lay_out_texts(headers + build_words(rows, top=20)) == [
         [["", "期末余额", "期初余额"], *rows]
     ]
+
+
+def test_a_spanning_header_is_repeated_above_each_of_its_columns():
+    rows = [["项目", *["2025年", "2024年"] * 2], ["存货", "9,000", "8,000", "2,000", "1,000"]]
+    headers = [align_left("合并", 225, 0), align_left("母公司", 420, 0)]
+
+    assert lay_out_texts(headers + build_words(rows, (0, 200, 300, 400, 500), top=20)) == [
+        [["", "合并", "合并", "母公司", "母公司"], *rows]
+    ]
+
+
+def test_unformatted_amounts_keep_their_columns():
+    rows = [["项目", "本期", "上期"], ["营业收入", "1250000", "0"], ["净利润", "", "-35"]]
+
+    assert lay_out_texts(build_words(rows)) == [rows]
+
+
+def test_amounts_that_nearly_touch_stay_apart():
+    rows = [["存货", "11,200.50", "10,900.00"], ["资产总计", "-", "48,000.00"]]
+
+    assert lay_out_texts(build_words(rows, (0, 300, 348))) == [rows]
+
+
+def test_a_sign_followed_by_a_space_belongs_to_its_amount():
+    words = [*build_words(BALANCE_ROWS[:2]), align_right("-", 407, 20)]
+    words[5] = align_right("9,000.00", 450, 20)
+
+    assert lay_out_texts(words)[0][1] == ["货币资金", "1,200.50", "-9,000.00"]
 
 
 def test_a_date_with_spaces_is_one_header():
@@ -142,7 +171,9 @@ def test_skewed_boxes_keep_their_rows(slope):
         left, right = word.left + shift_x, word.right + shift_x
         return Word(word.text, left, word.top + shift_y, right, word.bottom + shift_y)
 
-    assert lay_out_texts(map(rotate_word, build_words(BALANCE_ROWS)), "ocr") == [BALANCE_ROWS]
+    assert lay_out_texts(remove_skew([*map(rotate_word, build_words(BALANCE_ROWS))])) == [
+        BALANCE_ROWS
+    ]
 
 
 def test_items_and_their_subtotals_under_one_header_share_a_column():
