@@ -120,7 +120,7 @@ cash_flow_statement:
     variants: [经营活动现金流出小计]
   operating_cash_flow:
     label: { en: Operating cash flow, zh: 经营活动产生的现金流量净额 }
-    variants: [经营活动产生的现金流量净额, 经营活动现金流量净额, 经营活动产生的现金净额, 经营活动所得现金净额, 经营活动所用现金净额, 经营活动使用的现金流量净额, 经营活动现金净流量, 经营活动现金流, Net cash provided by operating activities, Net cash used in operating activities, Net cash from operating activities, Net cash generated from operating activities, Net cash flows from operating activities]
+    variants: [经营活动产生的现金流量净额, 经营活动现金流量净额, 经营活动产生的现金净额, 经营活动所得现金净额, 经营活动所用现金净额, 经营活动使用的现金流量净额, 经营活动现金净流量, 经营活动现金流, 经营活动产生的现金流量, Net cash provided by operating activities, Net cash used in operating activities, Net cash from operating activities, Net cash generated from operating activities, Net cash flows from operating activities]
   investing_cash_flow:
     variants: [投资活动产生的现金流量净额, 投资活动现金流量净额, 投资活动所用现金净额, 投资活动现金流, Net cash provided by investing activities, Net cash used in investing activities]
   financing_cash_flow:

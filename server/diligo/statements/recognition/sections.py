@@ -1,0 +1,179 @@
+"""Reads a block's rows as headings, column headers and labelled entries."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+
+from diligo.statements.recognition.blocks import Row
+from diligo.statements.recognition.cells import (
+    PrintedAmount,
+    compact_text,
+    fold_text,
+    is_label_text,
+    read_amount,
+)
+from diligo.statements.recognition.headers import is_header_cell, is_label_header
+from diligo.statements.recognition.labels import (
+    LabelMatch,
+    mark_inexact,
+    match_label,
+    match_misread_label,
+)
+from diligo.statements.recognition.tables import ReaderKind
+from diligo.statements.recognition.titles import parse_title
+from diligo.statements.recognition.units import find_unit
+
+# Rows that describe each column, wherever they stand.
+ATTRIBUTE_PATTERN = re.compile(r"(?:金额|货币)?单位|币种|(?:报表|合并)?类型|currency|unit")
+OTHER_DATE_PATTERN = re.compile(r"(?:公告|更新|披露|报送|填表|填报|打印|制表|导出|审核)(?:日|时间)")
+# A line with such an ending is the first part of the next line's label.
+OPEN_ENDING_PATTERN = re.compile(
+    r"(?:[的非于和及或]|其他|母?公司|[持终][续止]经营|(?<![a-z])(?:and|of|to|other))$"
+)
+
+
+@dataclass(frozen=True)
+class Entry:
+    label: str
+    matches: tuple[LabelMatch, ...]
+    # By column index.
+    amounts: dict[int, PrintedAmount]
+    # The unit in the label or in a unit column.
+    multiplier: int | None
+    # The lowest OCR confidence of the row's cells.
+    confidence: float
+
+
+@dataclass
+class Section:
+    """The entries under one header."""
+
+    headings: list[str] = field(default_factory=list)
+    header_texts: dict[int, list[str]] = field(default_factory=lambda: defaultdict(list))
+    entries: list[Entry] = field(default_factory=list)
+
+
+def read_sections(rows: list[Row], reader: ReaderKind) -> Iterator[Section]:
+    section = Section()
+    labels = [_list_label_parts(row) for row in rows]
+    amounts = [_read_amounts(row, reader) for row in rows]
+    fragments = ["" if amounts[index] else " ".join(parts) for index, parts in enumerate(labels)]
+    for index, row in enumerate(rows):
+        texts = {column: cell.text for column, cell in enumerate(row) if fold_text(cell.text)}
+        first_text = compact_text(next(iter(texts.values()), ""))
+        if not texts or OTHER_DATE_PATTERN.match(first_text):
+            continue
+        if ATTRIBUTE_PATTERN.fullmatch(first_text) and section.header_texts:
+            _add_header_row(section, texts)
+        elif _is_header_row(list(texts.values()), section):
+            if section.entries:
+                yield section
+                section = Section(headings=section.headings[:])
+            _add_header_row(section, texts)
+        elif amounts[index] and (labels[index] or section.header_texts or len(texts) > 1):
+            above = fragments[index - 1] if index else ""
+            below = "".join(fragments[index + 1 : index + 2])
+            label, matches = _match_entry(labels[index], above, below, reader)
+            units = (
+                find_unit(fold_text(text))
+                for text in (label, *filter(is_label_text, texts.values()))
+            )
+            confidence = min(row[column].confidence for column in texts)
+            entry = Entry(
+                label, matches, amounts[index], next(filter(None, units), None), confidence
+            )
+            # A form number or an index row above the header is no entry.
+            if matches or labels[index] or section.entries or section.header_texts:
+                section.entries.append(entry)
+        elif section.entries:
+            section.headings += [text for text in texts.values() if "单位" in fold_text(text)]
+        elif section.header_texts:
+            _add_header_row(section, texts)
+        else:
+            _add_headings(section, list(texts.values()))
+    yield section
+
+
+def _add_headings(section: Section, texts: list[str]) -> None:
+    dated_texts = [
+        text
+        for previous_text, text in zip(["", *texts], texts, strict=False)
+        if not OTHER_DATE_PATTERN.search(compact_text(text))
+        and not (OTHER_DATE_PATTERN.search(previous_text) and not re.search(r"\d", previous_text))
+    ]
+    # A date or a unit may be spread over several cells.
+    section.headings += [*dated_texts, " ".join(dated_texts)]
+
+
+def _add_header_row(section: Section, texts: dict[int, str]) -> None:
+    for column, text in texts.items():
+        section.header_texts[column].append(text)
+
+
+def _is_header_row(texts: list[str], section: Section) -> bool:
+    header_texts = [text for text in texts if is_header_cell(text)]
+    if not header_texts or any(read_amount(text) for text in texts if text not in header_texts):
+        return False
+    if is_label_header(texts[0]) or is_label_header("".join(texts[:2])):
+        return True
+    if is_label_text(texts[0]) and match_label(texts[0]):
+        return False
+    # Further down, a row of numbers such as 2020 and 2019 is an entry.
+    is_numeric = all(map(read_amount, header_texts))
+    if is_numeric and section.entries and not parse_title(texts[0]):
+        return False
+    if section.header_texts and not section.entries:
+        return True
+    return len(header_texts) >= 2 and len(header_texts) * 2 >= len(texts)
+
+
+def _list_label_parts(row: Row) -> list[str]:
+    """Return the row's first run of text, which a line number may precede."""
+    parts: list[str] = []
+    for cell in row:
+        if is_label_text(cell.text):
+            parts.append(cell.text.strip())
+        elif parts and fold_text(cell.text):
+            break
+    return parts
+
+
+def _read_amounts(row: Row, reader: ReaderKind) -> dict[int, PrintedAmount]:
+    amounts = {column: read_amount(cell.text, reader == "ocr") for column, cell in enumerate(row)}
+    return {column: amount for column, amount in amounts.items() if amount}
+
+
+def _match_entry(
+    parts: list[str], above: str, below: str, reader: ReaderKind
+) -> tuple[str, tuple[LabelMatch, ...]]:
+    """above and below are the neighbouring lines without amounts, over which a label may wrap."""
+    own = " ".join(parts)
+    if reader == "spreadsheet":
+        # A section's name may precede the label, and a unit or a remark may follow it.
+        labels = [part for part in parts if not find_unit(fold_text(part)) or match_label(part)]
+        return next(
+            ((text, match_label(text)) for text in (own, *labels[-1:]) if match_label(text)),
+            (own, ()),
+        )
+    is_continued = _has_open_ending(above)
+    joined_labels = [(above, own, below), (above, own), (own, below)]
+    for fragments in joined_labels if own else [(above, below)]:
+        text = " ".join(fragments)
+        # Every fragment must count: an unclosed bracket would hide the lines after it.
+        is_complete = fold_text(text).count("(") == fold_text(text).count(")")
+        starts_label = fragments[0] == above or not is_continued
+        if all(fragments) and is_complete and starts_label and match_label(text):
+            return text, match_label(text)
+    if not own:
+        # The label may be the line above, or a heading over an unlabelled subtotal.
+        return f"{above} {below}".strip(), mark_inexact(match_label(above))
+    label = f"{above} {own}" if is_continued else own
+    return label, match_label(label) or (match_misread_label(label) if reader == "ocr" else ())
+
+
+def _has_open_ending(fragment: str) -> bool:
+    text = fold_text(fragment)
+    # A page header ends in the company's name, and 其他 alone is a row of its own.
+    is_whole = text.endswith(("有限公司", "责任公司")) or text in ("其他", "other")
+    return OPEN_ENDING_PATTERN.search(text) is not None and not is_whole
