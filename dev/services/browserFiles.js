@@ -1,5 +1,7 @@
 const objectUrlsById = new Map();
 
+const readBlob = async uri => (await fetch(uri)).blob();
+
 function removeFile(id) {
   URL.revokeObjectURL(objectUrlsById.get(id));
   objectUrlsById.delete(id);
@@ -23,4 +25,7 @@ export const browserFiles = {
   share: async file => startBrowserDownload(file),
   remove: async id => removeFile(id),
   clear: async () => [...objectUrlsById.keys()].forEach(removeFile),
+  getSize: async uri => (await readBlob(uri)).size,
+  createFormPart: async ({ uri, name, mimeType }) =>
+    new File([await readBlob(uri)], name, { type: mimeType }),
 };

@@ -7,6 +7,7 @@ export { useCompanyFacts, CompanyFacts } from './company/CompanyFacts';
 export { CompanyTile } from './company/CompanyTile';
 export { CheckboxRow } from './inputs/CheckboxRow';
 export { FieldError } from './inputs/FieldError';
+export { InputBox } from './inputs/InputBox';
 export { SearchField } from './inputs/SearchField';
 export { SegmentedControl } from './inputs/SegmentedControl';
 export { TextField } from './inputs/TextField';

@@ -19,6 +19,10 @@ import { ReportDetailScreen } from '../features/reports/screens/ReportDetailScre
 import { ReportEvidenceScreen } from '../features/reports/screens/ReportEvidenceScreen';
 import { ReportResendScreen } from '../features/reports/screens/ReportResendScreen';
 import { ReportSectionScreen } from '../features/reports/screens/ReportSectionScreen';
+import { NewStatementScreen } from '../features/statements/screens/NewStatementScreen';
+import { StatementCameraScreen } from '../features/statements/screens/StatementCameraScreen';
+import { StatementReviewScreen } from '../features/statements/screens/StatementReviewScreen';
+import { StatementsScreen } from '../features/statements/screens/StatementsScreen';
 import { AddWatchesScreen } from '../features/watchlist/screens/AddWatchesScreen';
 import { WatchListScreen } from '../features/watchlist/screens/WatchListScreen';
 import { MainTabs } from './MainTabs';
@@ -60,6 +64,10 @@ export function SignedInStack() {
       />
       <Stack.Screen name="WatchList" component={WatchListScreen} />
       <Stack.Screen name="AddWatches" component={AddWatchesScreen} />
+      <Stack.Screen name="NewStatement" component={NewStatementScreen} />
+      <Stack.Screen name="StatementCamera" component={StatementCameraScreen} />
+      <Stack.Screen name="StatementReview" component={StatementReviewScreen} />
+      <Stack.Screen name="Statements" component={StatementsScreen} />
     </Stack.Navigator>
   );
 }

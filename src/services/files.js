@@ -48,4 +48,12 @@ export const files = {
   share: shareFile,
   remove: async id => deleteDirectory(getDirectory(id)),
   clear: async () => deleteDirectory(getRootDirectory()),
+  /** Resolves to the size in bytes of a picked or captured file. */
+  getSize: async uri => new File(uri).size,
+  /** Resolves to the FormData value of a picked or captured file. */
+  createFormPart: async ({ uri, name, mimeType }) => ({
+    uri,
+    name,
+    type: mimeType,
+  }),
 };

@@ -18,6 +18,8 @@ export function createFakeServices(httpAdapter, push) {
       share: jest.fn(async () => {}),
       remove: jest.fn(async id => savedFileIds.delete(id)),
       clear: jest.fn(async () => savedFileIds.clear()),
+      getSize: jest.fn(async () => 1024),
+      createFormPart: jest.fn(async ({ uri }) => uri),
     },
     push: {
       register: jest.fn(async () => ({ status: 'undetermined' })),

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { useStyles, useTheme } from '../../theme';
 import { createStyles } from './InputBox.styles';
 
-/** The outlined input that TextField and SearchField share. */
+/** An outlined input without a label. */
 export function InputBox({
   icon: Icon,
   trailing,
@@ -12,6 +12,7 @@ export function InputBox({
   onFocus,
   onBlur,
   style,
+  inputStyle,
   ...inputProps
 }) {
   const styles = useStyles(createStyles);
@@ -53,7 +54,11 @@ export function InputBox({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         onFocus={handleFocus}
         onBlur={handleBlur}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          inputStyle,
+        ]}
         {...inputProps}
       />
       {trailing}

@@ -1,9 +1,11 @@
+import { STRIP_OVERLAP } from './ShortcutStrip.styles';
+
 export const createStyles = ({ colors, isDark, radii, sizes, spacing }) => ({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
+    paddingBottom: spacing.lg + STRIP_OVERLAP,
   },
   topRow: {
     flexDirection: 'row',

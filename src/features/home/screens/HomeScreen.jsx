@@ -14,6 +14,7 @@ import { SearchGuide } from '../../search/components/SearchGuide';
 import { useRecentSearches } from '../../search/hooks/useRecentSearches';
 import { HomeHero } from '../components/HomeHero';
 import { RecentCompanies } from '../components/RecentCompanies';
+import { ShortcutStrip } from '../components/ShortcutStrip';
 import { UnreadTiles } from '../components/UnreadTiles';
 import { useRecentCompanies } from '../hooks/useRecentCompanies';
 import { createStyles } from './HomeScreen.styles';
@@ -70,7 +71,12 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen
       scroll
-      header={<HomeHero onSearchPress={() => navigation.navigate('Search')} />}
+      header={
+        <>
+          <HomeHero onSearchPress={() => navigation.navigate('Search')} />
+          <ShortcutStrip />
+        </>
+      }
       contentStyle={styles.content}
     >
       {!isOnline && (

@@ -12,7 +12,11 @@ import {
 import { startEventStream } from '../utils/eventStream';
 
 /** The cache tag that each of the server's event topics invalidates. */
-const TAGS_BY_TOPIC = { alerts: 'monitoring', reports: 'reports' };
+const TAGS_BY_TOPIC = {
+  alerts: 'monitoring',
+  reports: 'reports',
+  statements: 'statements',
+};
 
 /** Refetches what the server reports as changed, while online in the foreground. */
 export function useEventStream() {

@@ -1,18 +1,15 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useRef } from 'react';
-
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useRequestPushPermission } from '../../notifications';
 import { reportsApi } from '../api/reportsApi';
 
 /** Returns the create mutation. Calls with equal requests share one Idempotency-Key. */
 export function useCreateReport() {
   const [sendRequest, result] = reportsApi.useCreateReportMutation();
-  const keysByRequestRef = useRef({});
+  const getIdempotencyKey = useIdempotencyKey();
   const requestPushPermission = useRequestPushPermission();
 
   function createReport(reportRequest) {
-    const key = (keysByRequestRef.current[JSON.stringify(reportRequest)] ??=
-      nanoid());
+    const key = getIdempotencyKey(reportRequest);
     const request = sendRequest({ reportRequest, 'Idempotency-Key': key });
     request.then(({ data }) => data && requestPushPermission());
     return request;

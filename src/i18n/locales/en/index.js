@@ -12,4 +12,5 @@ export { default as notifications } from './notifications.json';
 export { default as ownership } from './ownership.json';
 export { default as reports } from './reports.json';
 export { default as search } from './search.json';
+export { default as statements } from './statements.json';
 export { default as watchlist } from './watchlist.json';

@@ -11,6 +11,7 @@ import { useProfileScroll } from '../../hooks/useProfileScroll';
 import { useProfileTabs } from '../../hooks/useProfileTabs';
 import { useRefresh } from '../../hooks/useRefresh';
 import { DimensionList } from '../dimensions/DimensionList';
+import { AnalyseFinancialsRow } from './AnalyseFinancialsRow';
 import { HeadOfficeCard } from './HeadOfficeCard';
 import { ProfileActions } from './ProfileActions';
 import { ProfileHero } from './ProfileHero';
@@ -118,6 +119,9 @@ export function ProfileView({
             />
           )}
           {tabs.tab === 'ownership' && <OwnershipOverview profile={profile} />}
+          {tabs.tab === 'basic' && (
+            <AnalyseFinancialsRow creditCode={profile.creditCode} />
+          )}
           <DimensionList
             company={profile}
             dimensions={listTabDimensions(dimensions, tabs.tab)}

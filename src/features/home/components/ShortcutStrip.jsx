@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Card, IconTile, Touchable } from '../../../components';
+import { useStyles, useTheme } from '../../../theme';
+import { createStyles } from './ShortcutStrip.styles';
+
+// `target` holds the arguments of `navigation.navigate`.
+const SHORTCUTS = [
+  {
+    key: 'analyse',
+    icon: ChartNoAxesColumn,
+    tone: 'info',
+    target: ['Statements'],
+  },
+];
+
+/** A card that overlaps the lower edge of the hero above it. */
+export function ShortcutStrip() {
+  const { t } = useTranslation('home');
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  return (
+    <Card padded={false} style={styles.strip}>
+      {SHORTCUTS.map(({ key, icon, tone, target }, index) => (
+        <Fragment key={key}>
+          {index > 0 && <View style={styles.divider} />}
+          <Touchable
+            accessibilityLabel={t(`shortcuts.${key}`)}
+            onPress={() => navigation.navigate(...target)}
+            style={styles.shortcut}
+          >
+            <IconTile icon={icon} tone={tone} size={34} />
+            <AppText variant="label" weight="semibold" style={styles.label}>
+              {t(`shortcuts.${key}`)}
+            </AppText>
+            {SHORTCUTS.length === 1 && (
+              <ChevronRight size={18} color={colors.textSecondary} />
+            )}
+          </Touchable>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, FieldError, InputBox } from '../../../../components';
+import { useStyles } from '../../../../theme';
+import { UNKNOWN_VALUE, useFormatters } from '../../../../utils';
+import { convertAmountText, parseAmount } from '../../utils/amounts';
+import { createStyles } from './AmountInput.styles';
+
+const MAX_TEXT_LENGTH = 40;
+// The text lengths that fit half of a phone's width.
+const MAX_NORMAL_FONT_LENGTH = 14;
+const MAX_SMALL_FONT_LENGTH = 17;
+
+/** Shows the resulting amount while focused, and rewrites it in `unit` on blur. */
+export function AmountInput({ label, text, unit, currency, onChangeText }) {
+  const { t } = useTranslation('statements');
+  const styles = useStyles(createStyles);
+  const { formatExactMoney } = useFormatters();
+  const [isFocused, setIsFocused] = useState(false);
+  const { amount, error } = parseAmount(text, unit);
+  // A valid amount passes through invalid prefixes, such as "1,2".
+  const visibleError = isFocused ? undefined : error;
+  const showsAmount =
+    amount && (isFocused || text.length > MAX_SMALL_FONT_LENGTH);
+
+  function handleBlur() {
+    setIsFocused(false);
+    const normalizedText = convertAmountText(text, unit);
+    if (normalizedText !== text) onChangeText(normalizedText);
+  }
+
+  return (
+    <View style={styles.field}>
+      <InputBox
+        accessibilityLabel={label}
+        value={text}
+        placeholder={UNKNOWN_VALUE}
+        invalid={Boolean(visibleError)}
+        keyboardType="numbers-and-punctuation"
+        returnKeyType="done"
+        autoCorrect={false}
+        autoComplete="off"
+        maxLength={MAX_TEXT_LENGTH}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={styles.box}
+        inputStyle={[
+          styles.input,
+          text.length > MAX_NORMAL_FONT_LENGTH && styles.longInput,
+        ]}
+      />
+      <FieldError message={visibleError && t(`amountErrors.${visibleError}`)} />
+      {showsAmount ? (
+        <AppText variant="caption" color="textSecondary" align="right">
+          = {formatExactMoney(amount, currency)}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

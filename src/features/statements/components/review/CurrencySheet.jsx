@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '../../../../components';
+import { CURRENCIES, describeCurrency } from '../../utils/units';
+import { ChoiceChips } from './ChoiceChips';
+
+export function CurrencySheet({ currency, onSelect, ...sheetProps }) {
+  const { t } = useTranslation('statements');
+  return (
+    <Sheet title={t('currency.title')} {...sheetProps}>
+      <ChoiceChips
+        label={t('currency.hint')}
+        values={[...new Set([...CURRENCIES, currency])]}
+        selectedValue={currency}
+        describeValue={value => describeCurrency(value, t)}
+        onSelect={onSelect}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,113 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Button,
+  ConfirmDialog,
+  IconButton,
+  Tag,
+} from '../../../../components';
+import { useStyles } from '../../../../theme';
+import { useFormatters } from '../../../../utils';
+import { AMOUNT_FIELDS } from '../../utils/draft';
+import { AmountInput } from './AmountInput';
+import { createStyles } from './LineItemRow.styles';
+
+/** `row` is the draft's entry; `savedItem` is the server's line item, if it has one. */
+export function LineItemRow({
+  account,
+  row,
+  savedItem,
+  unit,
+  currency,
+  onChange,
+  onRemove,
+}) {
+  const { t } = useTranslation('statements');
+  const styles = useStyles(createStyles);
+  const name = useFormatters().getLabel(account.label);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const isUnconfirmed = Boolean(savedItem?.needsConfirmation) && !row.confirmed;
+  const isBlank = AMOUNT_FIELDS.every(field => row[field] === '');
+
+  return (
+    <View
+      testID={`line-item-${account.code}`}
+      style={[styles.row, isUnconfirmed && styles.highlighted]}
+    >
+      <View style={styles.heading}>
+        <AppText variant="bodyStrong" style={styles.name}>
+          {name}
+        </AppText>
+        <View>
+          {isUnconfirmed && (
+            <Tag
+              tone="medium"
+              label={t('review.checkThis')}
+              style={styles.highlightedTag}
+            />
+          )}
+          {row.confirmed && (
+            <Tag tone="low" icon={Check} label={t('review.confirmed')} />
+          )}
+        </View>
+        <IconButton
+          icon={X}
+          variant="plain"
+          label={t('remove', { name })}
+          onPress={() => (isBlank ? onRemove() : setIsRemoving(true))}
+          style={styles.remove}
+        />
+      </View>
+      <View style={styles.amounts}>
+        {AMOUNT_FIELDS.map(field => (
+          <AmountInput
+            key={field}
+            label={`${name}, ${t(`columns.${account.kind}.${field}`)}`}
+            text={row[field]}
+            unit={unit}
+            currency={currency}
+            onChangeText={text => onChange({ [field]: text })}
+          />
+        ))}
+      </View>
+      {isUnconfirmed && (
+        <View style={styles.evidence}>
+          <View style={styles.name}>
+            {savedItem.reasons.map(reason => (
+              <AppText key={reason} variant="label" tone="medium">
+                {t([`reasons.${reason}`, 'reasons.other'])}
+              </AppText>
+            ))}
+            {savedItem.sourceText ? (
+              <AppText selectable variant="caption" color="textSecondary">
+                {t('review.sourceText', { text: savedItem.sourceText })}
+              </AppText>
+            ) : null}
+          </View>
+          <Button
+            compact
+            label={t('common:actions.confirm')}
+            accessibilityLabel={t('review.confirmItem', { name })}
+            onPress={() => onChange({ confirmed: true })}
+          />
+        </View>
+      )}
+      {isRemoving && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('review.removeTitle', { name })}
+          message={t('review.removeMessage')}
+          confirmLabel={t('review.remove')}
+          onConfirm={onRemove}
+          onCancel={() => setIsRemoving(false)}
+        />
+      )}
+    </View>
+  );
+}
