@@ -10,6 +10,7 @@ from diligo.statements.recognition.layout_columns import (
     find_columns,
     find_value_columns,
     is_data_line,
+    is_header_line,
     measure_overlap,
 )
 from diligo.statements.recognition.layout_headers import expand_spanning_headers
@@ -25,7 +26,6 @@ from diligo.statements.recognition.layout_text import (
     is_dash,
     is_formatted_amount,
     is_number,
-    is_period_header,
     is_statement_title,
 )
 from diligo.statements.recognition.layout_wrapping import join_wrapped_amounts
@@ -91,10 +91,7 @@ def _split_at_column_changes(lines: list[Line]) -> Iterator[list[Line]]:
     start = 0
     data_indexes = [index for index, line in enumerate(lines) if is_data_line(line)]
     for previous_index, index in pairwise(data_indexes):
-        has_header = any(
-            sum(is_period_header(word.text) for word in line) > 1
-            for line in lines[previous_index + 1 : index]
-        )
+        has_header = any(map(is_header_line, lines[previous_index + 1 : index]))
         if has_header or (
             index > previous_index + 1
             and _has_column_conflict(lines[index], find_value_columns(lines[start:index]))

@@ -112,16 +112,37 @@ def _build_value_column(words: Sequence[Word]) -> Column:
 
 
 def find_columns(lines: Sequence[Line]) -> list[Column]:
-    """Returns every column from left to right; a block without numbers has one."""
+    """Returns every column from left to right."""
     columns = find_value_columns(lines)
     if not columns:
-        return [Column(0, 0, is_label=True)]
+        return _find_header_columns(lines)
     columns = _merge_subtotal_columns(lines, columns)
     columns = _sort_columns(columns + _find_label_columns(lines, columns))
     for line in lines:
         if not is_data_line(line):
             columns = _sort_columns(columns + _find_blank_columns(line, columns))
     return columns
+
+
+def is_header_line(line: Line) -> bool:
+    return sum(is_period_header(word.text) for word in line) > 1
+
+
+def _find_header_columns(lines: Sequence[Line]) -> list[Column]:
+    """Returns the columns of a block without amounts, such as a header that ends a page."""
+    header_lines = [line for line in lines if is_header_line(line)]
+    if not header_lines:
+        return [Column(0, 0, is_label=True)]
+    headers = [
+        word
+        for word in header_lines[-1]
+        if is_period_header(word.text) or is_reference_header(word.text)
+    ]
+    label_left = min(line[0].left for line in lines)
+    return [
+        Column(label_left, (label_left + headers[0].left) / 2, is_label=True),
+        *(Column(word.left, word.right) for word in headers),
+    ]
 
 
 def _merge_subtotal_columns(lines: Sequence[Line], columns: list[Column]) -> list[Column]:

@@ -106,6 +106,12 @@ def test_a_sign_followed_by_a_space_belongs_to_its_amount():
     assert lay_out_texts(words)[0][1] == ["货币资金", "1,200.50", "-9,000.00"]
 
 
+def test_a_header_that_ends_the_page_keeps_its_columns():
+    rows = [["项目", "附注", "本期金额", "上期金额"], ["经营活动产生的现金流量：", "", "", ""]]
+
+    assert lay_out_texts(build_words(rows, (0, 180, 300, 450))) == [rows]
+
+
 def test_a_date_with_spaces_is_one_header():
     parts = [("2025", 220), ("年", 243), ("12", 256), ("月", 269), ("31", 282), ("日", 295)]
     words = [align_left(text, left, 0) for text, left in parts]
@@ -171,9 +177,9 @@ def test_skewed_boxes_keep_their_rows(slope):
         left, right = word.left + shift_x, word.right + shift_x
         return Word(word.text, left, word.top + shift_y, right, word.bottom + shift_y)
 
-    assert lay_out_texts(remove_skew([*map(rotate_word, build_words(BALANCE_ROWS))])) == [
-        BALANCE_ROWS
-    ]
+    words = [rotate_word(word) for word in build_words(BALANCE_ROWS)]
+
+    assert lay_out_texts(remove_skew(words)) == [BALANCE_ROWS]
 
 
 def test_items_and_their_subtotals_under_one_header_share_a_column():
