@@ -21,7 +21,7 @@ export function TrendCard({ analysis }) {
     allSeries.find(({ key }) => key === selectedKey) ?? allSeries[0];
 
   function formatValue(value) {
-    if (value === null) return t('ratios.unavailable');
+    if (value === null) return t('trend.unavailable');
     return series.ratio
       ? formatRatio(value, series.ratio.format)
       : formatMoney(value, analysis.currency);

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
@@ -10,11 +11,17 @@ import { createStyles } from './TrendChart.styles';
 const CHART_HEIGHT = 112;
 const BAR_WIDTH = 30;
 const MINIMUM_COLUMN_WIDTH = 76;
+const POSITIVE_CORNERS = { borderTopLeftRadius: 4, borderTopRightRadius: 4 };
+const NEGATIVE_CORNERS = {
+  borderBottomLeftRadius: 4,
+  borderBottomRightRadius: 4,
+};
 
 /** One bar for each of `periods`, above its value. Columns that do not fit scroll. */
 export function TrendChart({ periods, values, currentPeriod, formatValue }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const scrollRef = useRef(null);
   const { fontScale } = useWindowDimensions();
   const [width, onLayout] = useChartWidth();
   const columnWidth = Math.max(
@@ -34,22 +41,44 @@ export function TrendChart({ periods, values, currentPeriod, formatValue }) {
   const stackData = bars.map(({ offset, length, isNegative }, index) => ({
     stacks: [
       { value: offset, color: 'transparent' },
-      { value: length, color: getBarColor(isNegative, index) },
+      {
+        value: length,
+        color: getBarColor(isNegative, index),
+        ...(isNegative ? NEGATIVE_CORNERS : POSITIVE_CORNERS),
+      },
     ],
   }));
+  // gifted-charts can apply `initialSpacing` twice, so an empty bar indents the first column.
+  const spacer = {
+    stacks: [{ value: 0, color: 'transparent', barWidth: 1 }],
+    spacing: (columnWidth - BAR_WIDTH) / 2 - 1,
+  };
+
+  function scrollToCurrentPeriod() {
+    const columnEnd = (periods.indexOf(currentPeriod) + 1) * columnWidth;
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, columnEnd - width),
+      animated: false,
+    });
+  }
 
   return (
-    <ScrollView horizontal onLayout={onLayout}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      onLayout={onLayout}
+      onContentSizeChange={scrollToCurrentPeriod}
+    >
       <View style={{ width: chartWidth }}>
         <View aria-hidden style={styles.chart}>
           <BarChart
-            stackData={stackData}
+            stackData={[spacer, ...stackData]}
             width={chartWidth}
             height={CHART_HEIGHT}
             maxValue={CHART_HEIGHT}
             barWidth={BAR_WIDTH}
             spacing={columnWidth - BAR_WIDTH}
-            initialSpacing={(columnWidth - BAR_WIDTH) / 2}
+            initialSpacing={0}
             endSpacing={0}
             disablePress
             disableScroll

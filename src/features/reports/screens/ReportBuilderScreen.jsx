@@ -82,7 +82,10 @@ export function ReportBuilderScreen({ navigation, route }) {
   const { creditCode, statementId } = route.params;
   const [createdReport, setCreatedReport] = useState(null);
   const header = (
-    <ScreenHeader title={t('builder.title')} onBack={navigation.goBack} />
+    <ScreenHeader
+      title={t(statementId ? 'financial.builderTitle' : 'builder.title')}
+      onBack={navigation.goBack}
+    />
   );
 
   if (createdReport) {
