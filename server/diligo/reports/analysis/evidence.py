@@ -24,6 +24,7 @@ from diligo.reports.schemas import Citation
 PAYLOAD_DIMENSIONS = (
     *("business_registration", "annual_reports", "financial_summaries", "tax_ratings"),
     *("qualification_certificates", "administrative_licenses", "change_history", "equity_changes"),
+    "social_insurance",
 )
 SELECT_FACTS = """
     SELECT JSON_ARRAY(

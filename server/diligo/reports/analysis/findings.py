@@ -31,6 +31,7 @@ RULES: list[Callable[[Evidence], Observations]] = [
     related_parties.find_related_party_risks,
     standing.find_weak_finances,
     debts.find_tax_arrears,
+    debts.find_insurance_arrears,
     litigation.find_lending_disputes,
     litigation.find_cases_as_defendant,
     litigation.find_litigation_trend,

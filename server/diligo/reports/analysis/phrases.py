@@ -10,11 +10,10 @@ from functools import cache
 from pathlib import Path
 from string import Formatter
 
-import yaml
-
 from diligo.companies.schemas import Money
 from diligo.reports.content.translations import Translator
 from diligo.schemas import Language, LocalizedText
+from diligo.texts import load_text_files
 
 TEXTS_DIRECTORY = Path(__file__).parent / "texts"
 MAX_QUOTATION_LENGTH = 60
@@ -23,11 +22,7 @@ EMPTY_TEXT = LocalizedText(en="", zh="")
 
 @cache
 def load_templates() -> dict[str, LocalizedText]:
-    return {
-        key: LocalizedText(**entry)
-        for path in TEXTS_DIRECTORY.glob("*.yaml")
-        for key, entry in yaml.load(path.read_bytes(), yaml.CSafeLoader).items()
-    }
+    return load_text_files(*TEXTS_DIRECTORY.glob("*.yaml"))
 
 
 class PhraseFormatter(Formatter):

@@ -83,6 +83,20 @@ def test_tax_arrears_use_the_latest_notice_of_each_tax(add_record, get_findings)
     assert "totalling ¥950" in get_findings()["tax_arrears"].text.en
 
 
+def test_insurance_arrears_use_the_latest_year(add_record, get_findings):
+    add_record("social_insurance", report_year=2024, arrears_amount=create_money(700))
+    add_record("social_insurance", report_year=2025, arrears_amount=create_money(900))
+
+    assert "2025, show arrears of ¥900" in get_findings()["insurance_arrears"].text.en
+
+
+def test_insurance_arrears_that_were_paid_give_no_finding(add_record, get_findings):
+    add_record("social_insurance", report_year=2024, arrears_amount=create_money(700))
+    add_record("social_insurance", report_year=2025, arrears_amount=create_money(0))
+
+    assert "insurance_arrears" not in get_findings()
+
+
 def test_only_the_latest_tax_rating_counts(add_record, get_findings):
     add_record("tax_ratings", rating_year=2024, rating="D级")
     add_record("tax_ratings", rating_year=2023, rating="A")

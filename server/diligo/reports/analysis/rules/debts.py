@@ -81,6 +81,21 @@ def find_tax_arrears(evidence: Evidence) -> Observations:
     yield from cite_facts("tax_arrears", "medium", unpaid_notices, total=total.describe())
 
 
+def find_insurance_arrears(evidence: Evidence) -> Observations:
+    """Arrears are cumulative, so only the latest reported year counts."""
+    facts = evidence.get_facts("social_insurance")
+    year = max((fact.payload.get("report_year", 0) for fact in facts), default=0)
+    unpaid_facts = [
+        fact
+        for fact in facts
+        if fact.payload.get("report_year") == year
+        and (arrears := fact.get_money("arrears_amount"))
+        and arrears.amount > 0
+    ]
+    total = sum_amounts(unpaid_facts, "arrears_amount").describe()
+    yield from cite_facts("insurance_arrears", "medium", unpaid_facts, total=total, year=str(year))
+
+
 def find_tax_rating(evidence: Evidence) -> Observations:
     ratings = evidence.get_facts("tax_ratings")
     if not ratings:

@@ -79,7 +79,9 @@ def find_untraced_control(evidence: Evidence) -> Observations:
     if "over_100_percent" in ownership.warnings:
         yield from cite_facts("inconsistent_stakes", "medium", facts)
     elif controller.state == "not_determined" or controller.is_incomplete:
-        yield from cite_facts("untraced_control", "low", facts)
+        party_name = controller.party.name if controller.party else None
+        largest_first = sorted(facts, key=lambda fact: fact.title != party_name)
+        yield from cite_facts("untraced_control", "low", largest_first)
 
 
 def _describe_rated_party(party: Party, facts: list[Fact]) -> LocalizedText:

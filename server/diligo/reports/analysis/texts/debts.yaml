@@ -128,6 +128,14 @@ tax_arrears.question:
   en: "Have the tax arrears been paid? Provide a tax clearance certificate."
   zh: "欠税是否已补缴？请提供完税证明或无欠税证明。"
 
+insurance_arrears.title: {en: Social-insurance arrears, zh: 欠缴社保}
+insurance_arrears.text:
+  en: "The latest social-insurance figures, for {year}, show arrears{total}."
+  zh: "最近一期（{year}年度）社保信息显示累计欠缴，金额{total}。"
+insurance_arrears.question:
+  en: "Have the social-insurance arrears been paid, and are wages up to date?"
+  zh: "欠缴的社保费是否已补缴？是否存在拖欠工资？"
+
 poor_tax_rating.title: {en: Poor tax rating, zh: 纳税信用偏低}
 poor_tax_rating.text:
   en: "The latest tax credit rating on record, for {year}, is {grade} on a scale from A to D."
