@@ -105,8 +105,9 @@ def _build_value_column(words: Sequence[Word]) -> Column:
 
     lefts, rights = [word.left for word in words], [word.right for word in words]
     tolerance = measure_text_height(words) / 10
-    is_right_aligned = measure_spread(rights) <= measure_spread(lefts) + tolerance and any(
-        is_formatted_amount(word.text) for word in words
+    # Amounts of equal width show no alignment; notes and line numbers have up to two digits.
+    is_right_aligned = measure_spread(rights) + tolerance < measure_spread(lefts) and any(
+        is_amount(word.text) and len(word.text) > 2 for word in words
     )
     return Column(min(lefts), max(rights), is_right_aligned=is_right_aligned)
 
@@ -202,10 +203,8 @@ def _find_blank_columns(line: Line, columns: list[Column]) -> list[Column]:
             periods_by_column[find_column_index(word, columns)].append(word)
         for index, words in periods_by_column.items():
             column = columns[index]
-            if not column.is_label and (column.is_right_aligned or len(words) == 1):
-                # The header of right-aligned amounts is the last one that starts before their end.
-                owners = [word for word in words if word.left < column.right] or words
-                words.remove(owners[-1])
+            if not column.is_label:
+                words.remove(_choose_header(words, column))
             blank_headers += words
     return [
         Column(word.left, word.right)
@@ -213,6 +212,13 @@ def _find_blank_columns(line: Line, columns: list[Column]) -> list[Column]:
         if word.left > columns[0].left
         and all(measure_overlap(word, column) <= 0 for column in columns)
     ]
+
+
+def _choose_header(headers: list[Word], column: Column) -> Word:
+    preceding = [word for word in headers if word.left < column.right]
+    if column.is_right_aligned and preceding:
+        return preceding[-1]
+    return max(headers, key=lambda word: measure_overlap(word, column))
 
 
 def _has_reference_column(header: Word, columns: list[Column]) -> bool:

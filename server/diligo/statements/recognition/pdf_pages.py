@@ -100,6 +100,8 @@ def _find_statement_range(pages: Sequence[PageSummary], start: int) -> range:
         pages[end - 1], pages[end]
     ):
         end += 1
-    amount_count = sum(page.amount_count for page in pages[start : min(end, start + 2)])
+    has_rows = any(
+        page.amount_count > 1 or page.has_total_label for page in pages[start : min(end, start + 2)]
+    )
     is_contents = pages[start].amount_count == 0 and len(pages[start].statement_kinds) > 1
-    return range(start, end) if amount_count >= MIN_AMOUNT_COUNT and not is_contents else range(0)
+    return range(start, end) if has_rows and not is_contents else range(0)

@@ -112,6 +112,17 @@ def test_a_header_that_ends_the_page_keeps_its_columns():
     assert lay_out_texts(build_words(rows, (0, 180, 300, 450))) == [rows]
 
 
+@pytest.mark.parametrize(("left", "column_index"), [(385, 1), (435, 2)])
+def test_amounts_of_equal_width_belong_to_the_nearest_header(left, column_index):
+    headers = [align_left("本月金额", 335, 0), align_left("本年金额", 485, 0)]
+    row = [align_left("营业收入", 0, 20), align_left("9,000.00", left, 20)]
+
+    [table] = lay_out_texts(headers + row)
+
+    assert table[0] == ["", "本月金额", "本年金额"]
+    assert table[1].index("9,000.00") == column_index
+
+
 def test_a_date_with_spaces_is_one_header():
     parts = [("2025", 220), ("年", 243), ("12", 256), ("月", 269), ("31", 282), ("日", 295)]
     words = [align_left(text, left, 0) for text, left in parts]
