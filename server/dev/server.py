@@ -1,6 +1,7 @@
 """Prepares the development database and serves the dev application."""
 
 import socket
+from pathlib import Path
 
 import uvicorn
 from sqlalchemy import make_url
@@ -11,7 +12,10 @@ from dev.demo_account import create_demo_account
 from dev.settings import TEST_LOGIN, DevSettings
 from diligo.command_errors import CommandError
 from diligo.database import create_database, migrate_database
+from diligo.industry_benchmarks.importing import import_benchmarks
 from diligo.logs import configure_logging
+
+BENCHMARKS_PATH = Path(__file__).with_name("industry_benchmarks.csv")
 
 
 def run_dev_server(*, has_demo_account: bool = True) -> None:
@@ -25,6 +29,7 @@ def run_dev_server(*, has_demo_account: bool = True) -> None:
     if has_demo_account:
         create_demo_account(app.state.context, app.state.registry_source, app.state.fakes.clock)
     app.state.registry_source.refresh(app.state.context)
+    import_benchmarks(app.state.context.engine, BENCHMARKS_PATH)
 
     print(
         f"Diligo API: http://localhost:{settings.port}\n"

@@ -26,6 +26,7 @@ from diligo.ownership.router import router as ownership_router
 from diligo.reports.router import router as reports_router
 from diligo.search.router import router as search_router
 from diligo.settings import Settings
+from diligo.statements.analysis.router import router as analysis_router
 from diligo.statements.router import router as statements_router
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -62,6 +63,7 @@ def create_api() -> FastAPI:
     app.include_router(auth_router)
     app.include_router(accounts_router)
     app.include_router(statements_router)
+    app.include_router(analysis_router)
     app.include_router(reports_router)
     app.include_router(notifications_router)
     app.include_router(monitoring_router)

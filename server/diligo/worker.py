@@ -15,6 +15,7 @@ from sqlalchemy.exc import OperationalError
 from diligo.auth.jobs import delete_expired_credentials
 from diligo.context import Context
 from diligo.database import describe_database_error
+from diligo.industry_benchmarks.jobs import compute_benchmarks
 from diligo.monitoring.jobs import delete_expired_alerts, process_alerts
 from diligo.notifications.delivery import deliver_pending_pushes
 from diligo.registry.refresh.jobs import create_refresh_jobs, delete_expired_refresh_runs
@@ -33,6 +34,7 @@ SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
     (delete_expired_credentials, timedelta(hours=1)),
     (delete_expired_refresh_runs, timedelta(days=1)),
     (delete_expired_alerts, timedelta(hours=1)),
+    (compute_benchmarks, timedelta(hours=6)),
     (process_alerts, timedelta(seconds=1)),
     (generate_pending_reports, timedelta(seconds=5)),
     (deliver_pending_reports, timedelta(seconds=5)),

@@ -48,6 +48,7 @@ CURRENCIES_BY_NAME = {
 CURRENCIES_BY_NUMBER = {"156": "CNY", "840": "USD", "344": "HKD", "978": "EUR", "392": "JPY"}
 # The power of ten that turns each unit into percentage points.
 PERCENT_UNITS = {"%": 0, "‰": -1, "fraction": 2}
+MULTIPLE_UNITS = ("", "X", "×", "倍", "次")
 
 NUMBER_PATTERN = re.compile(
     r"(?P<prefix>\D*?)(?P<number>(?:[1-9]\d{0,2}(?:[, '’]\d{3})+|\d+)(?:\.\d*)?|\.\d+)"
@@ -105,6 +106,14 @@ def parse_percent(text: str, column_unit: str = "") -> Decimal:
     if exponent is None or unit.exponent or not 0 <= number.scaleb(exponent) <= 100:
         raise InvalidValueError(f"{text!r} is not a percentage from 0 to 100")
     return number.scaleb(exponent)
+
+
+def parse_ratio(text: str) -> tuple[Decimal, bool]:
+    """Return the signed ratio, and whether text is a percentage: 35.5% gives 0.355."""
+    number, unit = _parse_quantity(text, "")
+    if unit.exponent or unit.name not in ("%", *MULTIPLE_UNITS):
+        raise InvalidValueError(f"{text!r} is not a ratio; write it as 1.52 or 35.5%")
+    return (number.scaleb(-2), True) if unit.name == "%" else (number, False)
 
 
 def is_money_unit(text: str) -> bool:

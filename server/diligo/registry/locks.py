@@ -16,7 +16,7 @@ WRITER_COUNT = 3
 @contextmanager
 def hold_import_lock(engine: sa.Engine) -> Iterator[sa.Connection]:
     """Yield an import's main connection. Waits for a running import."""
-    with _hold_lock(engine, "import") as connection:
+    with hold_named_lock(engine, "import") as connection:
         # The server may still be committing or rolling back a batch of a killed import.
         for writer_index in range(WRITER_COUNT):
             name = _get_lock_name(engine, f"writer{writer_index}")
@@ -33,11 +33,11 @@ def is_import_running(session: Session) -> bool:
 
 def hold_writer_lock(engine: sa.Engine, writer_index: int) -> AbstractContextManager[sa.Connection]:
     """Yield a further connection for the holder of the import lock."""
-    return _hold_lock(engine, f"writer{writer_index}")
+    return hold_named_lock(engine, f"writer{writer_index}")
 
 
 @contextmanager
-def _hold_lock(engine: sa.Engine, purpose: str) -> Iterator[sa.Connection]:
+def hold_named_lock(engine: sa.Engine, purpose: str) -> Iterator[sa.Connection]:
     name = _get_lock_name(engine, purpose)
     with engine.connect() as connection:
         _acquire_lock(connection, name)

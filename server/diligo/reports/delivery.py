@@ -12,7 +12,7 @@ from diligo.reports.announcements import announce_change, lock_claimed_report
 from diligo.reports.content.translations import Translator
 from diligo.reports.generation import IS_UNFINISHED
 from diligo.reports.models import Report
-from diligo.reports.schemas import MailState, ReportState
+from diligo.reports.schemas import MailState, ReportKind, ReportState
 from diligo.reports.service import read_report_file
 
 PDF_MEDIA_TYPE = "application/pdf"
@@ -70,16 +70,22 @@ def _compose_mail(report: Report, content: bytes) -> Mail:
     translator = Translator(report.language)
     # A header cannot hold a line break.
     company_name = " ".join(report.company_name.split())
-    score_key = "coverage.unchecked" if report.risk_score is None else "mail.score"
-    return Mail(
-        recipient=report.email_to,
-        subject=translator.get_text("mail.subject", company=company_name),
-        text=translator.get_text(
+    values = {"company": company_name, "credit_code": report.company_code}
+    if report.kind == ReportKind.FINANCIAL:
+        subject = translator.get_text("financial.mail.subject", period=report.period, **values)
+        text = translator.get_text("financial.mail.body", period=report.period, **values)
+    else:
+        score_key = "coverage.unchecked" if report.risk_score is None else "mail.score"
+        subject = translator.get_text("mail.subject", **values)
+        text = translator.get_text(
             "mail.body",
-            company=company_name,
-            credit_code=report.company_code,
             level=translator.get_text(f"level.{report.risk_level}"),
             score=translator.get_text(score_key, score=report.risk_score),
-        ),
+            **values,
+        )
+    return Mail(
+        recipient=report.email_to,
+        subject=subject,
+        text=text,
         attachments=(Attachment(report.file_name, PDF_MEDIA_TYPE, content),),
     )

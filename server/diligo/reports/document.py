@@ -139,7 +139,34 @@ class TimelineChart:
     table: Table
 
 
-Chart = RingChart | ChainChart | TimelineChart
+@dataclass(frozen=True)
+class Mark:
+    value: float
+    label: str
+
+
+@dataclass(frozen=True)
+class QuartileBand:
+    label: str
+    value: Text
+    position: Text
+    # None when the ratio has no position.
+    company_value: float | None
+    # The lower quartile, the median and the upper quartile. Empty without a benchmark.
+    quartiles: list[Mark]
+    # The benchmark's footnote number, or the text that stands in for the band.
+    note: str
+
+
+@dataclass(frozen=True)
+class QuartileChart:
+    bands: list[QuartileBand]
+    # The labels of the company's dot, the band and the median's line.
+    legend: tuple[str, str, str]
+    table: Table
+
+
+Chart = RingChart | ChainChart | TimelineChart | QuartileChart
 Block = Heading | Paragraph | Table | FactList | RiskPanel | ItemList | Chart
 
 

@@ -1,6 +1,7 @@
 """A report's first step: take the snapshot, render it and store the file."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import NamedTuple
 
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, select
@@ -11,7 +12,7 @@ from diligo.reports.analysis.comparison import Baseline
 from diligo.reports.announcements import announce_result, lock_claimed_report
 from diligo.reports.models import Report, StoredBaseline, StoredSnapshot
 from diligo.reports.rendering import render_report_pdf
-from diligo.reports.schemas import ReportSnapshot, ReportState
+from diligo.reports.schemas import ReportKind, ReportSnapshot, ReportState
 from diligo.reports.snapshot import build_baseline, build_snapshot
 
 FILE_KEY_PREFIX = "reports"
@@ -41,27 +42,38 @@ def generate_next_report(context: Context, *conditions: ColumnElement[bool]) -> 
     return True
 
 
+class NewSnapshot(NamedTuple):
+    """A full report's snapshot, which is stored when the report becomes ready."""
+
+    snapshot: ReportSnapshot
+    content: str
+    baseline: Baseline
+
+
 def _generate_report(context: Context, report: Report) -> None:
     adapters = context.adapters
+    new_snapshot = None
     with context.open_session() as session:
-        previous_baseline = _find_previous_baseline(session, report)
-        snapshot = build_snapshot(
-            session,
-            report.company_code,
-            report.groups,
-            adapters.clock.get_time(),
-            previous_baseline,
-        )
-        baseline = build_baseline(session, report.id, snapshot)
-    snapshot_json = snapshot.model_dump_json()
+        if report.kind == ReportKind.FULL:
+            new_snapshot = _take_snapshot(session, report, adapters.clock.get_time())
+            snapshot_json = new_snapshot.content
+        else:
+            snapshot_json = session.get_one(StoredSnapshot, report.id).content
     content = adapters.process_pool.run_task(
-        render_report_pdf, snapshot_json, report.language, report.id
+        render_report_pdf, snapshot_json, report.language, report.id, report.kind
     )
     # The token keeps a process whose lease has expired from overwriting its successor's file.
     file_key = f"{FILE_KEY_PREFIX}/{report.id}-{report.lease_token}.pdf"
     adapters.storage.write_file(file_key, content)
-    if not _record_success(context, report, snapshot, snapshot_json, baseline, file_key):
+    if not _record_success(context, report, new_snapshot, file_key):
         adapters.storage.delete_file(file_key)
+
+
+def _take_snapshot(session: Session, report: Report, now: datetime) -> NewSnapshot:
+    previous_baseline = _find_previous_baseline(session, report)
+    snapshot = build_snapshot(session, report.company_code, report.groups, now, previous_baseline)
+    baseline = build_baseline(session, report.id, snapshot)
+    return NewSnapshot(snapshot, snapshot.model_dump_json(), baseline)
 
 
 def _find_previous_baseline(session: Session, report: Report) -> Baseline | None:
@@ -76,12 +88,7 @@ def _find_previous_baseline(session: Session, report: Report) -> Baseline | None
 
 
 def _record_success(
-    context: Context,
-    claimed_report: Report,
-    snapshot: ReportSnapshot,
-    snapshot_json: str,
-    baseline: Baseline,
-    file_key: str,
+    context: Context, claimed_report: Report, new_snapshot: NewSnapshot | None, file_key: str
 ) -> bool:
     """Return False if the report was deleted or claimed by another process."""
     with context.open_session() as session:
@@ -90,14 +97,16 @@ def _record_success(
             return False
         now = context.adapters.clock.get_time()
         report.state = ReportState.READY
-        report.company_name = snapshot.company.name
-        report.risk_score = snapshot.known_score
-        report.risk_level = snapshot.risk.level
         report.file_key = file_key
         report.ready_at = now
         report.schedule_work(now)
-        session.add(StoredSnapshot(report_id=report.id, content=snapshot_json))
-        session.add(StoredBaseline(report_id=report.id, content=baseline.model_dump_json()))
+        if new_snapshot:
+            snapshot, snapshot_json, baseline = new_snapshot
+            report.company_name = snapshot.company.name
+            report.risk_score = snapshot.known_score
+            report.risk_level = snapshot.risk.level
+            session.add(StoredSnapshot(report_id=report.id, content=snapshot_json))
+            session.add(StoredBaseline(report_id=report.id, content=baseline.model_dump_json()))
         announce_result(session, report, now)
         session.commit()
     return True

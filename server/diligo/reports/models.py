@@ -26,6 +26,7 @@ class Report(LeasedJob, IdempotentResource, table=True):
     kind: ReportKind = Field(sa_type=create_enum_type(ReportKind))
     company_code: str = Field(sa_type=create_ascii_type(18))
     company_name: str = Field(max_length=MAX_NAME_LENGTH)
+    period: str | None = Field(default=None, sa_type=create_ascii_type(16))
     groups: list[Tab] = Field(sa_type=sa.JSON)
     language: Language = Field(sa_type=create_ascii_type(2))
     state: ReportState = Field(sa_type=create_enum_type(ReportState))
@@ -51,11 +52,12 @@ class Report(LeasedJob, IdempotentResource, table=True):
     @property
     def file_name(self) -> str:
         """An ASCII name, which every mail client and file system preserves."""
-        return f"Diligo-{self.company_code}-{get_calendar_date(self.created_at):%Y%m%d}.pdf"
+        subject = f"{self.company_code}-{self.period}" if self.period else self.company_code
+        return f"Diligo-{subject}-{get_calendar_date(self.created_at):%Y%m%d}.pdf"
 
 
 class StoredSnapshot(Table, table=True):
-    """A ReportSnapshot as JSON, in its own table so that lists and polls do not load it."""
+    """The snapshot of a report's kind as JSON, apart so that lists and polls do not load it."""
 
     __tablename__ = "report_snapshots"
 

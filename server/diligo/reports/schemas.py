@@ -2,9 +2,9 @@
 
 import datetime as dt
 from enum import StrEnum
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import EmailStr, Field
+from pydantic import EmailStr, Field, model_validator
 
 from diligo.companies.catalogue import Tab
 from diligo.companies.schemas import (
@@ -20,10 +20,12 @@ from diligo.companies.schemas import (
 )
 from diligo.ownership.schemas import Ownership
 from diligo.schemas import ApiModel, Language, LocalizedText
+from diligo.statements.analysis.schemas import Analysis
 
 
 class ReportKind(StrEnum):
     FULL = "full"
+    FINANCIAL = "financial"
 
 
 class ReportState(StrEnum):
@@ -212,13 +214,30 @@ class ReportSnapshot(ApiModel):
         return self.risk.score if is_known else None
 
 
+class FinancialSnapshot(ApiModel):
+    """Taken when the report is requested, so later edits of the statement do not reach it."""
+
+    generated_at: dt.datetime
+    summary: LocalizedText
+    analysis: Analysis
+
+
 class ReportRequest(ApiModel):
     company_code: str = Field(max_length=50)
+    kind: ReportKind = ReportKind.FULL
+    # The analysed statement of a financial report, which ignores groups.
+    statement_id: str | None = Field(default=None, max_length=50)
     # Defaults to the account's report e-mail address.
     email_to: EmailStr | None = None
     groups: list[Tab] = Field(default_factory=lambda: list(Tab), min_length=1, max_length=len(Tab))
     # Defaults to the account's language.
     language: Language | None = None
+
+    @model_validator(mode="after")
+    def check_statement_id(self) -> Self:
+        if (self.kind == ReportKind.FINANCIAL) != (self.statement_id is not None):
+            raise ValueError("statementId is required for kind financial, and only for it")
+        return self
 
 
 class ResendRequest(ApiModel):
@@ -231,6 +250,8 @@ class ReportSummary(ApiModel):
     kind: ReportKind
     company_code: str
     company_name: str
+    # The statement's period in a financial report, which has no groups, score or level.
+    period: str | None = None
     groups: list[Tab]
     language: Language
     state: ReportState
@@ -251,8 +272,9 @@ class ReportSummary(ApiModel):
 
 
 class ReportDetail(ReportSummary):
-    # None until the report is ready.
+    # The one that matches kind is set once the report is ready.
     snapshot: ReportSnapshot | None
+    financial_snapshot: FinancialSnapshot | None = None
 
 
 class ReportQuota(ApiModel):

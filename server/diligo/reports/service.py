@@ -11,9 +11,11 @@ from diligo.companies.catalogue import Tab
 from diligo.companies.service import get_company
 from diligo.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
 from diligo.idempotency import find_repeated_resource, find_user_resource, hash_request
+from diligo.reports.financial.snapshot import build_financial_snapshot
 from diligo.reports.models import MAX_RETRY_COUNT, Report, StoredSnapshot
 from diligo.reports.quota import DAILY_MAIL_LIMIT, reserve_report, try_reserve_mail
 from diligo.reports.schemas import (
+    FinancialSnapshot,
     MailState,
     ReportDetail,
     ReportKind,
@@ -36,6 +38,11 @@ def queue_report(
         return report
 
     company = get_company(session, request.company_code)
+    financial_snapshot = None
+    if request.statement_id is not None:
+        financial_snapshot = build_financial_snapshot(
+            session, user.id, request.statement_id, company.credit_code, now
+        )
     email_to = request.email_to or user.report_email or user.email
     if email_to is None:
         raise InvalidInputError("email_required", "emailTo is required: the account has no address")
@@ -48,7 +55,7 @@ def queue_report(
         user_id=user.id,
         idempotency_key=idempotency_key,
         request_hash=request_hash,
-        kind=ReportKind.FULL,
+        kind=request.kind,
         company_code=company.credit_code,
         company_name=company.name,
         groups=[group for group in Tab if group in request.groups],
@@ -61,6 +68,12 @@ def queue_report(
     )
     report.schedule_work(now)
     session.add(report)
+    if financial_snapshot:
+        report.period = financial_snapshot.analysis.period
+        report.groups = []
+        session.flush()
+        content = financial_snapshot.model_dump_json()
+        session.add(StoredSnapshot(report_id=report.id, content=content))
     return report
 
 
@@ -84,13 +97,13 @@ def get_user_report(
 
 
 def describe_report(session: Session, report: Report) -> ReportDetail:
-    snapshot = load_snapshot(session, report.id) if report.file_key else None
-    return ReportDetail(**dict(ReportSummary.model_validate(report)), snapshot=snapshot)
-
-
-def load_snapshot(session: Session, report_id: str) -> ReportSnapshot | None:
-    stored_snapshot = session.get(StoredSnapshot, report_id)
-    return ReportSnapshot.model_validate_json(stored_snapshot.content) if stored_snapshot else None
+    detail = ReportDetail(**dict(ReportSummary.model_validate(report)), snapshot=None)
+    stored_snapshot = session.get(StoredSnapshot, report.id) if report.file_key else None
+    if stored_snapshot and report.kind == ReportKind.FINANCIAL:
+        detail.financial_snapshot = FinancialSnapshot.model_validate_json(stored_snapshot.content)
+    elif stored_snapshot:
+        detail.snapshot = ReportSnapshot.model_validate_json(stored_snapshot.content)
+    return detail
 
 
 def read_report_file(storage: FileStorage, report: Report) -> bytes:

@@ -30,7 +30,7 @@ def load_word_file(session: Session, adapters: Adapters, report: Report) -> byte
     # No connection is held while rendering.
     session.close()
     content = adapters.process_pool.run_task(
-        render_report_word, snapshot_json, report.language, report.id
+        render_report_word, snapshot_json, report.language, report.id, report.kind
     )
     # The row lock orders this write with a deletion, which would otherwise miss the file.
     get_user_report(session, report.user_id, report.id, for_update=True)

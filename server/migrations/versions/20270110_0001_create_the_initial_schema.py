@@ -972,6 +972,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("company_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column(
+            "period",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=16),
+            nullable=True,
+        ),
         sa.Column("groups", sa.JSON(), nullable=False),
         sa.Column(
             "language",

@@ -1,6 +1,5 @@
 """Turns a snapshot into a document."""
 
-from diligo.adapters.clock import CALENDAR_TIME_ZONE
 from diligo.reports.content.control import build_control_chapter
 from diligo.reports.content.findings import build_analysis_chapter
 from diligo.reports.content.sections import build_section_chapter
@@ -14,11 +13,7 @@ from diligo.schemas import Language
 
 def build_document(snapshot: ReportSnapshot, language: Language, report_id: str) -> Document:
     translator = Translator(language)
-    generated_at = translator.get_text(
-        "qualified_value",
-        value=f"{snapshot.generated_at.astimezone(CALENDAR_TIME_ZONE):%Y-%m-%d %H:%M}",
-        qualifier=translator.get_text("beijing_time"),
-    )
+    generated_at = translator.format_time(snapshot.generated_at)
     section_chapters = [build_section_chapter(section, translator) for section in snapshot.sections]
     analysis_chapters = [build_analysis_chapter(snapshot, translator)]
     if snapshot.ownership:

@@ -5,13 +5,6 @@ labelled_value: {en: "{label}: {value}", zh: "{label}：{value}"}
 qualified_value: {en: "{value} ({qualifier})", zh: "{value}（{qualifier}）"}
 date_range: {en: "{start} to {end}", zh: "{start} 至 {end}"}
 
-money.CNY: {en: "¥{number}", zh: "{number}元"}
-money.USD: {en: "USD {number}", zh: "{number}美元"}
-money.HKD: {en: "HKD {number}", zh: "{number}港元"}
-money.EUR: {en: "EUR {number}", zh: "{number}欧元"}
-money.JPY: {en: "JPY {number}", zh: "{number}日元"}
-money.other: {en: "{currency} {number}", zh: "{number} {currency}"}
-
 title: {en: Due-diligence report, zh: 企业尽职调查报告}
 contents: {en: Contents, zh: 目录}
 footer: {en: "Confidential  |  Generated {time}", zh: "内部资料  |  生成于 {time}"}

@@ -2,18 +2,19 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import ROUND_HALF_UP, Decimal
-from functools import cache
 from pathlib import Path
 
-import yaml
-
+from diligo.adapters.clock import CALENDAR_TIME_ZONE
+from diligo.companies.money import format_compact_money, format_money
 from diligo.companies.schemas import Money
 from diligo.reports.document import UNKNOWN_VALUE, Text, Tone
 from diligo.reports.schemas import FindingSeverity
 from diligo.schemas import Language, LocalizedText
+from diligo.texts import load_text_files
 
-TEXT_PATHS = [Path(__file__).parent / name for name in ("texts.yaml", "analysis_texts.yaml")]
+TEXT_PATHS = sorted(Path(__file__).parent.glob("*.yaml"))
 SEVERITY_TONES: dict[FindingSeverity, Tone] = {
     "high": "high",
     "medium": "medium",
@@ -23,13 +24,8 @@ SEVERITY_TONES: dict[FindingSeverity, Tone] = {
 STAKE_PRECISION = Decimal("0.0001")
 
 
-@cache
 def load_texts() -> dict[str, LocalizedText]:
-    return {
-        key: LocalizedText(**entry)
-        for path in TEXT_PATHS
-        for key, entry in yaml.load(path.read_bytes(), yaml.CSafeLoader).items()
-    }
+    return load_text_files(*TEXT_PATHS)
 
 
 @dataclass(frozen=True)
@@ -57,25 +53,15 @@ class Translator:
             return UNKNOWN_VALUE
         return f"{percent.quantize(STAKE_PRECISION, ROUND_HALF_UP).normalize():f}%"
 
+    def format_time(self, time: datetime) -> str:
+        return self.get_text(
+            "qualified_value",
+            value=f"{time.astimezone(CALENDAR_TIME_ZONE):%Y-%m-%d %H:%M}",
+            qualifier=self.get_text("beijing_time"),
+        )
+
     def format_money(self, money: Money) -> str:
-        """Return the exact amount, such as ¥2,380,000.50."""
-        is_whole = money.amount == money.amount.to_integral_value()
-        return self._add_currency(f"{money.amount:,.{0 if is_whole else 2}f}", money.currency)
+        return format_money(money, self.language)
 
     def format_compact_money(self, money: Money) -> str:
-        """Return an amount such as ¥86.0M or 8,600万元."""
-        if self.language == "zh" and money.amount >= 10**4:
-            return self._add_currency(f"{(money.amount / 10**4).normalize():,f}万", money.currency)
-        if self.language == "en" and money.amount >= 10**6:
-            millions = (money.amount / 10**6).quantize(Decimal("0.1"), ROUND_HALF_UP)
-            return self._add_currency(f"{millions:,}M", money.currency)
-        return self.format_money(money)
-
-    def _add_currency(self, number: str, currency: str) -> str:
-        key = f"money.{currency}"
-        text = self.get_text(
-            key if key in load_texts() else "money.other",
-            number=number.removeprefix("-"),
-            currency=currency,
-        )
-        return f"-{text}" if number.startswith("-") else text
+        return format_compact_money(money, self.language)

@@ -27,6 +27,7 @@ from diligo.reports.document import (
     Heading,
     ItemList,
     Paragraph,
+    QuartileChart,
     RingChart,
     RiskPanel,
     Table,
@@ -45,6 +46,7 @@ from diligo.reports.pdf.pages import (
     draw_cover,
     draw_header_and_footer,
 )
+from diligo.reports.pdf.quartile_chart import QuartileFlowable
 from diligo.reports.pdf.risk_panel import RiskPanelFlowable
 from diligo.reports.pdf.typography import REGULAR_FONT, register_fonts
 
@@ -185,5 +187,7 @@ def _lay_out_block(block: Block) -> Flowable:
             return charts.ChainFlowable(block)
         case TimelineChart():
             return charts.TimelineFlowable(block)
+        case QuartileChart():
+            return QuartileFlowable(block)
         case _:
             assert_never(block)

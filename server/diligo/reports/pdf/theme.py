@@ -20,6 +20,7 @@ DARK_GOLD = HexColor("#7D5C08")
 WHITE = HexColor("#FFFFFF")
 GREY = HexColor("#59616D")
 INSET = HexColor("#F5F3EE")
+BAND = HexColor("#C9D9F0")
 RULE = HexColor("#DDD8CB")
 
 TEXT_COLORS: dict[Tone, Color] = {

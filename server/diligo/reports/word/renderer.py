@@ -20,6 +20,7 @@ from diligo.reports.document import (
     Heading,
     ItemList,
     Paragraph,
+    QuartileChart,
     RingChart,
     RiskPanel,
     Table,
@@ -85,7 +86,7 @@ def _add_block(word_document: WordDocument, block: Block) -> None:
         case ChainChart():
             _add_caption(word_document, block.caption)
             _add_block(word_document, block.table)
-        case RingChart() | TimelineChart():
+        case RingChart() | TimelineChart() | QuartileChart():
             _add_block(word_document, block.table)
         case _:
             assert_never(block)

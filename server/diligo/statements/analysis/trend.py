@@ -1,0 +1,82 @@
+"""The user's comparable statements of one company, across years."""
+
+from collections import defaultdict
+from typing import Literal
+
+from sqlmodel import Session, col, select
+
+from diligo.industry_benchmarks.figures import Figures
+from diligo.industry_benchmarks.ratios import calculate_reliable_values
+from diligo.schemas import LocalizedText
+from diligo.statements.analysis.figures import build_figures, parse_period
+from diligo.statements.analysis.phrases import compose_text, join_texts
+from diligo.statements.analysis.schemas import Trend, TrendExclusion, TrendPoint
+from diligo.statements.models import LineItem, Statement
+from diligo.statements.schemas import StatementState
+
+
+def build_trend(session: Session, statement: Statement, period: str, figures: Figures) -> Trend:
+    """Of several statements for one year, statement is used, else the one edited last."""
+    other_statements = session.exec(
+        select(Statement)
+        .where(
+            Statement.user_id == statement.user_id,
+            Statement.company_code == statement.company_code,
+            Statement.state == StatementState.ANALYSED,
+            Statement.id != statement.id,
+        )
+        .order_by(col(Statement.updated_at).desc(), col(Statement.id).desc())
+    )
+    years = {parse_period(period)[0]}
+    periods_by_id, exclusions = {}, []
+    for other in other_statements:
+        if other.period is None:
+            continue
+        year, month_count = parse_period(other.period)
+        reason: Literal["other_currency", "other_period_type", "duplicate_period"]
+        if other.currency != statement.currency:
+            reason = "other_currency"
+        elif month_count != figures.month_count:
+            reason = "other_period_type"
+        elif year in years:
+            reason = "duplicate_period"
+        else:
+            years.add(year)
+            periods_by_id[other.id] = other.period
+            continue
+        exclusions.append(TrendExclusion(statement_id=other.id, period=other.period, reason=reason))
+
+    points = [_build_point(statement.id, period, figures), *_load_points(session, periods_by_id)]
+    points.sort(key=lambda point: point.period)
+    return Trend(points=points, exclusions=exclusions, note=_describe_exclusions(exclusions))
+
+
+def _load_points(session: Session, periods_by_id: dict[str, str]) -> list[TrendPoint]:
+    items_by_id = defaultdict(list)
+    query = select(LineItem).where(col(LineItem.statement_id).in_(periods_by_id))
+    for item in session.exec(query):
+        items_by_id[item.statement_id].append(item)
+    return [
+        _build_point(statement_id, period, build_figures(items_by_id[statement_id], period))
+        for statement_id, period in periods_by_id.items()
+    ]
+
+
+def _build_point(statement_id: str, period: str, figures: Figures) -> TrendPoint:
+    return TrendPoint(
+        statement_id=statement_id,
+        period=period,
+        revenue=figures.values.get("revenue"),
+        net_profit=figures.values.get("net_profit"),
+        total_assets=figures.values.get("total_assets"),
+        operating_cash_flow=figures.values.get("operating_cash_flow"),
+        ratios={key.value: value for key, value in calculate_reliable_values(figures).items()},
+    )
+
+
+def _describe_exclusions(exclusions: list[TrendExclusion]) -> LocalizedText | None:
+    texts = [
+        compose_text(f"trend.{reason}", period=period)
+        for period, reason in sorted({(item.period, item.reason) for item in exclusions})
+    ]
+    return compose_text("trend.exclusions", items=join_texts(texts)) if texts else None
