@@ -4,23 +4,23 @@ import {
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 
-// About 270 dpi on an A4 page.
-const MAX_SIDE_PIXELS = 3200;
+// About 350 dpi on an A4 page. A limit on area keeps long screenshots legible.
+const MAX_PIXEL_COUNT = 12_000_000;
 const JPEG_QUALITY = 0.85;
 
 /**
- * Encodes the image at `uri`, HEIC included, as a JPEG whose longer side is at
- * most MAX_SIDE_PIXELS. Resolves to `{uri, name, mimeType}`.
+ * Encodes the image at `uri`, HEIC included, as a JPEG of at most
+ * MAX_PIXEL_COUNT pixels. Resolves to `{uri, name, mimeType}`.
  */
 export async function convertToJpeg(uri, name) {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   try {
-    if (Math.max(image.width, image.height) > MAX_SIDE_PIXELS) {
-      const longerSide = image.width > image.height ? 'width' : 'height';
+    const scale = Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height));
+    if (scale < 1) {
       const original = image;
       image = await context
-        .resize({ [longerSide]: MAX_SIDE_PIXELS })
+        .resize({ width: Math.floor(image.width * scale) })
         .renderAsync();
       original.release();
     }

@@ -17,14 +17,14 @@ const STATE_TONES = {
 export function StatementListItem({ statement, onOpen, onDelete }) {
   const { t } = useTranslation('statements');
   const { formatRelativeDateTime } = useFormatters();
-  const period = describePeriod(statement.period, t);
+  const period = statement.period && describePeriod(statement.period, t);
   const state = t(`states.${statement.state}`);
   const caption = `${t(`origins.${statement.source}`)} · ${formatRelativeDateTime(statement.updatedAt)}`;
   return (
     <SwipeableCard
-      accessibilityLabel={[statement.companyName, period, state, caption].join(
-        ', ',
-      )}
+      accessibilityLabel={[statement.companyName, period, state, caption]
+        .filter(Boolean)
+        .join(', ')}
       action={{
         label: t('common:actions.delete'),
         icon: Trash,
@@ -37,7 +37,7 @@ export function StatementListItem({ statement, onOpen, onDelete }) {
         creditCode={statement.companyCode}
         caption={caption}
       >
-        <Tag label={period} tone="neutral" />
+        {period && <Tag label={period} tone="neutral" />}
         <Tag label={state} tone={STATE_TONES[statement.state]} />
       </CompanyHeading>
     </SwipeableCard>

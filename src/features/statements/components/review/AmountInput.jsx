@@ -14,7 +14,14 @@ const MAX_NORMAL_FONT_LENGTH = 14;
 const MAX_SMALL_FONT_LENGTH = 17;
 
 /** Shows the resulting amount while focused, and rewrites it in `unit` on blur. */
-export function AmountInput({ label, text, unit, currency, onChangeText }) {
+export function AmountInput({
+  label,
+  text,
+  unit,
+  currency,
+  autoFocus,
+  onChangeText,
+}) {
   const { t } = useTranslation('statements');
   const styles = useStyles(createStyles);
   const { formatExactMoney } = useFormatters();
@@ -40,6 +47,7 @@ export function AmountInput({ label, text, unit, currency, onChangeText }) {
         invalid={Boolean(visibleError)}
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoComplete="off"
         maxLength={MAX_TEXT_LENGTH}

@@ -17,13 +17,12 @@ import { AMOUNT_FIELDS } from '../../utils/draft';
 import { AmountInput } from './AmountInput';
 import { createStyles } from './LineItemRow.styles';
 
-/** `row` is the draft's entry; `savedItem` is the server's line item, if it has one. */
+/** `savedItem` is the server's line item, if it has one. */
 export function LineItemRow({
   account,
-  row,
   savedItem,
-  unit,
-  currency,
+  draft,
+  autoFocus,
   onChange,
   onRemove,
 }) {
@@ -31,6 +30,10 @@ export function LineItemRow({
   const styles = useStyles(createStyles);
   const name = useFormatters().getLabel(account.label);
   const [isRemoving, setIsRemoving] = useState(false);
+  const row = draft.rows[account.code];
+  const reasons = savedItem?.reasons.filter(
+    reason => reason !== 'assumed_unit' || !draft.isUnitConfirmed,
+  );
   const isUnconfirmed = Boolean(savedItem?.needsConfirmation) && !row.confirmed;
   const isBlank = AMOUNT_FIELDS.every(field => row[field] === '');
 
@@ -69,8 +72,9 @@ export function LineItemRow({
             key={field}
             label={`${name}, ${t(`columns.${account.kind}.${field}`)}`}
             text={row[field]}
-            unit={unit}
-            currency={currency}
+            unit={draft.unit}
+            currency={draft.currency}
+            autoFocus={autoFocus && field === 'value'}
             onChangeText={text => onChange({ [field]: text })}
           />
         ))}
@@ -78,7 +82,7 @@ export function LineItemRow({
       {isUnconfirmed && (
         <View style={styles.evidence}>
           <View style={styles.name}>
-            {savedItem.reasons.map(reason => (
+            {reasons.map(reason => (
               <AppText key={reason} variant="label" tone="medium">
                 {t([`reasons.${reason}`, 'reasons.other'])}
               </AppText>

@@ -14,7 +14,13 @@ import { describeUnit } from '../../utils/units';
 import { LineItemRow } from './LineItemRow';
 import { createStyles } from './LineItemTable.styles';
 
-export function LineItemTable({ statement, accounts, draft, updateDraft }) {
+export function LineItemTable({
+  statement,
+  accounts,
+  draft,
+  addedCode,
+  updateDraft,
+}) {
   const { t } = useTranslation('statements');
   const styles = useStyles(createStyles);
   const listedAccounts = accounts.filter(({ code }) => draft.rows[code]);
@@ -55,10 +61,9 @@ export function LineItemTable({ statement, accounts, draft, updateDraft }) {
             <LineItemRow
               key={account.code}
               account={account}
-              row={draft.rows[account.code]}
+              draft={draft}
               savedItem={findLineItem(statement, account.code)}
-              unit={draft.unit}
-              currency={draft.currency}
+              autoFocus={account.code === addedCode}
               onChange={changes =>
                 updateDraft(current =>
                   updateRow(current, account.code, changes),

@@ -39,6 +39,7 @@ export function StatementEditor({
   const isOnline = useIsOnline();
   const { saveAndAnalyse, isSaving } = useAnalyseAction(statement.id, editing);
   const [openSheetName, setOpenSheetName] = useState(null);
+  const [addedCode, setAddedCode] = useState(null);
   const { draft, updateDraft } = editing;
   const blocker = isOnline ? findBlocker(draft, statement) : { key: 'offline' };
 
@@ -56,6 +57,11 @@ export function StatementEditor({
   function applyChoice(transform) {
     updateDraft(transform);
     setOpenSheetName(null);
+  }
+
+  function addItem(code) {
+    setAddedCode(code);
+    applyChoice(current => updateRow(current, code, BLANK_ROW));
   }
 
   const unitProps = {
@@ -95,6 +101,7 @@ export function StatementEditor({
         statement={statement}
         accounts={accounts}
         draft={draft}
+        addedCode={addedCode}
         updateDraft={updateDraft}
       />
       {accounts.some(({ code }) => !draft.rows[code]) && (
@@ -124,9 +131,7 @@ export function StatementEditor({
       <AccountSheet
         {...getSheetProps('account')}
         accounts={accounts.filter(({ code }) => !draft.rows[code])}
-        onSelect={code =>
-          applyChoice(current => updateRow(current, code, BLANK_ROW))
-        }
+        onSelect={addItem}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { BigNumber } from 'bignumber.js';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -73,11 +74,12 @@ function UnitOptions({ onSelect, ...props }) {
             title={describeUnit(unit, draft.currency, t)}
             value={amount && formatMoney(amount, draft.currency)}
             showChevron={false}
-            trailing={
-              <Check
-                size={18}
-                color={isSelected ? colors.textBrand : 'transparent'}
-              />
+            leading={
+              isSelected ? (
+                <CircleDot size={20} color={colors.textBrand} />
+              ) : (
+                <Circle size={20} color={colors.borderControl} />
+              )
             }
             onPress={() => onSelect(unit)}
           />
