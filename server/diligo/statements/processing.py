@@ -33,6 +33,9 @@ LEASE_DURATION = timedelta(seconds=RECOGNITION_LIMITS.timeout_seconds + 30)
 PRELOADED_MODULES = (
     "diligo.cli",
     "diligo.statements.recognition.recognizer",
+    "diligo.statements.recognition.spreadsheet_reader",
+    "diligo.statements.recognition.pdf_reader",
+    "diligo.statements.recognition.image_reader",
     "diligo.statements.recognition.ocr.page",
 )
 
@@ -75,6 +78,12 @@ def format_period(period_end: date | None, period_months: int | None) -> str | N
     return period if re.match(PERIOD_PATTERN, period) else None
 
 
+def _get_period_months(result: Recognition) -> int | None:
+    """A balance sheet alone has no flows, so its date decides the period."""
+    has_flows = any(ACCOUNTS[item.code].kind == "flow" for item in result.line_items)
+    return result.period_months if has_flows or not result.period_end else result.period_end.month
+
+
 def _describe_error(error: Exception) -> tuple[FailureCode, str]:
     if isinstance(error, RecognitionError):
         return error.code, error.detail
@@ -89,7 +98,7 @@ def _describe_error(error: Exception) -> tuple[FailureCode, str]:
 
 def _store_result(session: Session, statement: Statement, result: Recognition) -> None:
     statement.state = StatementState.REVIEW
-    statement.period = format_period(result.period_end, result.period_months)
+    statement.period = format_period(result.period_end, _get_period_months(result))
     statement.unit = result.unit_multiplier
     statement.is_unit_assumed = result.is_unit_assumed
     statement.currency = result.currency

@@ -97,6 +97,14 @@ def test_failure_keeps_the_statement_with_its_reason(runner, upload_statement, e
     assert detail in statement["errorDetail"]
 
 
+@pytest.mark.parametrize(("code", "expected"), [("cash", "2024FY"), ("revenue", None)])
+def test_date_alone_sets_the_period_only_without_flows(runner, upload_statement, code, expected):
+    line_items = [replace(CERTAIN_ITEM, code=code)]
+    runner.replacement = lambda _paths: build_recognition(line_items=line_items, period_months=None)
+
+    assert upload_statement()["period"] == expected
+
+
 def test_unexpected_error_message_is_not_logged(runner, upload_statement, caplog):
     runner.replacement = raise_error(ValueError("confidential"))
 
