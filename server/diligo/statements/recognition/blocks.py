@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import pairwise, zip_longest
 
 from diligo.statements.recognition.cells import fold_text, is_label_text, read_amount
-from diligo.statements.recognition.headers import is_header_cell
+from diligo.statements.recognition.headers import is_header_cell, list_header_cells
 from diligo.statements.recognition.labels import match_label
 from diligo.statements.recognition.tables import Cell, CellTable
 from diligo.statements.recognition.titles import Title, parse_title
@@ -76,7 +76,7 @@ def _split_sides(rows: list[Row]) -> Iterator[list[Row]]:
         (
             index
             for index, row in enumerate(rows)
-            if _count_accounts(row) or sum(is_header_cell(cell.text) for cell in row) >= 2
+            if _count_accounts(row) or len(list_header_cells([cell.text for cell in row])) >= 2
         ),
         0,
     )

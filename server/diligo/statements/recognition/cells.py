@@ -13,6 +13,7 @@ from diligo.parsing.text import FORMULA_ERRORS, clean_cell, fold_width
 from diligo.statements.recognition.units import find_unit
 
 MAX_CELL_LENGTH = 200
+PLAIN_NUMBER_PATTERN = re.compile(r"-?[0-9]{1,15}(?:\.[0-9]{1,15})?")
 BLANK_PATTERN = re.compile(r"[\s$¥₹€£\-—–_|.,:·]*|不适用")
 NOTE_PATTERN = re.compile(
     r"(?:附?注释?)?\(?[一二三四五六七八九十]{1,3}\)?[、.,\s(-]+[\d一二三四五六七八九十]+[\d()、.\s]*"
@@ -25,6 +26,8 @@ AMOUNT_LIKE_PATTERN = re.compile(
 OCR_AMOUNT_PATTERN = re.compile(r"([-(]?)(\d{1,3}(?:[,.]\d{3})+)(?:[,.](\d{2}))?(\)?)")
 INDIAN_GROUPS_PATTERN = re.compile(r"[-(]?\d{1,2}(?:,\d{2})+,\d{3}(?:\.\d+)?\)?")
 DECIMAL_COMMA_PATTERN = re.compile(r"\d,\d{1,2}\)?$|\d\.\d{3}[.,]\d")
+# A date, or the '000 of a unit.
+HEADING_NUMBER_PATTERN = re.compile(r"(?<![\d,.])(?:19|20)\d\d(?![\d,])|[年月日期]|['’]000")
 LEADING_MINUS_PATTERN = re.compile(r"^[−–—‐‑~一△▲]\s*(?=\d)")
 
 _simplifier = OpenCC("t2s")
@@ -42,6 +45,8 @@ class PrintedAmount:
 @lru_cache(maxsize=1 << 14)
 def fold_text(text: str) -> str:
     """Return text in lower case, half-width and simplified characters, or "" if it is blank."""
+    if PLAIN_NUMBER_PATTERN.fullmatch(text):
+        return text
     folded_text = " ".join(fold_width((clean_cell(text) or "")[:MAX_CELL_LENGTH]).lower().split())
     if BLANK_PATTERN.fullmatch(folded_text):
         return ""
@@ -57,19 +62,24 @@ def is_note_reference(text: str) -> bool:
 
 
 def is_label_text(text: str) -> bool:
+    if not text or PLAIN_NUMBER_PATTERN.fullmatch(text):
+        return False
     return bool(fold_text(text)) and read_amount(text) is None and not is_note_reference(text)
 
 
 @lru_cache(maxsize=1 << 14)
 def read_amount(text: str, is_ocr: bool = False) -> PrintedAmount | None:
     """Return None if the cell is blank or holds words."""
+    if PLAIN_NUMBER_PATTERN.fullmatch(text):
+        return PrintedAmount(text, Decimal(text))
     folded_text = LEADING_MINUS_PATTERN.sub("-", fold_text(text))
     if not folded_text or is_note_reference(text):
         return None
     if not AMOUNT_LIKE_PATTERN.fullmatch(folded_text):
         is_damaged = text.strip() in FORMULA_ERRORS or text.startswith("###")
-        has_stray_letter = folded_text.isascii() and re.search(r"\d[,.]\w{3}[,.]\w", folded_text)
-        return PrintedAmount(text, None) if is_damaged or has_stray_letter else None
+        is_mostly_digits = sum(map(str.isdigit, folded_text)) * 2 >= len(folded_text)
+        is_garbled = is_mostly_digits and not HEADING_NUMBER_PATTERN.search(folded_text)
+        return PrintedAmount(text, None) if is_damaged or is_garbled else None
     unit = re.search(r"[百千万亿]+元?|元", folded_text)
     digits = re.sub(r"[a-z]{0,3}[$¥₹€£]|rmb|cny|usd|人民币|[百千万亿元]", "", folded_text).strip()
     if digits.endswith("-"):

@@ -34,7 +34,7 @@ class ColumnChoice:
 
 def list_columns(section: Section, carried_headers: list[Header]) -> list[Column]:
     """Pair headers with amounts. carried_headers are the previous page's, for a continuation."""
-    headers = {index: parse_header(texts) for index, texts in sorted(section.header_texts.items())}
+    headers = _parse_headers(section)
     amount_headers = {index: header for index, header in headers.items() if header.has_amounts}
     indices = _list_amount_indices(section.entries, headers)
     if not amount_headers:
@@ -86,6 +86,17 @@ def choose_columns(
     return _choose_by_role(columns, heading, is_balance)
 
 
+def _parse_headers(section: Section) -> dict[int, Header]:
+    """A merged cell over 合并 and 母公司, or one of those over two periods, is in the left column."""
+    texts_by_index: dict[int, list[str]] = {}
+    for index, texts in sorted(section.header_texts.items()):
+        left_texts = texts_by_index.get(index - 1, [])
+        has_scope = parse_header(left_texts).scope != "unspecified"
+        is_spanned = has_scope and len(left_texts) == len(texts) + 1
+        texts_by_index[index] = [left_texts[0], *texts] if is_spanned else texts
+    return {index: parse_header(texts) for index, texts in texts_by_index.items()}
+
+
 def _list_amount_indices(entries: list[Entry], headers: dict[int, Header]) -> list[int]:
     indices = sorted({index for entry in entries for index in entry.amounts})
     return [
@@ -115,8 +126,12 @@ def _are_exclusive(entries: list[Entry], indices: list[int]) -> bool:
 
 def _inherit_months(column: Column, headers: dict[int, Header]) -> Column:
     """A header such as "Six months ended June 30" spans several columns but is in only one."""
-    spans = [index for index, header in headers.items() if header.period.months]
-    if column.header.period.months or not spans or column.header.role:
+    spans = [
+        index
+        for index, header in headers.items()
+        if header.period.months and re.search("ended|止", header.text)
+    ]
+    if column.header.period.months or not spans or re.search("年[度报]", column.header.text):
         return column
     nearest = min(spans, key=lambda index: abs(index - column.indices[0]))
     period = column.header.period.complete(headers[nearest].period)
@@ -147,10 +162,11 @@ def _choose_by_role(columns: list[Column], heading: Period, is_balance: bool) ->
             )
     elif is_balance:
         prior = [item for item in prior if "同期" not in item.header.text] or prior
-    is_unclear = header.role == "month" and not is_balance
-    return _create_choice(
-        current, prior, period._replace(months=1) if is_unclear else period, is_unclear
-    )
+    elif header.role == "month":
+        return _create_choice(current, prior, period._replace(months=1), is_ambiguous=True)
+    # Under 2024年6月, 本期 is the month in some accounting programs and the half year in others.
+    is_unclear = (period.month or 1) > 1 and not (period.day or period.months or is_balance)
+    return _create_choice(current, prior, period, is_unclear)
 
 
 def _choose_by_date(

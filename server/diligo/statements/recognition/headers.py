@@ -26,7 +26,7 @@ ROLE_PATTERNS: dict[Role, re.Pattern[str]] = {
         r"期末|年末|月末|本期|本年|本报告期|当期|今年|current(?:year|period)|closing|ending|thisyear"
     ),
     "reference": re.compile(
-        r"^(?:附注|注释|行次|行号|行数|栏次|序号|编号|(?:科目|项目)?[编代]码|notes?|line)"
+        r"^(?:附注|注释|行次|行号|行数|栏次|序号|编号|(?:科目|项目)?[编代]码|notes?|line)\D{0,4}$"
     ),
     "amount": re.compile(r"^(?:金额|余额|数值|amount|value)"),
 }
@@ -34,6 +34,7 @@ LABEL_HEADER_PATTERN = re.compile(
     r"(?:报表|会计)?(?:项目|科目|指标)(?:名称)?(?:\W.*)?|资产|(?:报告|报表|截止|会计)?(?:日期?|期间?|年度|年份)"
     r"|particulars|items?|accounts?|period|date|year"
 )
+FIELD_PATTERN = re.compile(r"^(?:至|到|to)$|所属期|所属时|起止|编制单位|纳税人|(?:日期|期间):$")
 MAX_PERIOD_CELL_LENGTH = 36
 
 
@@ -58,9 +59,10 @@ def parse_header(texts: list[str]) -> Header:
     folded_texts = [fold_text(part) for part in texts]
     role = next((role for role, pattern in ROLE_PATTERNS.items() if pattern.search(compact)), None)
     period = parse_period(text)
+    is_reference = any(ROLE_PATTERNS["reference"].fullmatch(compact_text(part)) for part in texts)
     return Header(
         text=compact,
-        role=None if role == "reference" and period.year else role,
+        role="reference" if is_reference else role,
         period=period,
         scope=find_scope(compact),
         multiplier=max(filter(None, map(find_unit, folded_texts)), default=None),
@@ -80,6 +82,13 @@ def is_header_cell(text: str) -> bool:
     header = parse_header([text])
     is_scope = re.fullmatch("合并数?|母?公司数?|本集团|本公司", compact) is not None
     return bool(header.role or any(header.period) or is_scope)
+
+
+def list_header_cells(texts: list[str]) -> list[str]:
+    """Return none for a line of fields, such as 所属期: 2024-01-01 至 2024-06-30."""
+    if any(FIELD_PATTERN.search(compact_text(text)) for text in texts):
+        return []
+    return [text for text in texts if is_header_cell(text)]
 
 
 def is_label_header(text: str) -> bool:

@@ -1,5 +1,6 @@
 """From the tables of one file to the statements that it prints."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 
@@ -25,6 +26,7 @@ from diligo.statements.recognition.units import find_currency, find_unit
 MIN_ACCOUNT_COUNT = 2
 MAX_STATEMENT_PAGES = 5
 MAX_HEADING_LENGTH = 80
+CUMULATIVE_REPORT_PATTERN = re.compile("半年|中期|一季|季度?报")
 
 
 @dataclass
@@ -101,6 +103,8 @@ def _read_headings(context: Context, headings: list[str]) -> None:
         if multiplier or len(folded_text) <= MAX_HEADING_LENGTH:
             context.currency = find_currency(folded_text) or context.currency
             period = parse_period(text)
+            if CUMULATIVE_REPORT_PATTERN.search(folded_text):
+                period = period._replace(months=period.months or period.month)
             if period.year == context.period.year or not period.year:
                 period = period.complete(context.period)
             context.period = period

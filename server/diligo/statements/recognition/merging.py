@@ -28,6 +28,7 @@ class Source:
     statement: PrintedStatement
     # The statement's own date, or else that of another statement in its file.
     end: date | None
+    currency: str
     reasons: frozenset[ConfirmationReason]
 
     @property
@@ -45,6 +46,7 @@ def select_sources(file_index: int, statements: list[PrintedStatement]) -> list[
     for statement in ranked:
         best.setdefault(statement.kind, statement)
     file_end = next(filter(None, (item.period.get_end() for item in best.values())), None)
+    file_currency = next(filter(None, (item.currency for item in best.values())), None)
     titled_pages = {item.last_page_number for item in best.values() if item.has_title}
     sources = []
     for statement in best.values():
@@ -58,8 +60,12 @@ def select_sources(file_index: int, statements: list[PrintedStatement]) -> list[
             reasons.add("fallback_label")
         if any(_is_rival(statement, other) for other in ranked):
             reasons.add("conflicting_values")
+        if file_currency is None and all(row.label.isascii() for row in statement.rows):
+            # Only a statement in Chinese implies the yuan.
+            reasons.add("assumed_unit")
+        currency = statement.currency or file_currency or DEFAULT_CURRENCY
         end = statement.period.get_end() or file_end
-        sources.append(Source(file_index, statement, end, frozenset(reasons)))
+        sources.append(Source(file_index, statement, end, currency, frozenset(reasons)))
     return sources
 
 
@@ -84,7 +90,7 @@ def merge_sources(sources: list[Source], excluded_files: list[ExcludedFile]) -> 
         line_items=line_items,
         unit_multiplier=multiplier,
         is_unit_assumed=any("assumed_unit" in item.reasons for item in line_items),
-        currency=next(filter(None, (item.statement.currency for item in kept)), DEFAULT_CURRENCY),
+        currency=kept[0].currency,
         period_end=next(filter(None, (source.end for source in kept)), None),
         period_months=next(filter(None, (source.months for source in kept)), None),
         excluded_files=sorted(
@@ -131,8 +137,7 @@ def _select_compatible(sources: list[Source]) -> tuple[list[Source], list[Exclud
     same_month = [source for source in sources if _get_month(source) in (None, month)]
     months = max(filter(None, (source.months for source in same_month)), default=None)
     same_period = [source for source in same_month if source.months in (None, months)]
-    currency = next(filter(None, (source.statement.currency for source in same_period)), None)
-    kept = [source for source in same_period if source.statement.currency in (None, currency)]
+    kept = [source for source in same_period if source.currency == same_period[0].currency]
     return kept, [
         ExcludedFile(
             source.file_index, "different_currency" if source in same_period else "different_period"
@@ -158,12 +163,6 @@ def _list_reasons(source: Source, sources: list[Source]) -> set[ConfirmationReas
     # Nothing shows that an undated file is of the same period as the others.
     if source.end is None and any(other.file_index != source.file_index for other in sources):
         reasons.add("ambiguous_column")
-    if statement.currency is None and any(
-        other.statement.currency not in (None, DEFAULT_CURRENCY)
-        and other.file_index != source.file_index
-        for other in sources
-    ):
-        reasons.add("assumed_unit")
     return reasons
 
 

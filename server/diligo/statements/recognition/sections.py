@@ -13,7 +13,7 @@ from diligo.statements.recognition.cells import (
     is_label_text,
     read_amount,
 )
-from diligo.statements.recognition.headers import is_header_cell, is_label_header
+from diligo.statements.recognition.headers import FIELD_PATTERN, is_label_header, list_header_cells
 from diligo.statements.recognition.labels import (
     LabelMatch,
     mark_inexact,
@@ -27,6 +27,8 @@ from diligo.statements.recognition.units import find_unit
 # Rows that describe each column, wherever they stand.
 ATTRIBUTE_PATTERN = re.compile(r"(?:金额|货币)?单位|币种|(?:报表|合并)?类型|currency|unit")
 OTHER_DATE_PATTERN = re.compile(r"(?:公告|更新|披露|报送|填表|填报|打印|制表|导出|审核)(?:日|时间)")
+HEADER_SEPARATOR_PATTERN = re.compile(r"(?<![\d年月]) +|(?<=年) +(?=\d{4})")
+PAGE_NUMBER_PATTERN = re.compile(r"-?\d{1,3}(?:-|/\d+)?")
 # A line with such an ending is the first part of the next line's label.
 OPEN_ENDING_PATTERN = re.compile(
     r"(?:[的非于和及或]|其他|母?公司|[持终][续止]经营|(?<![a-z])(?:and|of|to|other))$"
@@ -62,15 +64,24 @@ def read_sections(rows: list[Row], reader: ReaderKind) -> Iterator[Section]:
     for index, row in enumerate(rows):
         texts = {column: cell.text for column, cell in enumerate(row) if fold_text(cell.text)}
         first_text = compact_text(next(iter(texts.values()), ""))
-        if not texts or OTHER_DATE_PATTERN.match(first_text):
+        is_page_number = reader != "spreadsheet" and index == len(rows) - 1 and len(texts) == 1
+        if not texts or (is_page_number and PAGE_NUMBER_PATTERN.fullmatch(first_text)):
             continue
-        if ATTRIBUTE_PATTERN.fullmatch(first_text) and section.header_texts:
+        if OTHER_DATE_PATTERN.match(first_text) and (section.header_texts or section.entries):
+            continue
+        if len(texts) == 1 and first_text.startswith("项目"):
+            # Above a page break, no amounts show where the header's columns are.
+            texts = dict(enumerate(HEADER_SEPARATOR_PATTERN.split("".join(texts.values()))))
+        if FIELD_PATTERN.search(first_text) and not section.entries:
+            _add_headings(section, list(texts.values()))
+        elif ATTRIBUTE_PATTERN.fullmatch(first_text) and section.header_texts:
             _add_header_row(section, texts)
         elif _is_header_row(list(texts.values()), section):
             if section.entries:
                 yield section
                 section = Section(headings=section.headings[:])
             _add_header_row(section, texts)
+            fragments[index] = ""
         elif amounts[index] and (labels[index] or section.header_texts or len(texts) > 1):
             above = fragments[index - 1] if index else ""
             below = "".join(fragments[index + 1 : index + 2])
@@ -112,15 +123,15 @@ def _add_header_row(section: Section, texts: dict[int, str]) -> None:
 
 
 def _is_header_row(texts: list[str], section: Section) -> bool:
-    header_texts = [text for text in texts if is_header_cell(text)]
+    header_texts = list_header_cells(texts)
     if not header_texts or any(read_amount(text) for text in texts if text not in header_texts):
         return False
     if is_label_header(texts[0]) or is_label_header("".join(texts[:2])):
         return True
-    if is_label_text(texts[0]) and match_label(texts[0]):
+    # After an account's label, or further down, numbers such as 2020 and 2019 are amounts.
+    is_numeric = any(map(read_amount, header_texts))
+    if is_numeric and match_label(texts[0]):
         return False
-    # Further down, a row of numbers such as 2020 and 2019 is an entry.
-    is_numeric = all(map(read_amount, header_texts))
     if is_numeric and section.entries and not parse_title(texts[0]):
         return False
     if section.header_texts and not section.entries:
@@ -176,4 +187,5 @@ def _has_open_ending(fragment: str) -> bool:
     text = fold_text(fragment)
     # A page header ends in the company's name, and 其他 alone is a row of its own.
     is_whole = text.endswith(("有限公司", "责任公司")) or text in ("其他", "other")
+    is_whole |= FIELD_PATTERN.search(text) is not None
     return OPEN_ENDING_PATTERN.search(text) is not None and not is_whole

@@ -52,10 +52,11 @@ BOUNDARY_CODES = frozenset(
 # Rows that may repeat a part of another row, or the sum of others.
 DETAIL_PATTERN = re.compile(
     r"^$|[合小]计$|^应[收付](?:利息|股利)|票据及|及票据|原材料|在产品|库存商品|产成品|周转材料|数据资源"
-    r"|优先股|永续债|原[值价]|净值|余额|累计折旧|准备$"
+    r"|优先股|永续债|原[值价]|净[值额]$|余额|累计折旧|准备$"
 )
 PROFIT_SIGNS: dict[str, Signs] = {
-    "(?:营业|主营业务)收入|其他收益|投资净?收益|(?:公允价值变动|资产处置|汇兑|净敞口套期)净?收益": PLUS,
+    "(?:营业|主营业务)收入": PLUS,
+    "(?:其他|投资|公允价值变动|资产处置|汇兑|净敞口套期)净?收益": PLUS,
     "(?:营业|主营业务)成本|.*税金及附加|(?:销售|营业|管理|研发|财务)费用": MINUS,
     ".*减值损失": EITHER,
     "利息收入|手续费及佣金收入|其他业务利润": OPTIONAL,
@@ -159,7 +160,7 @@ def _list_leading_totals(statement: PrintedStatement) -> Iterator[Equation]:
     for code in ("total_revenue", "total_operating_costs"):
         if total := statement.find_row(code):
             following = statement.rows[statement.rows.index(total) + 1 :]
-            terms = [
+            terms: list[tuple[StatementRow, Signs]] = [
                 (row, OPTIONAL if len(signs) > 1 else PLUS)
                 for row, signs in _select_terms(following, PROFIT_SIGNS)
             ]

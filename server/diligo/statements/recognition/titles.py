@@ -13,7 +13,8 @@ TitleKind = StatementKind | Literal["other"]
 MAX_TITLE_LENGTH = 70
 KIND_PATTERNS: dict[TitleKind, str] = {
     "balance_sheet": "资产负债表|财务状况表|balancesheets?|statements?offinancialposition",
-    "income_statement": "利润表|损益表|利润及利润分配表|损益及其他[综全][合面]收益表|综合收益表|全面收益表"
+    "income_statement": "利润表|损益表|利润及利润分配表|损益及其他[综全][合面]收益表"
+    "|综合收益表|全面收益表"
     "|incomestatements?|statements?of(?:operations|income|earnings|comprehensiveincome"
     "|profit(?:and|or)loss(?:andothercomprehensiveincome)?)|profitandloss(?:account|statement)",
     "cash_flow_statement": "现金流量表|cashflows?statements?|statements?ofcashflows?",
