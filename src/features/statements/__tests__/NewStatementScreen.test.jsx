@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
@@ -17,7 +17,14 @@ jest.mock('expo-image-picker', () => ({
 
 const UPLOAD_ROUTE = 'POST /statements/uploads';
 const findButton = name => screen.findByRole('button', { name });
-const pressButton = async name => fireEvent.press(await findButton(name));
+
+async function pressButton(name) {
+  const button = await findButton(name);
+  // The handler's promise is not returned: an upload can stay pending.
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}
 
 const renderSources = options =>
   renderScreen(NewStatementScreen, {
