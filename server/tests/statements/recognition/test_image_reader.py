@@ -149,3 +149,10 @@ def test_truncated_image_is_refused(image_path, image_format, byte_count):
     image_path.write_bytes(image_path.read_bytes()[:byte_count])
 
     assert get_refusal_code(image_path) == "damaged_file"
+
+
+@pytest.mark.parametrize("image_format", ["GIF", "TIFF", "BMP"])
+def test_other_image_formats_are_unsupported(image_path, image_format):
+    Image.new("L", (8, 8)).save(image_path, image_format)
+
+    assert get_refusal_code(image_path) == "unsupported_file"
