@@ -7,11 +7,14 @@ import signal
 from collections.abc import Callable, Sequence
 from multiprocessing import forkserver
 from multiprocessing.connection import Connection
+from pathlib import Path
 from typing import Any, NamedTuple, Protocol, TypeVar
 
 NICE_INCREMENT = 10
 # A process whose parent was killed ends itself this long after its timeout.
 ORPHAN_TIMEOUT_MARGIN_SECONDS = 5
+MEMORY_STATISTICS_PATH = Path("/proc/self/statm")
+DATA_PAGES_INDEX = 5
 
 ResultT = TypeVar("ResultT")
 
@@ -78,8 +81,7 @@ def _run_in_child(
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     signal.setitimer(signal.ITIMER_REAL, limits.timeout_seconds + ORPHAN_TIMEOUT_MARGIN_SECONDS)
     os.nice(NICE_INCREMENT)
-    # Unlike RLIMIT_AS, RLIMIT_DATA omits the address space that threads reserve and never use.
-    resource.setrlimit(resource.RLIMIT_DATA, (limits.memory_bytes, limits.memory_bytes))
+    _limit_memory(limits.memory_bytes)
     # A core dump would hold the file's contents.
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     try:
@@ -88,3 +90,13 @@ def _run_in_child(
         # The traceback references the frames that hold the task's memory.
         outcome = error.with_traceback(None)
     sender.send(outcome)
+
+
+def _limit_memory(additional_bytes: int) -> None:
+    """On Linux, allow additional_bytes beyond the preloaded buffers, which vary by host."""
+    if not MEMORY_STATISTICS_PATH.exists():
+        return
+    page_count = int(MEMORY_STATISTICS_PATH.read_text().split()[DATA_PAGES_INDEX])
+    limit = page_count * resource.getpagesize() + additional_bytes
+    # Unlike RLIMIT_AS, RLIMIT_DATA omits the address space that threads reserve and never use.
+    resource.setrlimit(resource.RLIMIT_DATA, (limit, limit))
