@@ -12,8 +12,9 @@ from diligo.reports.announcements import announce_change, lock_claimed_report
 from diligo.reports.content.translations import Translator
 from diligo.reports.generation import IS_UNFINISHED
 from diligo.reports.models import Report
-from diligo.reports.schemas import MailState, ReportKind, ReportState
+from diligo.reports.schemas import MailState, ReportState
 from diligo.reports.service import read_report_file
+from diligo.statements.analysis.phrases import describe_period
 
 PDF_MEDIA_TYPE = "application/pdf"
 LEASE_DURATION = timedelta(seconds=60)
@@ -71,9 +72,10 @@ def _compose_mail(report: Report, content: bytes) -> Mail:
     # A header cannot hold a line break.
     company_name = " ".join(report.company_name.split())
     values = {"company": company_name, "credit_code": report.company_code}
-    if report.kind == ReportKind.FINANCIAL:
-        subject = translator.get_text("financial.mail.subject", period=report.period, **values)
-        text = translator.get_text("financial.mail.body", period=report.period, **values)
+    if report.period:
+        values["period"] = translator.get_label(describe_period(report.period))
+        subject = translator.get_text("financial.mail.subject", **values)
+        text = translator.get_text("financial.mail.body", **values)
     else:
         score_key = "coverage.unchecked" if report.risk_score is None else "mail.score"
         subject = translator.get_text("mail.subject", **values)

@@ -163,6 +163,7 @@ class QuartileChart:
     bands: list[QuartileBand]
     # The labels of the company's dot, the band and the median's line.
     legend: tuple[str, str, str]
+    footnotes: list[str]
     table: Table
 
 

@@ -1,5 +1,8 @@
 financial.title: {en: Financial analysis report, zh: 企业财务分析报告}
 financial.period: {en: Period, zh: 报告期}
+financial.industry: { en: Industry, zh: 所属行业 }
+financial.unit.yuan: { en: Amounts in yuan., zh: 金额单位：人民币元。 }
+financial.unit.other: { en: "Amounts in {currency}.", zh: "金额单位：{currency}。" }
 financial.separator: {en: ", ", zh: ，}
 financial.cover_note:
   en: >-
@@ -10,7 +13,7 @@ financial.key_figures: {en: Key figures, zh: 主要财务数据}
 financial.key_ratios: {en: Ratios against the industry, zh: 核心指标行业对比}
 financial.not_provided: {en: Not provided, zh: 未提供}
 
-financial.summary.figures: {en: "For {period}, the statement shows {items}.", zh: "{period} 报表显示，{items}。"}
+financial.summary.figures: {en: "For {period}, the statement shows {items}.", zh: "{period}报表显示，{items}。"}
 financial.summary.revenue: {en: "revenue of {value}", zh: "营业收入{value}"}
 financial.summary.net_profit: {en: "net profit of {value}", zh: "净利润{value}"}
 financial.summary.total_assets: {en: "total assets of {value}", zh: "资产总额{value}"}
@@ -47,18 +50,18 @@ financial.trend.single:
   en: No comparable period of this company has been analysed.
   zh: 该企业暂无其他已分析的可比期间报表。
 financial.trend.note:
-  en: "Amounts in {currency}. A dash marks a missing, undefined or unreliable value."
-  zh: "币种：{currency}，金额未按万元折算。横线表示数据缺失、无法计算或不可靠。"
+  en: "A dash marks a missing, undefined or unreliable value."
+  zh: "横线表示数据缺失、无法计算或不可靠。"
 financial.calculations.title: {en: Calculations, zh: 指标计算过程}
 financial.calculations.note:
-  en: "Amounts in {currency}. An average is the mean of the opening and closing balances."
-  zh: "币种：{currency}，金额未按万元折算。平均余额为年初数与期末数的算术平均值。"
+  en: "An average is the mean of the opening and closing balances."
+  zh: "平均余额为年初数与期末数的算术平均值。"
 financial.items.title: {en: Line items, zh: 报表科目}
 financial.items.note:
   en: >-
-    Amounts in {currency}. The prior value is the opening balance for a balance-sheet item, and the
+    The prior value is the opening balance for a balance-sheet item, and the
     same period a year earlier for other items. A dash marks a value that was not provided.
-  zh: "币种：{currency}，金额未按万元折算。资产负债表科目的上期数为年初数，其他科目为上年同期数。横线表示未提供。"
+  zh: "资产负债表科目的上期数为年初数，其他科目为上年同期数。横线表示未提供。"
 financial.origin.recognized: {en: Read from the file, zh: 自动识别}
 financial.origin.confirmed: {en: "Read, then confirmed", zh: 识别后人工确认}
 financial.origin.typed: {en: Typed by the user, zh: 人工录入}
@@ -102,7 +105,7 @@ financial.mail.body:
 
     Diligo
   zh: |
-    {company}（{credit_code}）{period} 财务分析报告已生成，请查收附件。
+    {company}（{credit_code}）{period}财务分析报告已生成，请查收附件。
 
     报告依据用户提供的财务数据编制，相关数据未经 Diligo 核实。
 

@@ -23,7 +23,7 @@ from diligo.reports.financial.ratios import build_calculations, build_comparison
 from diligo.reports.financial.snapshot import describe_balance, describe_no_signs
 from diligo.reports.schemas import FinancialSnapshot
 from diligo.schemas import Language, LocalizedText
-from diligo.statements.analysis.phrases import describe_amount
+from diligo.statements.analysis.phrases import describe_amount, describe_period
 from diligo.statements.analysis.schemas import Analysis, TrendPoint
 from diligo.statements.recognition.accounts import ACCOUNTS
 
@@ -49,17 +49,17 @@ def build_financial_document(
     industry = translator.get_label(analysis.industry) if analysis.industry else UNKNOWN_VALUE
     cover_values = {
         "company.credit_code": analysis.company_code,
-        "company.industry": industry,
-        "financial.period": analysis.period,
+        "financial.industry": industry,
+        "financial.period": _format_period(analysis.period, translator),
         "cover.generated": time,
         "cover.report_id": report_id.upper(),
     }
-    chapters = {
+    chapters: dict[str, list[Block]] = {
         "signs": _build_warning_signs(analysis, translator),
-        "further_ratios": build_comparison(analysis.ratios[KEY_RATIO_COUNT:], translator),
+        "further_ratios": [build_comparison(analysis.ratios[KEY_RATIO_COUNT:], translator)],
         "trend": _build_trend(analysis, translator),
         "calculations": [
-            _build_note("financial.calculations.note", translator, currency=analysis.currency),
+            _build_note("financial.calculations.note", analysis, translator),
             build_calculations(analysis.ratios, translator),
         ],
         "items": _build_items(analysis, translator),
@@ -100,11 +100,14 @@ def _build_summary(snapshot: FinancialSnapshot, translator: Translator) -> Chapt
     balance_tone = BALANCE_TONES[analysis.balance_check.state]
     blocks: list[Block] = [
         Paragraph(Text(translator.get_label(snapshot.summary))),
-        Heading(translator.get_text("financial.key_figures"), analysis.period),
+        Heading(
+            translator.get_text("financial.key_figures"),
+            _format_period(analysis.period, translator),
+        ),
         FactList(facts, column_count=2, label_ratio=0.52),
         Paragraph(Text(describe_balance(analysis, translator), balance_tone), is_small=True),
         Heading(translator.get_text("financial.key_ratios")),
-        *build_comparison(analysis.ratios[:KEY_RATIO_COUNT], translator),
+        build_comparison(analysis.ratios[:KEY_RATIO_COUNT], translator),
     ]
     return Chapter(translator.get_text("summary.title"), blocks)
 
@@ -144,10 +147,10 @@ def _build_trend(analysis: Analysis, translator: Translator) -> list[Block]:
         ]
     columns = [
         Column(translator.get_text("financial.column.item")),
-        *(Column(point.period, is_numeric=True) for point in points),
+        *(Column(_format_period(point.period, translator), is_numeric=True) for point in points),
     ]
     rows = [Row([Text(label), *map(Text, values)]) for label, values in values_by_label.items()]
-    unit_note = _build_note("financial.trend.note", translator, currency=analysis.currency)
+    unit_note = _build_note("financial.trend.note", analysis, translator)
     return [Table(columns, rows), unit_note, *notes]
 
 
@@ -175,12 +178,20 @@ def _build_items(analysis: Analysis, translator: Translator) -> list[Block]:
         )
         for item in analysis.items
     ]
-    note = _build_note("financial.items.note", translator, currency=analysis.currency)
+    note = _build_note("financial.items.note", analysis, translator)
     return [Table(columns, rows), note]
 
 
-def _build_note(key: str, translator: Translator, **values: object) -> Paragraph:
-    return Paragraph(Text(translator.get_text(key, **values), "muted"), is_small=True)
+def _format_period(period: str, translator: Translator) -> str:
+    return translator.get_label(describe_period(period))
+
+
+def _build_note(key: str, analysis: Analysis, translator: Translator) -> Paragraph:
+    """Return the note key, after the unit of the amounts that it describes."""
+    unit_key = "financial.unit.yuan" if analysis.currency == "CNY" else "financial.unit.other"
+    unit = translator.get_text(unit_key, currency=analysis.currency)
+    text = translator.join_sentences([unit, translator.get_text(key)])
+    return Paragraph(Text(text, "muted"), is_small=True)
 
 
 def _build_optional_note(note: LocalizedText | None, translator: Translator) -> list[Block]:

@@ -7,12 +7,10 @@ from diligo.industry_benchmarks.schemas import QuartilePosition
 from diligo.reports.content.translations import Translator
 from diligo.reports.document import (
     UNKNOWN_VALUE,
-    Block,
     Column,
     ItemList,
     ListItem,
     Mark,
-    Paragraph,
     QuartileBand,
     QuartileChart,
     Row,
@@ -36,10 +34,10 @@ def format_amount(amount: Decimal | None) -> str:
     return UNKNOWN_VALUE if amount is None else f"{amount:z,.2f}"
 
 
-def build_comparison(ratios: list[Ratio], translator: Translator) -> list[Block]:
-    """Return the chart, and a footnote for each benchmark that it uses."""
+def build_comparison(ratios: list[Ratio], translator: Translator) -> QuartileChart:
     captions = [
-        ratio.benchmark and translator.get_label(ratio.benchmark.caption) for ratio in ratios
+        translator.get_label(ratio.benchmark.caption) if ratio.benchmark else None
+        for ratio in ratios
     ]
     markers = {
         caption: f"[{number}]"
@@ -58,11 +56,8 @@ def build_comparison(ratios: list[Ratio], translator: Translator) -> list[Block]
         translator.get_text(f"financial.column.{key}") for key in ("company", "band", "median")
     )
     table = Table(columns, [_build_row(item) for item in bands])
-    footnotes = [
-        Paragraph(Text(f"{marker} {caption}", "muted"), is_small=True)
-        for caption, marker in markers.items()
-    ]
-    return [QuartileChart(bands, (company, band, median), table), *footnotes]
+    footnotes = [f"{marker} {caption}" for caption, marker in markers.items()]
+    return QuartileChart(bands, (company, band, median), footnotes, table)
 
 
 def build_calculations(ratios: list[Ratio], translator: Translator) -> ItemList:

@@ -10,7 +10,7 @@ from diligo.industry_benchmarks.schemas import QuartilePosition, RatioKey
 from diligo.reports.content.translations import Translator
 from diligo.reports.schemas import FinancialSnapshot
 from diligo.schemas import LocalizedText
-from diligo.statements.analysis.phrases import describe_amount
+from diligo.statements.analysis.phrases import describe_amount, describe_period
 from diligo.statements.analysis.schemas import Analysis
 from diligo.statements.analysis.service import load_analysis
 
@@ -76,7 +76,8 @@ def _describe_figures(analysis: Analysis, translator: Translator) -> list[str]:
     if not figures:
         return []
     items = translator.get_text("financial.separator").join(figures)
-    return [translator.get_text("financial.summary.figures", period=analysis.period, items=items)]
+    period = translator.get_label(describe_period(analysis.period))
+    return [translator.get_text("financial.summary.figures", period=period, items=items)]
 
 
 def _describe_positions(analysis: Analysis, translator: Translator) -> list[str]:

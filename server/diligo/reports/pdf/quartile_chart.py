@@ -2,15 +2,15 @@
 
 from reportlab.platypus import Flowable
 
-from diligo.reports.document import QuartileBand, QuartileChart
+from diligo.reports.document import Paragraph, QuartileBand, QuartileChart, Text
 from diligo.reports.pdf import theme
-from diligo.reports.pdf.blocks import get_text_style
+from diligo.reports.pdf.blocks import get_text_style, lay_out_paragraph
 from diligo.reports.pdf.charts import LABEL_STYLE, NOTE_STYLE
 from diligo.reports.pdf.typography import measure_text, wrap_text
 
 LEGEND_HEIGHT = 22
-ROW_HEIGHT = 38
-LABEL_WIDTH = 140
+ROW_HEIGHT = 36
+LABEL_WIDTH = 148
 VALUE_RIGHT_X = 226
 TRACK_X = 246
 TRACK_WIDTH = theme.CONTENT_WIDTH - TRACK_X - 20
@@ -26,10 +26,13 @@ class QuartileFlowable(Flowable):
         super().__init__()
         self._chart = chart
         self._legend_height = LEGEND_HEIGHT if any(band.quartiles for band in chart.bands) else 4
+        footnote = Text("\n".join(chart.footnotes), "muted")
+        self._footnotes = lay_out_paragraph(Paragraph(footnote, is_small=True))
         self.width = theme.CONTENT_WIDTH
-        self.height = self._legend_height + ROW_HEIGHT * len(chart.bands) + 2
+        self.height = self._legend_height + ROW_HEIGHT * len(chart.bands) + self._footnotes.height
 
     def draw(self) -> None:
+        self._footnotes.drawOn(self.canv, 0, 0)
         if self._legend_height == LEGEND_HEIGHT:
             self._draw_legend(self.height - 13)
         top = self.height - self._legend_height
@@ -37,7 +40,7 @@ class QuartileFlowable(Flowable):
         for band in self._chart.bands:
             self._draw_texts(band, top - ROW_HEIGHT / 2)
             if band.quartiles:
-                self._draw_track(band, top - 14)
+                self._draw_track(band, top - 13)
             else:
                 NOTE_STYLE.apply_to(self.canv)
                 self.canv.drawString(TRACK_X, top - ROW_HEIGHT / 2 - 3, band.note)
@@ -106,7 +109,7 @@ class QuartileFlowable(Flowable):
             (median_x, median),
             (max(upper_x, median_x + measure_clearance(upper.label)), upper),
         ):
-            canvas.drawCentredString(x, y - 17, mark.label)
+            canvas.drawCentredString(x, y - 16, mark.label)
 
     def _draw_band(self, left_x: float, right_x: float, y: float) -> None:
         self.canv.setFillColor(theme.BAND)

@@ -86,7 +86,11 @@ def _add_block(word_document: WordDocument, block: Block) -> None:
         case ChainChart():
             _add_caption(word_document, block.caption)
             _add_block(word_document, block.table)
-        case RingChart() | TimelineChart() | QuartileChart():
+        case QuartileChart():
+            _add_block(word_document, block.table)
+            for footnote in block.footnotes:
+                _add_paragraph(word_document, Text(footnote), NOTE_STYLE)
+        case RingChart() | TimelineChart():
             _add_block(word_document, block.table)
         case _:
             assert_never(block)

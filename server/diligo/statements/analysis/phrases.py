@@ -7,8 +7,9 @@ from pathlib import Path
 
 from diligo.companies.money import format_compact_money
 from diligo.companies.schemas import Money
-from diligo.industry_benchmarks.figures import Reference
+from diligo.industry_benchmarks.figures import MONTHS_PER_YEAR, Reference
 from diligo.schemas import LocalizedText
+from diligo.statements.analysis.figures import parse_period
 from diligo.statements.recognition.accounts import ACCOUNTS
 from diligo.texts import fill_template
 
@@ -33,6 +34,12 @@ def describe_amount(amount: Decimal, currency: str) -> LocalizedText:
         en=format_compact_money(Money(amount=amount, currency=currency), "en"),
         zh=format_compact_money(Money(amount=rounded_amount, currency=currency), "zh"),
     )
+
+
+def describe_period(period: str) -> LocalizedText:
+    year, month_count = parse_period(period)
+    key = {1: "january", MONTHS_PER_YEAR: "year"}.get(month_count, "months")
+    return compose_text(f"period.{key}", period=period, year=year, month_count=month_count)
 
 
 def join_texts(texts: Sequence[LocalizedText], separator_key: str = "item") -> LocalizedText:

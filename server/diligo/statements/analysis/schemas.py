@@ -92,7 +92,7 @@ class Trend(ApiModel):
     # oldest first. It includes this statement.
     points: list[TrendPoint]
     exclusions: list[TrendExclusion]
-    # The exclusions in words.
+    # The exclusions, and the periods whose ratios use closing balances, in words.
     note: LocalizedText | None
 
 

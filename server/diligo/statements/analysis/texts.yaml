@@ -1,6 +1,9 @@
 separator.item: {en: ", ", zh: 、}
 separator.clause: {en: "; ", zh: ；}
 separator.sentence: {en: " ", zh: ""}
+period.year: { en: "{period}", zh: "{year}年度" }
+period.january: { en: "{period}", zh: "{year}年1月" }
+period.months: { en: "{period}", zh: "{year}年1–{month_count}月" }
 prior.balance: {en: "{label} (opening)", zh: "{label}（年初）"}
 prior.flow: {en: "{label} (a year earlier)", zh: "{label}（上年同期）"}
 
@@ -52,7 +55,7 @@ note.since_year_start:
 
 unchecked:
   en: "Not checked, for lack of comparable figures: {items}."
-  zh: "因缺少可比数据，以下事项未核查：{items}。"
+  zh: "因缺少可比数据，未能判断是否存在以下情况：{items}。"
 negative_equity.title: {en: Negative equity, zh: 资不抵债}
 negative_equity.text:
   en: "Equity is {total_equity}: the assets do not cover the liabilities."
@@ -110,6 +113,9 @@ above_subtotal.advice:
   en: Check both figures and their unit against the source, and look for a negative item.
   zh: 请对照原件核对两项金额及单位，并检查是否有其他科目以负数列示。
 
+trend.closing_balance:
+  en: "Some returns and turnovers use closing balances, for lack of opening ones, in {periods}."
+  zh: "{periods}缺少年初数，部分收益率、周转率按期末余额计算。"
 trend.exclusions: {en: "Left out of the trend: {items}.", zh: "未纳入趋势比较：{items}。"}
 trend.other_currency: {en: "{period} (another currency)", zh: "{period}（币种不同）"}
 trend.other_period_type: {en: "{period} (another period length)", zh: "{period}（期间长度不同）"}

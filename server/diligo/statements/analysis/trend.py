@@ -1,18 +1,25 @@
 """The user's comparable statements of one company, across years."""
 
 from collections import defaultdict
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from sqlmodel import Session, col, select
 
 from diligo.industry_benchmarks.figures import Figures
-from diligo.industry_benchmarks.ratios import calculate_reliable_values
+from diligo.industry_benchmarks.ratios import calculate_ratio, calculate_reliable_values
+from diligo.industry_benchmarks.schemas import RatioKey
 from diligo.schemas import LocalizedText
 from diligo.statements.analysis.figures import build_figures, parse_period
-from diligo.statements.analysis.phrases import compose_text, join_texts
+from diligo.statements.analysis.phrases import compose_text, describe_period, join_texts
 from diligo.statements.analysis.schemas import Trend, TrendExclusion, TrendPoint
 from diligo.statements.models import LineItem, Statement
 from diligo.statements.schemas import StatementState
+
+
+class TrendEntry(NamedTuple):
+    statement_id: str
+    period: str
+    figures: Figures
 
 
 def build_trend(session: Session, statement: Statement, period: str, figures: Figures) -> Trend:
@@ -46,18 +53,22 @@ def build_trend(session: Session, statement: Statement, period: str, figures: Fi
             continue
         exclusions.append(TrendExclusion(statement_id=other.id, period=other.period, reason=reason))
 
-    points = [_build_point(statement.id, period, figures), *_load_points(session, periods_by_id)]
-    points.sort(key=lambda point: point.period)
-    return Trend(points=points, exclusions=exclusions, note=_describe_exclusions(exclusions))
+    entries = [TrendEntry(statement.id, period, figures), *_load_entries(session, periods_by_id)]
+    entries.sort(key=lambda entry: entry.period)
+    return Trend(
+        points=[_build_point(*entry) for entry in entries],
+        exclusions=exclusions,
+        note=_compose_note(entries, exclusions),
+    )
 
 
-def _load_points(session: Session, periods_by_id: dict[str, str]) -> list[TrendPoint]:
+def _load_entries(session: Session, periods_by_id: dict[str, str]) -> list[TrendEntry]:
     items_by_id = defaultdict(list)
     query = select(LineItem).where(col(LineItem.statement_id).in_(periods_by_id))
     for item in session.exec(query):
         items_by_id[item.statement_id].append(item)
     return [
-        _build_point(statement_id, period, build_figures(items_by_id[statement_id], period))
+        TrendEntry(statement_id, period, build_figures(items_by_id[statement_id], period))
         for statement_id, period in periods_by_id.items()
     ]
 
@@ -74,9 +85,21 @@ def _build_point(statement_id: str, period: str, figures: Figures) -> TrendPoint
     )
 
 
-def _describe_exclusions(exclusions: list[TrendExclusion]) -> LocalizedText | None:
-    texts = [
-        compose_text(f"trend.{reason}", period=period)
+def _compose_note(
+    entries: list[TrendEntry], exclusions: list[TrendExclusion]
+) -> LocalizedText | None:
+    sentences = []
+    closing_periods = [
+        describe_period(entry.period)
+        for entry in entries
+        if any("closing_balance" in calculate_ratio(key, entry.figures).notes for key in RatioKey)
+    ]
+    if closing_periods and len(entries) > 1:
+        sentences.append(compose_text("trend.closing_balance", periods=join_texts(closing_periods)))
+    excluded_periods = [
+        compose_text(f"trend.{reason}", period=describe_period(period))
         for period, reason in sorted({(item.period, item.reason) for item in exclusions})
     ]
-    return compose_text("trend.exclusions", items=join_texts(texts)) if texts else None
+    if excluded_periods:
+        sentences.append(compose_text("trend.exclusions", items=join_texts(excluded_periods)))
+    return join_texts(sentences, "sentence") if sentences else None
