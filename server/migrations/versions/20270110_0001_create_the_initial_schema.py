@@ -42,6 +42,35 @@ def upgrade() -> None:
         op.f("ix_alert_events_is_push_pending"), "alert_events", ["is_push_pending"], unique=False
     )
     op.create_table(
+        "articles",
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column("slug", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=False),
+        sa.Column(
+            "track",
+            sa.Enum(
+                "news", "newcomer", "expert", "picture", name="track", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("published_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("title_en", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("title_zh", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("summary_en", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=True),
+        sa.Column("summary_zh", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=True),
+        sa.Column("body_en", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("body_zh", mysql.MEDIUMTEXT(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("slug", name=op.f("uq_articles_slug")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_articles_track_published_at"), "articles", ["track", "published_at"], unique=False
+    )
+    op.create_table(
         "code_usage",
         sa.Column("day", sa.Date(), nullable=False),
         sa.Column(
@@ -342,6 +371,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("industry_code", "year", "ratio", "origin"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "live_sessions",
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column("title_en", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("title_zh", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("speaker", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("scheduled", "live", "ended", name="livestate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("stream_url", sqlmodel.sql.sqltypes.AutoString(length=2000), nullable=True),
+        sa.Column("replay_url", sqlmodel.sql.sqltypes.AutoString(length=2000), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_live_sessions_starts_at"), "live_sessions", ["starts_at"], unique=False
     )
     op.create_table(
         "party_links",
@@ -826,6 +878,74 @@ def upgrade() -> None:
         "ix_alerts_unread", "alerts", ["user_id", "is_read", "company_id"], unique=False
     )
     op.create_table(
+        "article_images",
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column(
+            "article_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=2),
+            nullable=False,
+        ),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("alt_text", sqlmodel.sql.sqltypes.AutoString(length=1000), nullable=False),
+        sa.Column(
+            "media_type",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["article_id"],
+            ["articles.id"],
+            name=op.f("fk_article_images_article_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "article_id",
+            "language",
+            "name",
+            name=op.f("uq_article_images_article_id_language_name"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "article_progress",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "article_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("completed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("bookmarked_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["article_id"],
+            ["articles.id"],
+            name=op.f("fk_article_progress_article_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_article_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "article_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "event_counters",
         sa.Column(
             "user_id",
@@ -844,6 +964,33 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_event_counters_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "topic"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "live_reminders",
+        sa.Column(
+            "live_session_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("announced_starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["live_session_id"],
+            ["live_sessions.id"],
+            name=op.f("fk_live_reminders_live_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_live_reminders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("live_session_id", "user_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
