@@ -968,6 +968,57 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "feedback",
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "idempotency_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=255),
+            nullable=True,
+        ),
+        sa.Column(
+            "request_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "suggestion",
+                "bug",
+                "complaint",
+                "idea",
+                name="feedbackcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(length=2000), nullable=False),
+        sa.Column(
+            "screenshot_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=True,
+        ),
+        sa.Column("gift_note", sqlmodel.sql.sqltypes.AutoString(length=500), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_feedback_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_feedback_user_id_idempotency_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "live_reminders",
         sa.Column(
             "live_session_id",
