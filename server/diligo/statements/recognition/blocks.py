@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import pairwise, zip_longest
 
 from diligo.statements.recognition.cells import fold_text, is_label_text, read_amount
-from diligo.statements.recognition.headers import is_header_cell, list_header_cells
+from diligo.statements.recognition.headers import is_header_cell, is_label_header, list_header_cells
 from diligo.statements.recognition.labels import match_label
 from diligo.statements.recognition.tables import Cell, CellTable
 from diligo.statements.recognition.titles import Title, parse_title
@@ -47,7 +47,9 @@ def _orient_rows(rows: list[Row]) -> list[Row]:
         return rows
     header_index = counts.index(max(counts))
     headings = [[cell] for row in rows[:header_index] for cell in row if cell.text]
-    return headings + _list_columns(rows[header_index:])
+    columns = _list_columns(rows[header_index:])
+    # The column of dates becomes the header row, wherever it stands.
+    return headings + sorted(columns, key=lambda column: not is_label_header(column[0].text))
 
 
 def _find_title(row: Row) -> Title | None:

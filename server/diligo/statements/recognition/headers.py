@@ -1,9 +1,12 @@
 """What a column's header says about its amounts."""
 
 import re
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Literal
 
+from diligo.parsing.dates import parse_date
+from diligo.parsing.errors import InvalidValueError
 from diligo.statements.recognition.cells import compact_text, fold_text
 from diligo.statements.recognition.periods import Period, parse_period
 from diligo.statements.recognition.titles import Scope, find_scope
@@ -30,9 +33,12 @@ ROLE_PATTERNS: dict[Role, re.Pattern[str]] = {
     ),
     "amount": re.compile(r"^(?:金额|余额|数值|amount|value)"),
 }
+DATE_LABEL_PATTERN = re.compile(
+    "(?:报告|报表|截止|会计)?(?:日期?|期间?|年度|年份)|period|date|year"
+)
 LABEL_HEADER_PATTERN = re.compile(
-    r"(?:报表|会计)?(?:项目|科目|指标)(?:名称)?(?:\W.*)?|资产|(?:报告|报表|截止|会计)?(?:日期?|期间?|年度|年份)"
-    r"|particulars|items?|accounts?|period|date|year"
+    r"(?:报表|会计)?(?:项目|科目|指标)(?:名称)?(?:\W.*)?|资产"
+    rf"|particulars|items?|accounts?|{DATE_LABEL_PATTERN.pattern}"
 )
 FIELD_PATTERN = re.compile(r"^(?:至|到|to)$|所属期|所属时|起止|编制单位|纳税人|(?:日期|期间):$")
 MAX_PERIOD_CELL_LENGTH = 36
@@ -89,6 +95,15 @@ def list_header_cells(texts: list[str]) -> list[str]:
     if any(FIELD_PATTERN.search(compact_text(text)) for text in texts):
         return []
     return [text for text in texts if is_header_cell(text)]
+
+
+def spell_date(text: str) -> str:
+    """Return a date that is formatted as a number (45657, 20,241,231) as 2024-12-31."""
+    digits = re.sub(r"[,. ]", "", text.removesuffix(".00"))
+    if len(digits) in (5, 8) and digits.isdigit():
+        with suppress(InvalidValueError):
+            return parse_date(digits).isoformat()
+    return text
 
 
 def is_label_header(text: str) -> bool:

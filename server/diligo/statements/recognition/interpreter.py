@@ -7,10 +7,9 @@ from dataclasses import dataclass, field, replace
 from diligo.statements.recognition.accounts import ALL_ACCOUNTS, StatementKind
 from diligo.statements.recognition.blocks import Block, split_blocks
 from diligo.statements.recognition.cells import compact_text, fold_text, has_decimal_comma
+from diligo.statements.recognition.column_choice import ColumnChoice, choose_columns
 from diligo.statements.recognition.columns import (
     Column,
-    ColumnChoice,
-    choose_columns,
     list_columns,
     list_unassigned_indices,
 )

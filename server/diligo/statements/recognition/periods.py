@@ -9,17 +9,23 @@ from typing import NamedTuple
 
 from diligo.parsing.dates import CHINESE_DIGITS, parse_date
 from diligo.parsing.errors import InvalidValueError
+from diligo.parsing.numerals import convert_numerals
 from diligo.statements.recognition.cells import compact_text, fold_text
 
 YEAR = r"(?<![\d,.])((?:19|20)\d\d)"
 MONTH_NAMES = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec")
-MONTH_NAME_PATTERN = re.compile(rf"(?<![a-z])({'|'.join(MONTH_NAMES)})[a-z]{{0,6}}(?![a-z])")
+MONTH_NAME_PATTERN = re.compile(
+    rf"(?<![a-z])({'|'.join(MONTH_NAMES)})(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?(?![a-z])"
+)
 YEAR_PATTERN = re.compile(rf"{YEAR}(?!\d|[,.]\d)")
 DATE_PATTERN = re.compile(
     rf"{YEAR}(?:[-/.年]第?(\d\d?)(?![\d季])(?:[-/.月](\d\d?))?|(\d\d)(\d\d)?(?!\d))"
 )
 MONTH_DAY_PATTERN = re.compile(r"(\d\d?)月(\d\d?)日")
 MONTH_RANGE_PATTERN = re.compile(r"(?<![\d-])(\d\d?)[月期]?[-—–~至到]+(\d\d?)[月期]")
+CHINESE_NUMBER_PATTERN = re.compile(
+    "[〇零一二三四五六七八九]{4}(?=年)|(?:[二三]?十[一二三四五六七八九]?|[一二三四五六七八九])(?=[月日])"
+)
 YEAR_LAST_DATE_PATTERN = re.compile(r"\d\d?[-/.]\d\d?[-/.]\d{4}")
 # Reports are cumulative, so each name gives the last month.
 REPORT_MONTHS = {
@@ -64,12 +70,15 @@ class Period(NamedTuple):
 def parse_period(text: str) -> Period:
     spaced_text, compact = fold_text(text), compact_text(text)
     if "年" in compact and not re.search(r"\d{4}", compact):
-        compact = re.sub("[〇零一二三四五六七八九]{4}(?=年)", _convert_year, compact)
+        compact = CHINESE_NUMBER_PATTERN.sub(_convert_number, compact)
     months = _find_first(DURATION_MONTHS, compact)
-    if year_last_date := _parse_year_last_date(spaced_text):
+    range_end = re.split(r"至|\bto\b", spaced_text)[-1]
+    if year_last_date := _parse_year_last_date(range_end):
         return Period(year_last_date.year, year_last_date.month, year_last_date.day, months)
     years = YEAR_PATTERN.findall(spaced_text) or YEAR_PATTERN.findall(compact)
     year = int(years[-1]) if years else None
+    if re.search(r"\d{4}年?年初(?![至到])", compact):
+        return Period(year, 1, 1)
     if (match := MONTH_RANGE_PATTERN.search(compact)) and int(match[1]) <= int(match[2]) <= 12:
         return Period(year, int(match[2]), None, int(match[2]) - int(match[1]) + 1)
     # Spaces separate a date from its time, and also the digits of a Chinese date from 年 and 月.
@@ -79,15 +88,17 @@ def parse_period(text: str) -> Period:
         return Period(*last, months or (span if len(dates) > 1 and 0 < span <= 12 else None))
     if (match := MONTH_DAY_PATTERN.search(compact)) and 1 <= int(match[1]) <= 12:
         return Period(year, int(match[1]), int(match[2]) or None, months)
-    if match := MONTH_NAME_PATTERN.search(spaced_text):
-        day = re.search(r"(?<!\d)[0-3]?\d(?!\d)", spaced_text)
+    day = re.search(r"(?<!\d)[0-3]?\d(?!\d)", range_end)
+    if (match := MONTH_NAME_PATTERN.search(range_end)) and (day or year):
         month = MONTH_NAMES.index(match[1]) + 1
         return Period(year, month, (int(day[0]) or None) if day else None, months)
     return Period(year, _find_first(REPORT_MONTHS, compact) if year else None, None, months)
 
 
-def _convert_year(match: re.Match[str]) -> str:
-    return match[0].translate(CHINESE_DIGITS)
+def _convert_number(match: re.Match[str]) -> str:
+    """A year is spelled digit by digit, and a month or a day with 十."""
+    text = match[0]
+    return convert_numerals(text) if "十" in text else text.translate(CHINESE_DIGITS)
 
 
 def _find_first(values_by_pattern: dict[str, int], text: str) -> int | None:

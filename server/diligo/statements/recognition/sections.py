@@ -13,7 +13,13 @@ from diligo.statements.recognition.cells import (
     is_label_text,
     read_amount,
 )
-from diligo.statements.recognition.headers import FIELD_PATTERN, is_label_header, list_header_cells
+from diligo.statements.recognition.headers import (
+    DATE_LABEL_PATTERN,
+    FIELD_PATTERN,
+    is_label_header,
+    list_header_cells,
+    spell_date,
+)
 from diligo.statements.recognition.labels import (
     LabelMatch,
     mark_inexact,
@@ -58,55 +64,74 @@ class Section:
 
 def read_sections(rows: list[Row], reader: ReaderKind) -> Iterator[Section]:
     section = Section()
+    # The lines since the last entry: the next table's headings, or the last one's footer.
+    trailing_texts: list[str] = []
     labels = [_list_label_parts(row) for row in rows]
     amounts = [_read_amounts(row, reader) for row in rows]
     fragments = ["" if amounts[index] else " ".join(parts) for index, parts in enumerate(labels)]
     for index, row in enumerate(rows):
-        texts = {column: cell.text for column, cell in enumerate(row) if fold_text(cell.text)}
+        texts = _read_texts(row)
         first_text = compact_text(next(iter(texts.values()), ""))
-        is_page_number = reader != "spreadsheet" and index == len(rows) - 1 and len(texts) == 1
-        if not texts or (is_page_number and PAGE_NUMBER_PATTERN.fullmatch(first_text)):
+        is_footer = reader != "spreadsheet" and index == len(rows) - 1 and len(texts) == 1
+        if not texts or (is_footer and PAGE_NUMBER_PATTERN.fullmatch(first_text)):
             continue
-        if OTHER_DATE_PATTERN.match(first_text) and (section.header_texts or section.entries):
+        if OTHER_DATE_PATTERN.match(first_text) and ":" not in first_text:
             continue
-        if len(texts) == 1 and first_text.startswith("项目"):
-            # Above a page break, no amounts show where the header's columns are.
-            texts = dict(enumerate(HEADER_SEPARATOR_PATTERN.split("".join(texts.values()))))
-        if FIELD_PATTERN.search(first_text) and not section.entries:
-            _add_headings(section, list(texts.values()))
+        if not section.entries and any(
+            FIELD_PATTERN.search(compact_text(text)) for text in texts.values()
+        ):
+            section.headings += _list_headings(list(texts.values()))
         elif ATTRIBUTE_PATTERN.fullmatch(first_text) and section.header_texts:
             _add_header_row(section, texts)
         elif _is_header_row(list(texts.values()), section):
             if section.entries:
                 yield section
-                section = Section(headings=section.headings[:])
+                section = Section(headings=[*section.headings, *trailing_texts])
+                trailing_texts = []
             _add_header_row(section, texts)
             fragments[index] = ""
         elif amounts[index] and (labels[index] or section.header_texts or len(texts) > 1):
+            if unit_lines := _list_unit_lines(trailing_texts):
+                yield section
+                section = Section([*section.headings, *unit_lines], section.header_texts)
+            trailing_texts = []
             above = fragments[index - 1] if index else ""
             below = "".join(fragments[index + 1 : index + 2])
             label, matches = _match_entry(labels[index], above, below, reader)
-            units = (
-                find_unit(fold_text(text))
-                for text in (label, *filter(is_label_text, texts.values()))
-            )
-            confidence = min(row[column].confidence for column in texts)
-            entry = Entry(
-                label, matches, amounts[index], next(filter(None, units), None), confidence
-            )
+            unit_texts = (label, *filter(is_label_text, texts.values()))
+            multiplier = next(filter(None, map(find_unit, map(fold_text, unit_texts))), None)
+            confidence = min(cell.confidence for cell in row if cell.text)
+            entry = Entry(label, matches, amounts[index], multiplier, confidence)
             # A form number or an index row above the header is no entry.
             if matches or labels[index] or section.entries or section.header_texts:
                 section.entries.append(entry)
         elif section.entries:
-            section.headings += [text for text in texts.values() if "单位" in fold_text(text)]
+            trailing_texts += _list_headings(list(texts.values()))
         elif section.header_texts:
             _add_header_row(section, texts)
         else:
-            _add_headings(section, list(texts.values()))
+            section.headings += _list_headings(list(texts.values()))
+    section.headings[:0] = _list_unit_lines(trailing_texts)
     yield section
 
 
-def _add_headings(section: Section, texts: list[str]) -> None:
+def _read_texts(row: Row) -> dict[int, str]:
+    """Return the cells that are not blank, by column index."""
+    texts = {column: cell.text for column, cell in enumerate(row) if fold_text(cell.text)}
+    first_text = next(iter(texts.values()), "")
+    if DATE_LABEL_PATTERN.fullmatch(compact_text(first_text)):
+        return {column: spell_date(text) for column, text in texts.items()}
+    if len(texts) == 1 and compact_text(first_text).startswith("项目"):
+        # Above a page break, no amounts show where the header's columns are.
+        return dict(enumerate(HEADER_SEPARATOR_PATTERN.split(first_text)))
+    return texts
+
+
+def _list_unit_lines(texts: list[str]) -> list[str]:
+    return [text for text in texts if "单位" in fold_text(text) and find_unit(fold_text(text))]
+
+
+def _list_headings(texts: list[str]) -> list[str]:
     dated_texts = [
         text
         for previous_text, text in zip(["", *texts], texts, strict=False)
@@ -114,7 +139,7 @@ def _add_headings(section: Section, texts: list[str]) -> None:
         and not (OTHER_DATE_PATTERN.search(previous_text) and not re.search(r"\d", previous_text))
     ]
     # A date or a unit may be spread over several cells.
-    section.headings += [*dated_texts, " ".join(dated_texts)]
+    return [*dated_texts, " ".join(dated_texts)]
 
 
 def _add_header_row(section: Section, texts: dict[int, str]) -> None:
@@ -134,9 +159,9 @@ def _is_header_row(texts: list[str], section: Section) -> bool:
         return False
     if is_numeric and section.entries and not parse_title(texts[0]):
         return False
-    if section.header_texts and not section.entries:
-        return True
-    return len(header_texts) >= 2 and len(header_texts) * 2 >= len(texts)
+    if section.entries:
+        return len(header_texts) >= max(2, len(texts) / 2)
+    return bool(section.header_texts) or len(header_texts) >= 2
 
 
 def _list_label_parts(row: Row) -> list[str]:

@@ -49,6 +49,22 @@ def test_current_period_under_a_month_may_be_the_month_or_the_year_to_date():
     assert get_item(recognition, "revenue").reasons == ("ambiguous_column",)
 
 
+@pytest.mark.parametrize(
+    "table",
+    [
+        "项目|2024年1月|2024年2月|2024年3月\n营业收入|10|20|30",
+        "项目|2024Q1|2024Q2\n营业收入|10|20",
+        "项目|2024-03-31|2024-06-30\n营业收入|20|10",
+        "项目|2022年|2023年|最近一期\n营业收入|10|20|30",
+        "2024年6月\n项目|本年累计金额|上年金额\n营业收入|60|150",
+    ],
+)
+def test_columns_of_unclear_duration_need_confirming(table):
+    item = get_item(recognize_pages(f"利润表\n单位：元\n{table}"), "revenue")
+
+    assert item.reasons == ("ambiguous_column",)
+
+
 def test_rounding_is_no_subtotal_mismatch():
     recognition = recognize_pages(BALANCE_SHEET.replace("6,000.50", "6,000.51"))
 

@@ -101,6 +101,8 @@ def test_unit_below_the_table_is_applied():
         ("母公司||合并\n|2024|2023|2024|2023", "1|2|3|4", (3, 4)),
         ("2024|2023|2022", "|2|3", (2, 3)),
         ("2024|2021", "1|2", (1, None)),
+        ("2024年初|2024年末", "1|2", (2, 1)),
+        ("二零二四年三月三十一日|二零二四年九月三十日", "1|2", (2, 1)),
         ("期末余额|增减额|上年年末余额", "1|2|3", (1, 3)),
         ("附注|Dec 31, 2023|Dec 31, 2024", "7|2|3", (3, 2)),
         ("合并|合并|母公司|母公司\n|2024|2023|2024|2023", "1|2|3|4", (1, 2)),
@@ -195,3 +197,35 @@ def test_second_header_line_is_no_part_of_the_first_label():
     )
 
     assert get_values(recognition, "cash") == (100, 10)
+
+
+def test_dates_saved_as_serial_numbers_order_the_columns():
+    recognition = recognize_pages("报表日期|45291|45657\n存货|1|2\n货币资金|3|4")
+
+    assert get_values(recognition, "inventory") == (2, 1)
+    assert recognition.period_end == date(2024, 12, 31)
+
+
+def test_transposed_export_takes_the_report_date_and_not_the_publication_date():
+    recognition = recognize_pages(
+        "公告日期|营业收入|营业成本|净利润|报告日\n20250420|90|60|9|20241231\n20240418|80|50|8|20231231"
+    )
+
+    assert get_values(recognition, "revenue") == (90, 80)
+    assert recognition.period_end == date(2024, 12, 31)
+
+
+@pytest.mark.parametrize("heading", ["sep=,", "Marketing Co. 2024"])
+def test_word_that_starts_like_a_month_is_no_date(heading):
+    recognition = recognize_pages(f"{heading}\nItem|2024|2023\nCash|1|2\nInventory|3|4")
+
+    assert recognition.period_end == date(2024, 12, 31)
+
+
+def test_unit_line_between_two_tables_applies_to_the_second():
+    recognition = recognize_pages(
+        "单位：元\n项目|2024|2023\n存货|10|20\n单位：万元\n项目|2024|2023\n营业收入|30|40"
+    )
+
+    assert get_values(recognition, "inventory") == (10, 20)
+    assert get_values(recognition, "revenue") == (300_000, 400_000)
