@@ -23,6 +23,7 @@ from diligo.notifications.router import router as notifications_router
 from diligo.ownership.connection_router import router as connections_router
 from diligo.ownership.profile_router import router as profile_router
 from diligo.ownership.router import router as ownership_router
+from diligo.referrals.router import router as referrals_router
 from diligo.reports.router import router as reports_router
 from diligo.search.router import router as search_router
 from diligo.settings import Settings
@@ -68,6 +69,7 @@ def create_api() -> FastAPI:
     app.include_router(notifications_router)
     app.include_router(monitoring_router)
     app.include_router(watch_list_router)
+    app.include_router(referrals_router)
     return app
 
 

@@ -16,6 +16,7 @@ class EventTopic(StrEnum):
     """The kinds of data that an open app refetches when their counter changes."""
 
     ALERTS = "alerts"
+    REFERRALS = "referrals"
     REPORTS = "reports"
     STATEMENTS = "statements"
 

@@ -955,7 +955,13 @@ def upgrade() -> None:
         sa.Column(
             "topic",
             sa.Enum(
-                "alerts", "reports", "statements", name="eventtopic", native_enum=False, length=32
+                "alerts",
+                "referrals",
+                "reports",
+                "statements",
+                name="eventtopic",
+                native_enum=False,
+                length=32,
             ),
             nullable=False,
         ),
@@ -1096,6 +1102,83 @@ def upgrade() -> None:
         op.f("ix_pending_pushes_claimable_at"), "pending_pushes", ["claimable_at"], unique=False
     )
     op.create_index(op.f("ix_pending_pushes_user_id"), "pending_pushes", ["user_id"], unique=False)
+    op.create_table(
+        "referrals",
+        sa.Column(
+            "idempotency_key",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=255),
+            nullable=True,
+        ),
+        sa.Column(
+            "request_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
+        ),
+        sa.Column(
+            "user_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column("project_name", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=False),
+        sa.Column("company_name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column(
+            "company_code",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=18),
+            nullable=True,
+        ),
+        sa.Column("industry", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=False),
+        sa.Column("amount_cny", sa.Numeric(precision=13, scale=2), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "seed",
+                "growth",
+                "mature",
+                "other",
+                name="referralstage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(length=2000), nullable=True),
+        sa.Column(
+            "contact_phone",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=11),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "reviewing",
+                "matched",
+                "closed_success",
+                "closed_declined",
+                name="referralstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee", sqlmodel.sql.sqltypes.AutoString(length=50), nullable=True),
+        sa.Column("reward", sa.Numeric(precision=13, scale=2), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_referrals_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_referrals_user_id_idempotency_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_referrals_status"), "referrals", ["status"], unique=False)
     op.create_table(
         "rejected_rows",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -1443,6 +1526,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("statement_id", "code"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "referral_status_changes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "referral_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "reviewing",
+                "matched",
+                "closed_success",
+                "closed_declined",
+                name="referralstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("changed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["referral_id"],
+            ["referrals.id"],
+            name=op.f("fk_referral_status_changes_referral_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_referral_status_changes_referral_id"),
+        "referral_status_changes",
+        ["referral_id"],
+        unique=False,
     )
     op.create_table(
         "report_baselines",
