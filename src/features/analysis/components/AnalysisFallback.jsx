@@ -27,13 +27,7 @@ export function AnalysisFallback({ header, query, statementId }) {
           title={t('outdated.title')}
           message={t('outdated.message')}
           actionLabel={t('outdated.action')}
-          onAction={() =>
-            navigation.navigate(
-              'StatementReview',
-              { statementId },
-              { pop: true },
-            )
-          }
+          onAction={() => navigation.popTo('StatementReview', { statementId })}
         />
       );
     }

@@ -39,9 +39,7 @@ export function StatementAnalysisScreen({ navigation, route }) {
         variant="secondary"
         icon={Pencil}
         label={t('editItems')}
-        onPress={() =>
-          navigation.navigate('StatementReview', { statementId }, { pop: true })
-        }
+        onPress={() => navigation.popTo('StatementReview', { statementId })}
       />
       <Button
         icon={FilePlus}
