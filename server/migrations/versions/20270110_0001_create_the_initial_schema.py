@@ -794,6 +794,59 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "staff_accounts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("username", sqlmodel.sql.sqltypes.AutoString(length=50), nullable=False),
+        sa.Column(
+            "password_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=255),
+            nullable=False,
+        ),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("username", name=op.f("uq_staff_accounts_username")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "staff_changes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("username", sqlmodel.sql.sqltypes.AutoString(length=50), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "create",
+                "update",
+                "delete",
+                "export",
+                name="staffaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("table_name", sqlmodel.sql.sqltypes.AutoString(length=64), nullable=False),
+        sa.Column("row_id", sqlmodel.sql.sqltypes.AutoString(length=50), nullable=True),
+        sa.Column("changes", sa.JSON(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "staff_sign_in_counters",
+        sa.Column(
+            "subject_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("subject_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "users",
         sa.Column(
             "id", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32), nullable=False
@@ -1021,6 +1074,34 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "idempotency_key", name=op.f("uq_feedback_user_id_idempotency_key")
         ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "library_installations",
+        sa.Column("slug", sqlmodel.sql.sqltypes.AutoString(length=100), nullable=False),
+        sa.Column(
+            "article_id",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "source_digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column(
+            "article_digest",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["article_id"],
+            ["articles.id"],
+            name=op.f("fk_library_installations_article_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("slug"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -1312,6 +1393,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_claimable_at"), "reports", ["claimable_at"], unique=False)
     op.create_index(op.f("ix_reports_file_key"), "reports", ["file_key"], unique=False)
+    op.create_table(
+        "staff_sessions",
+        sa.Column(
+            "token_hash",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=64),
+            nullable=False,
+        ),
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["staff_accounts.id"],
+            name=op.f("fk_staff_sessions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_staff_sessions_account_id"), "staff_sessions", ["account_id"], unique=False
+    )
     op.create_table(
         "statement_upload_usage",
         sa.Column(
