@@ -68,8 +68,8 @@ balance_sheet:
     variants: [少数股东权益, 非控制性权益, 非控股权益, Non-controlling interests, Minority interests]
   total_equity:
     label: { en: Total equity, zh: 所有者权益合计 }
-    variants: [所有者权益合计, 股东权益合计, 所有者权益或股东权益合计, 所有者权益总计, 权益合计, 权益总额, 权益总计, 总权益, Total equity, 股东权益总额, Total stockholders' equity, Total shareholders' equity, Total owners' equity, Total stockholders' deficit]
-    fallbacks: [净资产, 净资产合计, 资产净值, 所有者权益, 股东权益, Net assets]
+    variants: [所有者权益合计, 股东权益合计, 所有者权益或股东权益合计, 所有者权益总计, 权益合计, 权益总额, 总权益, Total equity, 股东权益总额, Total stockholders' equity, Total shareholders' equity, Total owners' equity, Total stockholders' deficit]
+    fallbacks: [权益总计, 净资产, 净资产合计, 资产净值, 所有者权益, 股东权益, Net assets]
   liabilities_and_equity:
     variants: [负债和所有者权益总计, 负债和所有者权益合计, 负债及所有者权益总计, 负债及所有者权益合计, 负债和股东权益总计, 负债和股东权益合计, 负债及股东权益总计, 负债及股东权益合计, 负债和所有者权益, 负债和股东权益, 负债及权益总额, 权益及负债总额, 负债、夹层权益及权益总额, Total liabilities and equity, Total equity and liabilities, Total liabilities and stockholders' equity, Total liabilities and shareholders' equity]
 

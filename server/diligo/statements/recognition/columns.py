@@ -63,7 +63,7 @@ def list_unassigned_indices(section: Section, columns: list[Column]) -> set[int]
 
 
 def _parse_headers(section: Section) -> dict[int, Header]:
-    """A merged cell over 合并 and 母公司, or one of those over two periods, is in the left column."""
+    """Repeat a merged cell that spans 合并 and 母公司, or two periods under one of those."""
     texts_by_index: dict[int, list[str]] = {}
     for index, texts in sorted(section.header_texts.items()):
         left_texts = texts_by_index.get(index - 1, [])

@@ -7,7 +7,7 @@ from typing import Literal
 
 from diligo.parsing.dates import parse_date
 from diligo.parsing.errors import InvalidValueError
-from diligo.statements.recognition.cells import compact_text, fold_text
+from diligo.statements.recognition.cells import PLAIN_NUMBER_PATTERN, compact_text, fold_text
 from diligo.statements.recognition.periods import Period, parse_period
 from diligo.statements.recognition.titles import Scope, find_scope
 from diligo.statements.recognition.units import find_currency, find_unit
@@ -33,14 +33,13 @@ ROLE_PATTERNS: dict[Role, re.Pattern[str]] = {
     ),
     "amount": re.compile(r"^(?:金额|余额|数值|amount|value)"),
 }
-DATE_LABEL_PATTERN = re.compile(
-    "(?:报告|报表|截止|会计)?(?:日期?|期间?|年度|年份)|period|date|year"
-)
 LABEL_HEADER_PATTERN = re.compile(
     r"(?:报表|会计)?(?:项目|科目|指标)(?:名称)?(?:\W.*)?|资产"
-    rf"|particulars|items?|accounts?|{DATE_LABEL_PATTERN.pattern}"
+    r"|(?:报告|报表|截止|会计)?(?:日期?|期间?|年度|年份)"
+    r"|particulars|items?|accounts?|period|date|year"
 )
 FIELD_PATTERN = re.compile(r"^(?:至|到|to)$|所属期|所属时|起止|编制单位|纳税人|(?:日期|期间):$")
+NUMERIC_PERIOD_PATTERN = re.compile(r"(?:19|20)\d\d(?:\.?\d\d?|\d{4})?")
 MAX_PERIOD_CELL_LENGTH = 36
 
 
@@ -78,6 +77,8 @@ def parse_header(texts: list[str]) -> Header:
 
 def is_header_cell(text: str) -> bool:
     """Return whether text could head an amount column, unlike a heading such as 日期:2023-12-31."""
+    if PLAIN_NUMBER_PATTERN.fullmatch(text) and not NUMERIC_PERIOD_PATTERN.fullmatch(text):
+        return False
     compact = compact_text(text)
     if (
         not compact
@@ -99,7 +100,8 @@ def list_header_cells(texts: list[str]) -> list[str]:
 
 def spell_date(text: str) -> str:
     """Return a date that is formatted as a number (45657, 20,241,231) as 2024-12-31."""
-    digits = re.sub(r"[,. ]", "", text.removesuffix(".00"))
+    text = re.sub(r"\.00?$", "", text)
+    digits = re.sub(r"[,.\s]", "", text)
     if len(digits) in (5, 8) and digits.isdigit():
         with suppress(InvalidValueError):
             return parse_date(digits).isoformat()

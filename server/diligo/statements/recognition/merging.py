@@ -6,6 +6,7 @@ from datetime import date
 
 from diligo.parsing.numbers import DEFAULT_CURRENCY
 from diligo.statements.recognition.accounts import ACCOUNTS
+from diligo.statements.recognition.labels import normalize_label
 from diligo.statements.recognition.line_items import (
     REASON_FACTORS,
     create_line_items,
@@ -60,7 +61,8 @@ def select_sources(file_index: int, statements: list[PrintedStatement]) -> list[
             reasons.add("fallback_label")
         if any(_is_rival(statement, other) for other in ranked):
             reasons.add("conflicting_values")
-        if file_currency is None and all(row.label.isascii() for row in statement.rows):
+        labels = [normalize_label(row.label) for row in statement.rows if row.matches]
+        if file_currency is None and all(map(str.isascii, labels)):
             # Only a statement in Chinese implies the yuan.
             reasons.add("assumed_unit")
         currency = statement.currency or file_currency or DEFAULT_CURRENCY

@@ -14,7 +14,6 @@ from diligo.statements.recognition.cells import (
     read_amount,
 )
 from diligo.statements.recognition.headers import (
-    DATE_LABEL_PATTERN,
     FIELD_PATTERN,
     is_label_header,
     list_header_cells,
@@ -119,7 +118,7 @@ def _read_texts(row: Row) -> dict[int, str]:
     """Return the cells that are not blank, by column index."""
     texts = {column: cell.text for column, cell in enumerate(row) if fold_text(cell.text)}
     first_text = next(iter(texts.values()), "")
-    if DATE_LABEL_PATTERN.fullmatch(compact_text(first_text)):
+    if len(texts) > 1 and is_label_header(first_text):
         return {column: spell_date(text) for column, text in texts.items()}
     if len(texts) == 1 and compact_text(first_text).startswith("项目"):
         # Above a page break, no amounts show where the header's columns are.

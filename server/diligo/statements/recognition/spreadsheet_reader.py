@@ -71,9 +71,11 @@ def _read_rows(sheet: Sheet) -> list[list[Cell]]:
     for row in sheet.read_rows():
         if row.error:
             raise RecognitionError("damaged_file", f"line {row.line_number}: {row.error}")
-        length = max((index + 1 for index, text in enumerate(row.cells) if text), default=0)
-        rows.append([Cell(text) for text in row.cells[:length]])
-        width = max(width, length)
-        if len(rows) > MAX_SHEET_ROWS or len(rows) * width > MAX_SHEET_CELLS:
+        cells = list(row.cells)
+        while cells and not cells[-1]:
+            cells.pop()
+        width = max(width, len(cells))
+        if len(rows) >= MAX_SHEET_ROWS or (len(rows) + 1) * width > MAX_SHEET_CELLS:
             return []
+        rows.append([Cell(text) for text in cells])
     return rows

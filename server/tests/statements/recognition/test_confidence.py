@@ -65,6 +65,12 @@ def test_columns_of_unclear_duration_need_confirming(table):
     assert item.reasons == ("ambiguous_column",)
 
 
+def test_english_statement_without_a_currency_needs_confirming():
+    recognition = recognize_pages("Balance Sheet\n(in thousands)\n|2024|2023\nCash|10|20")
+
+    assert get_item(recognition, "cash").reasons == ("assumed_unit",)
+
+
 def test_rounding_is_no_subtotal_mismatch():
     recognition = recognize_pages(BALANCE_SHEET.replace("6,000.50", "6,000.51"))
 
