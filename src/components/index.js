@@ -6,6 +6,7 @@ export { Touchable } from './buttons/Touchable';
 export { useCompanyFacts, CompanyFacts } from './company/CompanyFacts';
 export { CompanyTile } from './company/CompanyTile';
 export { CheckboxRow } from './inputs/CheckboxRow';
+export { ChoiceChips } from './inputs/ChoiceChips';
 export { FieldError } from './inputs/FieldError';
 export { InputBox } from './inputs/InputBox';
 export { SearchField } from './inputs/SearchField';

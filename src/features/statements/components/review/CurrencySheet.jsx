@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '../../../../components';
+import { ChoiceChips, Sheet } from '../../../../components';
 import { CURRENCIES, describeCurrency } from '../../utils/units';
-import { ChoiceChips } from './ChoiceChips';
 
 export function CurrencySheet({ currency, onSelect, ...sheetProps }) {
   const { t } = useTranslation('statements');

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet } from '../../../../components';
+import { Button, ChoiceChips, Sheet } from '../../../../components';
 import { describeSpan, SPANS, splitPeriod } from '../../utils/periods';
-import { ChoiceChips } from './ChoiceChips';
 
 const YEAR_COUNT = 10;
 

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { AppText, Chip } from '../../../../components';
-import { useStyles } from '../../../../theme';
+import { useStyles } from '../../theme';
+import { Chip } from '../buttons/Chip';
+import { AppText } from '../text/AppText';
 import { createStyles } from './ChoiceChips.styles';
 
 export function ChoiceChips({
