@@ -5,6 +5,13 @@ import { Platform } from 'react-native';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#[\]]/g;
+// Where Expo's camera and pickers copy the user's files, within the cache directory.
+const PICKER_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+];
 
 const getRootDirectory = () => new Directory(Paths.cache, 'downloads');
 const getDirectory = id => new Directory(getRootDirectory(), id);
@@ -13,6 +20,13 @@ const getLocalFile = ({ id, name }) =>
 
 function deleteDirectory(directory) {
   if (directory.exists) directory.delete();
+}
+
+async function clearFiles() {
+  deleteDirectory(getRootDirectory());
+  for (const name of PICKER_DIRECTORY_NAMES) {
+    deleteDirectory(new Directory(Paths.cache, name));
+  }
 }
 
 function shareFile(file) {
@@ -47,7 +61,7 @@ export const files = {
   open: openFile,
   share: shareFile,
   remove: async id => deleteDirectory(getDirectory(id)),
-  clear: async () => deleteDirectory(getRootDirectory()),
+  clear: clearFiles,
   /** Resolves to the size in bytes of a picked or captured file. */
   getSize: async uri => new File(uri).size,
   /** Resolves to the FormData value of a picked or captured file. */

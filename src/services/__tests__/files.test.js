@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -71,6 +71,14 @@ test.each([
   await files[method](FILE.id);
   expect(await files.exists(FILE)).toBe(false);
   expect(await files.exists(OTHER_FILE)).toBe(expected);
+});
+
+test('clear deletes the copy of a picked document', async () => {
+  const directory = new Directory(Paths.cache, 'DocumentPicker');
+  const copy = new File(directory, 'statement.pdf');
+  copy.write(BYTES);
+  await files.clear();
+  expect(copy.exists).toBe(false);
 });
 
 test('removing a file that was never downloaded succeeds', async () => {
