@@ -9,6 +9,7 @@ from sqlalchemy.exc import OperationalError
 
 from dev.app import allow_preview_origins, create_dev_app
 from dev.demo_account import create_demo_account
+from dev.learning.seeding import seed_learning_content
 from dev.settings import TEST_LOGIN, DevSettings
 from diligo.command_errors import CommandError
 from diligo.database import create_database, migrate_database
@@ -30,6 +31,7 @@ def run_dev_server(*, has_demo_account: bool = True) -> None:
         create_demo_account(app.state.context, app.state.registry_source, app.state.fakes.clock)
     app.state.registry_source.refresh(app.state.context)
     import_benchmarks(app.state.context.engine, BENCHMARKS_PATH)
+    seed_learning_content(app.state.context)
 
     print(
         f"Diligo API: http://localhost:{settings.port}\n"

@@ -8,6 +8,7 @@ import typer
 from diligo.auth.commands import users_app
 from diligo.command_errors import ErrorReportingGroup
 from diligo.industry_benchmarks.commands import benchmarks_app
+from diligo.learning.library.commands import content_app
 from diligo.registry.commands import registry_app
 from diligo.registry.refresh.commands import run_refresh
 from diligo.statements.recognition.commands import statements_app
@@ -22,6 +23,7 @@ registry_app.command("refresh")(run_refresh)
 app.add_typer(registry_app, name="registry")
 app.add_typer(benchmarks_app, name="industry-benchmarks")
 app.add_typer(statements_app, name="statements")
+app.add_typer(content_app, name="content")
 app.add_typer(users_app, name="users")
 
 
