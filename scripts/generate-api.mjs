@@ -60,6 +60,16 @@ await writeFormattedFile(
   JSON.stringify(Object.keys(schema.paths)),
 );
 await writeFormattedFile(
+  `${OUTPUT_DIRECTORY}/requestSchemas.json`,
+  JSON.stringify(
+    Object.fromEntries(
+      Object.entries(schema.components.schemas).filter(([name]) =>
+        name.endsWith('Request'),
+      ),
+    ),
+  ),
+);
+await writeFormattedFile(
   `${OUTPUT_DIRECTORY}/schema.d.ts`,
   HEADER + astToString(await generateTypes(schema)),
 );

@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAccountSync } from '../features/account/hooks/useAccountSync';
+import { DeleteAccountScreen } from '../features/account/screens/DeleteAccountScreen';
 import { EditAccountScreen } from '../features/account/screens/EditAccountScreen';
+import { FeedbackScreen } from '../features/account/screens/FeedbackScreen';
+import { NotificationSettingsScreen } from '../features/account/screens/NotificationSettingsScreen';
 import { StatementAnalysisScreen } from '../features/analysis/screens/StatementAnalysisScreen';
 import { CompanyProfileScreen } from '../features/companies/screens/CompanyProfileScreen';
 import { DimensionRecordsScreen } from '../features/companies/screens/DimensionRecordsScreen';
@@ -14,6 +17,10 @@ import {
   usePushRegistration,
 } from '../features/notifications';
 import { OwnershipGraphScreen } from '../features/ownership/screens/OwnershipGraphScreen';
+import { ReferralCompanyScreen } from '../features/referrals/screens/ReferralCompanyScreen';
+import { ReferralDetailScreen } from '../features/referrals/screens/ReferralDetailScreen';
+import { ReferralFormScreen } from '../features/referrals/screens/ReferralFormScreen';
+import { ReferralsScreen } from '../features/referrals/screens/ReferralsScreen';
 import { ReportBuilderScreen } from '../features/reports/screens/ReportBuilderScreen';
 import { ReportDetailScreen } from '../features/reports/screens/ReportDetailScreen';
 import { ReportEvidenceScreen } from '../features/reports/screens/ReportEvidenceScreen';
@@ -40,6 +47,12 @@ export function SignedInStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="EditAccount" component={EditAccountScreen} />
+      <Stack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+      />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
       <Stack.Screen
         name="DimensionRecords"
@@ -68,6 +81,10 @@ export function SignedInStack() {
       <Stack.Screen name="StatementCamera" component={StatementCameraScreen} />
       <Stack.Screen name="StatementReview" component={StatementReviewScreen} />
       <Stack.Screen name="Statements" component={StatementsScreen} />
+      <Stack.Screen name="ReferralCompany" component={ReferralCompanyScreen} />
+      <Stack.Screen name="ReferralDetail" component={ReferralDetailScreen} />
+      <Stack.Screen name="ReferralForm" component={ReferralFormScreen} />
+      <Stack.Screen name="Referrals" component={ReferralsScreen} />
     </Stack.Navigator>
   );
 }

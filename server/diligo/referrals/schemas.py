@@ -58,6 +58,7 @@ class ReferralSummary(ApiModel):
     id: str
     project_name: str
     company_name: str
+    company_code: str | None
     amount_cny: Decimal
     status: ReferralStatus
     reward: Decimal | None
@@ -71,9 +72,8 @@ class ReferralTimelineEntry(ApiModel):
 
 
 class ReferralDetail(ReferralSummary):
-    company_code: str | None
     industry: str
     stage: ReferralStage
     description: str
     contact_phone: str
-    timeline: list[ReferralTimelineEntry] = []
+    timeline: list[ReferralTimelineEntry] = Field(default_factory=list)

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Handshake from 'lucide-react-native/icons/handshake';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Card, IconTile, Touchable } from '../../../components';
-import { useStyles, useTheme } from '../../../theme';
+import { useStyles } from '../../../theme';
 import { createStyles } from './ShortcutStrip.styles';
 
 // `target` holds the arguments of `navigation.navigate`.
@@ -17,13 +17,13 @@ const SHORTCUTS = [
     tone: 'info',
     target: ['Statements'],
   },
+  { key: 'refer', icon: Handshake, tone: 'brand', target: ['ReferralForm'] },
 ];
 
 /** A card that overlaps the lower edge of the hero above it. */
 export function ShortcutStrip() {
   const { t } = useTranslation('home');
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <Card padded={false} style={styles.strip}>
@@ -39,9 +39,6 @@ export function ShortcutStrip() {
             <AppText variant="label" weight="semibold" style={styles.label}>
               {t(`shortcuts.${key}`)}
             </AppText>
-            {SHORTCUTS.length === 1 && (
-              <ChevronRight size={18} color={colors.textSecondary} />
-            )}
           </Touchable>
         </Fragment>
       ))}

@@ -14,6 +14,7 @@ import { startEventStream } from '../utils/eventStream';
 /** The cache tag that each of the server's event topics invalidates. */
 const TAGS_BY_TOPIC = {
   alerts: 'monitoring',
+  referrals: 'referrals',
   reports: 'reports',
   statements: 'statements',
 };

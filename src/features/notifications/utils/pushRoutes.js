@@ -4,6 +4,8 @@ import { StackActions } from '@react-navigation/native';
 const ACTION_CREATORS = {
   alert: ({ creditCode, tab, dimension, itemId }) =>
     StackActions.push('CompanyProfile', { creditCode, tab, dimension, itemId }),
+  referral: ({ referralId }) =>
+    StackActions.push('ReferralDetail', { referralId }),
   report: ({ reportId }) => StackActions.push('ReportDetail', { reportId }),
 };
 

@@ -10,6 +10,7 @@ export { default as monitoring } from './monitoring.json';
 export { default as navigation } from './navigation.json';
 export { default as notifications } from './notifications.json';
 export { default as ownership } from './ownership.json';
+export { default as referrals } from './referrals.json';
 export { default as reports } from './reports.json';
 export { default as search } from './search.json';
 export { default as statements } from './statements.json';

@@ -1,0 +1,1 @@
+export const createStyles = ({ spacing }) => ({ field: { gap: spacing.xs } });

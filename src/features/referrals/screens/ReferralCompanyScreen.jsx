@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '../../../components';
+import { CompanyPicker } from '../../search/components/CompanyPicker';
+
+export function ReferralCompanyScreen({ navigation }) {
+  const { t } = useTranslation('referrals');
+  return (
+    <CompanyPicker
+      header={
+        <ScreenHeader
+          title={t('form.chooseCompany')}
+          onBack={navigation.goBack}
+        />
+      }
+      onSelect={company =>
+        navigation.popTo('ReferralForm', { company }, { merge: true })
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const createStyles = ({ spacing }) => ({ summary: { gap: spacing.md } });
