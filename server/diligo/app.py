@@ -16,6 +16,8 @@ from diligo.companies.router import router as companies_router
 from diligo.context import Adapters, Context
 from diligo.database import create_database_engine
 from diligo.errors import ErrorResponse, register_error_handlers
+from diligo.feedback.router import router as feedback_router
+from diligo.learning.router import articles_router, live_router
 from diligo.lifecycle import run_process_resources
 from diligo.monitoring.router import router as monitoring_router
 from diligo.monitoring.watch_list_router import router as watch_list_router
@@ -63,12 +65,15 @@ def create_api() -> FastAPI:
     app.include_router(ownership_router)
     app.include_router(auth_router)
     app.include_router(accounts_router)
+    app.include_router(feedback_router)
     app.include_router(statements_router)
     app.include_router(analysis_router)
     app.include_router(reports_router)
     app.include_router(notifications_router)
     app.include_router(monitoring_router)
     app.include_router(watch_list_router)
+    app.include_router(articles_router)
+    app.include_router(live_router)
     app.include_router(referrals_router)
     return app
 

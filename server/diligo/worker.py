@@ -15,7 +15,10 @@ from sqlalchemy.exc import OperationalError
 from diligo.auth.jobs import delete_expired_credentials
 from diligo.context import Context
 from diligo.database import describe_database_error
+from diligo.feedback.screenshots import delete_unreferenced_screenshots
 from diligo.industry_benchmarks.jobs import compute_benchmarks
+from diligo.learning.images import delete_unreferenced_article_images
+from diligo.learning.reminders import send_due_reminders
 from diligo.monitoring.jobs import delete_expired_alerts, process_alerts
 from diligo.notifications.delivery import deliver_pending_pushes
 from diligo.registry.refresh.jobs import create_refresh_jobs, delete_expired_refresh_runs
@@ -42,6 +45,9 @@ SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
     (recognize_pending_statements, timedelta(seconds=5)),
     (delete_unreferenced_statement_files, timedelta(minutes=15)),
     (delete_unreferenced_report_files, timedelta(minutes=15)),
+    (delete_unreferenced_article_images, timedelta(hours=1)),
+    (send_due_reminders, timedelta(seconds=10)),
+    (delete_unreferenced_screenshots, timedelta(minutes=15)),
 )
 
 
