@@ -11,7 +11,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@gorhom|@shopify|gifted-charts-core|immer|react-redux|@reduxjs|standard-navigation))',
+    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@gorhom|@shopify|gifted-charts-core|immer|react-redux|@reduxjs|marked|github-slugger|standard-navigation))',
     ...preset.transformIgnorePatterns.slice(1),
   ],
 };

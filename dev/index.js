@@ -5,10 +5,15 @@ import App from '../src/App';
 import { createPhoneServices } from '../src/services/phoneServices';
 import { getDevApiUrl } from './apiUrl';
 import { browserFiles } from './services/browserFiles';
+import { BrowserWebView } from './services/BrowserWebView';
 import { fakeBilling } from './services/fakeBilling';
 import { fakePush } from './services/fakePush';
 
-const browserServices = { files: browserFiles, push: fakePush };
+const browserServices = {
+  files: browserFiles,
+  push: fakePush,
+  WebView: BrowserWebView,
+};
 
 const services = {
   ...createPhoneServices({

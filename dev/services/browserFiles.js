@@ -21,6 +21,7 @@ export const browserFiles = {
     const blob = new Blob([bytes], { type: mimeType });
     objectUrlsById.set(id, URL.createObjectURL(blob));
   },
+  getUri: async ({ id }) => objectUrlsById.get(id),
   open: async file => startBrowserDownload(file),
   share: async file => startBrowserDownload(file),
   remove: async id => removeFile(id),

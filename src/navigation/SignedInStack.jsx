@@ -11,6 +11,10 @@ import { DimensionRecordsScreen } from '../features/companies/screens/DimensionR
 import { RecordDetailScreen } from '../features/companies/screens/RecordDetailScreen';
 import { FindConnectionScreen } from '../features/connections/screens/FindConnectionScreen';
 import { PersonScreen } from '../features/connections/screens/PersonScreen';
+import { ArticleImagesScreen } from '../features/learning/screens/ArticleImagesScreen';
+import { ArticleScreen } from '../features/learning/screens/ArticleScreen';
+import { BookmarksScreen } from '../features/learning/screens/BookmarksScreen';
+import { LiveSessionScreen } from '../features/learning/screens/LiveSessionScreen';
 import {
   useEventStream,
   usePushNavigation,
@@ -85,6 +89,18 @@ export function SignedInStack() {
       <Stack.Screen name="ReferralDetail" component={ReferralDetailScreen} />
       <Stack.Screen name="ReferralForm" component={ReferralFormScreen} />
       <Stack.Screen name="Referrals" component={ReferralsScreen} />
+      <Stack.Screen
+        name="Article"
+        component={ArticleScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="ArticleImages"
+        component={ArticleImagesScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+      <Stack.Screen name="LiveSession" component={LiveSessionScreen} />
     </Stack.Navigator>
   );
 }

@@ -58,6 +58,8 @@ export const files = {
     partialFile.write(bytes);
     await partialFile.move(getLocalFile(file), { overwrite: true });
   },
+  /** Resolves to the URI of a saved file, for an `Image`. */
+  getUri: async file => getLocalFile(file).uri,
   open: openFile,
   share: shareFile,
   remove: async id => deleteDirectory(getDirectory(id)),

@@ -1,3 +1,5 @@
+import { WebView } from 'react-native-webview';
+
 import { billing } from './billing';
 import { startCrashReporting } from './crashReporting';
 import { files } from './files';
@@ -15,5 +17,6 @@ export function createPhoneServices({ apiUrl, sentryDsn }) {
     createWebSocket: url => new WebSocket(url),
     files,
     push,
+    WebView,
   };
 }

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 /** Creates the `services` prop of `App`, with a Jest mock for each function. */
 export function createFakeServices(httpAdapter, push) {
   const savedFileIds = new Set();
@@ -14,6 +16,7 @@ export function createFakeServices(httpAdapter, push) {
     files: {
       exists: jest.fn(async ({ id }) => savedFileIds.has(id)),
       save: jest.fn(async ({ id }) => savedFileIds.add(id)),
+      getUri: jest.fn(async ({ id }) => `file:///${id}`),
       open: jest.fn(async () => {}),
       share: jest.fn(async () => {}),
       remove: jest.fn(async id => savedFileIds.delete(id)),
@@ -28,5 +31,6 @@ export function createFakeServices(httpAdapter, push) {
       subscribeToTaps: jest.fn(() => () => {}),
       ...push,
     },
+    WebView: View,
   };
 }

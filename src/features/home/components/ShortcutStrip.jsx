@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Radio from 'lucide-react-native/icons/radio';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +19,12 @@ const SHORTCUTS = [
     target: ['Statements'],
   },
   { key: 'refer', icon: Handshake, tone: 'brand', target: ['ReferralForm'] },
+  {
+    key: 'live',
+    icon: Radio,
+    tone: 'brand',
+    target: ['Learning', { tab: 'live' }],
+  },
 ];
 
 /** A card that overlaps the lower edge of the hero above it. */

@@ -11,7 +11,11 @@ import { useRequestPushPermission } from '../hooks/useRequestPushPermission';
  * Shows when the permission is denied. With `expectsPushes`, as for a user who
  * has watches, it also shows when this device was never asked or cannot get pushes.
  */
-export function PushPermissionBanner({ expectsPushes = false, style }) {
+export function PushPermissionBanner({
+  expectsPushes = false,
+  message,
+  style,
+}) {
   const { t } = useTranslation('notifications');
   const status = useSelector(selectPushStatus);
   const requestPermission = useRequestPushPermission();
@@ -35,7 +39,7 @@ export function PushPermissionBanner({ expectsPushes = false, style }) {
       tone="medium"
       icon={BellOff}
       title={t(`${status}.title`)}
-      message={t('message')}
+      message={message ?? t('message')}
       action={
         onPress && (
           <Button

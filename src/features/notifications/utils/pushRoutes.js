@@ -6,6 +6,8 @@ const ACTION_CREATORS = {
     StackActions.push('CompanyProfile', { creditCode, tab, dimension, itemId }),
   referral: ({ referralId }) =>
     StackActions.push('ReferralDetail', { referralId }),
+  live: ({ liveSessionId }) =>
+    StackActions.push('LiveSession', { liveSessionId }),
   report: ({ reportId }) => StackActions.push('ReportDetail', { reportId }),
 };
 

@@ -1,0 +1,4 @@
+export const createStyles = ({ radii, spacing }) => ({
+  figure: { gap: spacing.sm, marginVertical: spacing.sm },
+  image: { width: '100%', borderRadius: radii.input },
+});

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../../components';
+import { getErrorMessage } from '../../../i18n';
+import { useRequestPushPermission } from '../../notifications';
+import { learningApi } from '../api/learningApi';
+
+/** Returns `(liveSessionId, enabled)`, which saves a reminder and asks for the push permission. */
+export function useReminderToggle() {
+  const { t } = useTranslation('learning');
+  const [updateReminder] = learningApi.useUpdateLiveReminderMutation();
+  const requestPushPermission = useRequestPushPermission();
+
+  return async (liveSessionId, enabled) => {
+    const { error } = await updateReminder({
+      liveSessionId,
+      reminderUpdate: { enabled },
+    });
+    if (error) {
+      const detail = getErrorMessage(error, 'learning');
+      showToast({ type: 'error', message: t('live.reminderFailed'), detail });
+    } else if (enabled) {
+      await requestPushPermission();
+    }
+  };
+}

@@ -1,0 +1,89 @@
+import Radio from 'lucide-react-native/icons/radio';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+} from '../../../components';
+import { useFormatters } from '../../../utils';
+import { learningApi } from '../api/learningApi';
+import { StreamView } from '../components/live/StreamView';
+import { QueryState } from '../components/QueryState';
+
+const POLLING_INTERVAL_MS = 10_000;
+
+/** Opens the stream or replay, and polls until the session has one. */
+export function LiveSessionScreen({ navigation, route }) {
+  const { t } = useTranslation('learning');
+  const { formatRelativeDateTime } = useFormatters();
+  const { bottom } = useSafeAreaInsets();
+  const [loadCount, setLoadCount] = useState(0);
+  const { getLiveSession } = learningApi.endpoints;
+  const argument = { liveSessionId: route.params.liveSessionId };
+  const { currentData: session } = getLiveSession.useQueryState(argument);
+  const { error, refetch } = getLiveSession.useQuery(argument, {
+    refetchOnMountOrArgChange: true,
+    pollingInterval: session?.watchUrl ? 0 : POLLING_INTERVAL_MS,
+  });
+
+  if (!session || (error && !session.watchUrl)) {
+    const header = (
+      <ScreenHeader title={t('tracks.live')} onBack={navigation.goBack} />
+    );
+    return (
+      <QueryState header={header} query={{ error, refetch }} subject="live" />
+    );
+  }
+
+  function reloadStream() {
+    refetch();
+    setLoadCount(count => count + 1);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={session.title}
+          subtitle={t('live.speaker', { name: session.speaker })}
+          onBack={navigation.goBack}
+          right={
+            session.watchUrl && (
+              <IconButton
+                icon={RotateCw}
+                label={t('stream.reload')}
+                onPress={reloadStream}
+              />
+            )
+          }
+        />
+      }
+      contentStyle={{ paddingBottom: bottom }}
+    >
+      {session.watchUrl ? (
+        <StreamView
+          key={`${loadCount} ${session.watchUrl}`}
+          url={session.watchUrl}
+          onRetry={reloadStream}
+        />
+      ) : (
+        <EmptyState
+          icon={Radio}
+          title={
+            session.acceptsReminders
+              ? t('live.startsAt', {
+                  time: formatRelativeDateTime(session.startsAt),
+                })
+              : t(`live.unavailable.${session.state}`)
+          }
+          message={t('live.opensAutomatically')}
+        />
+      )}
+    </Screen>
+  );
+}
