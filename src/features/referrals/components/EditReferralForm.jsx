@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useInvalidFieldsNote } from '../hooks/useInvalidFieldsNote';
 import { useReferralForm } from '../hooks/useReferralForm';
 import { convertToValues } from '../utils/referralSchema';
 import { showError } from '../utils/showError';
@@ -24,6 +25,7 @@ export function EditReferralForm({ header, referral }) {
   const isOnline = useIsOnline();
   const [updateReferral, update] = api.useUpdateReferralMutation();
   const form = useReferralForm(convertToValues(referral));
+  const invalidFieldsNote = useInvalidFieldsNote(form.control);
   const discardDialogProps = useDiscardGuard(
     form.formState.isDirty && !update.isSuccess,
   );
@@ -49,7 +51,7 @@ export function EditReferralForm({ header, referral }) {
 
   const disabledReason = getDisabledReason();
   const footer = (
-    <BottomActionBar note={disabledReason}>
+    <BottomActionBar note={disabledReason ?? invalidFieldsNote}>
       <Button
         label={t('form.save')}
         disabled={disabledReason !== undefined}

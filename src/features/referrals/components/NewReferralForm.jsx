@@ -17,6 +17,7 @@ import {
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRequestPushPermission } from '../../notifications';
+import { useInvalidFieldsNote } from '../hooks/useInvalidFieldsNote';
 import { useReferralForm } from '../hooks/useReferralForm';
 import { createEmptyValues } from '../utils/referralSchema';
 import { showError } from '../utils/showError';
@@ -30,6 +31,7 @@ export function NewReferralForm({ header, draft }) {
   const [createReferral, { isLoading }] = api.useCreateReferralMutation();
   const emptyValues = createEmptyValues(useCurrentUser()?.phone);
   const form = useReferralForm({ ...emptyValues, ...draft.restoredValues });
+  const invalidFieldsNote = useInvalidFieldsNote(form.control);
   const [isRestored, setIsRestored] = useState(Boolean(draft.restoredValues));
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const { subscribe } = form;
@@ -68,7 +70,7 @@ export function NewReferralForm({ header, draft }) {
   }
 
   const footer = (
-    <BottomActionBar note={isOnline ? undefined : t('form.offline')}>
+    <BottomActionBar note={isOnline ? invalidFieldsNote : t('form.offline')}>
       <Button
         label={t('form.submit')}
         icon={Send}

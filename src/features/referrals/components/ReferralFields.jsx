@@ -90,17 +90,17 @@ export function ReferralFields({ form: { control, setFocus, setValue } }) {
       <StageField control={control} />
       <FormTextField
         control={control}
-        name="description"
-        getHint={describeLength}
-        multiline
-      />
-      <FormTextField
-        control={control}
         name="contactPhone"
         getHint={() => t('form.phoneHint')}
         icon={Phone}
         inputMode="tel"
         autoComplete="tel-national"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        getHint={describeLength}
+        multiline
       />
     </View>
   );
