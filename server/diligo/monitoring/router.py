@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 
 from diligo.auth.dependencies import CurrentUser
+from diligo.auth.users import lock_user
 from diligo.companies.router import CreditCode
 from diligo.companies.service import get_company
 from diligo.dependencies import ContextDep, SessionDep
@@ -64,6 +65,7 @@ def get_unread_count(user: CurrentUser, session: SessionDep) -> UnreadCount:
 def mark_all_alerts_read(
     request: MarkAllReadRequest, user: CurrentUser, session: SessionDep
 ) -> UnreadCount:
+    lock_user(session, user.id)
     feed.mark_filtered_alerts_read(session, user.id, request)
     session.commit()
     return feed.count_unread_alerts(session, user.id)
@@ -73,6 +75,7 @@ def mark_all_alerts_read(
 def mark_alert_read(
     alert_id: Annotated[AlertId, Path(alias="alertId")], user: CurrentUser, session: SessionDep
 ) -> UnreadCount:
+    lock_user(session, user.id)
     feed.mark_user_alert_read(session, user.id, alert_id)
     session.commit()
     return feed.count_unread_alerts(session, user.id)
@@ -87,6 +90,7 @@ def get_notification_settings(user: CurrentUser, session: SessionDep) -> Notific
 def update_notification_settings(
     request: NotificationSettings, user: CurrentUser, session: SessionDep
 ) -> NotificationSettings:
+    lock_user(session, user.id)
     preferences.update_settings(session, user.id, request)
     session.commit()
     return preferences.get_settings(session, user.id)
