@@ -63,7 +63,21 @@ test('identifies a phone account by its number', async () => {
     },
   });
 
-  expect(screen.getByText('+8613800138000')).toBeOnTheScreen();
+  expect(screen.getByText('Account phone number')).toBeOnTheScreen();
+  expect(screen.getAllByText('+8613800138000')).toHaveLength(2);
+});
+
+test.each([
+  ['Statements', 'Financial Analysis'],
+  ['Bookmarks', 'Bookmarks'],
+  ['Referrals', 'My referrals'],
+  ['Notifications', 'Notifications'],
+  [/^Feedback/, 'Feedback'],
+])('the row %s opens the screen %s', async (rowName, title) => {
+  await renderProfile();
+  await pressButton(rowName);
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
 
 describe('editing the account', () => {
@@ -166,5 +180,72 @@ describe('signing out', () => {
     await signOut();
 
     expect(await AsyncStorage.getItem('session')).not.toContain('test-token');
+  });
+});
+
+test('asks before discarding typed feedback', async () => {
+  await renderProfile();
+  await pressButton(/^Feedback/);
+  fireEvent.changeText(screen.getByLabelText('Your message'), '报告太慢');
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('deleting the account', () => {
+  async function openConfirmation(response) {
+    const result = await renderProfile({ routes: { 'DELETE /me': response } });
+    await AsyncStorage.setItem('user/recentSearches', '["澜屿"]');
+    result.services.files.clear.mockClear();
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+    return result;
+  }
+
+  test('sends nothing after a cancellation', async () => {
+    const { server } = await openConfirmation(null);
+    await pressButton('Cancel');
+
+    expect(server.getRequests('DELETE /me')).toEqual([]);
+  });
+
+  test.each([
+    ['a success', null, 'Your account has been deleted'],
+    [
+      'a 401',
+      createErrorResponse(401, 'invalid_token'),
+      /before the deletion was confirmed/,
+    ],
+  ])('clears the phone after %s', async (description, response, message) => {
+    const { services } = await openConfirmation(response);
+    await pressButton('Delete');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('user/recentSearches')).toBeNull();
+    expect(await AsyncStorage.getItem('session')).not.toContain(
+      TEST_USER.email,
+    );
+    expect(services.files.clear).toHaveBeenCalled();
+  });
+
+  test('keeps the session and the files after a failure', async () => {
+    const { services } = await openConfirmation(
+      createErrorResponse(503, 'database_unavailable'),
+    );
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/confirm the deletion/)).toBeOnTheScreen();
+    expect(await AsyncStorage.getItem('session')).toContain('test-token');
+    expect(services.files.clear).not.toHaveBeenCalled();
+  });
+
+  test('is disabled offline', async () => {
+    await renderProfile({ isOnline: false });
+    await pressButton('Delete account');
+
+    expect(
+      screen.getByRole('button', { name: 'Delete my account' }),
+    ).toBeDisabled();
   });
 });

@@ -1,9 +1,16 @@
 import Constants from 'expo-constants';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Bell from 'lucide-react-native/icons/bell';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -28,6 +35,11 @@ import { AccountHero } from '../components/AccountHero';
 import { PreferenceRow } from '../components/PreferenceRow';
 import { SignOutRow } from '../components/SignOutRow';
 
+const LINKS = [
+  { routeName: 'Statements', icon: ChartNoAxesColumn },
+  { routeName: 'Bookmarks', icon: Bookmark },
+  { routeName: 'Referrals', icon: Handshake },
+];
 const ACCOUNT_FIELDS = [
   { name: 'displayName', icon: UserRound },
   { name: 'reportEmail', icon: Mail },
@@ -44,8 +56,25 @@ export function ProfileScreen({ navigation }) {
   return (
     <Screen scroll header={<AccountHero user={user} />}>
       {!isOnline && <OfflineBanner message={t('offline')} />}
+      <ListGroup>
+        {LINKS.map(({ routeName, icon }) => (
+          <ListRow
+            key={routeName}
+            icon={icon}
+            tone="info"
+            title={t(`links.${routeName}`)}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </ListGroup>
       <SectionTitle title={t('sections.account')} />
       <ListGroup>
+        <ListRow
+          icon={AtSign}
+          tone="brand"
+          title={t(user.email ? 'identifier.email' : 'identifier.phone')}
+          subtitle={user.email ?? user.phone}
+        />
         {ACCOUNT_FIELDS.map(({ name, icon }) => (
           <ListRow
             key={name}
@@ -59,6 +88,12 @@ export function ProfileScreen({ navigation }) {
       </ListGroup>
       <SectionTitle title={t('sections.app')} />
       <ListGroup>
+        <ListRow
+          icon={Bell}
+          tone="info"
+          title={t('notifications.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         <PreferenceRow
           name="language"
           icon={Languages}
@@ -73,6 +108,15 @@ export function ProfileScreen({ navigation }) {
           value={theme}
           onChange={option => dispatch(themeSelected(option))}
         />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon={MessageSquareText}
+          tone="brand"
+          title={t('feedback.title')}
+          subtitle={t('feedback.summary')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
         <ListRow
           icon={Info}
           tone="neutral"
@@ -82,6 +126,13 @@ export function ProfileScreen({ navigation }) {
       </ListGroup>
       <ListGroup>
         <SignOutRow />
+        <ListRow
+          destructive
+          showChevron
+          icon={UserRoundX}
+          title={t('deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListGroup>
     </Screen>
   );

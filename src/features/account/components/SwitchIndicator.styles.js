@@ -1,0 +1,3 @@
+export const createStyles = () => ({
+  container: { pointerEvents: 'none' },
+});

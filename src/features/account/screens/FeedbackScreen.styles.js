@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  content: { gap: spacing.lg },
+});
