@@ -5,10 +5,10 @@ from typing import Annotated
 
 import typer
 
+from diligo.admin.commands import staff_app
 from diligo.auth.commands import users_app
 from diligo.command_errors import ErrorReportingGroup
 from diligo.industry_benchmarks.commands import benchmarks_app
-from diligo.learning.library.commands import content_app
 from diligo.registry.commands import registry_app
 from diligo.registry.refresh.commands import run_refresh
 from diligo.statements.recognition.commands import statements_app
@@ -19,9 +19,11 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+content_app = typer.Typer(no_args_is_help=True, help="Manage the learning content.")
 registry_app.command("refresh")(run_refresh)
 app.add_typer(registry_app, name="registry")
 app.add_typer(benchmarks_app, name="industry-benchmarks")
+app.add_typer(staff_app, name="staff")
 app.add_typer(statements_app, name="statements")
 app.add_typer(content_app, name="content")
 app.add_typer(users_app, name="users")
@@ -62,3 +64,20 @@ def print_openapi() -> None:
     from diligo.app import create_api
 
     typer.echo(json.dumps(create_api().openapi(), ensure_ascii=False, indent=2))
+
+
+@content_app.command("load")
+def load_content() -> None:
+    """Install or update the starter library. Articles that staff edited or deleted are skipped."""
+    from diligo.learning.library.loading import LoadOutcome, load_articles
+    from diligo.learning.library.sources import LIBRARY_DIRECTORY, read_sources
+    from diligo.production import create_production_context
+
+    context = create_production_context()
+    counts = load_articles(
+        context.engine,
+        context.adapters.storage,
+        read_sources(LIBRARY_DIRECTORY),
+        context.adapters.clock.get_time(),
+    )
+    typer.echo("Articles " + ", ".join(f"{outcome}: {counts[outcome]}" for outcome in LoadOutcome))

@@ -39,15 +39,18 @@ class SourceArticle:
 
 
 def read_sources(directory: Path) -> list[SourceArticle]:
-    return [
-        _read_article(path.with_name(path.name.removesuffix(".en.md")))
-        for path in sorted(directory.glob("*/*.en.md"))
-    ]
+    sources: dict[str, SourceArticle] = {}
+    for path in sorted(directory.glob("*/*.en.md")):
+        source = _read_article(path.with_name(path.name.removesuffix(".en.md")))
+        if source.slug in sources:
+            raise ValueError(f"{path} repeats the slug {source.slug}")
+        sources[source.slug] = source
+    return list(sources.values())
 
 
 def _read_article(base_path: Path) -> SourceArticle:
     position, slug = base_path.name.split("-", 1)
-    texts = {}
+    texts: dict[str, str] = {}
     images = []
     for language in LANGUAGES:
         path = base_path.with_suffix(f".{language}.md")
