@@ -11,6 +11,7 @@ from dev.app import allow_preview_origins, create_dev_app
 from dev.demo_account import create_demo_account
 from dev.learning.seeding import seed_learning_content
 from dev.settings import TEST_LOGIN, DevSettings
+from dev.staff_account import STAFF_PASSWORD, STAFF_USERNAME, create_staff_account
 from diligo.command_errors import CommandError
 from diligo.database import create_database, migrate_database
 from diligo.industry_benchmarks.importing import import_benchmarks
@@ -26,6 +27,7 @@ def run_dev_server(*, has_demo_account: bool = True) -> None:
     listener = _open_listener(settings.port)
     app = create_dev_app(settings)
     migrate_database(app.state.context.engine)
+    create_staff_account(app.state.context)
     print("Importing the fictional companies...", flush=True)
     if has_demo_account:
         create_demo_account(app.state.context, app.state.registry_source, app.state.fakes.clock)
@@ -36,6 +38,8 @@ def run_dev_server(*, has_demo_account: bool = True) -> None:
     print(
         f"Diligo API: http://localhost:{settings.port}\n"
         f"Test login: {TEST_LOGIN}. Its sign-in code is printed here when you request it.\n"
+        f"Staff console: http://localhost:{settings.port}/admin, "
+        f"username {STAFF_USERNAME}, password {STAFF_PASSWORD}\n"
         f"Sent e-mail is saved in {settings.storage_directory / 'mail'}",
         flush=True,
     )

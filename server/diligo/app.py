@@ -10,6 +10,7 @@ from fastapi import FastAPI
 
 from diligo import health
 from diligo.accounts.router import router as accounts_router
+from diligo.admin.console import mount_console
 from diligo.auth.router import router as auth_router
 from diligo.body_limit import JsonBodyLimitMiddleware
 from diligo.companies.router import router as companies_router
@@ -41,6 +42,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = Context(settings, adapters, create_database_engine(settings))
     app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.state.code_delivery_limiter = CapacityLimiter(CODE_DELIVERY_THREAD_COUNT)
+    mount_console(app)
     return app
 
 

@@ -31,6 +31,8 @@ def configure_logging() -> None:
     logging.getLogger("diligo").setLevel(logging.INFO)
     # APScheduler warns whenever a job outlasts its interval.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    # starlette-admin's warnings and errors quote form input and URLs.
+    logging.getLogger("starlette_admin").setLevel(logging.CRITICAL)
 
 
 def _format_error(error: BaseException) -> str:

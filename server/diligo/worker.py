@@ -12,6 +12,7 @@ from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy.exc import OperationalError
 
+from diligo.admin.sessions import delete_expired_staff_sessions
 from diligo.auth.jobs import delete_expired_credentials
 from diligo.context import Context
 from diligo.database import describe_database_error
@@ -35,6 +36,7 @@ Job = Callable[[Context], object]
 
 SCHEDULED_JOBS: Sequence[tuple[Job, timedelta]] = (
     (delete_expired_credentials, timedelta(hours=1)),
+    (delete_expired_staff_sessions, timedelta(hours=1)),
     (delete_expired_refresh_runs, timedelta(days=1)),
     (delete_expired_alerts, timedelta(hours=1)),
     (compute_benchmarks, timedelta(hours=6)),

@@ -1,0 +1,4 @@
+{% extends "@core/index.html" %}
+{% block header %}
+<h1>{{ title }}</h1>
+{% endblock %}
