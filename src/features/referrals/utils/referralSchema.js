@@ -58,11 +58,11 @@ export const referralSchema = z.object({
     return amount;
   }),
   stage: z.enum(STAGES, 'stage'),
-  description: createTextSchema('description'),
   contactPhone: z
     .string()
     .overwrite(normalizePhone)
     .regex(new RegExp(FIELD_RULES.contactPhone.pattern), 'contactPhone'),
+  description: createTextSchema('description'),
 });
 
 /** `accountPhone` is an E.164 number or null; only a mainland one is prefilled. */
