@@ -1,6 +1,7 @@
 """Child processes for CPU-bound work, which would otherwise hold the server's GIL."""
 
 import faulthandler
+import gc
 import multiprocessing
 import os
 import signal
@@ -86,6 +87,8 @@ def _initialize_process(warm_up: Callable[[], object] | None) -> None:
     threading.Thread(target=_exit_with_parent, daemon=True).start()
     if warm_up is not None:
         warm_up()
+    # A full collection would otherwise traverse the font tables in the middle of a task.
+    gc.freeze()
 
 
 def _exit_with_parent() -> None:
