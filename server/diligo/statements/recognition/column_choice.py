@@ -29,6 +29,8 @@ def choose_columns(
         if column.header.role != "ignored" and column.header.currency in (None, currency)
     ]
     columns = [column for column in columns if column.header.scope != "parent"] or columns
+    if any("审定" in column.header.text for column in columns):
+        columns = [column for column in columns if "未审" not in column.header.text]
     if columns and all(column.header.period.year for column in columns):
         return _choose_by_date(columns, entries, heading, is_balance)
     return _choose_by_role(columns, heading, is_balance)

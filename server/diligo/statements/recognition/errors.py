@@ -10,6 +10,7 @@ RefusalCode = Literal[
     "too_many_scanned_pages",
     "image_too_large",
     "unzipped_too_large",
+    "sheet_too_large",
     "no_statement_found",
     "no_amounts_found",
 ]

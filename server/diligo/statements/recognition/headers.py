@@ -17,7 +17,7 @@ Role = Literal["reference", "ignored", "prior", "year_to_date", "month", "curren
 # The first match wins: 上年年末余额 is prior, and 年初至报告期末 is not.
 ROLE_PATTERNS: dict[Role, re.Pattern[str]] = {
     "ignored": re.compile(
-        r"%|增减|变动|同比|环比|增长|占比|比例|比重|预算|预测|预计|计划|差[额异]|调整[前数]|重述前|借方|贷方"
+        r"%|增减|变动|同比|环比|增长|占比|比例|比重|预算|预测|预计|计划|差[额异]|调整[前数]|审计调整(?!后)|重述前|借方|贷方"
         r"|\d{4}年?\(?[efp]\)?(?![a-z])|change|budget|forecast|variance"
     ),
     "prior": re.compile(

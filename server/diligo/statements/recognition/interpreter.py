@@ -26,6 +26,9 @@ MIN_ACCOUNT_COUNT = 2
 MAX_STATEMENT_PAGES = 5
 MAX_HEADING_LENGTH = 80
 CUMULATIVE_REPORT_PATTERN = re.compile("半年|中期|一季|季度?报")
+# A name may contain a number that looks like a year. Text that dates the statement is kept.
+COMPANY_NAME_PATTERN = re.compile(r"(?<![\d./-])[^\s:：年月日./-]*(?:有限|股份|责任|責任)公司")
+FORECAST_PATTERN = re.compile("预算|预测|预计.*表|budget|forecast|projected")
 
 
 @dataclass
@@ -40,6 +43,7 @@ class Context:
     period: Period = field(default_factory=Period)
     headers: list[Header] = field(default_factory=list)
     is_finished: bool = False
+    is_forecast: bool = False
 
 
 def interpret_tables(tables: list[CellTable]) -> list[PrintedStatement]:
@@ -90,6 +94,7 @@ def _update_context(context: Context, section: Section, table: CellTable) -> Non
         context.multiplier = units.pop()
     if context.currency is None:
         texts += [cell.text.lower() for row in table.rows for cell in row if "$" in cell.text]
+        texts.append(table.currency_sign.lower())
         context.currency = next(filter(None, map(find_currency, texts)), None)
 
 
@@ -101,12 +106,24 @@ def _read_headings(context: Context, headings: list[str]) -> None:
         context.multiplier = multiplier or context.multiplier
         if multiplier or len(folded_text) <= MAX_HEADING_LENGTH:
             context.currency = find_currency(folded_text) or context.currency
-            period = parse_period(text)
+            unnamed_text = COMPANY_NAME_PATTERN.sub("", text)
+            context.is_forecast |= bool(FORECAST_PATTERN.search(fold_text(unnamed_text)))
+            period = parse_period(unnamed_text)
+            if _is_event_date(period, context.period):
+                continue
             if CUMULATIVE_REPORT_PATTERN.search(folded_text):
                 period = period._replace(months=period.months or period.month)
             if period.year == context.period.year or not period.year:
                 period = period.complete(context.period)
             context.period = period
+
+
+def _is_event_date(period: Period, known_period: Period) -> bool:
+    """A day within a month, such as a date of signing, yields to a period that is already known."""
+    end, known_end = period.get_end(), known_period.get_end()
+    if end is None or known_end is None or end == period._replace(day=None).get_end():
+        return False
+    return known_period.month is not None or end > known_end
 
 
 def _interpret_section(
@@ -118,6 +135,10 @@ def _interpret_section(
     codes = {match.code for entry in section.entries for match in entry.matches}
     title = context.title
     context.is_finished |= "liabilities_and_equity" in codes
+    # Under a heading such as 盈利预测, only the years that are marked may be forecasts.
+    has_forecast_years = any(
+        column.header.role == "ignored" and column.header.period.year for column in columns
+    )
     for kind in sorted(_list_kinds(codes, title, table)) if columns else ():
         choice = choose_columns(columns, section.entries, context.period, kind == "balance_sheet")
         header = choice.current.header if choice.current else parse_header([])
@@ -131,6 +152,7 @@ def _interpret_section(
             currency=header.currency or context.currency,
             last_page_number=table.page_number,
             rows=list(_create_rows(section, columns, choice, context, table)),
+            is_forecast=context.is_forecast and not has_forecast_years,
         )
 
 
@@ -202,6 +224,7 @@ def _continues_statement(previous: PrintedStatement, part: PrintedStatement) -> 
     ends = {item.period.get_end() for item in (previous, part)} - {None}
     return (
         (previous.scope, previous.has_title) == (part.scope, part.has_title)
+        and previous.is_forecast == part.is_forecast
         and part.last_page_number <= previous.last_page_number + 1
         and len(ends) <= 1
         and len(previous.list_codes() & part.list_codes()) < MIN_ACCOUNT_COUNT

@@ -17,6 +17,7 @@ from diligo.statements.recognition.layout_headers import expand_spanning_headers
 from diligo.statements.recognition.layout_lines import (
     PHRASE_GAP,
     Line,
+    find_currency_sign,
     get_center_x,
     group_lines,
     join_words,
@@ -41,8 +42,9 @@ def lay_out_words(words: Sequence[Word], reader: ReaderKind, page_number: int) -
     words = [word._replace(text=word.text.strip()) for word in words if word.text.strip()]
     if not words:
         return []
+    sign = find_currency_sign(words)
     return [
-        CellTable(_build_rows(block), reader, page_number=page_number)
+        CellTable(_build_rows(block), reader, page_number=page_number, currency_sign=sign)
         for panel in _split_panels(words)
         for section in _split_at_titles(join_wrapped_amounts(panel))
         for block in _split_at_column_changes(section)

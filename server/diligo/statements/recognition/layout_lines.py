@@ -25,6 +25,12 @@ CANDIDATE_SLOPES = sorted((step / 500 for step in range(-30, 31)), key=abs)
 CURRENCY_SIGNS = frozenset(["$", "¥", "￥", "£", "€", "₹", "US$", "HK$"])
 
 
+def find_currency_sign(words: Sequence[Word]) -> str:
+    """Returns the sign that stands alone repeatedly, or "" if there is none or several."""
+    signs = [word.text for word in words if word.text in CURRENCY_SIGNS]
+    return signs[0] if len(signs) > 1 and len(set(signs)) == 1 else ""
+
+
 def get_center_x(word: Word) -> float:
     return (word.left + word.right) / 2
 

@@ -26,6 +26,7 @@ REASON_FACTORS: dict[ConfirmationReason, float] = {
     "unreadable_amount": 0.1,
     "subtotal_mismatch": 0.4,
     "conflicting_values": 0.4,
+    "forecast": 0.4,
     "ambiguous_column": 0.6,
     "assumed_unit": 0.7,
     "parent_company": 0.7,

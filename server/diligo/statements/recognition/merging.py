@@ -43,6 +43,7 @@ class Source:
 def select_sources(file_index: int, statements: list[PrintedStatement]) -> list[Source]:
     """Return the file's best statement of each kind that has an amount other than zero."""
     ranked = sorted(filter(_has_line_items, statements), key=_rank_statement, reverse=True)
+    ranked = [statement for statement in ranked if not statement.is_forecast] or ranked
     best: dict[str, PrintedStatement] = {}
     for statement in ranked:
         best.setdefault(statement.kind, statement)
@@ -59,6 +60,8 @@ def select_sources(file_index: int, statements: list[PrintedStatement]) -> list[
         ):
             # A summary or a note stands in for a missing statement.
             reasons.add("fallback_label")
+        if statement.is_forecast:
+            reasons.add("forecast")
         if any(_is_rival(statement, other) for other in ranked):
             reasons.add("conflicting_values")
         labels = [normalize_label(row.label) for row in statement.rows if row.matches]

@@ -41,6 +41,8 @@ class PrintedStatement:
     currency: str | None
     last_page_number: int
     rows: list[StatementRow] = field(default_factory=list)
+    # Its title, heading or sheet name calls it a budget or a forecast.
+    is_forecast: bool = False
 
     def list_codes(self) -> set[str]:
         """Return the accounts that have an amount."""

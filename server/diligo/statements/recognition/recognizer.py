@@ -21,9 +21,14 @@ def recognize_files(paths: Sequence[Path]) -> Recognition:
     errors: dict[int, RecognitionError] = {}
     for index, path in enumerate(paths):
         try:
-            sources += _recognize_file(index, path)
+            tables = read_tables(path)
+            if any(table.is_oversized for table in tables):
+                errors[index] = RecognitionError(
+                    "sheet_too_large", "a sheet exceeds the row or cell limit"
+                )
+            sources += _recognize_tables(index, tables)
         except RecognitionError as error:
-            errors[index] = error
+            errors.setdefault(index, error)
     if not sources:
         raise errors.get(0, RecognitionError("no_statement_found", "paths is empty"))
     return merge_sources(
@@ -31,8 +36,7 @@ def recognize_files(paths: Sequence[Path]) -> Recognition:
     )
 
 
-def _recognize_file(index: int, path: Path) -> list[Source]:
-    tables = read_tables(path)
+def _recognize_tables(index: int, tables: list[CellTable]) -> list[Source]:
     if sources := select_sources(index, interpret_tables(tables)):
         return sources
     texts = {cell.text for table in tables for row in table.rows for cell in row}

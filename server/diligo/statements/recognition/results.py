@@ -20,6 +20,7 @@ ConfirmationReason = Literal[
     "unconfirmed_ocr",
     "conflicting_values",
     "parent_company",
+    "forecast",
 ]
 ExclusionCode = RefusalCode | Literal["different_period", "different_currency"]
 

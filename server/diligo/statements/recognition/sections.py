@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass, field
+from itertools import pairwise
 
 from diligo.statements.recognition.blocks import Row
 from diligo.statements.recognition.cells import (
@@ -31,7 +32,11 @@ from diligo.statements.recognition.units import find_unit
 
 # Rows that describe each column, wherever they stand.
 ATTRIBUTE_PATTERN = re.compile(r"(?:金额|货币)?单位|币种|(?:报表|合并)?类型|currency|unit")
-OTHER_DATE_PATTERN = re.compile(r"(?:公告|更新|披露|报送|填表|填报|打印|制表|导出|审核)(?:日|时间)")
+OTHER_DATE_PATTERN = re.compile(
+    r"(?:公告|更新|披露|报送|申报|填表|填报|打印|制表|导出|审核|审计报告|批准|报出|成立|注册)(?:日|时间)"
+)
+# The name of such a date and its value.
+OTHER_DATE_FIELD_PATTERN = re.compile(rf"{OTHER_DATE_PATTERN.pattern}期?[\d\s:./年月日-]*")
 HEADER_SEPARATOR_PATTERN = re.compile(r"(?<![\d年月]) +|(?<=年) +(?=\d{4})")
 PAGE_NUMBER_PATTERN = re.compile(r"-?\d{1,3}(?:-|/\d+)?")
 # A line with such an ending is the first part of the next line's label.
@@ -76,9 +81,7 @@ def read_sections(rows: list[Row], reader: ReaderKind) -> Iterator[Section]:
             continue
         if OTHER_DATE_PATTERN.match(first_text) and ":" not in first_text:
             continue
-        if not section.entries and any(
-            FIELD_PATTERN.search(compact_text(text)) for text in texts.values()
-        ):
+        if not section.entries and _has_fields(list(texts.values())):
             section.headings += _list_headings(list(texts.values()))
         elif ATTRIBUTE_PATTERN.fullmatch(first_text) and section.header_texts:
             _add_header_row(section, texts)
@@ -126,19 +129,38 @@ def _read_texts(row: Row) -> dict[int, str]:
     return texts
 
 
+def _has_fields(texts: list[str]) -> bool:
+    """Return whether the row is a line of named fields, whose dates head no columns."""
+    texts = [compact_text(text) for text in texts]
+    return any(map(FIELD_PATTERN.search, texts)) or any(
+        OTHER_DATE_PATTERN.match(name) and value[:1].isdigit() for name, value in pairwise(texts)
+    )
+
+
 def _list_unit_lines(texts: list[str]) -> list[str]:
     return [text for text in texts if "单位" in fold_text(text) and find_unit(fold_text(text))]
 
 
 def _list_headings(texts: list[str]) -> list[str]:
+    """Return the row's texts without the dates of filing, printing and other events."""
+    if _is_mirrored(texts):
+        texts = texts[::-1]
     dated_texts = [
-        text
+        OTHER_DATE_FIELD_PATTERN.sub(" ", compact_text(text))
+        if OTHER_DATE_PATTERN.search(compact_text(text))
+        else text
         for previous_text, text in zip(["", *texts], texts, strict=False)
-        if not OTHER_DATE_PATTERN.search(compact_text(text))
-        and not (OTHER_DATE_PATTERN.search(previous_text) and not re.search(r"\d", previous_text))
+        if not (OTHER_DATE_PATTERN.search(previous_text) and not re.search(r"\d", previous_text))
     ]
     # A date or a unit may be spread over several cells.
     return [*dated_texts, " ".join(dated_texts)]
+
+
+def _is_mirrored(texts: list[str]) -> bool:
+    """Return whether the row has several fields, and each name follows its value."""
+    indices = [index for index, text in enumerate(texts) if compact_text(text).endswith(":")]
+    has_values = all(second - first > 1 for first, second in pairwise([-1, *indices]))
+    return len(indices) > 1 and indices[-1] == len(texts) - 1 and has_values
 
 
 def _add_header_row(section: Section, texts: dict[int, str]) -> None:

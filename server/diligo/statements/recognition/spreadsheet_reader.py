@@ -28,9 +28,15 @@ def read_spreadsheet(path: Path, signature: bytes) -> list[CellTable]:
     try:
         sheets = open_file(path).sheets
         return [
-            CellTable(rows, "spreadsheet", _get_sheet_name(sheet, path), number)
+            CellTable(
+                rows or [],
+                "spreadsheet",
+                _get_sheet_name(sheet, path),
+                number,
+                is_oversized=rows is None,
+            )
             for number, sheet in enumerate(sheets, start=1)
-            if (rows := _read_rows(sheet))
+            if (rows := _read_rows(sheet)) != []
         ]
     except UnreadableFileError as error:
         if "encrypted" in str(error.__cause__):
@@ -65,7 +71,8 @@ def _get_sheet_name(sheet: Sheet, path: Path) -> str:
     return sheet.name.removeprefix(path.name).removeprefix("[").removesuffix("]")
 
 
-def _read_rows(sheet: Sheet) -> list[list[Cell]]:
+def _read_rows(sheet: Sheet) -> list[list[Cell]] | None:
+    """Return the rows that are not blank, or None if they exceed a size limit."""
     rows: list[list[Cell]] = []
     width = 0
     for row in sheet.read_rows():
@@ -74,8 +81,10 @@ def _read_rows(sheet: Sheet) -> list[list[Cell]]:
         cells = list(row.cells)
         while cells and not cells[-1]:
             cells.pop()
+        if not cells:
+            continue
         width = max(width, len(cells))
         if len(rows) >= MAX_SHEET_ROWS or (len(rows) + 1) * width > MAX_SHEET_CELLS:
-            return []
+            return None
         rows.append([Cell(text) for text in cells])
     return rows

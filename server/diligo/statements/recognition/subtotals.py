@@ -63,6 +63,7 @@ PROFIT_SIGNS: dict[str, Signs] = {
     "利息支出|手续费及佣金支出": (-1, 0),
 }
 NON_OPERATING_SIGNS: dict[str, Signs] = {"营业外收入|营业外净收支": PLUS, "营业外支出": MINUS}
+HELD_FOR_SALE_PATTERN = re.compile("heldforsale|持有待售|持作出售|待出售")
 MAX_UNCERTAIN_TERMS = 10
 
 
@@ -127,7 +128,20 @@ def _list_identities(statement: PrintedStatement) -> Iterator[Equation]:
             terms: list[tuple[StatementRow, Signs]] = [
                 (row, EITHER if "±" in term else PLUS) for term, row in rows.items() if row
             ]
+            if identity[1].startswith("current_"):
+                terms += [
+                    (row, OPTIONAL) for row in _list_unclassified_rows(statement, total, terms)
+                ]
             yield Equation(total, terms, identity in IDENTITIES, identity in IDENTITIES)
+
+
+def _list_unclassified_rows(
+    statement: PrintedStatement, total: StatementRow, terms: list[tuple[StatementRow, Signs]]
+) -> list[StatementRow]:
+    """IFRS forms print amounts held for sale between the last subtotal and the total."""
+    start = max(statement.rows.index(row) for row, _ in terms) + 1
+    rows = statement.rows[start : statement.rows.index(total)]
+    return [row for row in rows if HELD_FOR_SALE_PATTERN.search(compact_text(row.label))]
 
 
 def _list_row_sums(statement: PrintedStatement) -> Iterator[Equation]:

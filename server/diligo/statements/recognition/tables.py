@@ -35,3 +35,7 @@ class CellTable:
     # The sheet's name, if it has one.
     title: str = ""
     page_number: int = 1
+    # The sign that the page prints apart from its amounts, and that is therefore in no cell.
+    currency_sign: str = ""
+    # A sheet above the size limit, whose rows were not read.
+    is_oversized: bool = False

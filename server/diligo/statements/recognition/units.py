@@ -13,6 +13,7 @@ CHINESE_UNIT_PATTERNS = tuple(
         rf"(?:({MULTIPLIER}*)[美港欧日]?元(?!/)|({MULTIPLIER}+)(?:$|[),。]))",
         rf"(?:^|[(/,_]|{CURRENCY_WORDS})({MULTIPLIER}*)[美港欧日]?元(?:人民币)?(?:$|[),]|列示)",
         rf"\(({MULTIPLIER}+)\)",
+        rf"以(?:{CURRENCY_WORDS})?({MULTIPLIER}*)[美港欧日]?元为(?:金额|计量)?单位",
     )
 )
 ENGLISH_UNIT_PATTERN = re.compile(

@@ -135,3 +135,15 @@ def test_continuation_page_alone_needs_confirming_throughout():
     recognition = recognize_pages(BALANCE_ROWS, reader="ocr")
 
     assert set(list_reasons(recognition).values()) == {("ambiguous_column", "assumed_unit")}
+
+
+@pytest.mark.parametrize(
+    ("total", "reasons"), [("1,018.00", ()), ("1,118.00", ("subtotal_mismatch",))]
+)
+def test_assets_held_for_sale_count_towards_total_assets(total, reasons):
+    recognition = recognize_pages(
+        "Balance Sheet\nin USD\nParticulars|March 31, 2025\nTotal Non-Current Assets|600.00\n"
+        f"Total Current Assets|400.00\nAssets Held for Sale|18.00\nTotal Assets|{total}"
+    )
+
+    assert get_item(recognition, "total_assets").reasons == reasons

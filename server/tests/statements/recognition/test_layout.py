@@ -1,5 +1,6 @@
 import pytest
 
+from diligo.statements.recognition.interpreter import interpret_tables
 from diligo.statements.recognition.layout import lay_out_words
 from diligo.statements.recognition.layout_lines import remove_skew
 from diligo.statements.recognition.tables import Word
@@ -212,3 +213,18 @@ def test_a_cell_has_the_lowest_confidence_of_its_words():
     [table] = lay_out_words(words, "ocr", 1)
 
     assert [cell.confidence for cell in table.rows[0]] == [0.6, 1]
+
+
+@pytest.mark.parametrize(("sign", "currency"), [("$", "USD"), ("HK$", "HKD"), ("£", "GBP")])
+def test_signs_apart_from_their_amounts_give_the_currency(sign, currency):
+    rows = [
+        ["Balance Sheet"],
+        ["", "2024", "2023"],
+        ["Inventories", "1,200", "900"],
+        ["Total assets", "5,000", "4,000"],
+    ]
+    signs = [align_left(sign, left, 40) for left in (230, 380)]
+
+    (statement,) = interpret_tables(lay_out_words(build_words(rows) + signs, "text_pdf", 1))
+
+    assert statement.currency == currency

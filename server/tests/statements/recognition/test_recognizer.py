@@ -160,3 +160,23 @@ def test_command_fails_with_the_refusal_code(write_files):
     result = CliRunner().invoke(app, ["statements", "recognize", str(path)])
 
     assert (result.exit_code, json.loads(result.stdout)["code"]) == (1, "damaged_file")
+
+
+LEDGER = "凭证|1.00\n" * (spreadsheet_reader.MAX_SHEET_ROWS + 1)
+
+
+def test_oversized_sheet_is_refused_with_its_cause(write_files):
+    with pytest.raises(RecognitionError, match="sheet_too_large"):
+        recognize_files(write_files(encode_csv(BALANCE_SHEET + LEDGER)))
+
+
+def test_oversized_sheet_beside_a_statement_is_reported(write_files):
+    recognition = recognize_files(write_files(encode_workbook(a=LEDGER, b=BALANCE_SHEET)))
+
+    assert recognition.excluded_files == [ExcludedFile(0, "sheet_too_large")]
+
+
+def test_blank_rows_do_not_count_towards_the_row_limit(write_files):
+    text = BALANCE_SHEET + "||\n" * spreadsheet_reader.MAX_SHEET_ROWS
+
+    assert get_values(recognize_files(write_files(encode_csv(text))), "cash") == (1200.5, 1000)
