@@ -11,6 +11,7 @@ export { FieldError } from './inputs/FieldError';
 export { InputBox } from './inputs/InputBox';
 export { SearchField } from './inputs/SearchField';
 export { SegmentedControl } from './inputs/SegmentedControl';
+export { SwitchIndicator } from './inputs/SwitchIndicator';
 export { TextField } from './inputs/TextField';
 export { BottomActionBar } from './layout/BottomActionBar';
 export { Card } from './layout/Card';

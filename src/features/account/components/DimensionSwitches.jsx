@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Tag } from '../../../components';
+import { ListGroup, ListRow, SwitchIndicator, Tag } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { SwitchIndicator } from './SwitchIndicator';
 
 /** A card with `header`, if any, and a switch for each of `dimensions`. */
 export function DimensionSwitches({

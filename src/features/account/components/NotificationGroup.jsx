@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, Touchable } from '../../../components';
+import { ListRow, SwitchIndicator, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { getTabIcon } from '../../companies';
 import { DimensionSwitches } from './DimensionSwitches';
 import { createStyles } from './NotificationGroup.styles';
-import { SwitchIndicator } from './SwitchIndicator';
 
 /** The group's switch is on while any of its dimensions is, and sets them all. */
 export function NotificationGroup({ tab, dimensions, ...switchProps }) {

@@ -2,9 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Touchable } from '../../../../components';
+import { AppText, SwitchIndicator, Touchable } from '../../../../components';
 import { useStyles, useTheme } from '../../../../theme';
-import { SwitchIndicator } from '../../../account/components/SwitchIndicator';
 import { useReminderToggle } from '../../hooks/useReminderToggle';
 import { createStyles } from './ReminderSwitch.styles';
 

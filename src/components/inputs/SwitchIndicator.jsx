@@ -1,6 +1,6 @@
 import { Switch, View } from 'react-native';
 
-import { useStyles, useTheme } from '../../../theme';
+import { useStyles, useTheme } from '../../theme';
 import { createStyles } from './SwitchIndicator.styles';
 
 /** Draws the state of a parent that has the role "switch" and handles the press. */
