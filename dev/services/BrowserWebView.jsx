@@ -1,4 +1,4 @@
-const FRAME_STYLE = { flex: 1, border: 0 };
+const FRAME_STYLE = { flex: 1, border: 0, background: 'white' };
 
 /** An iframe in the place of react-native-webview. It reports no errors or navigations. */
 export function BrowserWebView({ source, onLoad }) {

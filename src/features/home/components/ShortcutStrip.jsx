@@ -43,7 +43,7 @@ export function ShortcutStrip() {
             style={styles.shortcut}
           >
             <IconTile icon={icon} tone={tone} size={34} />
-            <AppText variant="label" weight="semibold" style={styles.label}>
+            <AppText variant="caption" weight="semibold" style={styles.label}>
               {t(`shortcuts.${key}`)}
             </AppText>
           </Touchable>

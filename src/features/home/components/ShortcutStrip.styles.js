@@ -8,14 +8,13 @@ export const createStyles = ({ colors, spacing }) => ({
   },
   shortcut: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minHeight: STRIP_OVERLAP * 2,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.sm,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.md,
   },
-  label: { flex: 1 },
+  label: { textAlign: 'center' },
   divider: {
     width: 1,
     marginVertical: spacing.md,

@@ -12,7 +12,7 @@ import { learningApi } from '../../api/learningApi';
 import { ArticleImage } from '../ArticleImage';
 import { createStyles } from './ImageGallery.styles';
 
-const MAX_SCALE = 4;
+const MAX_SCALE = 2.5;
 
 /** Swipeable, zoomable pages. The buttons turn pages without a gesture. */
 export function ImageGallery({ images, initialIndex = 0 }) {

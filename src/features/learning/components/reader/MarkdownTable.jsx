@@ -1,21 +1,22 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card } from '../../../../components';
 import { getTextStyle, useStyles } from '../../../../theme';
 import { createStyles } from './MarkdownTable.styles';
 
-const MIN_COLUMN_WIDTH = 104;
+const MIN_COLUMN_WIDTH = 94;
 
 /** `rows[0]` is the header. A table wider than the screen scrolls sideways. */
 export function MarkdownTable({ rows, isChinese }) {
+  const { t } = useTranslation('learning');
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
-  const columnWidth = Math.max(
-    availableWidth / rows[0].length,
-    MIN_COLUMN_WIDTH * fontScale,
-  );
+  const fittedWidth = availableWidth / rows[0].length;
+  const columnWidth = Math.max(fittedWidth, MIN_COLUMN_WIDTH * fontScale);
+  const isScrollable = availableWidth > 0 && columnWidth > fittedWidth;
 
   function renderCell(content, rowIndex, columnIndex) {
     const weight = rowIndex === 0 ? 'semibold' : 'regular';
@@ -57,6 +58,16 @@ export function MarkdownTable({ rows, isChinese }) {
           ))}
         </View>
       </ScrollView>
+      {isScrollable && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          style={styles.cell}
+        >
+          {t('article.tableHint')}
+        </AppText>
+      )}
     </Card>
   );
 }
