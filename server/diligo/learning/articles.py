@@ -119,7 +119,8 @@ def _load_course(session: Session, reader: Reader, track: Track) -> Sequence[Art
         .where(Article.track == track)
         .order_by(Article.position, Article.published_at, Article.id)
     )
-    return session.exec(statement).all()
+    rows: Sequence[ArticleRow] = session.exec(statement).all()
+    return rows
 
 
 def _list_newest(
