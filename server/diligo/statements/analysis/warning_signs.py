@@ -76,10 +76,7 @@ def find_warning_signs(
     figures: Figures, currency: str
 ) -> tuple[list[WarningSign], LocalizedText | None]:
     """Return the signs, most severe first, and a note on the rules that could not be applied."""
-    signs = [
-        _describe_implausibility(implausibility, figures, currency)
-        for implausibility in figures.implausibilities
-    ]
+    signs: list[WarningSign] = []
     unchecked_titles = []
     for rule in RULES:
         is_met = _apply_rule(rule, figures)
@@ -87,6 +84,11 @@ def find_warning_signs(
             unchecked_titles.append(compose_text(f"{rule.key}.title"))
         elif is_met:
             signs.append(_describe_rule(rule, figures, currency))
+    # A negative amount often explains why another exceeds their subtotal, so it comes first.
+    signs += [
+        _describe_implausibility(implausibility, figures, currency)
+        for implausibility in sorted(figures.implausibilities, key=lambda item: bool(item.subtotal))
+    ]
     signs.sort(key=lambda sign: sign.severity != "high")
     if not unchecked_titles:
         return signs, None

@@ -68,3 +68,13 @@ def test_a_sign_states_its_amounts_in_both_languages():
 
     assert "-¥12.3M" in sign.text.en
     assert "-1,234.57万元" in sign.text.zh
+
+
+def test_negative_equity_and_negative_amounts_precede_exceeded_subtotals():
+    signs, _ = find_signs(inventory=501, accounts_payable=-1, total_equity=-1)
+
+    assert [sign.key for sign in signs] == [
+        "negative_equity",
+        "negative_amount.accounts_payable",
+        "above_subtotal.inventory",
+    ]

@@ -2,11 +2,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
   AppText,
+  Button,
   IconTile,
   ListGroup,
   ListRow,
@@ -18,6 +20,7 @@ import { useFormatters } from '../../../utils';
 import { createStyles } from './WarningSigns.styles';
 
 const SEVERITY_ICONS = { high: OctagonAlert, medium: TriangleAlert };
+const COLLAPSED_SIGN_COUNT = 3;
 
 function WarningSign({ sign: { severity, title, text, advice } }) {
   const { t } = useTranslation('analysis');
@@ -46,7 +49,11 @@ export function WarningSigns({ analysis: { warningSigns, uncheckedNote } }) {
   const { t } = useTranslation('analysis');
   const styles = useStyles(createStyles);
   const { getLabel } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
   const count = warningSigns.length;
+  const visibleSigns = isExpanded
+    ? warningSigns
+    : warningSigns.slice(0, COLLAPSED_SIGN_COUNT);
   return (
     <ListGroup>
       {count > 0 && (
@@ -56,9 +63,16 @@ export function WarningSigns({ analysis: { warningSigns, uncheckedNote } }) {
           style={styles.title}
         />
       )}
-      {warningSigns.map(sign => (
+      {visibleSigns.map(sign => (
         <WarningSign key={sign.key} sign={sign} />
       ))}
+      {visibleSigns.length < count && (
+        <Button
+          variant="link"
+          label={t('warnings.showAll', { total: count })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {uncheckedNote && (
         <ListRow
           icon={CircleDashed}
