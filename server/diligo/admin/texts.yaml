@@ -1,6 +1,7 @@
 title: { en: 'Diligo Console', zh: 'Diligo 运营后台' }
 time_zone: { en: 'All times are Beijing time', zh: '时间均为北京时间' }
 deleted_account: { en: 'Deleted account', zh: '账号已注销' }
+command_line: { en: 'Command line', zh: '命令行' }
 overview: { en: 'Overview', zh: '概览' }
 overview.new_referrals:
   en: 'Referrals awaiting review'
@@ -58,7 +59,7 @@ field.company_name: { en: 'Company', zh: '企业名称' }
 field.contact_phone: { en: 'Contact phone', zh: '联系电话' }
 field.counts: { en: 'Result', zh: '结果' }
 field.created_at: { en: 'Time', zh: '时间' }
-field.description: { en: 'Description', zh: '项目说明' }
+field.description: { en: 'Description', zh: '项目简介' }
 field.dimension: { en: 'Dimension', zh: '维度' }
 field.error: { en: 'Error', zh: '错误信息' }
 field.file: { en: 'File', zh: '图片文件' }
@@ -90,7 +91,7 @@ field.sheet_name: { en: 'File or sheet', zh: '文件或工作表' }
 field.slug: { en: 'Identifier', zh: '标识' }
 field.source_id: { en: 'Source', zh: '数据源' }
 field.speaker: { en: 'Speaker', zh: '主讲人' }
-field.stage: { en: 'Stage', zh: '项目阶段' }
+field.stage: { en: 'Stage', zh: '发展阶段' }
 field.started_at: { en: 'Started', zh: '开始时间' }
 field.starts_at: { en: 'Start time', zh: '开播时间' }
 field.state: { en: 'State', zh: '状态' }
@@ -116,7 +117,7 @@ hint.articles.body_zh:
   zh: '支持 Markdown。插入已上传的图片：![图注](图片名称)。'
 hint.articles.position:
   en: 'Ascending in the newcomer and expert tracks.'
-  zh: '新人和专家栏目按此数字从小到大排列。'
+  zh: '新手入门和高手进阶栏目按此数字从小到大排列。'
 hint.articles.slug:
   en: 'Unique. Generated if empty.'
   zh: '不可重复，留空则自动生成。'
@@ -136,18 +137,18 @@ hint.live_sessions.starts_at:
   en: 'Beijing time. Reminders follow a change.'
   zh: '北京时间。改期后，开播提醒随之调整。'
 hint.referrals.status:
-  en: 'The referrer is notified. A closed referral cannot be reopened.'
+  en: 'The referrer is notified. Successful and Declined are final.'
   zh: '状态变更会通知推荐人。结束后不能重新开启。'
 hint.referrals.reward:
   en: 'Only for a successful referral. The referrer sees it.'
-  zh: '仅限已成交的项目，推荐人可见。'
+  zh: '仅限已落地的项目，推荐人可见。'
 hint.feedback.gift_note:
   en: 'What was sent, and when. The user does not see this.'
   zh: '记录所赠礼品和寄送时间，用户不可见。'
 
 track.news: { en: 'News', zh: '资讯' }
-track.newcomer: { en: 'Newcomer track', zh: '新人入门' }
-track.expert: { en: 'Expert track', zh: '专家进阶' }
+track.newcomer: { en: 'Newcomer track', zh: '新手入门' }
+track.expert: { en: 'Expert track', zh: '高手进阶' }
 track.picture: { en: 'Picture explainer', zh: '图解' }
 publication.draft: { en: 'Draft', zh: '草稿' }
 publication.scheduled: { en: 'Scheduled', zh: '待发布' }
@@ -162,23 +163,23 @@ stage.growth: { en: 'Growth', zh: '成长期' }
 stage.mature: { en: 'Mature', zh: '成熟期' }
 stage.other: { en: 'Other', zh: '其他' }
 status.submitted: { en: 'Submitted', zh: '已提交' }
-status.reviewing: { en: 'Reviewing', zh: '审核中' }
+status.reviewing: { en: 'Under review', zh: '审核中' }
 status.matched: { en: 'Matched', zh: '已对接' }
-status.closed_success: { en: 'Closed, successful', zh: '已成交' }
-status.closed_declined: { en: 'Closed, declined', zh: '未通过' }
+status.closed_success: { en: 'Successful', zh: '已落地' }
+status.closed_declined: { en: 'Declined', zh: '未通过' }
 status.running: { en: 'Running', zh: '进行中' }
 status.applied: { en: 'Applied', zh: '已导入' }
 status.unchanged: { en: 'Unchanged', zh: '无变化' }
 status.refused: { en: 'Refused', zh: '已拒绝' }
 status.failed: { en: 'Failed', zh: '失败' }
-category.suggestion: { en: 'Suggestion', zh: '建议' }
-category.bug: { en: 'Bug', zh: '故障' }
+category.suggestion: { en: 'Suggestion', zh: '改进建议' }
+category.bug: { en: 'Bug', zh: '功能异常' }
 category.complaint: { en: 'Complaint', zh: '投诉' }
-category.idea: { en: 'Idea', zh: '创意' }
+category.idea: { en: 'Idea', zh: '新想法' }
 freshness.current: { en: 'On schedule', zh: '正常' }
 freshness.overdue: { en: 'Overdue', zh: '已逾期' }
 freshness.manual: { en: 'Imported by hand', zh: '手动导入' }
-count.rows: { en: '{count:,} rows', zh: '共 {count:,} 行' }
+count.rows: { en: '{count:,} read', zh: '共 {count:,} 行' }
 count.added: { en: '{count:,} added', zh: '新增 {count:,}' }
 count.changed: { en: '{count:,} changed', zh: '变更 {count:,}' }
 count.unchanged: { en: '{count:,} unchanged', zh: '未变 {count:,}' }
@@ -243,8 +244,8 @@ error.revision_conflict:
   en: 'Not saved, because this record changed after you opened it. Saving again overwrites the fields below.'
   zh: '未保存：该记录在您打开后已被修改。再次保存将以下方内容为准。'
 error.reward_not_allowed:
-  en: 'Only a successfully closed referral has a reward.'
-  zh: '只有已成交的项目才能填写奖励。'
+  en: 'Only a successful referral has a reward.'
+  zh: '只有已落地的项目才能填写奖励。'
 error.stream_required:
   en: 'A live course needs a stream address.'
   zh: '设为直播中前请填写直播地址。'

@@ -37,7 +37,9 @@ class StaffChangeView(ConsoleView):
     icon = "fa-solid fa-clock-rotate-left"
     fields = (
         BeijingTimeField("created_at"),
-        StringField("username", getter=lambda _request, row: row.username or "diligo staff"),
+        StringField(
+            "username", getter=lambda _request, row: row.username or get_text("command_line")
+        ),
         create_choice_field("action", StaffAction),
         create_choice_field("table_name", LOGGED_TABLE_NAMES),
         TextAreaField("changes", getter=describe_changes),

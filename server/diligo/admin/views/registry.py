@@ -8,10 +8,17 @@ from starlette.requests import Request
 from starlette_admin.actions import link_row_action
 from starlette_admin.fields import BooleanField, IntegerField, StringField, TextAreaField
 
-from diligo.admin.fields import BeijingTimeField, Choices, LookupField, create_choice_field
+from diligo.admin.fields import (
+    BeijingTimeField,
+    ChoiceField,
+    Choices,
+    LookupField,
+    create_choice_field,
+)
 from diligo.admin.middleware import BASE_URL, get_context, run_query
-from diligo.admin.texts import create_lazy_text, get_text
+from diligo.admin.texts import create_lazy_text, get_language, get_text
 from diligo.admin.views.base import ConsoleView
+from diligo.companies.catalogue import get_catalogue
 from diligo.companies.models import Source
 from diligo.registry.models import ImportRun, RunStatus
 from diligo.registry.refresh.models import RefreshRun, RefreshStatus, RejectedRow
@@ -20,6 +27,10 @@ from diligo.registry.summary import Outcome
 
 def query_source_choices(session: Session) -> Choices:
     return session.exec(select(Source.id, Source.name).order_by(Source.name)).all()
+
+
+def get_dimension_choices(_request: Request) -> Choices:
+    return [(key, item.label.get_text(get_language())) for key, item in get_catalogue().items()]
 
 
 def query_last_success_time(session: Session, source: Source) -> datetime | None:
@@ -77,7 +88,7 @@ class ImportRunView(ConsoleView):
     fields = (
         BeijingTimeField("started_at"),
         LookupField("source_id", query_choices=query_source_choices),
-        StringField("dimension"),
+        ChoiceField("dimension", choices_loader=get_dimension_choices),
         StringField("as_of"),
         create_choice_field("status", RunStatus),
         BooleanField("is_snapshot"),
