@@ -2,8 +2,8 @@ separator.item: {en: ", ", zh: 、}
 separator.clause: {en: "; ", zh: ；}
 separator.sentence: {en: " ", zh: ""}
 period.year: { en: "{period}", zh: "{year}年度" }
-period.january: { en: "{period}", zh: "{year}年1月" }
-period.months: { en: "{period}", zh: "{year}年1–{month_count}月" }
+period.january: { en: "January {year}", zh: "{year}年1月" }
+period.months: { en: "{year} (months 1–{month_count})", zh: "{year}年1–{month_count}月" }
 prior.balance: {en: "{label} (opening)", zh: "{label}（年初）"}
 prior.flow: {en: "{label} (a year earlier)", zh: "{label}（上年同期）"}
 
