@@ -1,17 +1,46 @@
 const preset = require('jest-expo/jest-preset');
 
-module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src'],
+// The modules that call native APIs. Their tests run once for each platform.
+const PLATFORM_DIRECTORIES = ['<rootDir>/src/media', '<rootDir>/src/services'];
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN];
+
+const commonConfig = {
   testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
-  // A file's first test also transforms the modules that load lazily.
-  testTimeout: 60_000,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
-  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transform: { '\\.mjs$': [transformer, babelOptions] },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@gorhom|@shopify|gifted-charts-core|immer|react-redux|@reduxjs|marked|github-slugger|standard-navigation))',
     ...preset.transformIgnorePatterns.slice(1),
+  ],
+};
+
+module.exports = {
+  // A file's first test also transforms the modules that load lazily.
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...commonConfig,
+      displayName: 'app',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/src'],
+      testPathIgnorePatterns: PLATFORM_DIRECTORIES,
+    },
+    ...['ios', 'android'].map(platform => ({
+      ...commonConfig,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      roots: PLATFORM_DIRECTORIES,
+      // These presets omit the Babel preset, expecting a babel.config.js.
+      transform: {
+        [SOURCE_PATTERN]: [
+          transformer,
+          { ...babelOptions, caller: { ...babelOptions.caller, platform } },
+        ],
+      },
+    })),
   ],
 };

@@ -9,6 +9,8 @@ export function createHttpClient({ apiUrl, httpAdapter }) {
     // The bearer token is never sent to another origin.
     allowAbsoluteUrls: false,
     adapter: httpAdapter,
+    // The native HTTP clients' disk caches would outlive a sign-out.
+    headers: { 'Cache-Control': 'no-store' },
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     // FastAPI reads an array from repeated keys: `group=a&group=b`.

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next needs to select a plural form.
+import 'intl-pluralrules';
+
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -23,6 +23,15 @@ test('sends the token and the language', async () => {
   });
 });
 
+test('forbids the HTTP cache to store a response', async () => {
+  const { store, server } = await createTestStore();
+  await requestUrl(store, '/me');
+
+  expect(server.getRequests('GET /me')[0].headers).toMatchObject({
+    'Cache-Control': 'no-store',
+  });
+});
+
 test('serializes an array as repeated keys', () => {
   const client = createHttpClient({ apiUrl: 'https://api.example.test' });
 

@@ -27,6 +27,7 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}

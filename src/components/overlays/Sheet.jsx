@@ -3,6 +3,7 @@ import {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,16 +24,14 @@ export function Sheet({ visible, title, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const sheetRef = useRef(null);
   const isPresentedRef = useRef(false);
   const animationConfigs = useBottomSheetTimingConfigs({
     duration: durations.overlay,
   });
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const requestClose = useEffectEvent(() => onClose());
 
   useEffect(() => {
     if (!visible) {
@@ -44,11 +43,22 @@ export function Sheet({ visible, title, onClose, children }) {
     }
     isPresentedRef.current = true;
     sheetRef.current.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        requestClose();
+        return true;
+      },
     );
-    return () => subscription.remove();
-  }, [visible]);
+    // The portal would also cover a screen that a tapped push opens.
+    const unsubscribeFromBlur = navigation.addListener('blur', () =>
+      requestClose(),
+    );
+    return () => {
+      subscription.remove();
+      unsubscribeFromBlur();
+    };
+  }, [navigation, visible]);
 
   function handleDismiss() {
     isPresentedRef.current = false;

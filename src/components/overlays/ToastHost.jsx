@@ -4,10 +4,11 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { useStyles } from '../../theme';
+import { spacing, useStyles } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { IconTile } from '../lists/IconTile';
 import { AppText } from '../text/AppText';
@@ -58,11 +59,19 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works on iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isVisible ? height : 0,
+  );
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(
+        insets.bottom + BOTTOM_OFFSET,
+        keyboardHeight + spacing.md,
+      )}
     />
   );
 }

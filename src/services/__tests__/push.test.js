@@ -23,13 +23,16 @@ afterEach(() => {
 test('returns the device token when permission is granted', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.getDevicePushTokenAsync.mockResolvedValue({
-    type: 'ios',
+    type: Platform.OS,
     data: 'device-token',
   });
 
   expect(await push.register()).toEqual({
     status: 'granted',
-    device: { provider: 'apns', token: 'device-token' },
+    device: {
+      provider: Platform.select({ ios: 'apns', android: 'fcm' }),
+      token: 'device-token',
+    },
   });
 });
 
@@ -67,16 +70,16 @@ test.each([
   },
 );
 
-test('creates the Android channel before the prompt', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
+if (Platform.OS === 'android') {
+  test('creates the Android channel before the prompt', async () => {
+    await push.register();
 
-  await push.register();
-
-  const getCallOrder = ({ mock }) => mock.invocationCallOrder[0];
-  expect(getCallOrder(Notifications.setNotificationChannelAsync)).toBeLessThan(
-    getCallOrder(Notifications.requestPermissionsAsync),
-  );
-});
+    const getCallOrder = ({ mock }) => mock.invocationCallOrder[0];
+    expect(
+      getCallOrder(Notifications.setNotificationChannelAsync),
+    ).toBeLessThan(getCallOrder(Notifications.requestPermissionsAsync));
+  });
+}
 
 test('consumes the tap that started the app', () => {
   const data = { type: 'report', reportId: '1' };

@@ -61,7 +61,6 @@ export function ReferralFields({ form: { control, setFocus, setValue } }) {
         name="companyName"
         getHint={() => creditCode && t('form.linkedCompany', { creditCode })}
         onChangeText={() => setValue('companyCode', null)}
-        autoCorrect={false}
         trailing={
           <IconButton
             icon={Search}

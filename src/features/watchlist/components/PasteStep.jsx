@@ -48,7 +48,6 @@ export function PasteStep({ header, addMany }) {
       <TextField
         multiline
         numberOfLines={10}
-        autoCorrect={false}
         autoCapitalize="none"
         label={t('paste.label')}
         placeholder={t('paste.placeholder')}
