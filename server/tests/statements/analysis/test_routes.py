@@ -114,21 +114,21 @@ def test_the_trend_orders_comparable_periods(client, company):
 
 
 @pytest.mark.parametrize(
-    ("fields", "expected_reason"),
+    ("fields", "expected_reason", "expected_label"),
     [
-        ({"period": "2024FY", "currency": "USD"}, "other_currency"),
-        ({"period": "2024H1"}, "other_period_type"),
-        ({"period": "2025M12"}, "duplicate_period"),
+        ({"period": "2024FY", "currency": "USD"}, "other_currency", "2024FY"),
+        ({"period": "2024H1"}, "other_period_type", "2024 (months 1–6)"),
+        ({"period": "2025M12"}, "duplicate_period", "2025M12"),
     ],
 )
-def test_the_trend_names_what_it_excludes(client, company, fields, expected_reason):
+def test_the_trend_names_what_it_excludes(client, company, fields, expected_reason, expected_label):
     analyse_statement(client, company, revenue=100, **fields)
 
     analysis = analyse_statement(client, company, revenue=200)
 
     assert list_trend_periods(analysis) == ["2025FY"]
     assert [item["reason"] for item in analysis["trend"]["exclusions"]] == [expected_reason]
-    assert fields["period"] in analysis["trend"]["note"]["en"]
+    assert expected_label in analysis["trend"]["note"]["en"]
 
 
 def test_the_trend_names_the_periods_that_use_closing_balances(client, company):
