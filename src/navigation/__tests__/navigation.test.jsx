@@ -35,9 +35,9 @@ test('returns to sign-in after a 401', async () => {
 
 test.each([
   ['Monitoring', 'No companies watched'],
-  ['Learning', 'No articles yet'],
+  ['Learning', 'No news yet'],
 ])('shows the empty state of %s', async (tabName, expectedTitle) => {
-  await renderApp();
+  await renderApp({ routes: { 'GET /articles': { items: [] } } });
   await pressTab(tabName);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
