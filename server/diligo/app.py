@@ -13,6 +13,7 @@ from diligo.accounts.router import router as accounts_router
 from diligo.admin.console import mount_console
 from diligo.auth.router import router as auth_router
 from diligo.body_limit import JsonBodyLimitMiddleware
+from diligo.cache_control import NoStoreMiddleware
 from diligo.companies.router import router as companies_router
 from diligo.context import Adapters, Context
 from diligo.database import create_database_engine
@@ -58,6 +59,7 @@ def create_api() -> FastAPI:
         telemetry={"auto_configure": False},
     )
     app.add_middleware(JsonBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     app.include_router(health.router)
     app.include_router(search_router)

@@ -57,6 +57,5 @@ def export_watches(
         media_type=XLSX_MEDIA_TYPE,
         headers={
             "Content-Disposition": f'attachment; filename="{file_name}"',
-            "Cache-Control": "no-store",
         },
     )

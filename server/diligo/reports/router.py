@@ -85,7 +85,6 @@ def download_report(
         media_type=media_type,
         headers={
             "Content-Disposition": f'attachment; filename="{file_name}"',
-            "Cache-Control": "no-store",
         },
     )
 
