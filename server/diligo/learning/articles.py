@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from itertools import pairwise
-from typing import Any
+from typing import Annotated, Any
 
 import sqlalchemy as sa
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy.orm import Mapped
 from sqlmodel import Session, col, select
 
@@ -15,7 +15,7 @@ from diligo.auth.users import lock_user
 from diligo.companies.cursors import decode_cursor, encode_cursor
 from diligo.errors import NotFoundError
 from diligo.learning.languages import choose_title, match_titled
-from diligo.learning.models import Article, ArticleImage, Progress, Track
+from diligo.learning.models import ID_PATTERN, Article, ArticleImage, Progress, Track
 from diligo.learning.schemas import (
     ArticleDetail,
     ArticleLink,
@@ -30,7 +30,13 @@ from diligo.schemas import Language
 
 PAGE_SIZE = 20
 COURSE_TRACKS = (Track.NEWCOMER, Track.EXPERT)
-CURSOR_ADAPTER = TypeAdapter(tuple[datetime, int, str])
+# The range of a DATETIME column.
+CursorTime = Annotated[
+    AwareDatetime, Field(ge=datetime(1000, 1, 1, tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC))
+]
+CURSOR_ADAPTER: TypeAdapter[tuple[datetime, int, str]] = TypeAdapter(
+    tuple[CursorTime, int, Annotated[str, Field(pattern=ID_PATTERN)]]
+)
 
 
 @dataclass(frozen=True)
@@ -80,6 +86,8 @@ def save_progress(
 ) -> ProgressState:
     """Apply update. Repeating it changes nothing. The caller commits."""
     lock_user(session, reader.user_id)
+    # A deletion in the console must not commit between the check and the insert.
+    session.get(Article, article_id, with_for_update={"read": True})
     _, stored_progress = _get_row(session, reader, article_id)
     progress = stored_progress or Progress(user_id=reader.user_id, article_id=article_id)
     if update.completed is not None:

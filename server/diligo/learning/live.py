@@ -42,6 +42,8 @@ def save_reminder(
 ) -> LiveSessionPublic:
     """Switch the reminder on or off. The caller commits."""
     lock_user(session, reader.user_id)
+    # A deletion in the console must not commit between the check and the insert.
+    session.get(LiveSession, live_session_id, with_for_update={"read": True})
     item = describe_session(session, reader, live_session_id)
     if is_enabled and not item.accepts_reminders:
         raise ConflictError("live_session_started", "The session's start time has passed")

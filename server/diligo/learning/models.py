@@ -20,6 +20,7 @@ MAX_SPEAKER_LENGTH = 100
 MAX_URL_LENGTH = 2000
 IMAGE_KEY_PREFIX = "articles"
 
+ID_PATTERN = r"^[0-9a-f]{32}$"
 ID_TYPE = create_ascii_type(32)
 BODY_TYPE: Any = mysql.MEDIUMTEXT
 

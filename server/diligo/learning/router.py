@@ -9,7 +9,7 @@ from diligo.dependencies import ContextDep, SessionDep
 from diligo.errors import NotFoundError
 from diligo.learning import articles, live
 from diligo.learning.images import MEDIA_TYPES
-from diligo.learning.models import Track
+from diligo.learning.models import ID_PATTERN, Track
 from diligo.learning.schemas import (
     ArticleDetail,
     ArticlePage,
@@ -19,8 +19,6 @@ from diligo.learning.schemas import (
     ReminderUpdate,
 )
 from diligo.schemas import Page
-
-ID_PATTERN = r"^[0-9a-f]{32}$"
 
 ArticleId = Annotated[str, Path(alias="articleId", pattern=ID_PATTERN)]
 ImageId = Annotated[str, Path(alias="imageId", pattern=ID_PATTERN)]
