@@ -138,6 +138,33 @@ def test_invalid_replacement_keeps_the_picture(upload_picture, png, load_rows):
     assert [row.id for row in load_rows(ArticleImage)] == [image.id]
 
 
+@pytest.fixture
+def published_picture(staff, explainer, upload_picture, png, load_rows):
+    upload_picture(png)
+    staff.run_action(f"articles/row-action?name=publish&pk={explainer.id}")
+    return load_rows(ArticleImage)[0]
+
+
+def test_published_explainer_keeps_its_last_picture(staff, published_picture, load_rows):
+    response = staff.run_action(f"article-images/row-action?name=delete&pk={published_picture.id}")
+    assert "needs a picture" in response.json()["msg"]
+    assert [row.id for row in load_rows(ArticleImage)] == [published_picture.id]
+
+
+def test_last_picture_keeps_its_language(published_picture, upload_picture, load_rows):
+    response = upload_picture(b"", f"/article-images/edit?pk={published_picture.id}", language="zh")
+    assert list(get_field_errors(response)) == ["language"]
+    assert [row.language for row in load_rows(ArticleImage)] == ["en"]
+
+
+def test_one_of_two_published_pictures_can_be_deleted(
+    staff, published_picture, upload_picture, png, load_rows
+):
+    upload_picture(png, name="two")
+    staff.run_action(f"article-images/row-action?name=delete&pk={published_picture.id}")
+    assert [row.name for row in load_rows(ArticleImage)] == ["two"]
+
+
 def test_deleting_an_article_deletes_its_pictures(staff, explainer, upload_picture, png, load_rows):
     upload_picture(png)
     staff.run_action(f"articles/row-action?name=delete&pk={explainer.id}")

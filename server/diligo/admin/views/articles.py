@@ -137,7 +137,16 @@ def _validate_article(session: Session, article: Article) -> None:
             raise create_field_error(f"title_{language}", "missing")
         if title and article.published_at and not (body or is_explainer):
             raise create_field_error(f"body_{language}", "body_required")
-        if title and article.published_at and is_explainer:
-            images = select(ArticleImage).filter_by(article_id=article.id, language=language)
-            if session.exec(images).first() is None:
-                raise create_field_error("published_at", "picture_required")
+    if is_picture_missing(session, article):
+        raise create_field_error("published_at", "picture_required")
+
+
+def is_picture_missing(session: Session, article: Article) -> bool:
+    """Whether article is a published or scheduled explainer with a language that has no page."""
+    if article.track != Track.PICTURE or article.published_at is None:
+        return False
+    languages = set(
+        session.exec(select(ArticleImage.language).where(ArticleImage.article_id == article.id))
+    )
+    titles = {"zh": article.title_zh, "en": article.title_en}
+    return any(title and language not in languages for language, title in titles.items())

@@ -1,7 +1,7 @@
 """The views that change rows. A change and its log entry share one transaction."""
 
 import hashlib
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Sequence
 from datetime import datetime
 from typing import Any, ClassVar
 
@@ -120,6 +120,11 @@ class ContentView(EditableView):
     def can_delete(self, request: Request) -> bool:
         return True
 
+    def remove_rows(self, session: Session, rows: Sequence[Any]) -> None:
+        """Delete rows without committing. Runs in a thread, and may raise ActionFailed."""
+        for row in rows:
+            session.delete(row)
+
     async def delete(self, request: Request, pks: list[Any]) -> int:
         rows = await self.find_by_pks(request, pks)
 
@@ -130,7 +135,7 @@ class ContentView(EditableView):
                     name: [_format_value(values[name]), None] for name in self.logged_columns
                 }
                 self.log_change(request, StaffAction.DELETE, row.id, changes)
-                session.delete(row)
+            self.remove_rows(session, rows)
             session.commit()
 
         await run_query(request, delete_rows)

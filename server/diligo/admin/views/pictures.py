@@ -1,25 +1,34 @@
 """The pictures of articles and explainers."""
 
+from collections.abc import Sequence
 from typing import Any
 
 from pydantic import Field
 from sqlmodel import Session, col, select
 from starlette.requests import Request
+from starlette_admin.exceptions import ActionFailed
 from starlette_admin.fields import FileField, ImageField, NumberField, StringField, TextAreaField
 
 from diligo.admin.fields import Choices, LookupField, create_choice_field
 from diligo.admin.forms import ConsoleForm, Position, create_field_error
 from diligo.admin.middleware import get_context
-from diligo.admin.texts import choose_text
+from diligo.admin.texts import choose_text, get_text
+from diligo.admin.views.articles import is_picture_missing
 from diligo.admin.views.editable import ContentView
 from diligo.errors import InvalidInputError
 from diligo.learning.images import MAX_IMAGE_BYTES, MEDIA_TYPES, store_article_image
-from diligo.learning.models import MAX_ALT_TEXT_LENGTH, MAX_SLUG_LENGTH, Article, ArticleImage
+from diligo.learning.models import (
+    ID_PATTERN,
+    MAX_ALT_TEXT_LENGTH,
+    MAX_SLUG_LENGTH,
+    Article,
+    ArticleImage,
+)
 from diligo.schemas import Language
 
 
 class PictureForm(ConsoleForm):
-    article_id: str = Field(pattern=r"^[0-9a-f]{32}$")
+    article_id: str = Field(pattern=ID_PATTERN)
     language: Language
     name: str = Field(max_length=MAX_SLUG_LENGTH)
     position: Position = 0
@@ -82,9 +91,24 @@ class PictureView(ContentView):
         if session.exec(select(ArticleImage).filter_by(**key)).first():
             raise create_field_error("name", "already_used")
         try:
-            return store_article_image(
+            image = store_article_image(
                 session, storage, content, **form.model_dump(exclude={"file"})
             )
         except InvalidInputError as error:
             field_name = "name" if error.code == "invalid_image_name" else "file"
             raise create_field_error(field_name, error.code) from error
+        if row and _is_any_picture_missing(session, [row]):
+            raise create_field_error("language", "last_picture")
+        return image
+
+    def remove_rows(self, session: Session, rows: Sequence[Any]) -> None:
+        super().remove_rows(session, rows)
+        if _is_any_picture_missing(session, rows):
+            raise ActionFailed(get_text("error.last_picture"))
+
+
+def _is_any_picture_missing(session: Session, removed_images: Sequence[ArticleImage]) -> bool:
+    """The articles' locks serialize this check with a publication and with other removals."""
+    article_ids = {image.article_id for image in removed_images}
+    statement = select(Article).where(col(Article.id).in_(article_ids)).with_for_update()
+    return any(is_picture_missing(session, article) for article in session.exec(statement).all())
