@@ -237,6 +237,9 @@ error.invalid_transition:
   en: 'The referral cannot move to this status from its current one.'
   zh: '当前状态不能直接变更为该状态。'
 error.missing: { en: 'This field is required.', zh: '此项必填。' }
+error.last_picture:
+  en: 'A published or scheduled explainer needs a picture in each of its languages. Add another picture first, or clear its publication time.'
+  zh: '已发布或定时发布的图解，每种语言至少需要一张图片。请先添加其他图片，或清空发布时间。'
 error.picture_required:
   en: 'Save the explainer as a draft and add pictures in each of its languages before publishing.'
   zh: '请先存为草稿，为每种语言添加图片后再发布。'
