@@ -1,10 +1,13 @@
 """Stored files, such as rendered reports."""
 
+import logging
 from collections.abc import Iterator
 from datetime import UTC, datetime
 from pathlib import Path
 from typing import Protocol
 from uuid import uuid4
+
+logger = logging.getLogger(__name__)
 
 
 class FileStorage(Protocol):
@@ -17,7 +20,8 @@ class FileStorage(Protocol):
     def get_path(self, key: str) -> Path:
         """Return a path at which a child process can read the file."""
 
-    def delete_file(self, key: str) -> None: ...
+    def delete_file(self, key: str) -> None:
+        """Log a failure instead of raising: the row is gone, and the worker's cleanup retries."""
 
     def list_keys(self, prefix: str, modified_before: datetime) -> Iterator[str]: ...
 
@@ -41,7 +45,10 @@ class DirectoryStorage:
         return self._directory / key
 
     def delete_file(self, key: str) -> None:
-        (self._directory / key).unlink(missing_ok=True)
+        try:
+            (self._directory / key).unlink(missing_ok=True)
+        except OSError as error:
+            logger.error("Deleting the stored file %s failed: %s", key, error.strerror)
 
     def list_keys(self, prefix: str, modified_before: datetime) -> Iterator[str]:
         for path in (self._directory / prefix).glob("*"):

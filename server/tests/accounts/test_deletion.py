@@ -194,3 +194,14 @@ def test_deletion_is_retried_after_a_deadlock(activity, context, client):
     assert client.delete("/me").status_code == 204
     assert errors == []
     assert_nothing_remains(activity)
+
+
+def test_undeletable_file_does_not_fail_the_deletion(activity, client):
+    activity.use_all_features(client)
+    [pdf_path] = [path for path in activity.list_files() if path.suffix == ".pdf"]
+    # unlink refuses a directory, also for root.
+    pdf_path.unlink()
+    pdf_path.mkdir()
+
+    assert client.delete("/me").status_code == 204
+    assert activity.list_files() == set()
