@@ -1,9 +1,8 @@
 """Account deletion. A user's rows cascade from the users table; this module handles the rest."""
 
 from collections.abc import Iterator
+from functools import partial
 
-from pymysql.constants.ER import LOCK_DEADLOCK
-from sqlalchemy.exc import OperationalError
 from sqlmodel import Session, col, delete, select
 
 from diligo.auth.hashing import hash_identifier
@@ -17,32 +16,18 @@ from diligo.reports.models import Report
 from diligo.reports.word_file import to_word_path
 from diligo.settings import Settings
 from diligo.statements.models import Statement
-
-MAX_DEADLOCK_RETRY_COUNT = 3
+from diligo.transactions import commit_with_retry
 
 
 def delete_user(session: Session, context: Context, user: User) -> None:
     """Commit the deletion, then delete the files. The worker removes any that a crash leaves."""
     identifier_hashes = _hash_identifiers(context.settings, user)
-    for key in _commit_deletion(session, user.id, identifier_hashes):
+    # A job that writes for many users locks their rows in any order, so this can deadlock.
+    file_keys = commit_with_retry(
+        session, partial(_delete_rows, user_id=user.id, identifier_hashes=identifier_hashes)
+    )
+    for key in file_keys:
         context.adapters.storage.delete_file(key)
-
-
-def _commit_deletion(session: Session, user_id: str, identifier_hashes: list[str]) -> list[str]:
-    """Retry after a deadlock: a job that writes for many users locks their rows in any order."""
-    retry_count = 0
-    while True:
-        try:
-            file_keys = _delete_rows(session, user_id, identifier_hashes)
-            session.commit()
-        except OperationalError as error:
-            is_deadlock = error.orig is not None and error.orig.args[0] == LOCK_DEADLOCK
-            if not is_deadlock or retry_count == MAX_DEADLOCK_RETRY_COUNT:
-                raise
-            session.rollback()
-            retry_count += 1
-        else:
-            return file_keys
 
 
 def _delete_rows(session: Session, user_id: str, identifier_hashes: list[str]) -> list[str]:

@@ -14,6 +14,7 @@ from diligo.monitoring.fan_out import process_change_batch
 from diligo.monitoring.models import AlertEvent
 from diligo.monitoring.pushes import enqueue_alert_pushes
 from diligo.registry.models import RegistryChange
+from diligo.transactions import commit_with_retry
 
 ALERT_RETENTION = timedelta(days=180)
 # Also the period within which a repeat in another dimension is recognized.
@@ -50,12 +51,14 @@ def delete_expired_alerts(context: Context) -> None:
 
 
 def _repeat_transaction(context: Context, process_batch: Callable[[Session], int]) -> None:
-    """Commit process_batch until it returns 0."""
+    """Commit process_batch until it returns 0.
+
+    Workers that insert a user's first event counter at the same time can deadlock on gap locks.
+    """
     row_count = 1
     while row_count:
         with context.open_session() as session:
-            row_count = process_batch(session)
-            session.commit()
+            row_count = commit_with_retry(session, process_batch)
 
 
 def _delete_batch(

@@ -7,6 +7,8 @@ from pathlib import Path
 
 import pytest
 import sqlalchemy as sa
+from pymysql.constants.ER import LOCK_DEADLOCK
+from pymysql.err import OperationalError
 
 from benchmarks.harness import wait_until
 from diligo.monitoring import fan_out
@@ -40,6 +42,20 @@ def test_concurrent_workers_alert_and_push_once(registry, context, monkeypatch):
     monkeypatch.setattr(fan_out, "CHANGE_BATCH_SIZE", 3)
     with ThreadPoolExecutor(4) as pool:
         list(pool.map(process_alerts, [context] * 4))
+    assert_alerted_once(registry)
+
+
+def test_batch_is_retried_after_a_deadlock(registry, context):
+    errors = [OperationalError(LOCK_DEADLOCK, "Deadlock found")]
+
+    @sa.event.listens_for(context.engine, "do_execute")
+    def fail_once(_cursor, statement, *_arguments):
+        if errors and statement.startswith("INSERT INTO `event_counters`"):
+            raise errors.pop()
+
+    process_alerts(context)
+
+    assert errors == []
     assert_alerted_once(registry)
 
 
