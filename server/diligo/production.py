@@ -5,7 +5,7 @@ import logging
 import signal
 import ssl
 import tempfile
-import threading
+import time
 
 import uvicorn
 from fastapi import FastAPI
@@ -30,6 +30,7 @@ logger = logging.getLogger(__name__)
 
 # Python's default of 700 collects dozens of times while a request loads thousands of links.
 GC_ALLOCATION_THRESHOLD = 50_000
+SIGNAL_POLL_SECONDS = 0.2
 
 
 def create_production_adapters(settings: Settings) -> Adapters:
@@ -111,9 +112,11 @@ def run_worker() -> None:
     """Run the scheduled jobs until SIGINT or SIGTERM, then let the running ones finish."""
     context = create_production_context()
     configure_logging()
-    stop_event = threading.Event()
+    # Event.set() in a handler deadlocks if the signal interrupts Event.wait() holding its lock.
+    received_signals: list[int] = []
     for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda _number, _frame: stop_event.set())
+        signal.signal(signal_number, lambda number, _frame: received_signals.append(number))
     with run_process_resources(context), run_scheduler(context):
         logger.info("The worker is running")
-        stop_event.wait()
+        while not received_signals:
+            time.sleep(SIGNAL_POLL_SECONDS)
