@@ -33,7 +33,7 @@ def open_socket(client):
     return connect
 
 
-def publish(session, topic, *users):
+def commit_event(session, topic, *users):
     publish_event(session, topic, [user.id for user in users])
     session.commit()
 
@@ -51,7 +51,7 @@ def test_event_reaches_the_sockets_of_every_process(settings, adapters, session,
         open_socket(other_process) as second,
     ):
         for expected_count in (1, 2):
-            publish(session, EventTopic.ALERTS, user, user)
+            commit_event(session, EventTopic.ALERTS, user, user)
 
             assert first.receive_json()["counters"]["alerts"] == expected_count
             assert second.receive_json()["counters"]["alerts"] == expected_count
@@ -59,8 +59,8 @@ def test_event_reaches_the_sockets_of_every_process(settings, adapters, session,
 
 def test_events_of_another_user_are_not_sent(session, user, other_user, open_socket):
     with open_socket() as websocket:
-        publish(session, EventTopic.ALERTS, other_user)
-        publish(session, EventTopic.REPORTS, user)
+        commit_event(session, EventTopic.ALERTS, other_user)
+        commit_event(session, EventTopic.REPORTS, user)
 
         counters = websocket.receive_json()["counters"]
 
