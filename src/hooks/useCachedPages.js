@@ -9,7 +9,10 @@ const getItems = list => list?.pages.flatMap(page => page.items) ?? [];
  * `useCachedQuery` for an infinite endpoint without an argument. It polls while
  * the screen has focus and an item satisfies `isInProgress`.
  */
-export function useCachedPages(endpoint, { isInProgress, pollingInterval }) {
+export function useCachedPages(
+  endpoint,
+  { isInProgress = () => false, pollingInterval } = {},
+) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const { currentData, hasNextPage, isFetchingNextPage, fetchNextPage } =

@@ -8,6 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { getErrorMessage } from '../../i18n';
 import { spacing, useStyles } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { IconTile } from '../lists/IconTile';
@@ -85,4 +86,17 @@ export function showToast({ message, detail, type = 'success' }) {
     visibilityTime: TOAST_TYPES[type].durationMs,
   });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/**
+ * Shows the user's text for the API `error`, from `namespace`, below an
+ * optional `message` that names the failed action.
+ */
+export function showErrorToast({ message, error, namespace }) {
+  const errorMessage = getErrorMessage(error, namespace);
+  showToast({
+    type: 'error',
+    message: message ?? errorMessage,
+    detail: message ? errorMessage : undefined,
+  });
 }
