@@ -32,17 +32,6 @@ def hash_request(request: BaseModel) -> str:
     return hashlib.sha256(request.model_dump_json().encode()).hexdigest()
 
 
-def find_user_resource(
-    session: Session, model: type[ResourceT], user_id: str, resource_id: str, *, for_update: bool
-) -> ResourceT | None:
-    """Return None if the resource does not exist or belongs to another user."""
-    # The database refuses to compare an ASCII column with other characters.
-    if not resource_id.isascii():
-        return None
-    resource = session.get(model, resource_id, with_for_update=for_update or None)
-    return resource if resource is not None and resource.user_id == user_id else None
-
-
 def find_repeated_resource(
     session: Session, model: type[ResourceT], user_id: str, key: str | None, request_hash: str
 ) -> ResourceT | None:

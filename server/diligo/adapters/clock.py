@@ -19,3 +19,7 @@ class SystemClock:
 
 def get_calendar_date(time: datetime) -> date:
     return time.astimezone(CALENDAR_TIME_ZONE).date()
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime(day.year, day.month, day.day, tzinfo=CALENDAR_TIME_ZONE)

@@ -1,15 +1,15 @@
 """Creating, reading and editing a user's referrals."""
 
-from datetime import datetime, time
+from datetime import datetime
 from typing import Any
 
 from sqlmodel import Session, col, func, select
 
-from diligo.adapters.clock import CALENDAR_TIME_ZONE, get_calendar_date
+from diligo.adapters.clock import get_calendar_date, get_day_start
 from diligo.auth.users import lock_user
 from diligo.companies.service import get_company
 from diligo.errors import ConflictError, NotFoundError, RateLimitError
-from diligo.idempotency import find_repeated_resource, find_user_resource, hash_request
+from diligo.idempotency import find_repeated_resource, hash_request
 from diligo.referrals.models import Referral, ReferralStatusChange
 from diligo.referrals.schemas import (
     ReferralDetail,
@@ -19,6 +19,7 @@ from diligo.referrals.schemas import (
     ReferralTimelineEntry,
 )
 from diligo.schemas import Page
+from diligo.user_resources import find_user_resource, load_user_page
 
 DAILY_REFERRAL_LIMIT = 10
 PAGE_SIZE = 30
@@ -78,13 +79,7 @@ def get_user_referral(
 def list_user_referrals(
     session: Session, user_id: str, cursor: str | None
 ) -> Page[ReferralSummary]:
-    """Return referrals newest first. cursor is the last id of the previous page."""
-    query = select(Referral).where(Referral.user_id == user_id)
-    if cursor is not None:
-        query = query.where(Referral.id < cursor)
-    rows = session.exec(query.order_by(col(Referral.id).desc()).limit(PAGE_SIZE + 1)).all()
-    items = [ReferralSummary.model_validate(row) for row in rows[:PAGE_SIZE]]
-    return Page(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
+    return load_user_page(session, Referral, ReferralSummary, user_id, cursor, PAGE_SIZE)
 
 
 def describe_referral(session: Session, referral: Referral) -> ReferralDetail:
@@ -109,7 +104,7 @@ def _resolve_fields(session: Session, request: ReferralRequest) -> dict[str, Any
 
 
 def _enforce_daily_limit(session: Session, user_id: str, now: datetime) -> None:
-    day_start = datetime.combine(get_calendar_date(now), time.min, CALENDAR_TIME_ZONE)
+    day_start = get_day_start(get_calendar_date(now))
     referral_count = session.exec(
         select(func.count()).where(Referral.user_id == user_id, Referral.created_at >= day_start)
     ).one()

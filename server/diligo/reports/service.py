@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
 from diligo.adapters.storage import FileStorage
 from diligo.auth.models import User
@@ -10,7 +10,7 @@ from diligo.auth.users import lock_user
 from diligo.companies.catalogue import Tab
 from diligo.companies.service import get_company
 from diligo.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
-from diligo.idempotency import find_repeated_resource, find_user_resource, hash_request
+from diligo.idempotency import find_repeated_resource, hash_request
 from diligo.reports.financial.snapshot import build_financial_snapshot
 from diligo.reports.models import MAX_RETRY_COUNT, Report, StoredSnapshot
 from diligo.reports.quota import DAILY_MAIL_LIMIT, reserve_report, try_reserve_mail
@@ -25,6 +25,7 @@ from diligo.reports.schemas import (
     ReportSummary,
 )
 from diligo.schemas import Page
+from diligo.user_resources import find_user_resource, load_user_page
 
 PAGE_SIZE = 50
 
@@ -78,13 +79,7 @@ def queue_report(
 
 
 def list_user_reports(session: Session, user_id: str, cursor: str | None) -> Page[ReportSummary]:
-    """Return reports newest first. cursor is the last id of the previous page."""
-    statement = select(Report).where(Report.user_id == user_id)
-    if cursor is not None:
-        statement = statement.where(Report.id < cursor)
-    reports = session.exec(statement.order_by(col(Report.id).desc()).limit(PAGE_SIZE + 1)).all()
-    items = [ReportSummary.model_validate(report) for report in reports[:PAGE_SIZE]]
-    return Page(items=items, next_cursor=items[-1].id if len(reports) > PAGE_SIZE else None)
+    return load_user_page(session, Report, ReportSummary, user_id, cursor, PAGE_SIZE)
 
 
 def get_user_report(

@@ -8,7 +8,7 @@ from sqlmodel import Session, col, delete, select
 from diligo.auth.users import lock_user
 from diligo.companies.service import get_company
 from diligo.errors import ConflictError, InvalidInputError, NotFoundError
-from diligo.idempotency import find_repeated_resource, find_user_resource, hash_request
+from diligo.idempotency import find_repeated_resource, hash_request
 from diligo.schemas import Page
 from diligo.statements.models import LineItem, RecognizedLineItem, Statement
 from diligo.statements.recognition.accounts import ACCOUNTS
@@ -22,6 +22,7 @@ from diligo.statements.schemas import (
     StatementState,
     StatementSummary,
 )
+from diligo.user_resources import find_user_resource, load_user_page
 
 PAGE_SIZE = 50
 UNFINISHED_STATES = (StatementState.UPLOADED, StatementState.RECOGNISING)
@@ -74,15 +75,10 @@ def add_statement(
 def list_user_statements(
     session: Session, user_id: str, company_code: str | None, cursor: str | None
 ) -> Page[StatementSummary]:
-    """Return statements newest first. cursor is the last id of the previous page."""
-    query = select(Statement).where(Statement.user_id == user_id)
-    if company_code is not None:
-        query = query.where(Statement.company_code == company_code)
-    if cursor is not None:
-        query = query.where(Statement.id < cursor)
-    rows = session.exec(query.order_by(col(Statement.id).desc()).limit(PAGE_SIZE + 1)).all()
-    items = [StatementSummary.model_validate(row) for row in rows[:PAGE_SIZE]]
-    return Page(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
+    conditions = [] if company_code is None else [col(Statement.company_code) == company_code]
+    return load_user_page(
+        session, Statement, StatementSummary, user_id, cursor, PAGE_SIZE, *conditions
+    )
 
 
 def get_user_statement(
