@@ -128,6 +128,9 @@ def _execute_run(
                 stage_rows(connection, run, rows, staging, summary)
                 _apply_run(connection, run, options, staging, summary)
     except Exception as error:
+        # A rollback would reconnect without the import lock. The next import marks the run failed.
+        if connection.invalidated:
+            raise
         connection.rollback()
         status = RunStatus.REFUSED if isinstance(error, ImportRefusedError) else RunStatus.FAILED
         finish_run(connection, run, summary, status, str(error))

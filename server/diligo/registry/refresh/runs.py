@@ -45,6 +45,9 @@ def record_run(source: LockedSource, file_name: str | None = None) -> Iterator[R
     except (FeedError, OSError) as error:
         run.status, run.error = RefreshStatus.FAILED, str(error)
     except DBAPIError as error:
+        # A rollback would reconnect without the source's lock. Its next holder fails the run.
+        if error.connection_invalidated:
+            raise
         source.session.rollback()
         run.status, run.error = RefreshStatus.FAILED, describe_database_error(error)
     except Exception as error:
