@@ -5,10 +5,10 @@ import logging
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from diligo.database import describe_database_error
+from diligo.adapters.storage import StorageError
+from diligo.outages import OUTAGE_ERRORS, describe_outage
 from diligo.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -76,11 +76,8 @@ def register_error_handlers(app: FastAPI) -> None:
         response.headers.update(error.headers or {})
         return response
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
-        detail = describe_database_error(error)
-        logger.error(detail)
-        return create_error_response(503, "database_unavailable", detail)
+    for error_class in OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_outage)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
@@ -88,6 +85,13 @@ def register_error_handlers(app: FastAPI) -> None:
         route_template = getattr(request.scope.get("route"), "path", "(unknown route)")
         logger.error("%s %s failed", request.method, route_template)
         return create_error_response(500, "internal_error", "The server's log has the cause")
+
+
+async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
+    code = "storage_unavailable" if isinstance(error, StorageError) else "database_unavailable"
+    detail = describe_outage(error)
+    logger.error(detail)
+    return create_error_response(503, code, detail)
 
 
 def create_error_response(status_code: int, code: str, detail: str) -> JSONResponse:

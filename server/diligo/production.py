@@ -10,6 +10,7 @@ import time
 import uvicorn
 from fastapi import FastAPI
 
+from diligo.adapters.child_processes import exit_with_parent
 from diligo.adapters.clock import Clock, SystemClock
 from diligo.adapters.gorush import GorushPushSender
 from diligo.adapters.sms_gateway import HttpSmsSender
@@ -80,6 +81,8 @@ def create_production_context() -> Context:
 
 def create_production_app() -> FastAPI:
     """The factory that each API process calls."""
+    # An orphan of a killed `diligo serve --workers` would keep the port from its replacement.
+    exit_with_parent()
     configure_logging()
     settings = Settings()
     app = create_app(settings, create_production_adapters(settings))

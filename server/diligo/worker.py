@@ -3,25 +3,23 @@
 Every worker process runs every job, so a job must be idempotent and claim the rows it works on.
 """
 
-import logging
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 
 from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
-from sqlalchemy.exc import OperationalError
 
 from diligo.admin.sessions import delete_expired_staff_sessions
 from diligo.auth.jobs import delete_expired_credentials
 from diligo.context import Context
-from diligo.database import describe_database_error
 from diligo.feedback.screenshots import delete_unreferenced_screenshots
 from diligo.industry_benchmarks.jobs import compute_benchmarks
 from diligo.learning.images import delete_unreferenced_article_images
 from diligo.learning.reminders import send_due_reminders
 from diligo.monitoring.jobs import delete_expired_alerts, process_alerts
 from diligo.notifications.delivery import deliver_pending_pushes
+from diligo.outages import log_task_errors
 from diligo.registry.refresh.jobs import create_refresh_jobs, delete_expired_refresh_runs
 from diligo.reports.jobs import (
     delete_unreferenced_report_files,
@@ -29,8 +27,6 @@ from diligo.reports.jobs import (
     generate_pending_reports,
 )
 from diligo.statements.jobs import delete_unreferenced_statement_files, recognize_pending_statements
-
-logger = logging.getLogger(__name__)
 
 Job = Callable[[Context], object]
 
@@ -83,9 +79,5 @@ def run_scheduler(
 
 def run_job(job: Job, context: Context) -> None:
     """Run job and log its failure. The next interval retries it."""
-    try:
+    with log_task_errors(job.__name__):
         job(context)
-    except OperationalError as error:
-        logger.error("Job %s failed: %s", job.__name__, describe_database_error(error))
-    except Exception:
-        logger.exception("Job %s failed", job.__name__)

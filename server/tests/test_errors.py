@@ -2,6 +2,7 @@ import sys
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import exc
 
 from diligo.logs import RedactingFormatter
 from tests.responses import get_error
@@ -35,6 +36,22 @@ def test_malformed_body_gets_a_json_error(anonymous_client, content):
     response = anonymous_client.post("/auth/code", content=content, headers=headers)
 
     assert get_error(response) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize(
+    "error",
+    [
+        exc.OperationalError("", None, Exception(2013)),
+        exc.InterfaceError("", None, Exception(0)),
+        exc.TimeoutError(),
+    ],
+)
+def test_database_outage_gets_a_503(app, error):
+    @app.get("/failing")
+    def raise_error():
+        raise error
+
+    assert get_error(TestClient(app).get("/failing")) == (503, "database_unavailable")
 
 
 def test_unhandled_error_gets_a_json_error(failing_response):

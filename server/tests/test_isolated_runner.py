@@ -1,5 +1,7 @@
 import multiprocessing
 import os
+import signal
+import subprocess
 import sys
 import time
 
@@ -8,6 +10,12 @@ import pytest
 from diligo.adapters.isolated_runner import ForkServerRunner, ProcessExitError, TaskLimits
 
 LIMITS = TaskLimits(timeout_seconds=60, memory_bytes=1024**3)
+PARENT_PROGRAM = """
+import os
+from diligo.adapters.isolated_runner import ForkServerRunner, TaskLimits
+task = f"import os, signal, time; os.kill({os.getpid()}, signal.SIGKILL); time.sleep(600)"
+ForkServerRunner().run_task(TaskLimits(600, 1024**3), exec, task)
+"""
 
 
 @pytest.fixture
@@ -41,6 +49,19 @@ def test_process_is_killed_at_its_timeout(runner):
 def test_allocation_above_the_limit_fails(runner):
     with pytest.raises(MemoryError):
         runner.run_task(LIMITS, bytearray, 2 * LIMITS.memory_bytes)
+
+
+def test_task_outlasts_a_supervisors_sigterm(runner):
+    assert runner.run_task(LIMITS, signal.raise_signal, signal.SIGTERM) is None
+
+
+def test_task_exits_with_a_killed_parent():
+    # The children inherit stdout, so run() returns only when all of them have exited.
+    result = subprocess.run(
+        [sys.executable, "-c", PARENT_PROGRAM], capture_output=True, timeout=120
+    )
+
+    assert result.returncode == -signal.SIGKILL
 
 
 def test_exit_without_a_result_is_reported(runner):

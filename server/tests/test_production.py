@@ -1,6 +1,7 @@
 """The `diligo serve` and `diligo worker` processes."""
 
 import os
+import signal
 import subprocess
 import sys
 import time
@@ -33,10 +34,10 @@ def run_process(arguments, environment):
 
 
 @contextmanager
-def run_server(environment):
+def run_server(environment, *options):
     port = find_free_port()
     with (
-        run_process(["serve", "--port", str(port)], environment) as process,
+        run_process(["serve", "--port", str(port), *options], environment) as process,
         httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS) as client,
     ):
         wait_until_ready(client, process)
@@ -92,6 +93,15 @@ def test_only_a_trusted_proxy_names_the_client(environment, inbox, proxies, expe
         )
 
     assert response.status_code == expected_status
+
+
+def test_api_processes_exit_with_a_killed_parent(environment, engine):
+    with run_server(environment, "--workers", "2") as (_client, process):
+        process.kill()
+        # The children inherit stdout, so communicate() returns only when all have exited.
+        process.communicate(timeout=2 * TIMEOUT_SECONDS)
+
+    assert process.returncode == -signal.SIGKILL
 
 
 def test_worker_exits_cleanly_on_sigterm(environment, engine):

@@ -1,5 +1,6 @@
 """Push notifications through the operator's Gorush server."""
 
+import hashlib
 import json
 from collections.abc import Collection, Mapping
 from typing import Any
@@ -78,14 +79,22 @@ class GorushPushSender:
     def _build_notification(
         self, device: Device, text: str, data: Mapping[str, str]
     ) -> dict[str, Any]:
+        # A phone replaces a displayed notification that has the same id, so a repeat shows once.
+        content = json.dumps([text, dict(data)], sort_keys=True)
+        collapse_id = hashlib.blake2s(content.encode(), digest_size=16).hexdigest()
         provider_fields: dict[PushProvider, dict[str, Any]] = {
             # On iOS, expo-notifications reads a remote notification's data from the key "body".
             PushProvider.APNS: {
                 "topic": self._apns_topic,
                 "sound": "default",
+                "collapse_id": collapse_id,
                 "data": {"body": dict(data)},
             },
-            PushProvider.FCM: {"priority": "high", "data": dict(data)},
+            PushProvider.FCM: {
+                "priority": "high",
+                "android": {"notification": {"tag": collapse_id}},
+                "data": dict(data),
+            },
             PushProvider.HUAWEI: {"huawei_data": json.dumps(dict(data))},
         }
         return {

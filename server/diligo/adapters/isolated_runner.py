@@ -10,8 +10,10 @@ from multiprocessing.connection import Connection
 from pathlib import Path
 from typing import Any, NamedTuple, Protocol, TypeVar
 
+from diligo.adapters.child_processes import exit_with_parent
+
 NICE_INCREMENT = 10
-# A process whose parent was killed ends itself this long after its timeout.
+# Native code that holds the GIL blocks exit_with_parent, so a timer also ends an orphan.
 ORPHAN_TIMEOUT_MARGIN_SECONDS = 5
 MEMORY_STATISTICS_PATH = Path("/proc/self/statm")
 DATA_PAGES_INDEX = 5
@@ -77,8 +79,10 @@ def _run_in_child(
     function: Callable[..., object],
     arguments: tuple[Any, ...],
 ) -> None:
-    # Ctrl+C reaches the whole process group; the parent waits for its running tasks.
-    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    # Ctrl+C and a supervisor's SIGTERM reach every process; the parent waits for its tasks.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, signal.SIG_IGN)
+    exit_with_parent()
     signal.setitimer(signal.ITIMER_REAL, limits.timeout_seconds + ORPHAN_TIMEOUT_MARGIN_SECONDS)
     os.nice(NICE_INCREMENT)
     _limit_memory(limits.memory_bytes)

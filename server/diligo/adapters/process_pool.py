@@ -11,6 +11,8 @@ from concurrent.futures import ProcessPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
 from typing import Any, Protocol, TypeVar
 
+from diligo.adapters.child_processes import exit_with_parent
+
 PROCESS_COUNT = 2
 TASK_TIMEOUT_SECONDS = 25
 
@@ -84,18 +86,11 @@ class SpawnedProcessPool:
 def _initialize_process(warm_up: Callable[[], object] | None) -> None:
     # Ctrl+C reaches the whole process group; the parent stops the pool after its jobs finish.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
-    threading.Thread(target=_exit_with_parent, daemon=True).start()
+    exit_with_parent()
     if warm_up is not None:
         warm_up()
     # A full collection would otherwise traverse the font tables in the middle of a task.
     gc.freeze()
-
-
-def _exit_with_parent() -> None:
-    parent = multiprocessing.parent_process()
-    if parent is not None:
-        parent.join()
-        os._exit(1)
 
 
 def _call_with_timeout(

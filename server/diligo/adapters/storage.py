@@ -1,7 +1,9 @@
 """Stored files, such as rendered reports."""
 
 import logging
+import os
 from collections.abc import Iterator
+from contextlib import suppress
 from datetime import UTC, datetime
 from pathlib import Path
 from typing import Protocol
@@ -10,12 +12,24 @@ from uuid import uuid4
 logger = logging.getLogger(__name__)
 
 
+class StorageError(Exception):
+    """The storage directory is full, read-only or unreachable."""
+
+    def __init__(self, action: str, key: str, cause: OSError) -> None:
+        super().__init__(f"{action} the stored file {key} failed: {cause.strerror}")
+
+
 class FileStorage(Protocol):
     """Keys are relative paths that the server generates, such as reports/<id>.pdf."""
 
-    def write_file(self, key: str, content: bytes) -> None: ...
+    def write_file(self, key: str, content: bytes) -> None:
+        """Return once content is on disk, or raise StorageError."""
 
-    def read_file(self, key: str) -> bytes: ...
+    def read_file(self, key: str) -> bytes:
+        """Return the content, or raise FileNotFoundError or StorageError."""
+
+    def check_file(self, key: str) -> None:
+        """Raise StorageError unless the file can be opened."""
 
     def get_path(self, key: str) -> Path:
         """Return a path at which a child process can read the file."""
@@ -33,13 +47,31 @@ class DirectoryStorage:
     def write_file(self, key: str, content: bytes) -> None:
         """Write through a temporary file, so that no reader sees partial content."""
         path = self._directory / key
-        path.parent.mkdir(parents=True, exist_ok=True)
         temporary_path = path.with_name(f"{uuid4().hex}.tmp")
-        temporary_path.write_bytes(content)
-        temporary_path.replace(path)
+        try:
+            path.parent.mkdir(parents=True, exist_ok=True)
+            temporary_path.write_bytes(content)
+            _flush_to_disk(temporary_path)
+            temporary_path.replace(path)
+            _flush_to_disk(path.parent)
+        except OSError as error:
+            with suppress(OSError):
+                temporary_path.unlink()
+            raise StorageError("Writing", key, error) from error
 
     def read_file(self, key: str) -> bytes:
-        return (self._directory / key).read_bytes()
+        try:
+            return (self._directory / key).read_bytes()
+        except FileNotFoundError:
+            raise
+        except OSError as error:
+            raise StorageError("Reading", key, error) from error
+
+    def check_file(self, key: str) -> None:
+        try:
+            (self._directory / key).open("rb").close()
+        except OSError as error:
+            raise StorageError("Opening", key, error) from error
 
     def get_path(self, key: str) -> Path:
         return self._directory / key
@@ -58,3 +90,11 @@ class DirectoryStorage:
                 continue
             if modified_at < modified_before:
                 yield path.relative_to(self._directory).as_posix()
+
+
+def _flush_to_disk(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

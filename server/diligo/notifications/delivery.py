@@ -6,14 +6,15 @@ from collections.abc import Collection
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
-from sqlmodel import delete
+from sqlmodel import Session, delete
 
 from diligo.adapters.push import PushError, PushSender
 from diligo.context import Context
 from diligo.jobs import claim_job, lock_leased_job, log_job_error
 from diligo.notifications.models import PendingPush
+from diligo.outages import commit_with_reconnect
 
-LEASE_DURATION = timedelta(minutes=5)
+LEASE_DURATION = timedelta(minutes=2)
 RETRY_DELAYS = tuple(timedelta(seconds=seconds) for seconds in (10, 60, 300, 1800, 7200, 21600))
 THREAD_COUNT = 8
 
@@ -67,7 +68,7 @@ def _record_attempt(
     is_failed: bool,
     settled_device_ids: Collection[str] = (),
 ) -> None:
-    with context.open_session() as session:
+    def write_rows(session: Session) -> None:
         push = lock_leased_job(session, claimed_push)
         if push is None:
             return
@@ -79,4 +80,5 @@ def _record_attempt(
             )
         else:
             session.delete(push)
-        session.commit()
+
+    commit_with_reconnect(context, write_rows)

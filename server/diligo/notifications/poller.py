@@ -1,7 +1,6 @@
 """Reads the event counters for all WebSockets of one API process."""
 
 import asyncio
-import logging
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -11,13 +10,12 @@ from sqlmodel import col, select
 from diligo.auth.models import AccessToken
 from diligo.context import Context
 from diligo.notifications.models import EventCounter, EventTopic
+from diligo.outages import log_task_errors
 
 POLL_INTERVAL_SECONDS = 1.0
 TOKEN_BATCH_SIZE = 1000
 
 Counters = dict[EventTopic, int]
-
-logger = logging.getLogger(__name__)
 
 
 @dataclass(eq=False)
@@ -46,10 +44,8 @@ class EventPoller:
 
     async def poll_forever(self) -> None:
         while True:
-            try:
+            with log_task_errors("poll_counters"):
                 await self.poll_counters()
-            except Exception:
-                logger.exception("The poll of event counters failed")
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
     async def poll_counters(self) -> None:

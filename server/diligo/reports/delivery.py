@@ -4,17 +4,19 @@ import logging
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement
+from sqlmodel import Session
 
 from diligo.adapters.mail import Attachment, Mail, MailError
+from diligo.adapters.storage import StorageError
 from diligo.context import Context
 from diligo.jobs import claim_job, log_job_error
-from diligo.reports.announcements import announce_change, lock_claimed_report
 from diligo.reports.content.translations import Translator
 from diligo.reports.generation import IS_UNFINISHED
 from diligo.reports.models import Report
 from diligo.reports.schemas import MailState, ReportState
 from diligo.reports.service import read_report_file
 from diligo.statements.analysis.phrases import describe_period
+from diligo.user_jobs import finish_job
 
 PDF_MEDIA_TYPE = "application/pdf"
 LEASE_DURATION = timedelta(seconds=60)
@@ -37,16 +39,14 @@ def deliver_next_report(context: Context, *conditions: ColumnElement[bool]) -> b
     if not claimed_report.has_exhausted_leases and _is_mail_due(claimed_report):
         is_mail_sent = _send_mail(context, claimed_report)
 
-    with context.open_session() as session:
-        if report := lock_claimed_report(session, claimed_report):
-            if is_mail_sent:
-                report.state = ReportState.EMAILED
-                report.mail_state = MailState.SENT
-            elif _is_mail_due(report):
-                report.mail_state = MailState.FAILED
-            report.finish_work()
-            announce_change(session, report)
-            session.commit()
+    def store_result(_session: Session, report: Report) -> None:
+        if is_mail_sent:
+            report.state = ReportState.EMAILED
+            report.mail_state = MailState.SENT
+        elif _is_mail_due(report):
+            report.mail_state = MailState.FAILED
+
+    finish_job(context, claimed_report, store_result)
     return True
 
 
@@ -58,7 +58,7 @@ def _send_mail(context: Context, report: Report) -> bool:
     try:
         content = read_report_file(context.adapters.storage, report)
         context.adapters.mail.send(_compose_mail(report, content))
-    except MailError as error:
+    except (MailError, StorageError) as error:
         logger.warning("The e-mail for report %s was not sent: %s", report.id, error)
     except Exception as error:
         log_job_error(report, error)

@@ -7,13 +7,14 @@ from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, select
 
 from diligo.context import Context
-from diligo.jobs import MAX_EXPIRED_LEASE_COUNT, claim_job, log_job_error
+from diligo.jobs import claim_job, log_job_error
 from diligo.reports.analysis.comparison import Baseline
-from diligo.reports.announcements import announce_result, lock_claimed_report
+from diligo.reports.announcements import announce_slow_report
 from diligo.reports.models import Report, StoredBaseline, StoredSnapshot
 from diligo.reports.rendering import render_report_pdf
 from diligo.reports.schemas import ReportKind, ReportSnapshot, ReportState
 from diligo.reports.snapshot import build_baseline, build_snapshot
+from diligo.user_jobs import ExhaustedLeasesError, attempt_job, finish_job
 
 FILE_KEY_PREFIX = "reports"
 LEASE_DURATION = timedelta(seconds=30)
@@ -30,15 +31,7 @@ def generate_next_report(context: Context, *conditions: ColumnElement[bool]) -> 
             return False
         report.state = ReportState.GENERATING
         session.commit()
-
-    if report.has_exhausted_leases:
-        _record_failure(context, report, f"The lease expired {MAX_EXPIRED_LEASE_COUNT} times")
-        return True
-    try:
-        _generate_report(context, report)
-    except Exception as error:
-        log_job_error(report, error)
-        _record_failure(context, report, f"Generation raised {type(error).__name__}")
+    attempt_job(context, report, report.queued_at, _generate_report, _record_failure)
     return True
 
 
@@ -66,7 +59,7 @@ def _generate_report(context: Context, report: Report) -> None:
     file_key = f"{FILE_KEY_PREFIX}/{report.id}-{report.lease_token}.pdf"
     adapters.storage.write_file(file_key, content)
     if not _record_success(context, report, new_snapshot, file_key):
-        adapters.storage.delete_file(file_key)
+        _delete_unreferenced_file(context, file_key)
 
 
 def _take_snapshot(session: Session, report: Report, now: datetime) -> NewSnapshot:
@@ -90,11 +83,7 @@ def _find_previous_baseline(session: Session, report: Report) -> Baseline | None
 def _record_success(
     context: Context, claimed_report: Report, new_snapshot: NewSnapshot | None, file_key: str
 ) -> bool:
-    """Return False if the report was deleted or claimed by another process."""
-    with context.open_session() as session:
-        report = lock_claimed_report(session, claimed_report)
-        if report is None:
-            return False
+    def store_result(session: Session, report: Report) -> None:
         now = context.adapters.clock.get_time()
         report.state = ReportState.READY
         report.file_key = file_key
@@ -107,16 +96,30 @@ def _record_success(
             report.risk_level = snapshot.risk.level
             session.add(StoredSnapshot(report_id=report.id, content=snapshot_json))
             session.add(StoredBaseline(report_id=report.id, content=baseline.model_dump_json()))
-        announce_result(session, report, now)
-        session.commit()
-    return True
+        announce_slow_report(session, report, now)
+
+    return finish_job(context, claimed_report, store_result)
 
 
-def _record_failure(context: Context, claimed_report: Report, error: str) -> None:
+def _delete_unreferenced_file(context: Context, file_key: str) -> None:
+    """The file is referenced if the result was committed and only the reply was lost."""
     with context.open_session() as session:
-        if report := lock_claimed_report(session, claimed_report):
-            report.state = ReportState.FAILED
-            report.error = error
-            report.finish_work()
-            announce_result(session, report, context.adapters.clock.get_time())
-            session.commit()
+        report_id = session.exec(select(Report.id).where(Report.file_key == file_key)).first()
+    if report_id is None:
+        context.adapters.storage.delete_file(file_key)
+
+
+def _record_failure(context: Context, claimed_report: Report, error: Exception) -> None:
+    def store_failure(session: Session, report: Report) -> None:
+        report.state = ReportState.FAILED
+        report.error = _describe_error(error)
+        announce_slow_report(session, report, context.adapters.clock.get_time())
+
+    log_job_error(claimed_report, error)
+    finish_job(context, claimed_report, store_failure)
+
+
+def _describe_error(error: Exception) -> str:
+    if isinstance(error, ExhaustedLeasesError):
+        return str(error)
+    return f"Generation raised {type(error).__name__}"

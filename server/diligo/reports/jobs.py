@@ -1,6 +1,5 @@
 """The entry points of background work: one for a request, the others for the worker."""
 
-import asyncio
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
 
@@ -13,21 +12,22 @@ from diligo.reports.delivery import deliver_next_report
 from diligo.reports.generation import FILE_KEY_PREFIX, generate_next_report
 from diligo.reports.models import Report
 from diligo.reports.word_file import to_word_path
+from diligo.user_jobs import run_next_job
 
+GENERATION_THREAD_COUNT = PROCESS_COUNT + 1
 DELIVERY_THREAD_COUNT = 8
 
 # Separate executors keep a burst of reports from occupying the threads that serve requests, and
 # a slow mail server from delaying generation. A job's lease starts only when it gets a thread.
-_generation_executor = ThreadPoolExecutor(PROCESS_COUNT + 1, "report-generation")
+_generation_executor = ThreadPoolExecutor(GENERATION_THREAD_COUNT, "report-generation")
 _delivery_executor = ThreadPoolExecutor(DELIVERY_THREAD_COUNT, "report-delivery")
 
 
 async def process_report(context: Context, report_id: str) -> None:
     """Run the report's pending steps, unless another process has claimed them."""
-    loop = asyncio.get_running_loop()
     is_target = col(Report.id) == report_id
-    await loop.run_in_executor(_generation_executor, generate_next_report, context, is_target)
-    await loop.run_in_executor(_delivery_executor, deliver_next_report, context, is_target)
+    await run_next_job(_generation_executor, generate_next_report, context, is_target)
+    await run_next_job(_delivery_executor, deliver_next_report, context, is_target)
 
 
 def generate_pending_reports(context: Context) -> None:

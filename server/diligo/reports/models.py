@@ -11,17 +11,18 @@ from diligo.companies.catalogue import Tab
 from diligo.companies.models import MAX_NAME_LENGTH
 from diligo.companies.schemas import RiskLevel
 from diligo.database import Table, create_ascii_type, create_enum_type
-from diligo.idempotency import IdempotentResource
-from diligo.jobs import LeasedJob
+from diligo.notifications.models import EventTopic
 from diligo.reports.schemas import MailState, ReportKind, ReportState
 from diligo.schemas import Language
+from diligo.user_jobs import UserJob
 
 MAX_RETRY_COUNT = 3
 
 
-class Report(LeasedJob, IdempotentResource, table=True):
+class Report(UserJob, table=True):
     __tablename__ = "reports"
     __table_args__ = (sa.UniqueConstraint("user_id", "idempotency_key"),)
+    event_topic = EventTopic.REPORTS
 
     kind: ReportKind = Field(sa_type=create_enum_type(ReportKind))
     company_code: str = Field(sa_type=create_ascii_type(18))

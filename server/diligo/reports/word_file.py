@@ -5,6 +5,7 @@ from pathlib import PurePosixPath
 
 from sqlmodel import Session, select
 
+from diligo.adapters.storage import StorageError
 from diligo.context import Adapters
 from diligo.errors import NotFoundError
 from diligo.reports.models import Report, StoredSnapshot
@@ -20,7 +21,7 @@ def to_word_path(pdf_path: str) -> str:
 
 def load_word_file(session: Session, adapters: Adapters, report: Report) -> bytes:
     file_key = to_word_path(require_file_key(report))
-    with suppress(FileNotFoundError):
+    with suppress(FileNotFoundError, StorageError):
         return adapters.storage.read_file(file_key)
 
     statement = select(StoredSnapshot.content).where(StoredSnapshot.report_id == report.id)
@@ -34,6 +35,8 @@ def load_word_file(session: Session, adapters: Adapters, report: Report) -> byte
     )
     # The row lock orders this write with a deletion, which would otherwise miss the file.
     get_user_report(session, report.user_id, report.id, for_update=True)
-    adapters.storage.write_file(file_key, content)
+    # The stored file is only a cache.
+    with suppress(StorageError):
+        adapters.storage.write_file(file_key, content)
     session.commit()
     return content

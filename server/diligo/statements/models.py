@@ -9,10 +9,10 @@ from sqlmodel import Field
 
 from diligo.companies.models import MAX_NAME_LENGTH
 from diligo.database import Table, create_ascii_type, create_enum_type
-from diligo.idempotency import IdempotentResource
-from diligo.jobs import LeasedJob
+from diligo.notifications.models import EventTopic
 from diligo.statements.recognition.results import CONFIDENCE_THRESHOLD, ConfirmationReason
 from diligo.statements.schemas import DEFAULT_CURRENCY, FailureCode, StatementSource, StatementState
+from diligo.user_jobs import UserJob
 
 MAX_TEXT_LENGTH = 500
 FILE_KEY_PREFIX = "statements"
@@ -24,9 +24,10 @@ def build_file_keys(statement_id: str, file_count: int) -> list[str]:
     return [f"{FILE_KEY_PREFIX}/{statement_id}-{index}" for index in range(file_count)]
 
 
-class Statement(LeasedJob, IdempotentResource, table=True):
+class Statement(UserJob, table=True):
     __tablename__ = "statements"
     __table_args__ = (sa.UniqueConstraint("user_id", "idempotency_key"),)
+    event_topic = EventTopic.STATEMENTS
 
     company_code: str = Field(sa_type=create_ascii_type(18))
     company_name: str = Field(max_length=MAX_NAME_LENGTH)

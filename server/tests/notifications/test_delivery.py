@@ -14,6 +14,7 @@ from diligo.notifications.delivery import (
 )
 from diligo.notifications.models import PendingPush
 from diligo.notifications.outbox import MAX_TEXT_LENGTH, PushMessage, enqueue_pushes
+from tests.outages import fail_next_commit
 
 
 def deliver_after(context, delay):
@@ -97,6 +98,16 @@ def test_message_of_a_killed_worker_is_sent_after_the_lease(context, adapters, e
     deliver_after(context, LEASE_DURATION)
 
     assert len(adapters.push.messages) == 1
+
+
+def test_message_sent_during_a_database_outage_is_not_repeated(context, enqueue_texts):
+    enqueue_texts("text")
+    sender = Mock(**{"send.side_effect": lambda *_arguments: fail_next_commit(context.engine)})
+    deliver_next_push(context, sender)
+
+    context.adapters.clock.advance(LEASE_DURATION)
+
+    assert not deliver_next_push(context, sender)
 
 
 def test_outbox_is_emptied_without_a_push_adapter(context, adapters, session, enqueue_texts):

@@ -47,6 +47,25 @@ def test_only_the_invalid_token_is_deleted(sender, gorush, register_device, user
     assert gorush.list_delivered_tokens() == ["current", "current"]
 
 
+@pytest.mark.parametrize(
+    ("provider", "get_collapse_id"),
+    [
+        ("apns", lambda notification: notification["collapse_id"]),
+        ("fcm", lambda notification: notification["android"]["notification"]["tag"]),
+    ],
+)
+def test_only_a_repeated_message_has_the_same_collapse_id(
+    sender, gorush, register_device, user, provider, get_collapse_id
+):
+    register_device("phone", provider)
+
+    for data in (DATA, DATA, DATA | {"reportId": "2"}):
+        sender.send(user.id, "text", data)
+
+    first_id, repeated_id, other_id = map(get_collapse_id, gorush.notifications)
+    assert first_id == repeated_id != other_id
+
+
 def test_failed_delivery_in_a_200_response_raises_without_the_token(
     sender, gorush, register_device, user
 ):

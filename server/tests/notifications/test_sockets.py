@@ -5,6 +5,7 @@ import pytest
 from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
 
 from diligo.app import create_app
 from diligo.auth.tokens import TOKEN_LIFETIME
@@ -55,6 +56,23 @@ def test_event_reaches_the_sockets_of_every_process(settings, adapters, session,
 
             assert first.receive_json()["counters"]["alerts"] == expected_count
             assert second.receive_json()["counters"]["alerts"] == expected_count
+
+
+def test_event_is_sent_after_a_failed_poll(context, session, user, open_socket):
+    errors = []
+
+    @event.listens_for(context.engine, "before_cursor_execute")
+    def fail_poll(_connection, _cursor, statement, *_arguments):
+        if errors and "JOIN event_counters" in statement:
+            raise errors.pop()
+
+    with open_socket() as websocket:
+        errors.append(OperationalError("", None, Exception(2013)))
+        for expected_count in (1, 2):
+            commit_event(session, EventTopic.ALERTS, user)
+            assert websocket.receive_json()["counters"]["alerts"] == expected_count
+
+    assert errors == []
 
 
 def test_events_of_another_user_are_not_sent(session, user, other_user, open_socket):

@@ -10,9 +10,10 @@ from diligo.jobs import MAX_EXPIRED_LEASE_COUNT, claim_job
 from diligo.notifications.models import EventCounter, EventTopic
 from diligo.statements.jobs import delete_unreferenced_statement_files, recognize_pending_statements
 from diligo.statements.models import LineItem, RecognizedLineItem, Statement
-from diligo.statements.processing import LEASE_DURATION, format_period
+from diligo.statements.processing import LEASE_DURATION
 from diligo.statements.recognition.errors import RecognitionError
 from diligo.statements.recognition.results import ExcludedFile
+from diligo.statements.recognized_content import format_period
 from tests.statements.api.builders import CERTAIN_ITEM, build_recognition, raise_error
 
 
