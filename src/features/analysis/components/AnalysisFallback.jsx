@@ -4,24 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import {
   EmptyState,
-  ErrorState,
+  QueryFallback,
   Screen,
   Skeleton,
   SkeletonList,
 } from '../../../components';
-import { useTheme } from '../../../theme';
+import { radii } from '../../../theme';
 
 const HERO_HEIGHT = 108;
 
 /** The screen for a `useAnalysis` result that has no data. */
 export function AnalysisFallback({ header, query, statementId }) {
   const { t } = useTranslation('analysis');
-  const { radii } = useTheme();
   const navigation = useNavigation();
-
-  function renderContent() {
-    if (query.isOutdated) {
-      return (
+  return (
+    <Screen scroll header={header}>
+      {query.isOutdated ? (
         <EmptyState
           icon={Pencil}
           title={t('outdated.title')}
@@ -29,28 +27,21 @@ export function AnalysisFallback({ header, query, statementId }) {
           actionLabel={t('outdated.action')}
           onAction={() => navigation.popTo('StatementReview', { statementId })}
         />
-      );
-    }
-    if (query.error) {
-      return (
-        <ErrorState
-          error={query.error}
-          namespace="analysis"
-          onRetry={query.refetch}
+      ) : (
+        <QueryFallback
+          query={query}
+          notFound={{
+            title: t('statements:notFound.title'),
+            message: t('statements:notFound.message'),
+          }}
+          skeleton={
+            <>
+              <Skeleton width="100%" height={HERO_HEIGHT} radius={radii.hero} />
+              <SkeletonList />
+            </>
+          }
         />
-      );
-    }
-    return (
-      <>
-        <Skeleton width="100%" height={HERO_HEIGHT} radius={radii.hero} />
-        <SkeletonList />
-      </>
-    );
-  }
-
-  return (
-    <Screen scroll header={header}>
-      {renderContent()}
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { AppText, CompanyTile } from '../../../components';
 import { darkTheme, useStyles, useTheme } from '../../../theme';
 import { useFormatters } from '../../../utils';
-import { describePeriod } from '../../statements/utils/periods';
+import { describePeriod } from '../../statements';
 import { getAmount } from '../ratios';
 import { createStyles } from './AnalysisHero.styles';
 

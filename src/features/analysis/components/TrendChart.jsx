@@ -1,16 +1,18 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { AppText } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
+import { describePeriod } from '../../statements';
 import { useChartWidth } from '../hooks/useChartWidth';
 import { layOutBars } from '../trend';
 import { createStyles } from './TrendChart.styles';
 
 const CHART_HEIGHT = 112;
 const BAR_WIDTH = 30;
-const MINIMUM_COLUMN_WIDTH = 76;
+const MINIMUM_COLUMN_WIDTH = 84;
 const POSITIVE_CORNERS = { borderTopLeftRadius: 4, borderTopRightRadius: 4 };
 const NEGATIVE_CORNERS = {
   borderBottomLeftRadius: 4,
@@ -19,6 +21,7 @@ const NEGATIVE_CORNERS = {
 
 /** One bar for each of `periods`, above its value. Columns that do not fit scroll. */
 export function TrendChart({ periods, values, currentPeriod, formatValue }) {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const scrollRef = useRef(null);
@@ -109,7 +112,7 @@ export function TrendChart({ periods, values, currentPeriod, formatValue }) {
                 {formatValue(values[index])}
               </AppText>
               <AppText variant="micro" color="textSecondary" align="center">
-                {period}
+                {describePeriod(period, t)}
               </AppText>
             </View>
           ))}

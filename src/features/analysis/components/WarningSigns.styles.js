@@ -1,5 +1,4 @@
-export const createStyles = ({ sizes, spacing }) => ({
-  title: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
+export const createStyles = ({ spacing }) => ({
   sign: {
     flexDirection: 'row',
     gap: 10,

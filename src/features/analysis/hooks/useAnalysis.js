@@ -10,10 +10,10 @@ import { computeCoreResults } from '../ratios';
  * Returns the result of `useCachedQuery` for a statement's analysis. After an
  * edit the server answers 409: `isOutdated` is then true and `data` undefined.
  */
-export function useAnalysis(statementId) {
+export function useAnalysis(statementId, queryOptions) {
   const endpoint = api.endpoints.getAnalysis;
   const cache = useOfflineCache();
-  const query = useCachedQuery(endpoint, { statementId });
+  const query = useCachedQuery(endpoint, { statementId }, queryOptions);
   const { error } = endpoint.useQueryState({ statementId });
   const hasConflict = error?.status === 409;
   const cacheKey = getCacheKey(endpoint, { statementId });

@@ -1,7 +1,6 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import {
   BottomActionBar,
@@ -16,16 +15,16 @@ import { AnalysisHero } from '../components/AnalysisHero';
 import { AnalysisSections } from '../components/AnalysisSections';
 import { useAnalysis } from '../hooks/useAnalysis';
 
-// In a narrower window, the footer's labels wrap beside their icons.
-const MIN_WIDTH_FOR_ICONS = 375;
+// The result that Analyse has just received is not requested again.
+const MAX_RESPONSE_AGE_SECONDS = 10;
 
 export function StatementAnalysisScreen({ navigation, route }) {
   const { t } = useTranslation('analysis');
   const { statementId } = route.params;
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
-  const query = useAnalysis(statementId);
+  const query = useAnalysis(statementId, {
+    refetchOnMountOrArgChange: MAX_RESPONSE_AGE_SECONDS,
+  });
   const { data: analysis, cachedAt } = query;
   const header = <ScreenHeader title={t('title')} onBack={navigation.goBack} />;
 
@@ -43,12 +42,12 @@ export function StatementAnalysisScreen({ navigation, route }) {
     <BottomActionBar>
       <Button
         variant="secondary"
-        icon={hasIcons ? Pencil : undefined}
+        icon={Pencil}
         label={t('editItems')}
         onPress={() => navigation.popTo('StatementReview', { statementId })}
       />
       <Button
-        icon={hasIcons ? FilePlus : undefined}
+        icon={FilePlus}
         label={t('generateReport')}
         disabled={!isOnline}
         onPress={() => navigation.navigate('ReportBuilder', { statementId })}

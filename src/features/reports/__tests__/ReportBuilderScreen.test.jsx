@@ -202,3 +202,18 @@ test('polls until the report is ready and then opens it', async () => {
     expect(onNavigate).toHaveBeenCalledWith('ReportDetail', { reportId: 'r1' }),
   );
 });
+
+test('keeps polling when the first status requests fail', async () => {
+  const failure = createErrorResponse(503, 'database_unavailable');
+  const responses = [failure, failure];
+  const { onNavigate } = await renderBuilder({
+    routes: {
+      'GET /reports/r1': () => responses.shift() ?? createReadyReport(),
+    },
+  });
+  await pressGenerate();
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('ReportDetail', { reportId: 'r1' }),
+  );
+});

@@ -37,6 +37,12 @@ describe('risk assessment', () => {
     ).toBeOnTheScreen();
   });
 
+  test('groups the digits of a count in the thousands', async () => {
+    const components = [createComponent('litigation', 1234, 1)];
+    await renderReport(createReadyReport({ risk: { components } }));
+    expect(screen.getByText('1,234 × 1')).toBeOnTheScreen();
+  });
+
   test("explains a level above the score's band", async () => {
     await renderReport(createReadyReport({ risk: { level: 'high' } }));
     expect(screen.getByText(/Red flags raise the level/)).toBeOnTheScreen();
@@ -207,6 +213,49 @@ describe('file', () => {
     await pressButton('Open file');
 
     expect(await screen.findByText("Couldn't open the file")).toBeOnTheScreen();
+  });
+});
+
+describe('offline', () => {
+  test.each([
+    'Resend',
+    'Delete report',
+    'Open file',
+    'Share file',
+    /^Open Word version/,
+  ])('"%s" is disabled', async name => {
+    const { setOnline } = await renderReport(createReadyReport());
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+    expect(screen.getByText(/^Connect to resend, delete/)).toBeOnTheScreen();
+  });
+
+  test('a downloaded file can still be opened', async () => {
+    const { services, setOnline } = await renderReport(createReadyReport());
+    services.files.exists.mockResolvedValue(true);
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Open file' })).toBeEnabled();
+  });
+
+  test('a retry is disabled with an explanation', async () => {
+    const { setOnline } = await renderReport(
+      createUnfinishedReport({ state: 'failed' }),
+    );
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+    expect(screen.getByText(/^Connect to retry/)).toBeOnTheScreen();
+  });
+
+  test('progress resumes on reconnection', async () => {
+    const { server, setOnline } = await renderReport(createUnfinishedReport());
+    await setOnline(false);
+    server.routes['GET /reports/r1'] = createReadyReport();
+    await setOnline(true);
+
+    expect(await screen.findByText('Score breakdown')).toBeOnTheScreen();
   });
 });
 

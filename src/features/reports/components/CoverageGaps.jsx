@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Button, Tag } from '../../../components';
+import { AppText, DetailCard, ExpandButton, Tag } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
 import { createStyles } from './CoverageGaps.styles';
-import { DetailCard } from './DetailCard';
 
 const COLLAPSED_GAP_COUNT = 8;
 
@@ -50,15 +49,10 @@ export function CoverageGaps({ snapshot: { coverageGaps } }) {
         </View>
       </View>
       {gaps.length > COLLAPSED_GAP_COUNT && (
-        <Button
-          variant="link"
-          aria-expanded={isExpanded}
-          label={
-            isExpanded
-              ? t('expansion.collapse')
-              : t('expansion.expand', { total: gaps.length })
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
+        <ExpandButton
+          isExpanded={isExpanded}
+          totalCount={gaps.length}
+          onChange={setIsExpanded}
         />
       )}
     </DetailCard>

@@ -72,7 +72,6 @@ export function EvidenceRecords({
                 company={snapshot.company}
                 dimension={dimension}
                 record={record}
-                cachedAt={cachedAt}
               />
             ))}
         </View>

@@ -4,8 +4,7 @@ import Table from 'lucide-react-native/icons/table';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components';
-import { DetailCard } from './DetailCard';
+import { DetailCard, ListRow } from '../../../components';
 
 const SECTION_ICONS = {
   ratios: Percent,

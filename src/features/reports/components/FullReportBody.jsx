@@ -15,7 +15,7 @@ import { RiskTimeline } from './RiskTimeline';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { WordFileRow } from './WordFileRow';
 
-export function FullReportBody({ report, cachedAt }) {
+export function FullReportBody({ report }) {
   const navigation = useNavigation();
   const { id: reportId, snapshot } = report;
 
@@ -42,7 +42,7 @@ export function FullReportBody({ report, cachedAt }) {
           <ControlCard ownership={snapshot.ownership} />
         </>
       )}
-      <RiskTimeline snapshot={snapshot} cachedAt={cachedAt} />
+      <RiskTimeline snapshot={snapshot} />
       <ReportSections snapshot={snapshot} onOpenSection={openSection} />
       <WordFileRow report={report} />
       <CoverageGaps snapshot={snapshot} />

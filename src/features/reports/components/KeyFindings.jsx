@@ -1,11 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components';
+import { ExpandableCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { getDimensionIcon } from '../../companies';
 import { SEVERITY_TONES } from '../utils/evidence';
-import { ExpandableCard } from './ExpandableCard';
 
 export function KeyFindings({ snapshot: { findings }, onOpenEvidence }) {
   const { t } = useTranslation('reports');

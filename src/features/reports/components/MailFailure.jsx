@@ -1,10 +1,14 @@
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup, ListRow } from '../../../components';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  showErrorToast,
+} from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { reportsApi } from '../api/reportsApi';
-import { showError } from '../utils/showError';
 
 export function MailFailure({ report, onChangeAddress }) {
   const { t } = useTranslation('reports');
@@ -17,7 +21,12 @@ export function MailFailure({ report, onChangeAddress }) {
       reportId: report.id,
       request: {},
     });
-    if (error) showError(t('resend.failed'), error);
+    if (error)
+      showErrorToast({
+        message: t('resend.failed'),
+        error,
+        namespace: 'reports',
+      });
   }
 
   return (

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components';
+import { AppText, ExpandableCard } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
-import { ExpandableCard } from './ExpandableCard';
 import { createStyles } from './Questions.styles';
 
 export function Questions({ snapshot: { questions } }) {

@@ -1,10 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components';
+import { ExpandableCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { getDimensionIcon } from '../../companies';
-import { ExpandableCard } from './ExpandableCard';
 
 /** A flag links to its records when the report includes their section. */
 export function RedFlags({ snapshot: { risk, sections }, onOpenSection }) {

@@ -1,13 +1,12 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, ListRow } from '../../../components';
+import { AppText, ExpandableCard, ListRow } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
 import { getDimensionIcon } from '../../companies';
 import { convertChangeToEvidence } from '../utils/evidence';
-import { createStyles } from './DetailCard.styles';
-import { ExpandableCard } from './ExpandableCard';
+import { createStyles } from './ReportChanges.styles';
 
 export function ReportChanges({ snapshot: { comparison }, onOpenEvidence }) {
   const { t } = useTranslation('reports');

@@ -46,7 +46,8 @@ export function ReportContent({ header, report, cachedAt, file }) {
       <Button
         icon={FileDown}
         label={t('file.open')}
-        loading={file.pendingAction !== null}
+        disabled={!file.isAvailable}
+        loading={file.isPending}
         onPress={file.openFile}
       />
     </BottomActionBar>
@@ -66,7 +67,7 @@ export function ReportContent({ header, report, cachedAt, file }) {
       {report.financialSnapshot ? (
         <FinancialReportBody report={report} />
       ) : (
-        <FullReportBody report={report} cachedAt={cachedAt} />
+        <FullReportBody report={report} />
       )}
       <ListGroup>
         <ListRow

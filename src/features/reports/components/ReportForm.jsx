@@ -9,23 +9,23 @@ import {
   BottomActionBar,
   Button,
   Card,
+  CompanyHeading,
   ConfirmDialog,
   Notice,
   OfflineBanner,
   Screen,
   SegmentedControl,
+  showErrorToast,
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatters } from '../../../utils';
 import { TABS } from '../../companies';
-import { describePeriod } from '../../statements/utils/periods';
+import { describePeriod } from '../../statements';
 import { reportsApi } from '../api/reportsApi';
 import { useCreateReport } from '../hooks/useCreateReport';
 import { reportRequestSchema } from '../utils/formSchemas';
-import { showError } from '../utils/showError';
-import { CompanyHeading } from './CompanyHeading';
 import { EmailField } from './EmailField';
 import { FinancialContents } from './FinancialContents';
 import { GroupsField } from './GroupsField';
@@ -64,7 +64,11 @@ export function ReportForm({ header, company, statement, onCreated }) {
     } else if (error.code === 'invalid_request') {
       setError('emailTo', { type: 'server' }, { shouldFocus: true });
     } else if (error.code !== 'daily_limit_reached') {
-      showError(t('builder.failed'), error);
+      showErrorToast({
+        message: t('builder.failed'),
+        error,
+        namespace: 'reports',
+      });
     }
   }
 

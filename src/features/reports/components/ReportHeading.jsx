@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { CompanyHeading } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { describePeriod } from '../../statements/utils/periods';
-import { CompanyHeading } from './CompanyHeading';
+import { describePeriod } from '../../statements';
 
 export function ReportHeading({ report, ...headingProps }) {
   const { t } = useTranslation('reports');

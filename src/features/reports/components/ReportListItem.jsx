@@ -11,7 +11,7 @@ import {
   Tag,
 } from '../../../components';
 import { UNKNOWN_VALUE, useFormatters } from '../../../utils';
-import { describePeriod } from '../../statements/utils/periods';
+import { describePeriod } from '../../statements';
 import { getReportStatus } from '../utils/lifecycle';
 import { ReportHeading } from './ReportHeading';
 import { ReportStatusTag } from './ReportStatusTag';

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,6 +12,7 @@ import {
   Notice,
   OfflineBanner,
   Screen,
+  showErrorToast,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { openTab } from '../../../navigation/actions';
@@ -19,7 +20,6 @@ import { useStyles } from '../../../theme';
 import { reportsApi } from '../api/reportsApi';
 import { useIsOverdue } from '../hooks/useIsOverdue';
 import { isGenerating } from '../utils/lifecycle';
-import { showError } from '../utils/showError';
 import { ProgressSteps } from './ProgressSteps';
 import { ReportHeading } from './ReportHeading';
 import { createStyles } from './ReportProgress.styles';
@@ -37,7 +37,12 @@ export function ReportProgress({ header, report, cachedAt }) {
 
   async function handleRetry() {
     const { error } = await retryReport({ reportId: report.id });
-    if (error) showError(t('progress.retryFailed'), error);
+    if (error)
+      showErrorToast({
+        message: t('progress.retryFailed'),
+        error,
+        namespace: 'reports',
+      });
   }
 
   const footer = (
@@ -61,8 +66,14 @@ export function ReportProgress({ header, report, cachedAt }) {
 
   return (
     <Screen scroll header={header} footer={footer}>
-      {cachedAt !== null && (
-        <OfflineBanner asOf={cachedAt} message={t('progress.offline')} />
+      {(cachedAt !== null || !isOnline) && (
+        <OfflineBanner
+          asOf={cachedAt}
+          message={
+            !isOnline &&
+            t(hasFailed ? 'progress.retryOffline' : 'progress.offline')
+          }
+        />
       )}
       <Card style={styles.card}>
         <ReportHeading report={report} />

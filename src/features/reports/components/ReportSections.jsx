@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components';
+import { DetailCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { getTabIcon } from '../../companies';
-import { DetailCard } from './DetailCard';
 
 export function ReportSections({ snapshot: { sections }, onOpenSection }) {
   const { t } = useTranslation('reports');

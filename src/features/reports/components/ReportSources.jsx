@@ -1,9 +1,8 @@
 import Database from 'lucide-react-native/icons/database';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components';
+import { DetailCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { DetailCard } from './DetailCard';
 
 export function ReportSources({ snapshot: { sources } }) {
   const { t } = useTranslation('reports');

@@ -6,18 +6,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  BottomActionBar,
   Button,
   Card,
   ConfirmDialog,
   OfflineBanner,
   Screen,
+  showErrorToast,
 } from '../../../components';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStyles } from '../../../theme';
 import { reportsApi } from '../api/reportsApi';
 import { resendSchema } from '../utils/formSchemas';
-import { showError } from '../utils/showError';
 import { EmailField } from './EmailField';
 import { ReportHeading } from './ReportHeading';
 import { createStyles } from './ResendForm.styles';
@@ -45,19 +46,18 @@ export function ResendForm({ header, report }) {
       request,
     });
     if (error?.code === 'invalid_request') {
-      setError('emailTo', { type: 'server' });
+      setError('emailTo', { type: 'server' }, { shouldFocus: true });
     } else if (error) {
-      showError(t('resend.failed'), error);
+      showErrorToast({
+        message: t('resend.failed'),
+        error,
+        namespace: 'reports',
+      });
     }
   }
 
-  return (
-    <Screen scroll header={header} contentStyle={styles.content}>
-      {!isOnline && <OfflineBanner message={t('detail.offline')} />}
-      <Card>
-        <ReportHeading report={report} />
-      </Card>
-      <EmailField control={control} hint={t('resend.hint')} />
+  const footer = (
+    <BottomActionBar>
       <Button
         icon={Send}
         label={t('resend.submit')}
@@ -65,6 +65,21 @@ export function ResendForm({ header, report }) {
         loading={isLoading}
         onPress={handleSubmit(submitRequest)}
       />
+    </BottomActionBar>
+  );
+
+  return (
+    <Screen
+      scroll
+      header={header}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      {!isOnline && <OfflineBanner message={t('resend.offline')} />}
+      <Card>
+        <ReportHeading report={report} />
+      </Card>
+      <EmailField control={control} hint={t('resend.hint')} />
       <ConfirmDialog {...discardDialogProps} />
     </Screen>
   );

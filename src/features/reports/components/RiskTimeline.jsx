@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components';
+import { ExpandableCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { getDimensionIcon, useCompanyNavigation } from '../../companies';
 import { resolveCitations, SEVERITY_TONES } from '../utils/evidence';
-import { ExpandableCard } from './ExpandableCard';
 
-export function RiskTimeline({ snapshot, cachedAt }) {
+export function RiskTimeline({ snapshot }) {
   const { t } = useTranslation('reports');
   const { formatCount, formatDate, formatMoney, getLabel } = useFormatters();
-  const { openRecord } = useCompanyNavigation(snapshot.company, cachedAt);
+  const { openRecord } = useCompanyNavigation(snapshot.company);
   const { timeline } = snapshot;
   if (!timeline) return null;
 

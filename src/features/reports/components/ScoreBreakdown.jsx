@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Divider, Tag } from '../../../components';
+import { AppText, DetailCard, Divider, Tag } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { UNKNOWN_VALUE, useFormatters } from '../../../utils';
 import { isComponentUnknown, MAX_SCORE } from '../utils/riskBands';
-import { DetailCard } from './DetailCard';
 import { createStyles } from './ScoreBreakdown.styles';
 
 // The points of a full bar, unless a component has more.
@@ -15,6 +14,7 @@ function ComponentRow({ component, label, tone, scalePoints }) {
   const { t } = useTranslation('reports');
   const styles = useStyles(createStyles);
   const { tones } = useTheme();
+  const { formatCount } = useFormatters();
   const { recordCount, weight, points, coverageState } = component;
   const isUnknown = isComponentUnknown(component);
   const color = points > 0 ? 'textPrimary' : 'textSecondary';
@@ -54,7 +54,7 @@ function ComponentRow({ component, label, tone, scalePoints }) {
         align="right"
         style={styles.formula}
       >
-        {`${isUnknown ? UNKNOWN_VALUE : recordCount} × ${weight}`}
+        {`${isUnknown ? UNKNOWN_VALUE : formatCount(recordCount)} × ${weight}`}
       </AppText>
       <AppText
         variant="bodyStrong"
@@ -62,7 +62,7 @@ function ComponentRow({ component, label, tone, scalePoints }) {
         align="right"
         style={styles.points}
       >
-        {isUnknown ? UNKNOWN_VALUE : points}
+        {isUnknown ? UNKNOWN_VALUE : formatCount(points)}
       </AppText>
     </View>
   );
@@ -71,7 +71,7 @@ function ComponentRow({ component, label, tone, scalePoints }) {
 export function ScoreBreakdown({ snapshot: { risk, componentLabels } }) {
   const { t } = useTranslation('reports');
   const styles = useStyles(createStyles);
-  const { getLabel } = useFormatters();
+  const { formatCount, getLabel } = useFormatters();
   const components = [...risk.components].sort(
     (first, second) => second.points - first.points,
   );
@@ -86,12 +86,16 @@ export function ScoreBreakdown({ snapshot: { risk, componentLabels } }) {
   const { plaintiffCount, defendantCount, otherCount } = risk.litigationRoles;
   const notes = [
     plaintiffCount + defendantCount + otherCount > 0 &&
-      t(
-        otherCount > 0 ? 'breakdown.rolesWithOther' : 'breakdown.roles',
-        risk.litigationRoles,
-      ),
+      t(otherCount > 0 ? 'breakdown.rolesWithOther' : 'breakdown.roles', {
+        plaintiffCount: formatCount(plaintiffCount),
+        defendantCount: formatCount(defendantCount),
+        otherCount: formatCount(otherCount),
+      }),
     totalPoints > MAX_SCORE &&
-      t('breakdown.capped', { totalPoints, maxScore: MAX_SCORE }),
+      t('breakdown.capped', {
+        totalPoints: formatCount(totalPoints),
+        maxScore: MAX_SCORE,
+      }),
     components.some(({ coverageState }) => coverageState !== 'current') &&
       t('breakdown.partial'),
   ].filter(Boolean);

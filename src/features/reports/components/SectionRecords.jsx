@@ -71,7 +71,6 @@ export function SectionRecords({ snapshot, group, targetKey, cachedAt }) {
           company={snapshot.company}
           dimension={dimension}
           record={record}
-          cachedAt={cachedAt}
           showAllFields={group === 'basic' && dimension.count === 1}
         />
       </View>
@@ -91,6 +90,7 @@ export function SectionRecords({ snapshot, group, targetKey, cachedAt }) {
 
   return (
     <FlashList
+      testID="report-section"
       data={createSectionRows(dimensions, expandedKeys)}
       keyExtractor={row => row.key}
       getItemType={row => row.type}

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, ListRow } from '../../../components';
+import { AppText, ExpandableCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { ExpandableCard } from './ExpandableCard';
 
 export function StatementItems({ snapshot: { analysis, generatedAt } }) {
   const { t } = useTranslation('reports');

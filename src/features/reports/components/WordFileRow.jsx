@@ -11,8 +11,10 @@ import { createStyles } from './WordFileRow.styles';
 export function WordFileRow({ report }) {
   const { t } = useTranslation('reports');
   const styles = useStyles(createStyles);
-  const { pendingAction, openFile, shareFile } = useReportFile(report, 'docx');
-  const isPending = pendingAction !== null;
+  const { isAvailable, isPending, openFile, shareFile } = useReportFile(
+    report,
+    'docx',
+  );
   return (
     <Card padded={false}>
       <View style={styles.row}>
@@ -23,13 +25,14 @@ export function WordFileRow({ report }) {
           subtitle={t(isPending ? 'word.pending' : 'word.description')}
           showChevron={false}
           aria-busy={isPending}
+          disabled={!isAvailable}
           onPress={openFile}
           style={styles.openAction}
         />
         <IconButton
           icon={Share}
           label={t('word.share')}
-          disabled={isPending}
+          disabled={!isAvailable || isPending}
           onPress={shareFile}
         />
       </View>

@@ -1,22 +1,12 @@
-import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { usePolledQuery } from '../../../hooks/usePolledQuery';
 import { reportsApi } from '../api/reportsApi';
-import { isInProgress, POLLING_INTERVAL_MS } from '../utils/lifecycle';
+import { POLLING_OPTIONS } from '../utils/lifecycle';
 
-const { getReport } = reportsApi.endpoints;
-
-/** Returns the result of `useCachedQuery`, polling while the report is in progress. */
-export function useReport(reportId, queryOptions) {
-  const isOnline = useIsOnline();
-  const { currentData, error } = getReport.useQueryState({ reportId });
-  const shouldPoll =
-    isOnline &&
-    error?.status !== 404 &&
-    currentData !== undefined &&
-    isInProgress(currentData);
-  return useCachedQuery(
-    getReport,
+/** `options` are those of `usePolledQuery`. */
+export function useReport(reportId, options) {
+  return usePolledQuery(
+    reportsApi.endpoints.getReport,
     { reportId },
-    { pollingInterval: shouldPoll ? POLLING_INTERVAL_MS : 0, ...queryOptions },
+    { ...POLLING_OPTIONS, ...options },
   );
 }

@@ -1,61 +1,38 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../api';
-import { ScreenHeader } from '../../../components';
+import { QueryFallbackScreen, ScreenHeader } from '../../../components';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
 import { AnalysisFallback, useAnalysis } from '../../analysis';
-import { QueryFallback } from '../components/QueryFallback';
+import { CreatedReport } from '../components/CreatedReport';
 import { ReportForm } from '../components/ReportForm';
-import { ReportProgress } from '../components/ReportProgress';
-import { useReport } from '../hooks/useReport';
-import { isReady } from '../utils/lifecycle';
 
-// Most reports are ready in under a second, before the first regular poll.
-const FIRST_POLL_DELAY_MS = 900;
-
-function CreatedReport({ header, createdReport, navigation }) {
-  const reportId = createdReport.id;
-  const query = useReport(reportId);
-  const { data: report = createdReport, cachedAt, error, refetch } = query;
-  const isReportReady = isReady(report);
-
-  useEffect(() => {
-    if (isReportReady) {
-      navigation.replace('ReportDetail', { reportId });
-      return undefined;
-    }
-    const timer = setTimeout(refetch, FIRST_POLL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isReportReady, navigation, refetch, reportId]);
-
-  return error ? (
-    <QueryFallback header={header} query={query} />
-  ) : (
-    <ReportProgress header={header} report={report} cachedAt={cachedAt} />
-  );
-}
+// The previous screen has loaded the company or the analysis.
+const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
 function FullReportForm({ creditCode, header, onCreated }) {
   const { t } = useTranslation('reports');
   const query = useCachedQuery(
     api.endpoints.getCompany,
     { creditCode },
-    { refetchOnMountOrArgChange: false },
+    QUERY_OPTIONS,
   );
   return query.data ? (
     <ReportForm header={header} company={query.data} onCreated={onCreated} />
   ) : (
-    <QueryFallback
+    <QueryFallbackScreen
       header={header}
       query={query}
-      message={t('builder.companyUnavailable')}
+      namespace="reports"
+      errorTitle={t('builder.companyUnavailable')}
+      offlineMessage={t('builder.offline')}
     />
   );
 }
 
 function FinancialReportForm({ statementId, header, onCreated }) {
-  const query = useAnalysis(statementId);
+  const query = useAnalysis(statementId, QUERY_OPTIONS);
   if (!query.data) {
     return (
       <AnalysisFallback
@@ -89,13 +66,7 @@ export function ReportBuilderScreen({ navigation, route }) {
   );
 
   if (createdReport) {
-    return (
-      <CreatedReport
-        header={header}
-        createdReport={createdReport}
-        navigation={navigation}
-      />
-    );
+    return <CreatedReport header={header} createdReport={createdReport} />;
   }
   const formProps = { header, onCreated: setCreatedReport };
   return statementId ? (

@@ -3,63 +3,81 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, IconButton, ScreenHeader } from '../../../components';
-import { QueryFallback } from '../components/QueryFallback';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { ReportContent } from '../components/ReportContent';
+import { ReportFallback } from '../components/ReportFallback';
 import { ReportProgress } from '../components/ReportProgress';
 import { useReport } from '../hooks/useReport';
 import { useReportDeletion } from '../hooks/useReportDeletion';
 import { useReportFile } from '../hooks/useReportFile';
+import { isReady } from '../utils/lifecycle';
 
-export function ReportDetailScreen({ navigation, route }) {
+// The report that the Report Builder has just received is not requested again.
+const MAX_RESPONSE_AGE_SECONDS = 10;
+
+function LoadedReport({ report, cachedAt, navigation }) {
   const { t } = useTranslation('reports');
-  const query = useReport(route.params.reportId);
-  const { data: report, cachedAt } = query;
+  const isOnline = useIsOnline();
   const file = useReportFile(report);
-  const { requestDeletion, dialogProps } = useReportDeletion(() =>
-    navigation.goBack(),
-  );
+  const { requestDeletion, dialogProps } = useReportDeletion(navigation.goBack);
 
-  const hasSnapshot = Boolean(report?.snapshot ?? report?.financialSnapshot);
-  const actions = report && (
-    <>
-      {hasSnapshot && (
-        <IconButton
-          icon={Share}
-          label={t('file.share')}
-          onPress={file.shareFile}
-        />
-      )}
-      <IconButton
-        icon={Trash}
-        label={t('deletion.action')}
-        onPress={() => requestDeletion(report)}
-      />
-    </>
-  );
   const header = (
     <ScreenHeader
       title={t(
-        report?.kind === 'financial' ? 'financial.title' : 'detail.title',
+        report.kind === 'financial' ? 'financial.title' : 'detail.title',
       )}
       onBack={navigation.goBack}
-      right={actions}
+      right={
+        <>
+          {isReady(report) && (
+            <IconButton
+              icon={Share}
+              label={t('file.share')}
+              disabled={!file.isAvailable}
+              onPress={file.shareFile}
+            />
+          )}
+          <IconButton
+            icon={Trash}
+            label={t('deletion.action')}
+            disabled={!isOnline}
+            onPress={() => requestDeletion(report)}
+          />
+        </>
+      }
     />
   );
+  const screenProps = { header, report, cachedAt };
 
-  if (!report) return <QueryFallback header={header} query={query} />;
   return (
     <>
-      {hasSnapshot ? (
-        <ReportContent
-          header={header}
-          report={report}
-          cachedAt={cachedAt}
-          file={file}
-        />
+      {isReady(report) ? (
+        <ReportContent {...screenProps} file={file} />
       ) : (
-        <ReportProgress header={header} report={report} cachedAt={cachedAt} />
+        <ReportProgress {...screenProps} />
       )}
       <ConfirmDialog {...dialogProps} />
     </>
+  );
+}
+
+export function ReportDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('reports');
+  const query = useReport(route.params.reportId, {
+    refetchOnMountOrArgChange: MAX_RESPONSE_AGE_SECONDS,
+  });
+  return query.data ? (
+    <LoadedReport
+      report={query.data}
+      cachedAt={query.cachedAt}
+      navigation={navigation}
+    />
+  ) : (
+    <ReportFallback
+      header={
+        <ScreenHeader title={t('detail.title')} onBack={navigation.goBack} />
+      }
+      query={query}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenHeader } from '../../../components';
 import { EvidenceRecords } from '../components/EvidenceRecords';
-import { QueryFallback } from '../components/QueryFallback';
+import { ReportFallback } from '../components/ReportFallback';
 import { useReport } from '../hooks/useReport';
 
 export function ReportEvidenceScreen({ navigation, route }) {
@@ -18,7 +18,7 @@ export function ReportEvidenceScreen({ navigation, route }) {
     />
   );
 
-  if (!snapshot) return <QueryFallback header={header} query={query} />;
+  if (!snapshot) return <ReportFallback header={header} query={query} />;
   return (
     <Screen scroll header={header}>
       <EvidenceRecords

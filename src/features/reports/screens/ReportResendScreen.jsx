@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '../../../components';
-import { QueryFallback } from '../components/QueryFallback';
+import { ReportFallback } from '../components/ReportFallback';
 import { ResendForm } from '../components/ResendForm';
 import { useReport } from '../hooks/useReport';
 
@@ -16,6 +16,6 @@ export function ReportResendScreen({ navigation, route }) {
   return query.data ? (
     <ResendForm header={header} report={query.data} />
   ) : (
-    <QueryFallback header={header} query={query} />
+    <ReportFallback header={header} query={query} />
   );
 }

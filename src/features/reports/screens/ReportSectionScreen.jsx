@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenHeader } from '../../../components';
-import { QueryFallback } from '../components/QueryFallback';
+import { ReportFallback } from '../components/ReportFallback';
 import { SectionRecords } from '../components/SectionRecords';
 import { useReport } from '../hooks/useReport';
 
@@ -18,7 +18,7 @@ export function ReportSectionScreen({ navigation, route }) {
     />
   );
 
-  if (!snapshot) return <QueryFallback header={header} query={query} />;
+  if (!snapshot) return <ReportFallback header={header} query={query} />;
   return (
     <Screen header={header}>
       <SectionRecords

@@ -1,45 +1,36 @@
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AppText,
   ConfirmDialog,
   EmptyState,
-  OfflineBanner,
+  PagedList,
+  QueryFallbackScreen,
   Screen,
   ScreenHeader,
-  SkeletonList,
 } from '../../../components';
+import { useCachedPages } from '../../../hooks/useCachedPages';
 import { openSearch } from '../../../navigation/actions';
-import { useStyles } from '../../../theme';
-import { useRefresh } from '../../companies';
-import { QueryFallback } from '../components/QueryFallback';
+import { reportsApi } from '../api/reportsApi';
 import { ReportListItem } from '../components/ReportListItem';
 import { useReportDeletion } from '../hooks/useReportDeletion';
-import { useReportList } from '../hooks/useReportList';
-import { createStyles } from './ReportsScreen.styles';
+import { POLLING_OPTIONS } from '../utils/lifecycle';
 
 export function ReportsScreen({ navigation }) {
   const { t } = useTranslation('reports');
-  const styles = useStyles(createStyles);
-  const list = useReportList();
+  const list = useCachedPages(
+    reportsApi.endpoints.listReportPages,
+    POLLING_OPTIONS,
+  );
   const { requestDeletion, dialogProps } = useReportDeletion();
-  const refreshProps = useRefresh(list.refetch);
   const header = <ScreenHeader large variant="plain" title={t('list.title')} />;
 
-  if (list.isLoading || list.error)
-    return <QueryFallback header={header} query={list} />;
+  if (list.isLoading || list.error) {
+    return <QueryFallbackScreen header={header} query={list} />;
+  }
 
   const openReport = report =>
     navigation.navigate('ReportDetail', { reportId: report.id });
-  const footer = list.isFetchingNextPage ? (
-    <SkeletonList count={1} />
-  ) : (
-    <AppText variant="caption" color="textSecondary" align="center">
-      {t('list.swipeHint')}
-    </AppText>
-  );
 
   // The row's `key` prevents a recycled cell from inheriting an open swipe.
   const renderReport = ({ item }) => (
@@ -53,31 +44,21 @@ export function ReportsScreen({ navigation }) {
 
   return (
     <Screen header={header}>
-      {list.cachedAt !== null && (
-        <OfflineBanner asOf={list.cachedAt} style={styles.banner} />
-      )}
-      {list.reports.length === 0 ? (
-        <EmptyState
-          icon={FileText}
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
-          actionLabel={t('list.emptyAction')}
-          onAction={() => openSearch(navigation)}
-        />
-      ) : (
-        <FlashList
-          testID="report-list"
-          data={list.reports}
-          keyExtractor={report => report.id}
-          renderItem={renderReport}
-          ListFooterComponent={footer}
-          maintainVisibleContentPosition={{ disabled: true }}
-          {...refreshProps}
-          onEndReached={list.loadNextPage}
-          onEndReachedThreshold={1}
-          contentContainerStyle={styles.content}
-        />
-      )}
+      <PagedList
+        testID="report-list"
+        list={list}
+        renderItem={renderReport}
+        hint={t('list.swipeHint')}
+        emptyState={
+          <EmptyState
+            icon={FileText}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            actionLabel={t('list.emptyAction')}
+            onAction={() => openSearch(navigation)}
+          />
+        }
+      />
       <ConfirmDialog {...dialogProps} />
     </Screen>
   );

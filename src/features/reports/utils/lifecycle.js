@@ -1,5 +1,3 @@
-export const POLLING_INTERVAL_MS = 2000;
-
 export const isGenerating = report =>
   ['queued', 'generating'].includes(report.state);
 
@@ -14,5 +12,7 @@ export function getReportStatus(report) {
 }
 
 /** Returns true while the server will change `report` without a request. */
-export const isInProgress = report =>
+const isInProgress = report =>
   isGenerating(report) || getReportStatus(report) === 'sending';
+
+export const POLLING_OPTIONS = { isInProgress, pollingInterval: 2000 };

@@ -1,8 +1,10 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
+import { Button } from '../../../components';
 import { renderScreen, simulateTimeout } from '../../../testing';
 import { NewStatementScreen } from '../screens/NewStatementScreen';
 import { COMPANY, createStatement } from './fixtures';
@@ -108,4 +110,32 @@ test('the sources are disabled offline with an explanation', async () => {
   expect(
     screen.getByText('Connect to upload or start a statement'),
   ).toBeVisible();
+});
+
+const Stack = createNativeStackNavigator();
+
+function PreviousScreen({ navigation }) {
+  const openSources = () =>
+    navigation.navigate('NewStatement', { creditCode: COMPANY.creditCode });
+  return <Button label="Open" onPress={openSources} />;
+}
+
+function StackWithPreviousScreen() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Previous" component={PreviousScreen} />
+      <Stack.Screen name="NewStatement" component={NewStatementScreen} />
+    </Stack.Navigator>
+  );
+}
+
+test('going back from a change of company keeps the chosen files', async () => {
+  await renderScreen(StackWithPreviousScreen);
+  await pressButton('Open');
+  await chooseFile();
+  await pressButton('Change');
+  await screen.findByText('Choose the company');
+  await pressButton('Back');
+
+  expect(await screen.findByText('报表.pdf')).toBeVisible();
 });

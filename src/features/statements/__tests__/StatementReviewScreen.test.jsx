@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { api } from '../../../api';
 import { createErrorResponse, renderScreen } from '../../../testing';
+import { lightTheme } from '../../../theme';
 import { StatementReviewScreen } from '../screens/StatementReviewScreen';
 import { ACCOUNTS, createLineItem, createStatement } from './fixtures';
 
@@ -27,16 +29,35 @@ async function typeCurrentAssets(text) {
   fireEvent.changeText(await screen.findByLabelText(CURRENT_ASSETS), text);
 }
 
-test('a low-confidence item disables Analyse until it is confirmed', async () => {
-  await renderReview({
-    lineItems: [createLineItem('inventory', '80', ['subtotal_mismatch'])],
+describe('check 8: one item at confidence 0.6', () => {
+  beforeEach(async () => {
+    await renderReview({
+      lineItems: [
+        createLineItem('inventory', '80', ['subtotal_mismatch'], 0.6),
+        createLineItem('current_assets', '200'),
+      ],
+    });
+    await findAnalyseButton();
   });
-  expect(await findAnalyseButton()).toBeDisabled();
-  expect(screen.getByText('Read as: inventory 80')).toBeVisible();
-  expect(screen.getByText('The subtotal doesn’t add up')).toBeVisible();
 
-  fireEvent.press(getButton('Confirm Inventory'));
-  expect(getButton('Analyse')).toBeEnabled();
+  test('only that item is highlighted', () => {
+    const highlight = { backgroundColor: lightTheme.tones.medium.fill };
+    expect(screen.getByTestId('line-item-inventory')).toHaveStyle(highlight);
+    expect(screen.getByTestId('line-item-current_assets')).not.toHaveStyle(
+      highlight,
+    );
+  });
+
+  test('the item shows its source text and the reason for the doubt', () => {
+    expect(screen.getByText('Read as: inventory 80')).toBeVisible();
+    expect(screen.getByText('The subtotal doesn’t add up')).toBeVisible();
+  });
+
+  test('Analyse is disabled until the item is confirmed', () => {
+    expect(getButton('Analyse')).toBeDisabled();
+    fireEvent.press(getButton('Confirm Inventory'));
+    expect(getButton('Analyse')).toBeEnabled();
+  });
 });
 
 test('an assumed unit is asked for with the amount of each answer', async () => {
@@ -133,4 +154,47 @@ test('Analyse is disabled offline', async () => {
   await setOnline(false);
   expect(getButton('Analyse')).toBeDisabled();
   expect(screen.getByText(/Connect to analyse/)).toBeVisible();
+});
+
+test('Analyse does not request the chart of accounts again', async () => {
+  const { server } = await renderReview();
+  fireEvent.press(await findAnalyseButton());
+
+  await waitFor(() =>
+    expect(server.getRequests('GET /statements/s1')).toHaveLength(2),
+  );
+  expect(server.getRequests('GET /statements/accounts')).toHaveLength(1);
+});
+
+test('Analyse keeps its response for the result screen', async () => {
+  const analysis = { statementId: 's1' };
+  const { store, onNavigate } = await renderReview(
+    {},
+    { 'POST /statements/s1/analysis': analysis },
+  );
+  fireEvent.press(await findAnalyseButton());
+  await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+
+  const selectAnalysis = api.endpoints.getAnalysis.select({
+    statementId: 's1',
+  });
+  expect(selectAnalysis(store.getState()).data).toEqual(analysis);
+});
+
+test('an amount is not rewritten while it is being typed', async () => {
+  await renderReview();
+  const input = await screen.findByLabelText(CURRENT_ASSETS);
+  fireEvent(input, 'focus');
+  fireEvent.changeText(input, '86wan');
+
+  expect(input).toHaveDisplayValue('86wan');
+  expect(screen.queryByText(/Enter an amount/)).toBeNull();
+});
+
+test('a deleted statement is reported as not found', async () => {
+  await renderReview(
+    {},
+    { 'GET /statements/s1': createErrorResponse(404, 'statement_not_found') },
+  );
+  expect(await screen.findByText('Statement not found')).toBeVisible();
 });

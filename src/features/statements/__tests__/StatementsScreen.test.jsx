@@ -1,6 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../testing';
+import { createAnalysis } from '../../../testing/analysisFixtures';
+import { StatementAnalysisScreen } from '../../analysis/screens/StatementAnalysisScreen';
 import { StatementsScreen } from '../screens/StatementsScreen';
 import { COMPANY, createStatement } from './fixtures';
 
@@ -32,4 +35,35 @@ test('a deleted statement leaves the list', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
   expect(await screen.findByText('No statements yet')).toBeVisible();
   expect(server.getRequests('DELETE /statements/s1')).toHaveLength(1);
+});
+
+test('deleting a statement removes its stored analysis', async () => {
+  const getStoredKeys = async () => (await AsyncStorage.getAllKeys()).join();
+  await renderScreen(StatementAnalysisScreen, {
+    params: { statementId: 's1' },
+    routes: { 'GET /statements/s1/analysis': createAnalysis() },
+  });
+  await waitFor(async () =>
+    expect(await getStoredKeys()).toContain('getAnalysis'),
+  );
+  await screen.unmountAsync();
+
+  await renderList();
+  fireEvent(await findRow(), 'longPress');
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  await waitFor(async () =>
+    expect(await getStoredKeys()).not.toContain('getAnalysis'),
+  );
+});
+
+test('New analysis is disabled offline, with an explanation', async () => {
+  const { setOnline } = await renderList();
+  await findRow();
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'New analysis' })).toBeDisabled();
+  expect(
+    screen.getByText('Connect to upload or start a statement'),
+  ).toBeVisible();
 });

@@ -16,16 +16,21 @@ export const ACCOUNTS = [
   createAccount('current_liabilities', 'Current liabilities'),
 ];
 
-export function createLineItem(code, value, reasons = []) {
+export function createLineItem(
+  code,
+  value,
+  reasons = [],
+  confidence = reasons.length > 0 ? 0.7 : 0.98,
+) {
   return {
     code,
     value,
     priorValue: null,
-    confidence: reasons.length > 0 ? 0.6 : 0.98,
+    confidence,
     sourceText: `${code} ${value}`,
     reasons,
     confirmed: false,
-    needsConfirmation: reasons.length > 0,
+    needsConfirmation: confidence < 0.8,
   };
 }
 

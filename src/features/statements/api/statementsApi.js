@@ -2,6 +2,23 @@ import { api } from '../../../api';
 
 const LIST_TAG = { type: 'statements', id: 'list' };
 
+const getStatementTag = id => ({ type: 'statements', id });
+
+/** Stores the response of `analyseStatement` as that of `getAnalysis`. */
+async function cacheAnalysis({ statementId }, { dispatch, queryFulfilled }) {
+  const response = await queryFulfilled.catch(() => null);
+  if (response === null) return;
+  dispatch(
+    api.util.upsertQueryEntries([
+      {
+        endpointName: 'getAnalysis',
+        arg: { statementId },
+        value: response.data,
+      },
+    ]),
+  );
+}
+
 export const statementsApi = api
   .injectEndpoints({
     endpoints: build => ({
@@ -36,6 +53,22 @@ export const statementsApi = api
   })
   .enhanceEndpoints({
     endpoints: {
+      // No statement changes the chart of accounts.
+      listAccounts: { providesTags: [] },
+      getStatement: {
+        providesTags: (result, error, { statementId }) => [
+          getStatementTag(statementId),
+        ],
+      },
+      // analyseStatement follows every update and invalidates for both.
+      updateStatement: { invalidatesTags: [] },
+      analyseStatement: {
+        invalidatesTags: (result, error, { statementId }) => [
+          LIST_TAG,
+          getStatementTag(statementId),
+        ],
+        onQueryStarted: cacheAnalysis,
+      },
       // The generated tag would also refetch the deleted statement, which is a 404.
       deleteStatement: { invalidatesTags: [LIST_TAG] },
     },

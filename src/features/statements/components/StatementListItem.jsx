@@ -1,9 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
-import { SwipeableCard, Tag } from '../../../components';
+import { CompanyHeading, SwipeableCard, Tag } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { CompanyHeading } from '../../reports/components/CompanyHeading';
 import { describePeriod } from '../utils/periods';
 
 const STATE_TONES = {

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { showErrorToast } from '../../../components';
 import { statementsApi } from '../api/statementsApi';
 import { createUpdate } from '../utils/draft';
-import { showError } from '../utils/showError';
 
 /** `editing` is the result of `useStatementDraft`, with a valid draft. */
 export function useAnalyseAction(statementId, editing) {
@@ -26,7 +26,11 @@ export function useAnalyseAction(statementId, editing) {
       if (navigation.isFocused())
         navigation.navigate('StatementAnalysis', { statementId });
     } catch (error) {
-      showError(t('review.failed'), error);
+      showErrorToast({
+        message: t('review.failed'),
+        error,
+        namespace: 'statements',
+      });
     }
     setIsSaving(false);
   }

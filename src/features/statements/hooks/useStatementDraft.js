@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '../../../hooks/useServices';
 import { useUserStorage } from '../../../hooks/useUserStorage';
@@ -39,15 +39,21 @@ export function useStatementDraft(statement) {
     write.catch(reportError);
   }, [storage, key, state, reportError]);
 
-  return {
-    draft: state === null ? undefined : (state.edits ?? createDraft(statement)),
-    isRestored: Boolean(state?.isRestored),
-    updateDraft: transform =>
+  const savedDraft = useMemo(() => createDraft(statement), [statement]);
+  const updateDraft = useCallback(
+    transform =>
       setState(current => ({
         ...current,
-        edits: transform(current.edits ?? createDraft(statement)),
+        edits: transform(current.edits ?? savedDraft),
         isUnsaved: true,
       })),
+    [savedDraft],
+  );
+
+  return {
+    draft: state === null ? undefined : (state.edits ?? savedDraft),
+    isRestored: Boolean(state?.isRestored),
+    updateDraft,
     markSaved: () => setState(({ edits }) => ({ edits })),
     discardEdits: () => setState({ edits: null }),
   };

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,34 +7,46 @@ import { CompanyPicker } from '../../search/components/CompanyPicker';
 import { SourceStep } from '../components/upload/SourceStep';
 import { WatchedCompanies } from '../components/upload/WatchedCompanies';
 
+/** With `onCancel`, going back calls it instead of leaving the screen. */
+function CompanyStep({ header, onSelect, onCancel }) {
+  usePreventRemove(Boolean(onCancel), () => onCancel());
+  return (
+    <CompanyPicker header={header} onSelect={onSelect}>
+      <WatchedCompanies onSelect={onSelect} />
+    </CompanyPicker>
+  );
+}
+
 export function NewStatementScreen({ navigation, route }) {
   const { t } = useTranslation('statements');
-  const [creditCode, setCreditCode] = useState(route.params?.creditCode);
-  const [selectedName, setSelectedName] = useState();
+  const creditCode = route.params?.creditCode;
+  const [company, setCompany] = useState(creditCode ? { creditCode } : null);
+  const [isChoosingCompany, setIsChoosingCompany] = useState(!creditCode);
 
-  function selectCompany(company) {
-    setCreditCode(company.creditCode);
-    setSelectedName(company.name);
+  function selectCompany(selectedCompany) {
+    setCompany(selectedCompany);
+    setIsChoosingCompany(false);
   }
 
   const header = (
     <ScreenHeader
       title={t('new.title')}
-      subtitle={t(creditCode ? 'new.sourceStep' : 'new.companyStep')}
+      subtitle={t(isChoosingCompany ? 'new.companyStep' : 'new.sourceStep')}
       onBack={navigation.goBack}
     />
   );
 
-  return creditCode ? (
-    <SourceStep
+  return isChoosingCompany ? (
+    <CompanyStep
       header={header}
-      creditCode={creditCode}
-      selectedName={selectedName}
-      onChangeCompany={() => setCreditCode(undefined)}
+      onSelect={selectCompany}
+      onCancel={company && (() => setIsChoosingCompany(false))}
     />
   ) : (
-    <CompanyPicker header={header} onSelect={selectCompany}>
-      <WatchedCompanies onSelect={selectCompany} />
-    </CompanyPicker>
+    <SourceStep
+      header={header}
+      company={company}
+      onChangeCompany={() => setIsChoosingCompany(true)}
+    />
   );
 }

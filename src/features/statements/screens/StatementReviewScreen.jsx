@@ -1,15 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../../components';
+import {
+  QueryFallbackScreen,
+  Screen,
+  ScreenHeader,
+  SkeletonList,
+} from '../../../components';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { QueryFallback } from '../../reports/components/QueryFallback';
+import { usePolledQuery } from '../../../hooks/usePolledQuery';
 import { statementsApi } from '../api/statementsApi';
 import { RecognitionStatus } from '../components/RecognitionStatus';
 import { StatementEditor } from '../components/review/StatementEditor';
-import { useStatement } from '../hooks/useStatement';
 import { useStatementDraft } from '../hooks/useStatementDraft';
-import { isInProgress } from '../utils/lifecycle';
+import { isInProgress, POLLING_OPTIONS } from '../utils/lifecycle';
 
 function LoadedStatement({ header, statement, accounts, cachedAt }) {
   const editing = useStatementDraft(statement);
@@ -17,7 +21,13 @@ function LoadedStatement({ header, statement, accounts, cachedAt }) {
   const isRefused =
     statement.state === 'failed' && !isTyping && !editing.isRestored;
 
-  if (!editing.draft) return <QueryFallback header={header} query={{}} />;
+  if (!editing.draft) {
+    return (
+      <Screen scroll header={header}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
   if (isInProgress(statement) || isRefused) {
     return (
       <RecognitionStatus
@@ -42,8 +52,16 @@ function LoadedStatement({ header, statement, accounts, cachedAt }) {
 export function StatementReviewScreen({ navigation, route }) {
   const { t } = useTranslation('statements');
   const { statementId } = route.params;
-  const statementQuery = useStatement(statementId);
-  const accountsQuery = useCachedQuery(statementsApi.endpoints.listAccounts);
+  const statementQuery = usePolledQuery(
+    statementsApi.endpoints.getStatement,
+    { statementId },
+    POLLING_OPTIONS,
+  );
+  const accountsQuery = useCachedQuery(
+    statementsApi.endpoints.listAccounts,
+    undefined,
+    { refetchOnMountOrArgChange: false },
+  );
   const pendingQuery = [statementQuery, accountsQuery].find(
     query => !query.data,
   );
@@ -56,7 +74,12 @@ export function StatementReviewScreen({ navigation, route }) {
   );
 
   return pendingQuery ? (
-    <QueryFallback header={header} query={pendingQuery} />
+    <QueryFallbackScreen
+      header={header}
+      query={pendingQuery}
+      namespace="statements"
+      notFound={{ title: t('notFound.title'), message: t('notFound.message') }}
+    />
   ) : (
     <LoadedStatement
       key={statementId}

@@ -1,46 +1,39 @@
-import { FlashList } from '@shopify/flash-list';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AppText,
   BottomActionBar,
   Button,
   ConfirmDialog,
   EmptyState,
-  OfflineBanner,
+  PagedList,
+  QueryFallbackScreen,
   Screen,
   ScreenHeader,
-  SkeletonList,
 } from '../../../components';
 import { useCachedPages } from '../../../hooks/useCachedPages';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useStyles } from '../../../theme';
-import { useRefresh } from '../../companies';
-import { QueryFallback } from '../../reports/components/QueryFallback';
 import { statementsApi } from '../api/statementsApi';
 import { StatementListItem } from '../components/StatementListItem';
 import { useStatementDeletion } from '../hooks/useStatementDeletion';
-import { isInProgress, POLLING_INTERVAL_MS } from '../utils/lifecycle';
-import { createStyles } from './StatementsScreen.styles';
+import { POLLING_OPTIONS } from '../utils/lifecycle';
 
 export function StatementsScreen({ navigation }) {
   const { t } = useTranslation('statements');
-  const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
-  const list = useCachedPages(statementsApi.endpoints.listStatementPages, {
-    isInProgress,
-    pollingInterval: POLLING_INTERVAL_MS,
-  });
+  const list = useCachedPages(
+    statementsApi.endpoints.listStatementPages,
+    POLLING_OPTIONS,
+  );
   const { requestDeletion, dialogProps } = useStatementDeletion();
-  const refreshProps = useRefresh(list.refetch);
   const header = (
     <ScreenHeader title={t('list.title')} onBack={navigation.goBack} />
   );
 
-  if (list.isLoading || list.error)
-    return <QueryFallback header={header} query={list} />;
+  if (list.isLoading || list.error) {
+    return <QueryFallbackScreen header={header} query={list} />;
+  }
 
   const openStatement = ({ id, state }) =>
     navigation.navigate(
@@ -48,8 +41,18 @@ export function StatementsScreen({ navigation }) {
       { statementId: id },
     );
 
-  const actions = (
-    <BottomActionBar note={isOnline ? undefined : t('new.offline')}>
+  // The row's `key` prevents a recycled cell from inheriting an open swipe.
+  const renderStatement = ({ item }) => (
+    <StatementListItem
+      key={item.id}
+      statement={item}
+      onOpen={openStatement}
+      onDelete={requestDeletion}
+    />
+  );
+
+  const footer = (
+    <BottomActionBar note={!isOnline && t('new.offline')}>
       <Button
         label={t('new.title')}
         icon={Plus}
@@ -60,43 +63,19 @@ export function StatementsScreen({ navigation }) {
   );
 
   return (
-    <Screen header={header} footer={actions}>
-      {list.cachedAt !== null && (
-        <OfflineBanner asOf={list.cachedAt} style={styles.banner} />
-      )}
-      {list.items.length === 0 ? (
-        <EmptyState
-          icon={ChartNoAxesColumn}
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
-        />
-      ) : (
-        <FlashList
-          {...refreshProps}
-          data={list.items}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <StatementListItem
-              key={item.id}
-              statement={item}
-              onOpen={openStatement}
-              onDelete={requestDeletion}
-            />
-          )}
-          ListFooterComponent={
-            list.isFetchingNextPage ? (
-              <SkeletonList count={1} />
-            ) : (
-              <AppText variant="caption" color="textSecondary" align="center">
-                {t('list.swipeHint')}
-              </AppText>
-            )
-          }
-          onEndReached={list.loadNextPage}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.content}
-        />
-      )}
+    <Screen header={header} footer={footer}>
+      <PagedList
+        list={list}
+        renderItem={renderStatement}
+        hint={t('list.swipeHint')}
+        emptyState={
+          <EmptyState
+            icon={ChartNoAxesColumn}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          />
+        }
+      />
       <ConfirmDialog {...dialogProps} />
     </Screen>
   );

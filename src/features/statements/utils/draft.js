@@ -3,7 +3,11 @@
  * isUnitConfirmed, rows}`. `rows` maps an account code to `{value, priorValue,
  * confirmed}`, whose amounts are the typed text, in multiples of `unit`.
  */
-import { convertAmountText, formatAmountText, parseAmount } from './amounts';
+import {
+  convertAmountText,
+  formatAmountText,
+  parseAmount,
+} from '../../../utils/amountText';
 
 export const AMOUNT_FIELDS = ['value', 'priorValue'];
 export const BLANK_ROW = { value: '', priorValue: '', confirmed: false };

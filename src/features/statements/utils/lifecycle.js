@@ -1,4 +1,4 @@
-export const POLLING_INTERVAL_MS = 1000;
-
 export const isInProgress = ({ state }) =>
   state === 'uploaded' || state === 'recognising';
+
+export const POLLING_OPTIONS = { isInProgress, pollingInterval: 1000 };

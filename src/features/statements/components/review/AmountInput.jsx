@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText, FieldError, InputBox } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { UNKNOWN_VALUE, useFormatters } from '../../../../utils';
-import { convertAmountText, parseAmount } from '../../utils/amounts';
+import { convertAmountText, parseAmount } from '../../../../utils/amountText';
 import { createStyles } from './AmountInput.styles';
 
+// Each platform's keypad that has both a minus sign and a decimal point.
+const KEYBOARD_TYPE = Platform.select({
+  android: 'numeric',
+  default: 'numbers-and-punctuation',
+});
 const MAX_TEXT_LENGTH = 40;
 // The text lengths that fit half of a phone's width.
 const MAX_NORMAL_FONT_LENGTH = 14;
@@ -45,7 +50,7 @@ export function AmountInput({
         value={text}
         placeholder={UNKNOWN_VALUE}
         invalid={Boolean(visibleError)}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={KEYBOARD_TYPE}
         returnKeyType="done"
         autoFocus={autoFocus}
         autoCorrect={false}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,29 +13,37 @@ import {
 } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
-import { AMOUNT_FIELDS } from '../../utils/draft';
+import { AMOUNT_FIELDS, removeRow, updateRow } from '../../utils/draft';
 import { AmountInput } from './AmountInput';
 import { createStyles } from './LineItemRow.styles';
 
-/** `savedItem` is the server's line item, if it has one. */
-export function LineItemRow({
+/**
+ * `row` is the draft's, and `savedItem` the server's line item, if it has one.
+ * Memoized, so that a keystroke renders only its own row.
+ */
+export const LineItemRow = memo(function LineItemRow({
   account,
   savedItem,
-  draft,
+  row,
+  unit,
+  currency,
+  isUnitConfirmed,
   autoFocus,
-  onChange,
-  onRemove,
+  updateDraft,
 }) {
   const { t } = useTranslation('statements');
   const styles = useStyles(createStyles);
   const name = useFormatters().getLabel(account.label);
   const [isRemoving, setIsRemoving] = useState(false);
-  const row = draft.rows[account.code];
   const reasons = savedItem?.reasons.filter(
-    reason => reason !== 'assumed_unit' || !draft.isUnitConfirmed,
+    reason => reason !== 'assumed_unit' || !isUnitConfirmed,
   );
   const isUnconfirmed = Boolean(savedItem?.needsConfirmation) && !row.confirmed;
   const isBlank = AMOUNT_FIELDS.every(field => row[field] === '');
+
+  const changeItem = changes =>
+    updateDraft(draft => updateRow(draft, account.code, changes));
+  const removeItem = () => updateDraft(draft => removeRow(draft, account.code));
 
   return (
     <View
@@ -62,7 +70,7 @@ export function LineItemRow({
           icon={X}
           variant="plain"
           label={t('remove', { name })}
-          onPress={() => (isBlank ? onRemove() : setIsRemoving(true))}
+          onPress={() => (isBlank ? removeItem() : setIsRemoving(true))}
           style={styles.remove}
         />
       </View>
@@ -72,10 +80,10 @@ export function LineItemRow({
             key={field}
             label={`${name}, ${t(`columns.${account.kind}.${field}`)}`}
             text={row[field]}
-            unit={draft.unit}
-            currency={draft.currency}
+            unit={unit}
+            currency={currency}
             autoFocus={autoFocus && field === 'value'}
-            onChangeText={text => onChange({ [field]: text })}
+            onChangeText={text => changeItem({ [field]: text })}
           />
         ))}
       </View>
@@ -97,7 +105,7 @@ export function LineItemRow({
             compact
             label={t('common:actions.confirm')}
             accessibilityLabel={t('review.confirmItem', { name })}
-            onPress={() => onChange({ confirmed: true })}
+            onPress={() => changeItem({ confirmed: true })}
           />
         </View>
       )}
@@ -108,10 +116,10 @@ export function LineItemRow({
           title={t('review.removeTitle', { name })}
           message={t('review.removeMessage')}
           confirmLabel={t('review.remove')}
-          onConfirm={onRemove}
+          onConfirm={removeItem}
           onCancel={() => setIsRemoving(false)}
         />
       )}
     </View>
   );
-}
+});

@@ -4,12 +4,7 @@ import { View } from 'react-native';
 
 import { AppText, ListGroup, SectionTitle } from '../../../../components';
 import { useStyles } from '../../../../theme';
-import {
-  AMOUNT_FIELDS,
-  findLineItem,
-  removeRow,
-  updateRow,
-} from '../../utils/draft';
+import { AMOUNT_FIELDS, findLineItem } from '../../utils/draft';
 import { describeUnit } from '../../utils/units';
 import { LineItemRow } from './LineItemRow';
 import { createStyles } from './LineItemTable.styles';
@@ -61,17 +56,13 @@ export function LineItemTable({
             <LineItemRow
               key={account.code}
               account={account}
-              draft={draft}
+              row={draft.rows[account.code]}
+              unit={draft.unit}
+              currency={draft.currency}
+              isUnitConfirmed={draft.isUnitConfirmed}
               savedItem={findLineItem(statement, account.code)}
               autoFocus={account.code === addedCode}
-              onChange={changes =>
-                updateDraft(current =>
-                  updateRow(current, account.code, changes),
-                )
-              }
-              onRemove={() =>
-                updateDraft(current => removeRow(current, account.code))
-              }
+              updateDraft={updateDraft}
             />
           ))}
         </ListGroup>

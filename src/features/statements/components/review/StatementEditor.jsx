@@ -2,7 +2,6 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import {
   AppText,
@@ -41,12 +40,8 @@ export function StatementEditor({
   const [openSheetName, setOpenSheetName] = useState(null);
   const [addedCode, setAddedCode] = useState(null);
   const { draft, updateDraft } = editing;
+  const unlistedAccounts = accounts.filter(({ code }) => !draft.rows[code]);
   const blocker = isOnline ? findBlocker(draft, statement) : { key: 'offline' };
-
-  function openSheet(name) {
-    Keyboard.dismiss();
-    setOpenSheetName(name);
-  }
 
   const getSheetProps = name => ({
     visible: openSheetName === name,
@@ -96,7 +91,7 @@ export function StatementEditor({
       {cachedAt !== null && <OfflineBanner asOf={cachedAt} />}
       <ReviewNotices statement={statement} editing={editing} />
       {!draft.isUnitConfirmed && <UnitQuestion {...unitProps} />}
-      <StatementSettings draft={draft} onOpen={openSheet} />
+      <StatementSettings draft={draft} onOpen={setOpenSheetName} />
       <LineItemTable
         statement={statement}
         accounts={accounts}
@@ -104,12 +99,12 @@ export function StatementEditor({
         addedCode={addedCode}
         updateDraft={updateDraft}
       />
-      {accounts.some(({ code }) => !draft.rows[code]) && (
+      {unlistedAccounts.length > 0 && (
         <Button
           variant="secondary"
           icon={Plus}
           label={t('review.addItem')}
-          onPress={() => openSheet('account')}
+          onPress={() => setOpenSheetName('account')}
         />
       )}
       <AppText variant="caption" color="textSecondary" align="center">
@@ -130,7 +125,7 @@ export function StatementEditor({
       />
       <AccountSheet
         {...getSheetProps('account')}
-        accounts={accounts.filter(({ code }) => !draft.rows[code])}
+        accounts={unlistedAccounts}
         onSelect={addItem}
       />
     </Screen>

@@ -13,7 +13,7 @@ import {
 } from '../../../../components';
 import { useTheme } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
-import { formatAmountText, parseAmount } from '../../utils/amounts';
+import { formatAmountText, parseAmount } from '../../../../utils/amountText';
 import { hasFixedUnit } from '../../utils/draft';
 import { describeUnit, UNITS } from '../../utils/units';
 

@@ -1,78 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import Camera from 'lucide-react-native/icons/camera';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import {
-  AppText,
   Button,
   Card,
+  CompanyHeading,
   ConfirmDialog,
   ListGroup,
   ListRow,
-  Notice,
   OfflineBanner,
   Screen,
   SectionTitle,
+  showErrorToast,
 } from '../../../../components';
+import { useCachedQuery } from '../../../../hooks/useCachedQuery';
 import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
 import { useIdempotencyKey } from '../../../../hooks/useIdempotencyKey';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { useCompanyProfile } from '../../../companies';
-import { CompanyHeading } from '../../../reports/components/CompanyHeading';
 import { statementsApi } from '../../api/statementsApi';
 import { useFileSelection } from '../../hooks/useFileSelection';
 import { useStatementUpload } from '../../hooks/useStatementUpload';
 import { getLastFullYear } from '../../utils/periods';
-import { showError } from '../../utils/showError';
-import { MAX_FILE_COUNT } from '../../utils/uploadLimits';
+import { FilePickers } from './FilePickers';
 import { SelectedFiles } from './SelectedFiles';
 import { UploadActions } from './UploadActions';
 
-const PICKERS = [
-  { key: 'camera', icon: Camera, action: 'openCamera' },
-  { key: 'library', icon: Images, action: 'openLibrary' },
-  { key: 'file', icon: FileSpreadsheet, action: 'openDocuments' },
-];
-
-function SelectionFailure({ failure }) {
-  const { t } = useTranslation('statements');
-  return (
-    <Notice
-      tone="medium"
-      icon={TriangleAlert}
-      title={t(`selection.${failure}.title`)}
-      message={t(`selection.${failure}.message`)}
-      action={
-        failure !== 'unreadable' && (
-          <Button
-            variant="link"
-            label={t('selection.settings')}
-            onPress={() => Linking.openSettings()}
-          />
-        )
-      }
-    />
-  );
-}
-
-export function SourceStep({
-  header,
-  creditCode,
-  selectedName,
-  onChangeCompany,
-}) {
+/** `company` is `{creditCode, name}`; without `name`, the profile supplies it. */
+export function SourceStep({ header, company, onChangeCompany }) {
   const { t } = useTranslation('statements');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { profile } = useCompanyProfile(creditCode, {
-    refetchOnMountOrArgChange: false,
-  });
+  const { creditCode } = company;
+  const { data: profile } = useCachedQuery(
+    statementsApi.endpoints.getCompany,
+    { creditCode },
+    {
+      refetchOnMountOrArgChange: false,
+      skip: Boolean(company.name),
+    },
+  );
   const selection = useFileSelection();
   const upload = useStatementUpload();
   const getIdempotencyKey = useIdempotencyKey();
@@ -95,7 +64,12 @@ export function SourceStep({
       statementRequest: request,
       'Idempotency-Key': getIdempotencyKey(request),
     });
-    if (error) showError(t('new.failed'), error);
+    if (error)
+      showErrorToast({
+        message: t('new.failed'),
+        error,
+        namespace: 'statements',
+      });
     else setStatementId(data.id);
   }
 
@@ -122,7 +96,7 @@ export function SourceStep({
       {!isOnline && <OfflineBanner message={t('new.offline')} />}
       <Card>
         <CompanyHeading
-          name={selectedName ?? profile?.name ?? creditCode}
+          name={company.name ?? profile?.name ?? creditCode}
           creditCode={creditCode}
           trailing={
             <Button
@@ -141,27 +115,7 @@ export function SourceStep({
           onRemove={selection.removeFile}
         />
       )}
-      <SectionTitle
-        title={t(files.length > 0 ? 'new.addMore' : 'new.addFiles')}
-        action={selection.isPicking && <ActivityIndicator />}
-      />
-      {selection.failure && <SelectionFailure failure={selection.failure} />}
-      <ListGroup>
-        {PICKERS.map(({ key, icon, action }) => (
-          <ListRow
-            key={key}
-            icon={icon}
-            tone="info"
-            title={t(`sources.${key}.title`)}
-            subtitle={t(`sources.${key}.subtitle`)}
-            disabled={!isOnline || isBusy || files.length >= MAX_FILE_COUNT}
-            onPress={selection[action]}
-          />
-        ))}
-      </ListGroup>
-      <AppText variant="caption" color="textSecondary">
-        {t('new.limits')}
-      </AppText>
+      <FilePickers selection={selection} disabled={!isOnline || isBusy} />
       <SectionTitle title={t('new.withoutFiles')} />
       <ListGroup>
         <ListRow

@@ -3,42 +3,38 @@ import { useTranslation } from 'react-i18next';
 
 import {
   CompanyTile,
-  ListGroup,
+  ExpandableCard,
   ListRow,
   Notice,
-  SectionTitle,
   SkeletonList,
 } from '../../../../components';
 import { useWatchList } from '../../../monitoring';
+
+const COLLAPSED_COMPANY_COUNT = 6;
 
 export function WatchedCompanies({ onSelect }) {
   const { t } = useTranslation('statements');
   const { data, isLoading } = useWatchList();
   if (isLoading) return <SkeletonList count={2} />;
-  if (!data?.items.length)
+  if (!data?.items.length) {
     return <Notice icon={Building} message={t('new.searchHint')} />;
+  }
   return (
-    <>
-      <SectionTitle title={t('new.watched')} />
-      <ListGroup>
-        {data.items.map(({ companyCode, company }) => (
-          <ListRow
-            key={companyCode}
-            title={company.name}
-            subtitle={companyCode}
-            leading={
-              <CompanyTile
-                name={company.name}
-                creditCode={companyCode}
-                size={36}
-              />
-            }
-            onPress={() =>
-              onSelect({ creditCode: companyCode, name: company.name })
-            }
-          />
-        ))}
-      </ListGroup>
-    </>
+    <ExpandableCard
+      title={t('new.watched')}
+      items={data.items}
+      collapsedCount={COLLAPSED_COMPANY_COUNT}
+      renderItem={({ companyCode: creditCode, company: { name } }) => (
+        <ListRow
+          key={creditCode}
+          title={name}
+          subtitle={creditCode}
+          leading={
+            <CompanyTile name={name} creditCode={creditCode} size={36} />
+          }
+          onPress={() => onSelect({ creditCode, name })}
+        />
+      )}
+    />
   );
 }

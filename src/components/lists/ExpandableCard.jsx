@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { ExpandButton } from '../buttons/ExpandButton';
 import { DetailCard } from './DetailCard';
 
 /** Lists `items`, the first `collapsedCount` until expanded. Renders nothing when it has no content. */
@@ -9,11 +8,11 @@ export function ExpandableCard({
   title,
   caption,
   header,
+  footer,
   items,
   renderItem,
   collapsedCount = 3,
 }) {
-  const { t } = useTranslation('reports');
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length === 0 && !header) return null;
 
@@ -26,17 +25,13 @@ export function ExpandableCard({
       {header}
       {visibleItems.map(renderItem)}
       {isExpandable && (
-        <Button
-          variant="link"
-          aria-expanded={isExpanded}
-          label={
-            isExpanded
-              ? t('expansion.collapse')
-              : t('expansion.expand', { total: items.length })
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
+        <ExpandButton
+          isExpanded={isExpanded}
+          totalCount={items.length}
+          onChange={setIsExpanded}
         />
       )}
+      {footer}
     </DetailCard>
   );
 }

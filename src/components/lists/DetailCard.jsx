@@ -1,6 +1,7 @@
-import { ListGroup, SectionTitle } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useStyles } from '../../theme';
+import { SectionTitle } from '../text/SectionTitle';
 import { createStyles } from './DetailCard.styles';
+import { ListGroup } from './ListGroup';
 
 /** A titled card whose rows apply their own padding. */
 export function DetailCard({ title, caption, children }) {

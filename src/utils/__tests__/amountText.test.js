@@ -1,4 +1,4 @@
-import { formatAmountText, parseAmount } from '../utils/amounts';
+import { formatAmountText, parseAmount } from '../amountText';
 
 test.each([
   ['1,250.50', 1, '1250.5'],

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText, CompanyTile } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useStyles } from '../../theme';
+import { AppText } from '../text/AppText';
 import { createStyles } from './CompanyHeading.styles';
+import { CompanyTile } from './CompanyTile';
 
 /** `children` are tags, shown in a wrapping row under the caption. */
 export function CompanyHeading({

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  paragraph: { paddingHorizontal: spacing.card, paddingVertical: 10 },
+});

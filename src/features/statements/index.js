@@ -1,0 +1,1 @@
+export { describePeriod } from './utils/periods';
