@@ -23,8 +23,13 @@ const test = baseTest.extend({
 const openSection = (staff, name) =>
   staff.locator('aside').getByRole('link', { name }).click();
 
-const pressRowAction = (staff, name) =>
-  staff.locator('.card-actions').getByText(name).click();
+/** The action is visible before the page's last script binds its dialog. */
+async function pressRowAction(staff, name) {
+  const action = staff.locator('.card-actions').getByText(name);
+  await action.waitFor();
+  await staff.waitForLoadState();
+  await action.click();
+}
 
 const getRow = (staff, text) =>
   staff.getByRole('row').filter({ hasText: text });
