@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
@@ -5,7 +7,8 @@ import { findChromium } from './e2e/support/findChromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/buildBundle.js',
+  globalSetup: path.join(__dirname, 'e2e/support/buildBundle.js'),
+  outputDir: path.join(__dirname, 'test-results'),
   reporter: 'list',
   // The tests share one server, whose clock and registry some of them change.
   workers: 1,
@@ -22,7 +25,7 @@ export default defineConfig({
   webServer: [
     {
       command: '.venv/bin/python -m dev.end_to_end',
-      cwd: 'server',
+      cwd: path.join(__dirname, 'server'),
       env: { PORT: String(API_PORT) },
       url: `${API_URL}/health/ready`,
       timeout: 180_000,
@@ -30,6 +33,7 @@ export default defineConfig({
     },
     {
       command: `npx expo start dev --offline --no-dev --port ${APP_PORT}`,
+      cwd: __dirname,
       env: {
         CI: '1',
         EXPO_UNSTABLE_HEADLESS: '1',

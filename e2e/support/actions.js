@@ -1,5 +1,23 @@
 import { expect } from '@playwright/test';
 
+import { getTranslator } from './translations';
+
+async function getPageTranslator(page) {
+  return getTranslator(await page.evaluate(() => navigator.language));
+}
+
+/** Opens the app at Home with `account`'s session. A sign-out lasts through a reload. */
+export async function startApp(page, account) {
+  await page.addInitScript(session => {
+    if (!sessionStorage.getItem('isSeeded')) {
+      localStorage.setItem('session', JSON.stringify(session));
+      sessionStorage.setItem('isSeeded', 'true');
+    }
+  }, account);
+  await page.goto('/');
+  await expect(page.getByRole('tab').first()).toBeVisible();
+}
+
 /** Locates visible text only: screens lower in a stack stay in the page. */
 export function getText(page, text) {
   return page
@@ -18,15 +36,30 @@ export async function openTab(page, name) {
 }
 
 export async function searchCompanies(page, query) {
-  await pressButton(page, 'Company, credit code or person');
-  await page.getByPlaceholder('Company, credit code or person').fill(query);
+  const t = await getPageTranslator(page);
+  await pressButton(page, t('search:placeholder'));
+  await page.getByPlaceholder(t('search:placeholder')).fill(query);
+}
+
+/** Searches from Home until `company` is the only result. */
+export async function findCompany(page, company) {
+  const t = await getPageTranslator(page);
+  await searchCompanies(page, company.creditCode);
+  const resultCount = new RegExp(`^${t('search:results.count', { count: 1 })}`);
+  await expect(getText(page, resultCount).first()).toBeVisible();
+}
+
+export async function pressCompany(page, company) {
+  await page.getByRole('button').filter({ hasText: company.name }).click();
 }
 
 export async function openCompany(page, company) {
-  await searchCompanies(page, company.creditCode);
-  await expect(getText(page, /^1 company/).first()).toBeVisible();
-  await pressButton(page, new RegExp(company.name));
-  await expect(page.getByRole('tab', { name: 'Risk' })).toBeVisible();
+  const t = await getPageTranslator(page);
+  await findCompany(page, company);
+  await pressCompany(page, company);
+  await expect(
+    page.getByRole('tab', { name: t('companies:tabs.risk') }),
+  ).toBeVisible();
 }
 
 /** Returns the items of a list response. */

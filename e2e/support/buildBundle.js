@@ -7,6 +7,7 @@ export default async function buildBundle() {
   const response = await fetch(new URL(bundlePath, APP_URL));
   const body = await response.text();
   if (!response.ok) {
-    throw new Error(`Metro answered ${response.status}: ${body}`);
+    const { message } = JSON.parse(body);
+    throw new Error(`Metro answered ${response.status}: ${message}`);
   }
 }

@@ -2,11 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { test as baseTest, expect } from '@playwright/test';
 
+import { startApp } from './actions';
 import { API_URL } from './addresses';
+import { getLanguage, getTranslator } from './translations';
 
 export { expect };
 
 export const test = baseTest.extend({
+  /** Translates a key of the app into the browser's language. */
+  t: async ({ locale }, provide) => provide(getTranslator(locale)),
+
   /** An address that no other test uses. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   email: async ({}, provide) => provide(`${randomUUID()}@example.com`),
@@ -22,9 +27,9 @@ export const test = baseTest.extend({
   },
 
   /** The access token and user of a new account. */
-  account: async ({ control, email }, provide) => {
+  account: async ({ control, email, locale }, provide) => {
     const response = await control.post('/dev/tokens', {
-      data: { identifier: email },
+      data: { identifier: email, language: getLanguage(locale) },
     });
     await provide(await response.json());
   },
@@ -42,14 +47,7 @@ export const test = baseTest.extend({
 
   /** The app at Home, signed in to the account. */
   app: async ({ page, account }, provide) => {
-    await page.addInitScript(session => {
-      if (!sessionStorage.getItem('isSeeded')) {
-        localStorage.setItem('session', JSON.stringify(session));
-        sessionStorage.setItem('isSeeded', 'true');
-      }
-    }, account);
-    await page.goto('/');
-    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+    await startApp(page, account);
     await provide(page);
   },
 });
