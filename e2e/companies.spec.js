@@ -5,6 +5,7 @@ import {
   UNCHECKED_COMPANY,
 } from './support/companies';
 import { expect, test } from './support/fixtures';
+import { waitUntilStored } from './support/storage';
 
 test('check 2: a credit code opens a profile with risk badges and tabs', async ({
   app,
@@ -53,6 +54,11 @@ test('check 11: a viewed profile opens offline, with Generate disabled', async (
   context,
 }) => {
   await openCompany(app, TROUBLED_COMPANY);
+  await waitUntilStored(app, [
+    'getCompany',
+    'listDimensions',
+    'recent-companies',
+  ]);
   await app.reload();
   await expect(getText(app, 'Recently viewed')).toBeVisible();
   await context.setOffline(true);

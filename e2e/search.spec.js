@@ -5,12 +5,16 @@ import { expect, test } from './support/fixtures';
 const ZHEJIANG_COMPANY = /杭州澜屿控股集团有限公司/;
 const JIANGSU_COMPANY = /苏州澜屿机器人技术有限公司/;
 
+// A row of the sliding sheet that moves during a press receives no click.
+test.use({ reducedMotion: 'reduce' });
+
 const getResult = (page, name) => page.getByRole('button', { name });
 
 test('a province filter narrows the results until it is removed', async ({
   app,
 }) => {
   await searchCompanies(app, '澜屿');
+  await expect(getResult(app, ZHEJIANG_COMPANY)).toBeVisible();
 
   await pressButton(app, 'Filters');
   await pressButton(app, 'Province, Any');

@@ -6,7 +6,7 @@ import { EditAccountScreen } from '../features/account/screens/EditAccountScreen
 import { FeedbackScreen } from '../features/account/screens/FeedbackScreen';
 import { NotificationSettingsScreen } from '../features/account/screens/NotificationSettingsScreen';
 import { StatementAnalysisScreen } from '../features/analysis/screens/StatementAnalysisScreen';
-import { CompanyProfileScreen } from '../features/companies/screens/CompanyProfileScreen';
+import { CompanyProfileScreen } from '../features/companyProfile/screens/CompanyProfileScreen';
 import { DimensionRecordsScreen } from '../features/companies/screens/DimensionRecordsScreen';
 import { RecordDetailScreen } from '../features/companies/screens/RecordDetailScreen';
 import { FindConnectionScreen } from '../features/connections/screens/FindConnectionScreen';

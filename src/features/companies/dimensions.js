@@ -22,7 +22,7 @@ const GROUP_ORDER = ['populated', 'checked', 'unchecked'];
 const UNCHECKED_SUMMARY = { count: 0, coverage: [], records: [] };
 
 /** Returns 'unchecked', 'stale' or 'current' for a dimension's `coverage`. */
-export function getCoverageState(coverage) {
+function getCoverageState(coverage) {
   if (coverage.length === 0) return 'unchecked';
   return coverage.every(({ isStale }) => isStale) ? 'stale' : 'current';
 }

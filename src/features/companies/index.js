@@ -1,18 +1,23 @@
+export { CompanyFallback } from './components/CompanyFallback';
 export { DimensionHeader } from './components/dimensions/DimensionHeader';
+export { DimensionList } from './components/dimensions/DimensionList';
+export { HeadOfficeCard } from './components/HeadOfficeCard';
 export { CoverageNote } from './components/records/CoverageNote';
-export { DimensionIcon } from './components/records/DimensionIcon';
-export { FieldValue } from './components/records/FieldValue';
 export { RecordPreview } from './components/records/RecordPreview';
 export { getDimensionIcon, getTabIcon } from './dimensionIcons';
 export {
+  COVERAGE_LABEL_KEYS,
   findDimension,
-  getCoverageState,
   getDimensionTone,
+  listTabDimensions,
   TABS,
 } from './dimensions';
 export { useCatalogue } from './hooks/useCatalogue';
+export { useCompany } from './hooks/useCompany';
 export { useCompanyNavigation } from './hooks/useCompanyNavigation';
 export { useCompanyProfile } from './hooks/useCompanyProfile';
-export { HeadOfficeCard } from './components/profile/HeadOfficeCard';
-export { listTabDimensions } from './dimensions';
-export { useRefresh } from './hooks/useRefresh';
+export {
+  useRecentCompanies,
+  useRecordCompanyView,
+} from './hooks/useRecentCompanies';
+export { findPerson } from './persons';

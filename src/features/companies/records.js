@@ -1,15 +1,5 @@
 import { UNKNOWN_VALUE } from '../../utils';
-import { findPerson } from '../ownership/parties';
 
-// In other dimensions, a person of the same name may be a namesake.
-const PERSON_DIMENSIONS = [
-  'legal_representative',
-  'officers',
-  'shareholders',
-  'top_shareholders',
-  'actual_controllers',
-  'beneficial_owners',
-];
 const YEAR_FIELD_PATTERN = /(^|_)year$/;
 
 function hasValue(value) {
@@ -54,13 +44,6 @@ export function listPreviewFields(dimension, record, showAllFields) {
 export function getLinkedCreditCode(record, fieldKey, ownCreditCode) {
   const creditCode = record.links[fieldKey];
   return creditCode === ownCreditCode ? undefined : creditCode;
-}
-
-/** Returns the person that a current `record` of `company` is about, if any. */
-export function getLinkedPerson(company, dimension, record) {
-  return PERSON_DIMENSIONS.includes(dimension.key) && !record.removedAt
-    ? findPerson(company.ownership, record.payload[dimension.titleField])
-    : undefined;
 }
 
 /** Returns the reason why `record` is no longer current, or null. */

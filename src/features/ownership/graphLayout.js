@@ -18,7 +18,7 @@ function getNodeWidth(columnCount) {
 }
 
 /** Sizes a node so that its whole name fits. */
-export function measureNode({ party }) {
+function measureNode({ party }) {
   const columnCount = Array.from(party?.name ?? '').reduce(
     (sum, character) => sum + (character.codePointAt(0) > 0xff ? 1 : 0.8),
     0,

@@ -4,18 +4,18 @@ export const SECTIONS = ['holders', 'investees', 'officers'];
 export const INITIAL_NODE_LIMIT = 4;
 export const NODE_LIMIT_STEP = 6;
 // Wider rows are illegible on a phone; the list form has every party.
-export const MAXIMUM_NODE_LIMIT = 22;
+const MAXIMUM_NODE_LIMIT = 22;
 
 export function getSectionKey(partyId, section) {
   return `${section}/${partyId}`;
 }
 
 /**
- * Builds the graph that is reachable from `rootParty` through `expansions`, which
- * maps a section key to `{neighborhood, limit}`. A party is one node however many
- * links reach it, so the traversal ends on cycles.
+ * Builds the graph that is reachable from `rootParty`. `neighborhoods` is keyed by
+ * party id, and `limits` maps each expanded section's key to its node limit. A
+ * party is one node however many links reach it, so the traversal ends on cycles.
  */
-export function buildGraph(rootParty, expansions) {
+export function buildGraph(rootParty, neighborhoods, limits) {
   const nodes = new Map([
     [rootParty.id, { id: rootParty.id, party: rootParty, isRoot: true }],
   ]);
@@ -23,7 +23,7 @@ export function buildGraph(rootParty, expansions) {
   const sections = [];
 
   const isExpanded = ({ party }) =>
-    SECTIONS.some(section => expansions[getSectionKey(party.id, section)]);
+    SECTIONS.some(section => limits[getSectionKey(party.id, section)]);
   // A party that was expanded in the list form must not be hidden in a group.
   const moveExpandedFirst = relations => [
     ...relations.filter(isExpanded),
@@ -44,8 +44,9 @@ export function buildGraph(rootParty, expansions) {
 
   function addSection(centerId, section) {
     const key = getSectionKey(centerId, section);
-    if (!expansions[key]) return;
-    const { limit, neighborhood } = expansions[key];
+    const limit = limits[key];
+    if (!limit) return;
+    const neighborhood = neighborhoods[centerId];
     const list = listRelations(neighborhood, section);
     const { group, visibleRelations } = groupRelations(
       { ...list, relations: moveExpandedFirst(list.relations) },

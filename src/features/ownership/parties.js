@@ -34,14 +34,3 @@ export function getPartyCaption(party, t, position) {
 export function removeLegalForm(name) {
   return name.replace(LEGAL_FORM_SUFFIX, '') || name;
 }
-
-/** Returns the Person route's parameters for `name` in a profile's `ownership`. */
-export function findPerson(ownership, name) {
-  if (!ownership) return undefined;
-  const { beneficialOwners, controller, neighborhood } = ownership;
-  return [
-    ...neighborhood.parties,
-    controller.party,
-    ...beneficialOwners.map(({ party }) => party),
-  ].find(party => party?.person && party.name === name)?.person;
-}

@@ -1,4 +1,4 @@
-export const FILTER_KEYS = [
+const FILTER_KEYS = [
   'province',
   'industry',
   'status',

@@ -51,6 +51,37 @@ it('shows a record from the params without requesting it', async () => {
   expect(server.getRequests(RECORD_ROUTE)).toHaveLength(0);
 });
 
+describe('a record from the offline cache', () => {
+  const BANNER_PATTERN = /^Offline – data as of /;
+
+  async function reconnect(routes) {
+    const { setOnline } = await renderScreen(RecordDetailScreen, {
+      isOnline: false,
+      routes,
+      params: {
+        ...PARAMS,
+        companyName: COMPANY_NAME,
+        description: createDescription('litigation', 'Litigation'),
+        record: createRecord('1'),
+        cachedAt: Date.parse('2026-12-30T08:00:00Z'),
+      },
+    });
+    await screen.findByText(BANNER_PATTERN);
+    await setOnline(true);
+  }
+
+  it('is replaced by the current record on reconnection', async () => {
+    await reconnect({ [RECORD_ROUTE]: createRecord('1', { title: 'Appeal' }) });
+    expect(await screen.findByText('Appeal')).toBeOnTheScreen();
+    expect(screen.queryByText(BANNER_PATTERN)).toBeNull();
+  });
+
+  it('is reported as not found once the source has withdrawn it', async () => {
+    await reconnect({});
+    expect(await screen.findByText('Record not found')).toBeOnTheScreen();
+  });
+});
+
 it('reports a missing record as not found', async () => {
   await renderScreen(RecordDetailScreen, {
     params: PARAMS,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getLinkedPerson } from '../records';
+import { getLinkedPerson } from '../persons';
 
 /**
  * Returns the actions that open the records of `company` and other companies.

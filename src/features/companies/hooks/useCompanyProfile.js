@@ -1,21 +1,17 @@
 import { useMemo } from 'react';
 
-import { api } from '../../../api';
-import { useCachedQuery } from '../../../hooks/useCachedQuery';
 import { joinDimensions } from '../dimensions';
 import { useCatalogue } from './useCatalogue';
+import { useCompany } from './useCompany';
 
 /**
  * Loads a profile and the catalogue, from the API or else the offline cache.
- * `dimensions` is undefined until both are available.
+ * `dimensions` is undefined until both are available. `queryOptions` are those
+ * of `useCompany`.
  */
 export function useCompanyProfile(creditCode, queryOptions) {
   const catalogue = useCatalogue();
-  const company = useCachedQuery(
-    api.endpoints.getCompany,
-    { creditCode },
-    queryOptions,
-  );
+  const company = useCompany(creditCode, queryOptions);
   const dimensions = useMemo(
     () =>
       catalogue.data &&
@@ -28,6 +24,8 @@ export function useCompanyProfile(creditCode, queryOptions) {
     dimensions,
     cachedAt: company.cachedAt,
     error: company.error ?? catalogue.error,
+    isLoading: company.isLoading || catalogue.isLoading,
+    isFetching: company.isFetching || catalogue.isFetching,
     refetch: () => Promise.all([company.refetch(), catalogue.refetch()]),
   };
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useListRecordPagesInfiniteQuery } from '../api/recordsApi';
+import { useListRecordPagesInfiniteQuery } from '../recordsApi';
 
 /**
  * Pages through the records of `dimension`. Until the first page arrives,

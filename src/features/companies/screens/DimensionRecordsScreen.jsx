@@ -1,20 +1,21 @@
-import { Screen, ScreenHeader, SkeletonList } from '../../../components';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenHeader } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { LoadFailure } from '../components/LoadFailure';
+import { CompanyFallback } from '../components/CompanyFallback';
 import { RecordList } from '../components/records/RecordList';
 import { findDimension, UNKNOWN_DIMENSION_ERROR } from '../dimensions';
 import { useCompanyProfile } from '../hooks/useCompanyProfile';
 
 export function DimensionRecordsScreen({ navigation, route }) {
+  const { t } = useTranslation('companies');
   const { getLabel } = useFormatters();
-  const { profile, dimensions, cachedAt, error, refetch } = useCompanyProfile(
-    route.params.creditCode,
-    { refetchOnMountOrArgChange: false },
-  );
+  const query = useCompanyProfile(route.params.creditCode);
+  const { profile, dimensions, cachedAt, refetch } = query;
   const dimension = findDimension(dimensions, route.params.dimension);
   const header = (
     <ScreenHeader
-      title={getLabel(dimension?.label)}
+      title={dimension ? getLabel(dimension.label) : t('records.title')}
       subtitle={profile?.name}
       onBack={navigation.goBack}
     />
@@ -32,14 +33,12 @@ export function DimensionRecordsScreen({ navigation, route }) {
       </Screen>
     );
   }
-  const failure = dimensions ? UNKNOWN_DIMENSION_ERROR : error;
   return (
     <Screen scroll header={header}>
-      {failure ? (
-        <LoadFailure error={failure} subject="record" onRetry={refetch} />
-      ) : (
-        <SkeletonList />
-      )}
+      <CompanyFallback
+        query={dimensions ? { error: UNKNOWN_DIMENSION_ERROR } : query}
+        subject="record"
+      />
     </Screen>
   );
 }

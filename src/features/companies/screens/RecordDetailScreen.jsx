@@ -1,28 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  OfflineBanner,
-  Screen,
-  ScreenHeader,
-  SkeletonList,
-} from '../../../components';
+import { OfflineBanner, Screen, ScreenHeader } from '../../../components';
 import { useFormatters } from '../../../utils';
-import { LoadFailure } from '../components/LoadFailure';
+import { CompanyFallback } from '../components/CompanyFallback';
 import { RecordDetail } from '../components/records/RecordDetail';
 import { useRecordDetail } from '../hooks/useRecordDetail';
-import { getLinkedPerson } from '../records';
+import { getLinkedPerson } from '../persons';
 
 /**
  * Requires the params `creditCode`, `dimension` and `itemId`. Optional params
  * replace requests: `record`, its dimension's `description`, `companyName` and
- * the `person` whom it names.
+ * the `person` whom it names. `cachedAt` marks a `record` from the offline cache.
  */
 export function RecordDetailScreen({ navigation, route }) {
   const { t } = useTranslation('companies');
   const { getLabel } = useFormatters();
-  const { company, description, record, cachedAt, error, refetch } =
-    useRecordDetail(route.params);
-  const isLoaded = Boolean(description && record);
+  const query = useRecordDetail(route.params);
+  const { company, description, record, cachedAt } = query;
   const header = (
     <ScreenHeader
       title={description ? getLabel(description.label) : t('record.title')}
@@ -30,25 +24,25 @@ export function RecordDetailScreen({ navigation, route }) {
       onBack={navigation.goBack}
     />
   );
+
+  if (!description || !record) {
+    return (
+      <Screen scroll header={header}>
+        <CompanyFallback query={query} subject="record" />
+      </Screen>
+    );
+  }
   return (
     <Screen scroll header={header}>
-      {isLoaded && cachedAt !== null && <OfflineBanner asOf={cachedAt} />}
-      {isLoaded && (
-        <RecordDetail
-          company={company}
-          dimension={description}
-          record={record}
-          person={
-            route.params.person ?? getLinkedPerson(company, description, record)
-          }
-        />
-      )}
-      {!isLoaded &&
-        (error ? (
-          <LoadFailure error={error} subject="record" onRetry={refetch} />
-        ) : (
-          <SkeletonList count={3} />
-        ))}
+      {cachedAt !== null && <OfflineBanner asOf={cachedAt} />}
+      <RecordDetail
+        company={company}
+        dimension={description}
+        record={record}
+        person={
+          route.params.person ?? getLinkedPerson(company, description, record)
+        }
+      />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import {
   Touchable,
 } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
-import { useOpenParty } from '../../ownership/hooks/useOpenParty';
+import { useOpenParty } from '../../ownership';
 import { createStyles, TILE_SIZE } from './PartySummary.styles';
 
 function PartyTile({ party: { kind, name, creditCode } }) {

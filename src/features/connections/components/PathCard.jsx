@@ -56,7 +56,7 @@ function PathLink({ link, upperParty, lowerParty }) {
 export function PathCard({ path: { parties, links }, title }) {
   const styles = useStyles(createStyles);
   return (
-    <Card>
+    <Card testID="connection-path">
       {title && (
         <AppText
           role="heading"

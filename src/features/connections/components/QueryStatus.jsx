@@ -1,63 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  ErrorState,
-  OfflineBanner,
-  SkeletonList,
-} from '../../../components';
+import { OfflineBanner, QueryFallback } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 
-/**
- * Renders the loading, offline or error state of `query`, an RTK Query result,
- * or else `children(data)`. `subject` is 'person' or 'connection'.
- */
-export function QueryStatus({ query, subject, children }) {
-  const { t } = useTranslation('connections');
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { currentData, error, isFetching, fulfilledTimeStamp, refetch } = query;
+/** Returns the response of an RTK Query result, unless a later request found nothing. */
+export function getQueryData({ currentData, error }) {
+  return error?.status === 404 ? undefined : currentData;
+}
 
-  if (error?.status === 404) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t(`${subject}.notFound.title`)}
-        message={t(`${subject}.notFound.message`)}
-        actionLabel={t('common:actions.back')}
-        onAction={navigation.goBack}
-      />
-    );
+/**
+ * The fallback of a `query` without data, or the banner above data that could
+ * not be refreshed. `subject` is 'person' or 'connection'.
+ */
+export function QueryStatus({ query, subject }) {
+  const { t } = useTranslation('connections');
+  const isOnline = useIsOnline();
+  if (getQueryData(query)) {
+    const isStale = !isOnline || query.isError;
+    return isStale && <OfflineBanner asOf={query.fulfilledTimeStamp} />;
   }
-  if (currentData) {
-    return (
-      <>
-        {(!isOnline || error) && <OfflineBanner asOf={fulfilledTimeStamp} />}
-        {children(currentData)}
-      </>
-    );
-  }
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon={WifiOff}
-        tone="medium"
-        title={t('search:offline.title')}
-        message={t(`${subject}.offline`)}
-      />
-    );
-  }
-  if (error && !isFetching) {
-    return (
-      <ErrorState
-        title={t(`${subject}.failed`)}
-        error={error}
-        onRetry={refetch}
-      />
-    );
-  }
-  return <SkeletonList count={3} />;
+  return (
+    <QueryFallback
+      query={query}
+      notFound={{
+        title: t(`${subject}.notFound.title`),
+        message: t(`${subject}.notFound.message`),
+      }}
+      offlineMessage={t(`${subject}.offline`)}
+      errorTitle={t(`${subject}.failed`)}
+    />
+  );
 }

@@ -1,4 +1,4 @@
 export const createStyles = ({ spacing }) => ({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.sm, marginBottom: spacing.sm },
   roles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

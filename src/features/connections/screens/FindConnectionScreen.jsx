@@ -13,10 +13,10 @@ import {
   ScreenHeader,
   showToast,
 } from '../../../components';
-import { useCompanyProfile } from '../../companies';
-import { CompanyPicker } from '../../search/components/CompanyPicker';
+import { useCompany } from '../../companies';
+import { CompanyPicker } from '../../search';
 import { ConnectionResult } from '../components/ConnectionResult';
-import { QueryStatus } from '../components/QueryStatus';
+import { getQueryData, QueryStatus } from '../components/QueryStatus';
 
 function ConnectionView({ header, creditCode, otherCompany, onChange }) {
   const { t } = useTranslation('connections');
@@ -24,6 +24,7 @@ function ConnectionView({ header, creditCode, otherCompany, onChange }) {
     { creditCode, otherCreditCode: otherCompany.creditCode },
     { refetchOnMountOrArgChange: true },
   );
+  const connection = getQueryData(query);
   return (
     <Screen scroll header={header}>
       <Card padded={false}>
@@ -40,9 +41,8 @@ function ConnectionView({ header, creditCode, otherCompany, onChange }) {
           }
         />
       </Card>
-      <QueryStatus query={query} subject="connection">
-        {connection => <ConnectionResult connection={connection} />}
-      </QueryStatus>
+      <QueryStatus query={query} subject="connection" />
+      {connection && <ConnectionResult connection={connection} />}
     </Screen>
   );
 }
@@ -50,9 +50,7 @@ function ConnectionView({ header, creditCode, otherCompany, onChange }) {
 export function FindConnectionScreen({ navigation, route }) {
   const { t } = useTranslation('connections');
   const { creditCode } = route.params;
-  const { profile } = useCompanyProfile(creditCode, {
-    refetchOnMountOrArgChange: false,
-  });
+  const company = useCompany(creditCode);
   const [otherCompany, setOtherCompany] = useState(null);
 
   function selectCompany(company) {
@@ -66,7 +64,7 @@ export function FindConnectionScreen({ navigation, route }) {
   const header = (
     <ScreenHeader
       title={t('connection.title')}
-      subtitle={profile?.name ?? creditCode}
+      subtitle={company.data?.name ?? creditCode}
       onBack={navigation.goBack}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetPersonQuery } from '../../../api';
 import { Screen, ScreenHeader } from '../../../components';
 import { PersonDetails } from '../components/PersonDetails';
-import { QueryStatus } from '../components/QueryStatus';
+import { getQueryData, QueryStatus } from '../components/QueryStatus';
 
 export function PersonScreen({ navigation, route }) {
   const { t } = useTranslation('connections');
@@ -12,6 +12,8 @@ export function PersonScreen({ navigation, route }) {
     { creditCode, name },
     { refetchOnMountOrArgChange: true },
   );
+  const person = getQueryData(query);
+  const status = <QueryStatus query={query} subject="person" />;
   const header = (
     <ScreenHeader
       title={name}
@@ -21,10 +23,8 @@ export function PersonScreen({ navigation, route }) {
   );
 
   return (
-    <Screen scroll header={header}>
-      <QueryStatus query={query} subject="person">
-        {person => <PersonDetails person={person} />}
-      </QueryStatus>
+    <Screen scroll={!person} header={header}>
+      {person ? <PersonDetails person={person} banner={status} /> : status}
     </Screen>
   );
 }

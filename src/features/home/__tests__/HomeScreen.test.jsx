@@ -1,10 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { RefreshControl } from 'react-native';
 
-import { endSession } from '../../../store/sessionThunks';
-import { renderScreen } from '../../../testing';
 import { useRecentList } from '../../../hooks/useRecentList';
-import { useRecordCompanyView } from '../hooks/useRecentCompanies';
+import { endSession } from '../../../store/sessionThunks';
+import { createErrorResponse, renderScreen } from '../../../testing';
+import {
+  createAlert,
+  createMonitoringRoutes,
+  createWatch,
+} from '../../../testing/monitoringFixtures';
+import { useRecordCompanyView } from '../../companies';
 import { HomeScreen } from '../screens/HomeScreen';
 
 const COMPANY = {
@@ -78,4 +84,54 @@ test('offline, Home explains that search needs a connection', async () => {
   expect(
     await screen.findByText(/Search needs a connection/),
   ).toBeOnTheScreen();
+});
+
+describe('unread alerts', () => {
+  const WATCHES_ROUTE = 'GET /watches';
+  const SERVER_ERROR = createErrorResponse(500, 'internal_error');
+  const createRoutes = watchCount =>
+    createMonitoringRoutes({
+      watches: Array.from({ length: watchCount }, (_, index) =>
+        createWatch({
+          creditCode: String(index),
+          name: `Company ${index}`,
+          unreadAlerts: [createAlert(index)],
+        }),
+      ),
+    });
+
+  test('every company with unread alerts has a tile', async () => {
+    await renderScreen(HomeScreen, { routes: createRoutes(5) });
+    await pressButton('Show all 5');
+    expect(screen.getAllByText('1 new')).toHaveLength(5);
+  });
+
+  test('a failed request does not read as no alerts', async () => {
+    await renderScreen(HomeScreen, {
+      routes: { [WATCHES_ROUTE]: SERVER_ERROR },
+    });
+    expect(
+      await screen.findByText("Couldn't check for new alerts"),
+    ).toBeOnTheScreen();
+  });
+
+  test('a failed request can be retried', async () => {
+    const { server } = await renderScreen(HomeScreen, {
+      routes: { [WATCHES_ROUTE]: SERVER_ERROR },
+    });
+    await screen.findByText('Try again');
+    Object.assign(server.routes, createRoutes(1));
+    await pressButton('Try again');
+    expect(await screen.findByText('Company 0')).toBeOnTheScreen();
+  });
+
+  test('tiles that could not be refreshed state their time', async () => {
+    const { server } = await renderScreen(HomeScreen, {
+      routes: createRoutes(1),
+    });
+    await screen.findByText('Company 0');
+    server.routes[WATCHES_ROUTE] = SERVER_ERROR;
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    expect(await screen.findByText(/^Last checked /)).toBeOnTheScreen();
+  });
 });

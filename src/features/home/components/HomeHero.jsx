@@ -19,7 +19,8 @@ function getDayPeriod(hour) {
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 }
 
-export function HomeHero({ onSearchPress }) {
+/** A hero that `isCompact` has no title and no room for the shortcut strip. */
+export function HomeHero({ isCompact, onSearchPress }) {
   const { t } = useTranslation('home');
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -29,7 +30,13 @@ export function HomeHero({ onSearchPress }) {
 
   return (
     <Hero rounded>
-      <View style={[styles.content, { marginTop: insets.top }]}>
+      <View
+        style={[
+          styles.content,
+          !isCompact && styles.overlapped,
+          { marginTop: insets.top },
+        ]}
+      >
         <View style={styles.topRow}>
           <Logo onHero />
           <AppText
@@ -41,12 +48,14 @@ export function HomeHero({ onSearchPress }) {
             {name ? t('greeting.withName', { greeting, name }) : greeting}
           </AppText>
         </View>
-        <AccentTitle
-          onHero
-          variant="headline"
-          text={t('title')}
-          accent={t('titleAccent')}
-        />
+        {!isCompact && (
+          <AccentTitle
+            onHero
+            variant="headline"
+            text={t('title')}
+            accent={t('titleAccent')}
+          />
+        )}
         <Touchable
           accessibilityLabel={t('search:placeholder')}
           onPress={onSearchPress}

@@ -1,12 +1,13 @@
-import { STRIP_OVERLAP } from './ShortcutStrip.styles';
+export const HERO_OVERLAP = 30;
 
 export const createStyles = ({ colors, isDark, radii, sizes, spacing }) => ({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg + STRIP_OVERLAP,
+    paddingBottom: spacing.lg,
   },
+  overlapped: { marginBottom: HERO_OVERLAP },
   topRow: {
     flexDirection: 'row',
     alignItems: 'center',

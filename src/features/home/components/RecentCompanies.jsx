@@ -1,20 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, CompanyTile, ListGroup, ListRow } from '../../../components';
+import {
+  CompanyTile,
+  ExpandButton,
+  ListGroup,
+  ListRow,
+} from '../../../components';
 import { useFormatters } from '../../../utils';
-import { ClearableSectionTitle } from '../../search/components/ClearableSectionTitle';
-
-const COLLAPSED_COUNT = 4;
+import { ClearableSectionTitle } from '../../search';
+import { useCollapsedList } from '../hooks/useCollapsedList';
 
 export function RecentCompanies({ companies, onSelect, onClear }) {
   const { t } = useTranslation('home');
   const { formatRelativeDateTime } = useFormatters();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleCompanies = isExpanded
-    ? companies
-    : companies.slice(0, COLLAPSED_COUNT);
+  const { visibleItems, toggleProps } = useCollapsedList(companies);
 
   return (
     <View>
@@ -24,7 +24,7 @@ export function RecentCompanies({ companies, onSelect, onClear }) {
         onClear={onClear}
       />
       <ListGroup>
-        {visibleCompanies.map(({ id, name, viewedAt }) => (
+        {visibleItems.map(({ id, name, viewedAt }) => (
           <ListRow
             key={id}
             leading={<CompanyTile name={name} creditCode={id} size={36} />}
@@ -33,18 +33,7 @@ export function RecentCompanies({ companies, onSelect, onClear }) {
             onPress={() => onSelect(id)}
           />
         ))}
-        {companies.length > COLLAPSED_COUNT && (
-          <Button
-            variant="link"
-            label={
-              isExpanded
-                ? t('recent.showFewer')
-                : t('recent.showAll', { total: companies.length })
-            }
-            aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        )}
+        {toggleProps && <ExpandButton {...toggleProps} />}
       </ListGroup>
     </View>
   );

@@ -27,13 +27,12 @@ const SHORTCUTS = [
   },
 ];
 
-/** A card that overlaps the lower edge of the hero above it. */
-export function ShortcutStrip() {
+export function ShortcutStrip({ style }) {
   const { t } = useTranslation('home');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   return (
-    <Card padded={false} style={styles.strip}>
+    <Card padded={false} style={[styles.strip, style]}>
       {SHORTCUTS.map(({ key, icon, tone, target }, index) => (
         <Fragment key={key}>
           {index > 0 && <View style={styles.divider} />}
@@ -43,7 +42,12 @@ export function ShortcutStrip() {
             style={styles.shortcut}
           >
             <IconTile icon={icon} tone={tone} size={34} />
-            <AppText variant="caption" weight="semibold" style={styles.label}>
+            <AppText
+              variant="caption"
+              weight="semibold"
+              maxFontSizeMultiplier={1.5}
+              style={styles.label}
+            >
               {t(`shortcuts.${key}`)}
             </AppText>
           </Touchable>

@@ -1,16 +1,9 @@
-export const STRIP_OVERLAP = 30;
-
 export const createStyles = ({ colors, spacing }) => ({
-  strip: {
-    flexDirection: 'row',
-    marginTop: -STRIP_OVERLAP,
-    marginHorizontal: spacing.lg,
-  },
+  strip: { flexDirection: 'row' },
   shortcut: {
     flex: 1,
     alignItems: 'center',
     gap: 6,
-    minHeight: STRIP_OVERLAP * 2,
     paddingHorizontal: 2,
     paddingVertical: spacing.md,
   },

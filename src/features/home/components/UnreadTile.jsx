@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Card, CompanyTile, Divider } from '../../../components';
-import { useStyles, useTheme } from '../../../theme';
+import { useHasLargeText, useStyles, useTheme } from '../../../theme';
 import { useFormatters } from '../../../utils';
-import { getDimensionIcon } from '../../companies/dimensionIcons';
+import { getDimensionIcon } from '../../companies';
 import { getAlertTone } from '../../monitoring';
 import { createStyles } from './UnreadTile.styles';
 
 export function UnreadTile({ watch, onPress }) {
   const { t } = useTranslation('home');
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const { tones } = useTheme();
   const { formatRelativeDateTime, getLabel } = useFormatters();
   const { company, companyCode, latestUnreadAlert: alert, unread } = watch;
@@ -22,7 +23,11 @@ export function UnreadTile({ watch, onPress }) {
   });
 
   return (
-    <Card padded={false} onPress={onPress} style={styles.tile}>
+    <Card
+      padded={false}
+      onPress={onPress}
+      style={[styles.tile, hasLargeText && styles.fullWidth]}
+    >
       <View style={styles.identity}>
         <CompanyTile name={company.name} creditCode={companyCode} size={36} />
         <AppText

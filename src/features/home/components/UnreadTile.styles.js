@@ -1,5 +1,6 @@
 export const createStyles = ({ colors, radii, spacing }) => ({
   tile: { flexGrow: 1, flexBasis: '45%', gap: spacing.sm, padding: 10 },
+  fullWidth: { flexBasis: '100%' },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   change: {

@@ -1,31 +1,29 @@
-import { useTranslation } from 'react-i18next';
+import { RefreshControl, useWindowDimensions } from 'react-native';
 
-import {
-  Entrance,
-  OfflineBanner,
-  Screen,
-  SkeletonList,
-} from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { Entrance, Screen, SkeletonList } from '../../../components';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { useStyles } from '../../../theme';
+import { useRecentCompanies } from '../../companies';
 import { sortWatchesByUnread, useWatchList } from '../../monitoring';
-import { RecentSearches } from '../../search/components/RecentSearches';
-import { SearchGuide } from '../../search/components/SearchGuide';
-import { useRecentSearches } from '../../search/hooks/useRecentSearches';
+import { RecentSearches, SearchGuide, useRecentSearches } from '../../search';
+import { AlertsStatus } from '../components/AlertsStatus';
 import { HomeHero } from '../components/HomeHero';
 import { RecentCompanies } from '../components/RecentCompanies';
 import { ShortcutStrip } from '../components/ShortcutStrip';
 import { UnreadTiles } from '../components/UnreadTiles';
-import { useRecentCompanies } from '../hooks/useRecentCompanies';
 import { createStyles } from './HomeScreen.styles';
 
+// Below this height, at the default font scale, the full header leaves too little to scroll.
+const FULL_HEADER_MINIMUM_HEIGHT = 640;
+
 export function HomeScreen({ navigation }) {
-  const { t } = useTranslation('home');
   const styles = useStyles(createStyles);
-  const isOnline = useIsOnline();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < FULL_HEADER_MINIMUM_HEIGHT;
   const { searches, clearSearches } = useRecentSearches();
   const { items: companies, clearItems: clearCompanies } = useRecentCompanies();
   const watchList = useWatchList();
+  const refreshProps = useRefresh(watchList.refetch);
   const watches = watchList.data?.items ?? [];
   const unreadWatches = sortWatchesByUnread(watches).filter(
     watch => watch.latestUnreadAlert,
@@ -73,19 +71,18 @@ export function HomeScreen({ navigation }) {
       scroll
       header={
         <>
-          <HomeHero onSearchPress={() => navigation.navigate('Search')} />
-          <ShortcutStrip />
+          <HomeHero
+            isCompact={isCompact}
+            onSearchPress={() => navigation.navigate('Search')}
+          />
+          {!isCompact && <ShortcutStrip style={styles.overlappingStrip} />}
         </>
       }
+      refreshControl={<RefreshControl {...refreshProps} />}
       contentStyle={styles.content}
     >
-      {!isOnline && (
-        <OfflineBanner
-          asOf={unreadWatches.length > 0 ? watchList.cachedAt : null}
-          message={t('search:offline.message')}
-          style={styles.banner}
-        />
-      )}
+      {isCompact && <ShortcutStrip style={styles.card} />}
+      <AlertsStatus watchList={watchList} style={styles.card} />
       {unreadWatches.length > 0 && (
         <Entrance>
           <UnreadTiles watches={unreadWatches} watchCount={watches.length} />

@@ -1,4 +1,7 @@
+import { HERO_OVERLAP } from '../components/HomeHero.styles';
+
 export const createStyles = ({ spacing }) => ({
   content: { paddingTop: spacing.sm },
-  banner: { marginTop: spacing.sm },
+  overlappingStrip: { marginTop: -HERO_OVERLAP, marginHorizontal: spacing.lg },
+  card: { marginTop: spacing.xs },
 });

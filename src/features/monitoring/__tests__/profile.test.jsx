@@ -17,7 +17,7 @@ import {
   createMonitoringRoutes,
   createWatch,
 } from '../../../testing/monitoringFixtures';
-import { CompanyProfileScreen } from '../../companies/screens/CompanyProfileScreen';
+import { CompanyProfileScreen } from '../../companyProfile/screens/CompanyProfileScreen';
 
 const PROFILE = createProfile({
   summaries: {

@@ -3,7 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../testing';
 import {
   createNeighborhood,
+  createOwnership,
+  createProfile,
   LINKED_CREDIT_CODE,
+  PROFILE_ROUTE,
 } from '../../../testing/companyFixtures';
 import { OwnershipGraphScreen } from '../screens/OwnershipGraphScreen';
 import {
@@ -56,6 +59,32 @@ test('a failed expansion is reported and can be retried', async () => {
   await screen.findByText("Couldn't expand this company");
   server.routes[NEIGHBORHOOD_ROUTE] = PARENT_NEIGHBORHOOD;
   pressButton('Holders');
+  expect(await screen.findByText('Holder 0')).toBeOnTheScreen();
+});
+
+test('offline, expanding another company is disabled with an explanation', async () => {
+  const { setOnline } = await selectParent();
+  await setOnline(false);
+  expect(screen.getByRole('button', { name: 'Holders' })).toBeDisabled();
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('a loaded company expands its other sections offline', async () => {
+  const { setOnline } = await selectParent();
+  pressButton('Holders');
+  await screen.findByText('Holder 0');
+  await setOnline(false);
+  pressButton('Investees');
+  expect(screen.getByText(/^No investees/)).toBeOnTheScreen();
+});
+
+test('the graph shows the holders that a reconnection loads', async () => {
+  const { server, setOnline } = await selectParent();
+  await setOnline(false);
+  server.routes[PROFILE_ROUTE] = createProfile({
+    ownership: createOwnership({ holders: createHolders('100') }),
+  });
+  await setOnline(true);
   expect(await screen.findByText('Holder 0')).toBeOnTheScreen();
 });
 

@@ -6,7 +6,7 @@ import {
   createRecord,
   CREDIT_CODE,
 } from '../../../testing/companyFixtures';
-import { CompanyProfileScreen } from '../../companies/screens/CompanyProfileScreen';
+import { CompanyProfileScreen } from '../../companyProfile/screens/CompanyProfileScreen';
 import {
   createHolders,
   FOUNDER,

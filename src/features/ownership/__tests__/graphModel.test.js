@@ -7,11 +7,12 @@ import { buildGraph, getSectionKey } from '../graphModel';
 import { createHolders, HOLDERS, PARENT } from './fixtures';
 
 function buildHolderGraph(...neighborhoods) {
-  const entries = neighborhoods.map(neighborhood => [
-    getSectionKey(neighborhood.centerId, 'holders'),
-    { neighborhood, limit: 4 },
-  ]);
-  return buildGraph(COMPANY_PARTY, Object.fromEntries(entries));
+  const mapByKey = getEntry => Object.fromEntries(neighborhoods.map(getEntry));
+  return buildGraph(
+    COMPANY_PARTY,
+    mapByKey(neighborhood => [neighborhood.centerId, neighborhood]),
+    mapByKey(({ centerId }) => [getSectionKey(centerId, 'holders'), 4]),
+  );
 }
 
 test('200 shareholders become four nodes and a group', () => {

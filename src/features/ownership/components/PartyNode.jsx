@@ -4,8 +4,6 @@ import { AppText, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { createStyles } from './PartyNode.styles';
 
-const MAXIMUM_FONT_SCALE = 1.15;
-
 /** A box of the graph. A `caption` with a `tone` also colours the outline. */
 export function PartyNode({
   title,
@@ -13,6 +11,7 @@ export function PartyNode({
   colorName = 'borderControl',
   lineCount = 2,
   captionLineCount = 1,
+  maximumFontScale = 1.15,
   isRoot = false,
   isGroup = false,
   style,
@@ -41,7 +40,7 @@ export function PartyNode({
         color={isRoot ? 'actionText' : 'textPrimary'}
         align="center"
         numberOfLines={lineCount}
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        maxFontSizeMultiplier={maximumFontScale}
       >
         {title}
       </AppText>
@@ -53,7 +52,7 @@ export function PartyNode({
           tone={tone}
           align="center"
           numberOfLines={captionLineCount}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          maxFontSizeMultiplier={maximumFontScale}
         >
           {caption.text}
         </AppText>

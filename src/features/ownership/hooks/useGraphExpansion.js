@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { api } from '../../../api';
-import { showToast } from '../../../components';
+import { showErrorToast } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getErrorMessage } from '../../../i18n';
 import {
   buildGraph,
   getSectionKey,
@@ -14,32 +13,33 @@ import {
 } from '../graphModel';
 import { getCenterParty } from '../relations';
 
-const createExpansion = neighborhood => ({
-  neighborhood,
-  limit: INITIAL_NODE_LIMIT,
-});
-
 /** Holds the expanded sections of the graph around the center of `root`. */
 export function useGraphExpansion(root) {
   const { t } = useTranslation('ownership');
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
-  const [rootParty] = useState(() => getCenterParty(root));
-  const [expansions, setExpansions] = useState({
-    [getSectionKey(root.centerId, 'holders')]: createExpansion(root),
-    [getSectionKey(root.centerId, 'investees')]: createExpansion(root),
+  // The node limit of each expanded section, by section key.
+  const [limits, setLimits] = useState({
+    [getSectionKey(root.centerId, 'holders')]: INITIAL_NODE_LIMIT,
+    [getSectionKey(root.centerId, 'investees')]: INITIAL_NODE_LIMIT,
   });
+  const [loadedNeighborhoods, setLoadedNeighborhoods] = useState({});
   const [pendingKeys, setPendingKeys] = useState([]);
+  // `root` stays outside the state, so a refetched profile updates the graph.
+  const neighborhoods = useMemo(
+    () => ({ ...loadedNeighborhoods, [root.centerId]: root }),
+    [loadedNeighborhoods, root],
+  );
   const graph = useMemo(
-    () => buildGraph(rootParty, expansions),
-    [rootParty, expansions],
+    () => buildGraph(getCenterParty(root), neighborhoods, limits),
+    [root, neighborhoods, limits],
   );
 
-  function setExpansion(key, expansion) {
-    setExpansions(current => ({ ...current, [key]: expansion }));
+  function setLimit(key, limit) {
+    setLimits(current => ({ ...current, [key]: limit }));
   }
 
-  async function loadSection(key, creditCode) {
+  async function loadSection(key, { id, creditCode }) {
     setPendingKeys(keys => [...keys, key]);
     const { data, error } = await dispatch(
       api.endpoints.getNeighborhood.initiate(
@@ -49,42 +49,34 @@ export function useGraphExpansion(root) {
     );
     setPendingKeys(keys => keys.filter(other => other !== key));
     if (data) {
-      setExpansion(key, createExpansion(data));
+      setLoadedNeighborhoods(current => ({ ...current, [id]: data }));
+      setLimit(key, INITIAL_NODE_LIMIT);
     } else {
-      showToast({
-        type: 'error',
-        message: t('graph.expandFailed'),
-        detail: isOnline ? getErrorMessage(error) : t('graph.expandOffline'),
-      });
+      showErrorToast({ message: t('graph.expandFailed'), error });
     }
   }
 
   /** Returns the state and the toggle of one `section` of a company `party`. */
   function getSectionControl(party, section) {
     const key = getSectionKey(party.id, section);
-    const isExpanded = Boolean(expansions[key]);
-    function toggle() {
-      if (isExpanded) setExpansion(key, undefined);
-      else if (party.id === rootParty.id)
-        setExpansion(key, createExpansion(root));
-      else loadSection(key, party.creditCode);
-    }
+    const isExpanded = Boolean(limits[key]);
+    const isLoaded = party.id in neighborhoods;
     const list = graph.sections.find(other => other.key === key);
     return {
       isExpanded,
       isEmpty: list?.relations.length === 0,
       isLoading: pendingKeys.includes(key),
-      toggle,
+      isDisabled: !isLoaded && !isOnline,
+      toggle: () =>
+        isLoaded
+          ? setLimit(key, isExpanded ? undefined : INITIAL_NODE_LIMIT)
+          : loadSection(key, party),
     };
   }
 
-  function showMore(key) {
-    const expansion = expansions[key];
-    setExpansion(key, {
-      ...expansion,
-      limit: expansion.limit + NODE_LIMIT_STEP,
-    });
-  }
-
-  return { graph, getSectionControl, showMore };
+  return {
+    graph,
+    getSectionControl,
+    showMore: key => setLimit(key, limits[key] + NODE_LIMIT_STEP),
+  };
 }

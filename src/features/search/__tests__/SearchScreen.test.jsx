@@ -124,6 +124,14 @@ test('a slow earlier response does not replace a later one', async () => {
   expect(screen.getByText(/^杭州/)).toHaveTextContent('杭州澜屿有限公司');
 });
 
+test('the input stays mounted when results arrive, which keeps an IME composition', async () => {
+  await renderSearch();
+  const input = screen.getByRole('searchbox');
+  enterText('lan yu');
+  await screen.findByTestId('search-results');
+  expect(screen.getByRole('searchbox') === input).toBe(true);
+});
+
 test('editing the query removes the previous results', async () => {
   await renderSearch(echoQuery, { params: { query: '澜屿' } });
   await screen.findByText('杭州澜屿有限公司');

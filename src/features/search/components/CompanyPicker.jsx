@@ -3,28 +3,19 @@ import { Keyboard, View } from 'react-native';
 
 import {
   CompanyTile,
-  ErrorState,
   ListGroup,
   ListRow,
-  Notice,
-  OfflineBanner,
   Screen,
   SearchField,
   SectionTitle,
-  SkeletonList,
 } from '../../../components';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStyles } from '../../../theme';
-import { useCatalogue } from '../../companies';
-import { useRecentCompanies } from '../../home/hooks/useRecentCompanies';
+import { useRecentCompanies } from '../../companies';
 import { useCompanySearch } from '../hooks/useCompanySearch';
 import { useSearchInput } from '../hooks/useSearchInput';
-import { classifyQuery, MAX_QUERY_LENGTH } from '../query';
 import { createStyles } from './CompanyPicker.styles';
-import { NoResults } from './NoResults';
 import { SearchResults } from './SearchResults';
-
-const NO_FILTERS = {};
+import { SearchStatus } from './SearchStatus';
 
 function Suggestions({ excludedCreditCode, onSelect }) {
   const { t } = useTranslation('home');
@@ -63,46 +54,12 @@ export function CompanyPicker({
 }) {
   const { t } = useTranslation('search');
   const styles = useStyles(createStyles);
-  const isOnline = useIsOnline();
-  const catalogue = useCatalogue();
   const input = useSearchInput();
-  const queryClass = classifyQuery(input.query);
-  const isSearchable = queryClass === 'valid' && input.isSettled;
-  const search = useCompanySearch(
-    isSearchable ? input.query : null,
-    NO_FILTERS,
-  );
-  const hasResults = search.items?.length > 0;
+  const search = useCompanySearch(input);
 
   function selectCompany({ creditCode, name }) {
     Keyboard.dismiss();
     onSelect({ creditCode, name });
-  }
-
-  function renderStatus() {
-    if (!isOnline) return <OfflineBanner message={t('offline.message')} />;
-    if (queryClass === 'short') return null;
-    if (queryClass === 'long') {
-      return (
-        <Notice
-          title={t('tooLong.title')}
-          message={t('tooLong.message', { length: MAX_QUERY_LENGTH })}
-        />
-      );
-    }
-    if (search.isFetching || !(search.items || search.error)) {
-      return <SkeletonList count={4} />;
-    }
-    return search.error ? (
-      <ErrorState
-        error={search.error}
-        namespace="search"
-        title={t('failed')}
-        onRetry={search.retry}
-      />
-    ) : (
-      <NoResults query={input.query} search={search} />
-    );
   }
 
   const searchHeader = (
@@ -120,26 +77,17 @@ export function CompanyPicker({
   );
 
   return (
-    <Screen scroll={!hasResults} header={searchHeader}>
-      {hasResults ? (
-        <SearchResults
-          isOnline={isOnline}
-          query={input.query}
-          search={search}
-          descriptions={catalogue.data?.items}
-          onSelect={selectCompany}
-        />
+    <Screen scroll={!search.hasResults} header={searchHeader}>
+      {search.hasResults ? (
+        <SearchResults search={search} onSelect={selectCompany} />
       ) : (
-        renderStatus()
-      )}
-      {queryClass === 'short' && (
-        <>
+        <SearchStatus search={search}>
           {children}
           <Suggestions
             excludedCreditCode={currentCreditCode}
             onSelect={selectCompany}
           />
-        </>
+        </SearchStatus>
       )}
     </Screen>
   );

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components';
 
 /** An incomplete search never claims that no company matches. */
-export function NoResults({ query, search, onClearFilters, style }) {
+export function NoResults({ search, onClearFilters }) {
   const { t } = useTranslation('search');
+  const { query } = search;
 
   function getContent() {
     if (search.isIncomplete) {
@@ -34,5 +35,5 @@ export function NoResults({ query, search, onClearFilters, style }) {
     };
   }
 
-  return <EmptyState tone="info" style={style} {...getContent()} />;
+  return <EmptyState tone="info" {...getContent()} />;
 }

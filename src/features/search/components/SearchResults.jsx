@@ -9,14 +9,16 @@ import {
   OfflineBanner,
   SkeletonList,
 } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n';
 import { useStyles } from '../../../theme';
 import { isPersonMatch } from '../matchKinds';
 import { SearchResultCard } from './SearchResultCard';
 import { createStyles } from './SearchResults.styles';
 
-function ResultsFooter({ search, isOnline }) {
+function ResultsFooter({ search }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   if (search.isFetching) {
     return <SkeletonList count={1} />;
   }
@@ -38,15 +40,10 @@ function ResultsFooter({ search, isOnline }) {
   return null;
 }
 
-export function SearchResults({
-  query,
-  search,
-  descriptions,
-  isOnline,
-  onSelect,
-}) {
+function ResultsHeader({ search }) {
   const { t } = useTranslation('search');
   const styles = useStyles(createStyles);
+  const isOnline = useIsOnline();
   const count = search.items.length;
   const hasNamesakes =
     search.items.filter(({ match }) => isPersonMatch(match.kind)).length > 1;
@@ -54,12 +51,12 @@ export function SearchResults({
   const areFiltersIgnored =
     search.isFiltered && search.items[0].match.kind === 'credit_code';
 
-  const header = (
+  return (
     <>
       {!isOnline && (
         <OfflineBanner
           asOf={search.fetchedAt}
-          message={t('offline.message')}
+          message={t('offline')}
           style={styles.banner}
         />
       )}
@@ -78,7 +75,7 @@ export function SearchResults({
           </AppText>
           {t('results.match', {
             count: isPartialCount ? count + 1 : count,
-            query,
+            query: search.query,
           })}
         </AppText>
         {count > 1 && (
@@ -102,7 +99,12 @@ export function SearchResults({
       )}
     </>
   );
+}
 
+/** The results of a `search` from `useCompanySearch`, a page at a time. */
+export function SearchResults({ search, onSelect }) {
+  const styles = useStyles(createStyles);
+  const { descriptions } = search;
   return (
     <FlashList
       key={search.key}
@@ -117,10 +119,8 @@ export function SearchResults({
           onPress={onSelect}
         />
       )}
-      ListHeaderComponent={header}
-      ListFooterComponent={
-        <ResultsFooter search={search} isOnline={isOnline} />
-      }
+      ListHeaderComponent={<ResultsHeader search={search} />}
+      ListFooterComponent={<ResultsFooter search={search} />}
       onEndReached={search.loadNextPage}
       onEndReachedThreshold={1}
       keyboardDismissMode="on-drag"

@@ -1,7 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import { useCatalogue } from '../../companies';
 import { getFilterParameters, listActiveKeys } from '../filters';
+import { classifyQuery } from '../query';
 import { useSearchCompanyPagesInfiniteQuery } from '../searchApi';
 
 // An import between two pages can shift a company onto both of them.
@@ -13,13 +15,17 @@ function getUniqueCompanies(pages) {
 }
 
 /**
- * Searches for `query` within `filters`, unless it is null. `items` is undefined
- * until the response for this query arrives: `currentData` never holds the
- * response to another query, whatever the order of arrival.
+ * Searches within `filters` for the settled query of `useSearchInput`. `items` is
+ * undefined until the response for this query arrives: `currentData` never holds
+ * the response to another query, whatever the order of arrival.
  */
-export function useCompanySearch(query, filters) {
+export function useCompanySearch({ query, isSettled }, filters = {}) {
+  const catalogue = useCatalogue();
+  const queryClass = classifyQuery(query);
   const parameters =
-    query === null ? skipToken : { query, ...getFilterParameters(filters) };
+    queryClass === 'valid' && isSettled
+      ? { query, ...getFilterParameters(filters) }
+      : skipToken;
   const {
     currentData,
     error,
@@ -43,7 +49,11 @@ export function useCompanySearch(query, filters) {
 
   return {
     key: JSON.stringify(parameters),
+    query,
+    queryClass,
     items,
+    hasResults: items?.length > 0,
+    descriptions: catalogue.data?.items,
     isFiltered: listActiveKeys(filters).length > 0,
     isIncomplete: Boolean(currentData?.pages.some(page => page.isIncomplete)),
     error,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { AppText, showToast } from '../../../../components';
-import { useStyles } from '../../../../theme';
+import { useHasLargeText, useStyles } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
 import { FieldValue } from './FieldValue';
 import { LinkRow } from './LinkRow';
@@ -17,7 +17,7 @@ export function RecordField({ field, value, onPress }) {
   const styles = useStyles(createStyles);
   const { getLabel } = useFormatters();
   const text = typeof value === 'string' ? value : '';
-  const isStacked = text.length > INLINE_MAXIMUM_LENGTH;
+  const isStacked = useHasLargeText() || text.length > INLINE_MAXIMUM_LENGTH;
   const openUrl = () =>
     Linking.openURL(text).catch(() =>
       showToast({ message: t('record.linkFailed'), type: 'error' }),

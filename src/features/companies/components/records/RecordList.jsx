@@ -14,7 +14,7 @@ import { spacing, useStyles, useTheme } from '../../../../theme';
 import { formatCount } from '../../../../utils';
 import { getEmptyLabelKey } from '../../dimensions';
 import { useRecordPages } from '../../hooks/useRecordPages';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useRefresh } from '../../../../hooks/useRefresh';
 import { CoverageNote } from './CoverageNote';
 import { createStyles } from './RecordList.styles';
 import { RecordPreview } from './RecordPreview';

@@ -4,23 +4,13 @@ import { View } from 'react-native';
 
 import { AppText, Touchable } from '../../../../components';
 import { useStyles, useTheme } from '../../../../theme';
-import { useFormatters } from '../../../../utils';
 import { useCompanyNavigation } from '../../hooks/useCompanyNavigation';
-import {
-  getLinkedCreditCode,
-  getLinkedPerson,
-  listPreviewFields,
-} from '../../records';
-import { FieldValue } from './FieldValue';
+import { getLinkedPerson } from '../../persons';
+import { getLinkedCreditCode, listPreviewFields } from '../../records';
 import { LinkRow } from './LinkRow';
+import { PreviewField } from './PreviewField';
 import { createStyles } from './RecordPreview.styles';
 import { RecordTags } from './RecordTags';
-
-function getLineLimit({ key }, showAllFields) {
-  // A chain of holdings is misleading without its last steps.
-  if (key.endsWith('_path')) return undefined;
-  return showAllFields ? 4 : 2;
-}
 
 /**
  * A record of `company` that opens its detail. `variant` is 'inset' inside a
@@ -38,7 +28,6 @@ export function RecordPreview({
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const { getLabel, language } = useFormatters();
   const { openCompany, openPerson, openRecord } = useCompanyNavigation(
     company,
     cachedAt,
@@ -78,22 +67,12 @@ export function RecordPreview({
           />
         </View>
         {listPreviewFields(dimension, record, showAllFields).map(field => (
-          <View key={field.key} style={styles.field}>
-            <AppText
-              variant="bodySmall"
-              color="textSecondary"
-              style={language === 'zh' ? styles.narrowLabel : styles.label}
-            >
-              {getLabel(field.label)}
-            </AppText>
-            <FieldValue
-              field={field}
-              value={record.payload[field.key]}
-              variant="label"
-              numberOfLines={getLineLimit(field, showAllFields)}
-              style={styles.value}
-            />
-          </View>
+          <PreviewField
+            key={field.key}
+            field={field}
+            value={record.payload[field.key]}
+            lineCount={showAllFields ? 4 : 2}
+          />
         ))}
       </Touchable>
       {linkedCreditCode || person ? (

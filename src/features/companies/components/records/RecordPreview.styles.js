@@ -23,10 +23,6 @@ export const createStyles = ({ colors, radii, sizes, spacing }) => ({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   chevron: { marginTop: 2 },
-  field: { flexDirection: 'row', gap: spacing.sm },
-  label: { width: '41%' },
-  narrowLabel: { width: '30%' },
-  value: { flex: 1 },
   link: {
     marginHorizontal: spacing.md,
     borderTopWidth: 1,

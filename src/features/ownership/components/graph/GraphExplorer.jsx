@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OfflineBanner, SegmentedControl } from '../../../../components';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useStyles } from '../../../../theme';
 import { useGraphExpansion } from '../../hooks/useGraphExpansion';
 import { GraphCanvas } from './GraphCanvas';
@@ -19,6 +20,7 @@ export function GraphExplorer({
 }) {
   const { t } = useTranslation('ownership');
   const styles = useStyles(createStyles);
+  const isOnline = useIsOnline();
   const expansion = useGraphExpansion(neighborhood);
   const [view, setView] = useState(initialView);
   const [selectedId, setSelectedId] = useState(null);
@@ -36,7 +38,10 @@ export function GraphExplorer({
           onChange={setView}
         />
         {cachedAt !== null && (
-          <OfflineBanner asOf={cachedAt} message={t('graph.expandOffline')} />
+          <OfflineBanner
+            asOf={cachedAt}
+            message={isOnline ? undefined : t('graph.expandOffline')}
+          />
         )}
       </View>
       {view === 'list' ? (

@@ -5,6 +5,7 @@ import { describeNode } from '../../labels';
 import { PartyNode } from '../PartyNode';
 import { createStyles } from './GraphCanvas.styles';
 
+/** Its frame fits the name at the default font scale; zooming enlarges both. */
 export function GraphNode({ node, isSelected, onPress }) {
   const { t } = useTranslation('ownership');
   const styles = useStyles(createStyles);
@@ -16,6 +17,7 @@ export function GraphNode({ node, isSelected, onPress }) {
       caption={caption}
       lineCount={lineCount}
       captionLineCount={captionLineCount}
+      maximumFontScale={1}
       isRoot={node.isRoot}
       isGroup={Boolean(node.group)}
       accessibilityLabel={`${title}, ${caption.text}`}

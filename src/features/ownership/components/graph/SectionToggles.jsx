@@ -27,20 +27,23 @@ export function SectionToggles({ party, getSectionControl }) {
   return (
     <>
       <View style={styles.toggles}>
-        {controls.map(({ isExpanded, isLoading, section, toggle }) => (
-          <Button
-            key={section}
-            compact
-            variant={isExpanded ? 'primary' : 'secondary'}
-            icon={isExpanded ? Minus : SECTION_ICONS[section]}
-            label={t(`graph.toggles.${section}`)}
-            accessibilityHint={party.name}
-            aria-expanded={isExpanded}
-            loading={isLoading}
-            onPress={toggle}
-            style={styles.toggle}
-          />
-        ))}
+        {controls.map(
+          ({ isDisabled, isExpanded, isLoading, section, toggle }) => (
+            <Button
+              key={section}
+              compact
+              variant={isExpanded ? 'primary' : 'secondary'}
+              icon={isExpanded ? Minus : SECTION_ICONS[section]}
+              label={t(`graph.toggles.${section}`)}
+              accessibilityHint={party.name}
+              aria-expanded={isExpanded}
+              disabled={isDisabled}
+              loading={isLoading}
+              onPress={toggle}
+              style={styles.toggle}
+            />
+          ),
+        )}
       </View>
       {controls
         .filter(({ isEmpty }) => isEmpty)

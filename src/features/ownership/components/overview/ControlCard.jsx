@@ -14,6 +14,7 @@ import { useStyles } from '../../../../theme';
 import { formatPercent } from '../../../../utils';
 import { ChainedParty } from './ChainedParty';
 import { createStyles } from './ControlCard.styles';
+import { TracedShare } from './TracedShare';
 
 function formatRatio(t, key, ratio) {
   return ratio !== null && t(`control.${key}`, { ratio: formatPercent(ratio) });
@@ -94,36 +95,6 @@ function BeneficialOwners({ owners, undeterminedText }) {
             hasMoreChains={hasMoreChains}
           />
         ),
-      )}
-    </View>
-  );
-}
-
-function TracedShare({ tracedRatio, untracedRatio }) {
-  const { t } = useTranslation('ownership');
-  const styles = useStyles(createStyles);
-  const hasUntraced = Number(untracedRatio) > 0;
-  return (
-    <View style={styles.traced}>
-      <View style={styles.tracedLabels}>
-        <AppText variant="label">
-          {formatRatio(t, 'traced', tracedRatio)}
-        </AppText>
-        <AppText
-          variant="label"
-          color="textSecondary"
-          tone={hasUntraced ? 'medium' : undefined}
-        >
-          {formatRatio(t, 'untraced', untracedRatio)}
-        </AppText>
-      </View>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${Number(tracedRatio)}%` }]} />
-      </View>
-      {hasUntraced && (
-        <AppText variant="caption" color="textSecondary">
-          {t('control.untracedNote')}
-        </AppText>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-export const createStyles = ({ colors, radii, spacing }) => ({
+export const createStyles = ({ spacing }) => ({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
   heading: {
     flexDirection: 'row',
@@ -7,17 +7,4 @@ export const createStyles = ({ colors, radii, spacing }) => ({
     gap: 6,
     minHeight: 24,
   },
-  traced: { gap: 6 },
-  tracedLabels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.disabledFill,
-  },
-  bar: { height: '100%', backgroundColor: colors.chartSeries1 },
 });

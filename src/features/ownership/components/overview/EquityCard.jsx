@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText, Card, Notice, SectionTitle } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { formatCount, formatDate } from '../../../../utils';
-import { CoverageNote } from '../../../companies/components/records/CoverageNote';
+import { CoverageNote } from '../../../companies';
 import { buildEquityChart } from '../../equity';
 import { createStyles } from './EquityCard.styles';
 import { EquityDonut } from './EquityDonut';

@@ -2,7 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '../../../../components';
 import { useStyles } from '../../../../theme';
@@ -18,17 +18,12 @@ export function FilterBar({ filters, onChange }) {
   const getFilterLabel = useFilterLabel();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <View style={styles.bar}>
       <Chip
         icon={SlidersHorizontal}
         label={t('filters.title')}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
       {listActiveKeys(filters).map(key => {
         const label = getFilterLabel(key, filters[key]);

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../../api';
-import { ErrorState, SkeletonList } from '../../../../components';
+import { ErrorState, OfflineState, SkeletonList } from '../../../../components';
 import { useCachedQuery } from '../../../../hooks/useCachedQuery';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { FilterChips } from './FilterChips';
 
 const RESPONSE_FIELDS = { province: 'provinces', industry: 'industries' };
@@ -10,9 +11,13 @@ const RESPONSE_FIELDS = { province: 'provinces', industry: 'industries' };
 /** FilterChips with the options that the API lists for `filterKey`. */
 export function RegistryFilterChips({ filterKey, ...chipsProps }) {
   const { t } = useTranslation('search');
+  const isOnline = useIsOnline();
   const { data, error, refetch } = useCachedQuery(
     api.endpoints.getSearchFilters,
+    undefined,
+    { refetchOnMountOrArgChange: false },
   );
+  if (error && !isOnline) return <OfflineState />;
   if (error) {
     return (
       <ErrorState title={t('filters.failed')} error={error} onRetry={refetch} />

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  section: { gap: spacing.sm, marginBottom: spacing.sm },
+});

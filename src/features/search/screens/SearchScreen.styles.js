@@ -1,4 +1,0 @@
-export const createStyles = ({ spacing }) => ({
-  // Aligned to the top, so that the keyboard does not cover it.
-  message: { justifyContent: 'flex-start', paddingTop: spacing.xl * 2 },
-});
