@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Touchable } from '../components';
-import { UnreadBadge } from '../features/monitoring';
+import { AppText, Touchable, UnreadBadge } from '../components';
 import { useStyles, useTheme } from '../theme';
 import { createStyles } from './TabBar.styles';
 
@@ -39,6 +38,7 @@ function TabBarItem({ title, icon: Icon, badgeCount, isSelected, onPress }) {
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {title}

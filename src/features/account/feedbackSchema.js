@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
+import { countCharacters } from '../../utils';
+
 export const FEEDBACK_CATEGORIES = ['suggestion', 'bug', 'complaint', 'idea'];
 export const MAX_FEEDBACK_LENGTH = 2000;
 export const MAX_SCREENSHOT_BYTES = 10 * 1024 * 1024;
-
-/** Counts code points, as the server does. */
-export const countCharacters = text => [...text.trim()].length;
 
 /** Messages are keys under `feedback.text` in the translations. */
 export const feedbackSchema = z.object({

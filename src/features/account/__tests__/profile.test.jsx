@@ -70,7 +70,7 @@ test('identifies a phone account by its number', async () => {
 test.each([
   ['Statements', 'Financial Analysis'],
   ['Bookmarks', 'Bookmarks'],
-  ['Referrals', 'My referrals'],
+  ['My referrals', 'My referrals'],
   ['Notifications', 'Notifications'],
   [/^Feedback/, 'Feedback'],
 ])('the row %s opens the screen %s', async (rowName, title) => {

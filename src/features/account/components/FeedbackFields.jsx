@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips, TextField } from '../../../components';
 import { useStyles } from '../../../theme';
-import {
-  countCharacters,
-  FEEDBACK_CATEGORIES,
-  MAX_FEEDBACK_LENGTH,
-} from '../feedbackSchema';
+import { countCharacters } from '../../../utils';
+import { FEEDBACK_CATEGORIES, MAX_FEEDBACK_LENGTH } from '../feedbackSchema';
 import { createStyles } from './FeedbackFields.styles';
 import { ScreenshotField } from './ScreenshotField';
 
@@ -17,7 +14,7 @@ export function FeedbackFields({ control, disabled }) {
   const { field: category } = useController({ control, name: 'category' });
   const { field: screenshot } = useController({ control, name: 'screenshot' });
   const {
-    field: text,
+    field: { ref: inputRef, ...text },
     fieldState: { error },
   } = useController({ control, name: 'text' });
   const lengths = {
@@ -35,6 +32,7 @@ export function FeedbackFields({ control, disabled }) {
         onSelect={category.onChange}
       />
       <TextField
+        ref={inputRef}
         multiline
         editable={!disabled}
         label={t('feedback.text.label')}

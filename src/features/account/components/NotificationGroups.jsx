@@ -3,15 +3,23 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, SearchField, SectionTitle } from '../../../components';
-import { filterDimensions, groupDimensions } from '../notificationGroups';
+import { groupAlertDimensions } from '../../monitoring';
 import { DimensionSwitches } from './DimensionSwitches';
 import { NotificationGroup } from './NotificationGroup';
+
+/** Returns the `dimensions` whose label in any language contains `query`. */
+function filterDimensions(dimensions, query) {
+  const text = query.trim().toLowerCase();
+  return dimensions.filter(({ label }) =>
+    Object.values(label).some(name => name.toLowerCase().includes(text)),
+  );
+}
 
 /** Search results have no group switch, which would also change hidden rows. */
 export function NotificationGroups({ dimensions, ...switchProps }) {
   const { t } = useTranslation('account');
   const [query, setQuery] = useState('');
-  const groups = groupDimensions(
+  const groups = groupAlertDimensions(
     filterDimensions(dimensions, query),
     switchProps.notifyPrefs,
   );

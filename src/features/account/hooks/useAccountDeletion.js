@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { showToast } from '../../../components';
-import { getErrorMessage } from '../../../i18n';
+import { showErrorToast, showToast } from '../../../components';
 import { endSession } from '../../../store/sessionThunks';
 import { selectIsSignedIn } from '../../../store/slices/sessionSlice';
 import { accountApi } from '../api/accountApi';
@@ -15,11 +14,7 @@ export function useAccountDeletion() {
   async function deleteAccount() {
     const { error } = await sendDeletion();
     if (error && selectIsSignedIn(store.getState())) {
-      showToast({
-        type: 'error',
-        message: t('deletion.failed'),
-        detail: getErrorMessage(error, 'account'),
-      });
+      showErrorToast({ message: t('deletion.failed'), error });
       return;
     }
     // A 401 can follow a deletion whose response was lost, so it clears the phone too.

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { showErrorToast } from '../../../components';
 
 import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useServices } from '../../../hooks/useServices';
@@ -8,11 +8,10 @@ export function useFeedbackSubmission() {
   const { files } = useServices();
   const [sendFeedback, { isSuccess }] = feedbackApi.useSendFeedbackMutation();
   const getIdempotencyKey = useIdempotencyKey();
-  const [error, setError] = useState(null);
 
   async function submitFeedback(feedback) {
     const { category, text, screenshot } = feedback;
-    setError(null);
+
     try {
       const formData = new FormData();
       formData.append('category', category);
@@ -22,10 +21,10 @@ export function useFeedbackSubmission() {
       }
       const idempotencyKey = getIdempotencyKey(feedback);
       await sendFeedback({ formData, idempotencyKey }).unwrap();
-    } catch (failure) {
-      setError(failure);
+    } catch (error) {
+      showErrorToast({ error, namespace: 'account' });
     }
   }
 
-  return { submitFeedback, isSent: isSuccess, error };
+  return { submitFeedback, isSent: isSuccess };
 }

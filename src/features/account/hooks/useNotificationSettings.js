@@ -2,9 +2,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { showToast } from '../../../components';
+import { showErrorToast } from '../../../components';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { getErrorMessage } from '../../../i18n';
 import { accountApi } from '../api/accountApi';
 
 /**
@@ -25,11 +24,7 @@ export function useNotificationSettings() {
       notificationSettings: { notifyPrefs },
     });
     if (error) {
-      showToast({
-        type: 'error',
-        message: t('notifications.notSaved'),
-        detail: getErrorMessage(error, 'account'),
-      });
+      showErrorToast({ message: t('notifications.notSaved'), error });
     } else {
       await dispatch(
         accountApi.util.upsertQueryData(

@@ -16,7 +16,6 @@ import {
   ListGroup,
   ListRow,
   Notice,
-  OfflineBanner,
   Screen,
   ScreenHeader,
   SectionTitle,
@@ -57,7 +56,7 @@ export function DeleteAccountScreen({ navigation }) {
         <ScreenHeader title={t('deletion.title')} onBack={navigation.goBack} />
       }
       footer={
-        <BottomActionBar>
+        <BottomActionBar note={!isOnline && t('deletion.offline')}>
           <Button
             variant="danger"
             label={t('deletion.action')}
@@ -67,7 +66,6 @@ export function DeleteAccountScreen({ navigation }) {
         </BottomActionBar>
       }
     >
-      {!isOnline && <OfflineBanner message={t('deletion.offline')} />}
       <Notice
         tone="high"
         icon={TriangleAlert}
@@ -94,7 +92,12 @@ export function DeleteAccountScreen({ navigation }) {
         destructive
         visible={isConfirming}
         title={t('deletion.confirm.title')}
-        message={t('deletion.confirm.message', { identifier })}
+        message={
+          isOnline
+            ? t('deletion.confirm.message', { identifier })
+            : t('deletion.offline')
+        }
+        disabled={!isOnline}
         confirmLabel={t('deletion.confirm.action')}
         loading={isDeleting}
         onConfirm={confirmDeletion}

@@ -6,10 +6,10 @@ import { useDispatch } from 'react-redux';
 
 import { useUpdateAccountMutation } from '../../../api';
 import {
+  BottomActionBar,
   Button,
   ConfirmDialog,
   FieldError,
-  OfflineBanner,
   Screen,
   ScreenHeader,
   showToast,
@@ -67,15 +67,26 @@ export function EditAccountScreen({ navigation, route }) {
     showToast({ type: 'success', message: t('edit.saved') });
   }
 
+  const footer = (
+    <BottomActionBar note={!isOnline && t('offline')}>
+      <Button
+        label={t('common:actions.save')}
+        disabled={!isDirty || !isOnline}
+        loading={isLoading}
+        onPress={handleSubmit(saveAccount)}
+      />
+    </BottomActionBar>
+  );
+
   return (
     <Screen
       scroll
+      footer={footer}
       contentStyle={styles.content}
       header={
         <ScreenHeader title={t('edit.title')} onBack={navigation.goBack} />
       }
     >
-      {!isOnline && <OfflineBanner message={t('offline')} />}
       {Object.entries(INPUT_PROPS).map(([name, inputProps]) => (
         <Controller
           key={name}
@@ -83,6 +94,7 @@ export function EditAccountScreen({ navigation, route }) {
           control={control}
           render={({ field, fieldState }) => (
             <TextField
+              ref={field.ref}
               label={t(`${name}.label`)}
               hint={t(`${name}.hint`)}
               error={
@@ -98,12 +110,7 @@ export function EditAccountScreen({ navigation, route }) {
         />
       ))}
       <FieldError message={error && getErrorMessage(error, 'account')} />
-      <Button
-        label={t('common:actions.save')}
-        disabled={!isDirty || !isOnline}
-        loading={isLoading}
-        onPress={handleSubmit(saveAccount)}
-      />
+
       <ConfirmDialog {...discardDialogProps} />
     </Screen>
   );

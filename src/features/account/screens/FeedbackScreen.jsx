@@ -1,22 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Gift from 'lucide-react-native/icons/gift';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import Send from 'lucide-react-native/icons/send';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  BottomActionBar,
   Button,
   ConfirmDialog,
   EmptyState,
-  FieldError,
   Notice,
-  OfflineBanner,
   Screen,
   ScreenHeader,
 } from '../../../components';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getErrorMessage } from '../../../i18n';
 import { useStyles } from '../../../theme';
 import { FeedbackFields } from '../components/FeedbackFields';
 import { feedbackSchema } from '../feedbackSchema';
@@ -27,7 +26,7 @@ export function FeedbackScreen({ navigation }) {
   const { t } = useTranslation('account');
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
-  const { submitFeedback, isSent, error } = useFeedbackSubmission();
+  const { submitFeedback, isSent } = useFeedbackSubmission();
   const {
     control,
     handleSubmit,
@@ -39,37 +38,47 @@ export function FeedbackScreen({ navigation }) {
   const hasInput = Boolean(dirtyFields.text || dirtyFields.screenshot);
   const discardDialogProps = useDiscardGuard(hasInput && !isSent);
 
+  const header = (
+    <ScreenHeader title={t('feedback.title')} onBack={navigation.goBack} />
+  );
+
+  if (isSent) {
+    return (
+      <Screen scroll header={header}>
+        <EmptyState
+          icon={MailCheck}
+          tone="low"
+          title={t('feedback.sent.title')}
+          message={t('feedback.sent.message')}
+          actionLabel={t('common:actions.done')}
+          onAction={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <BottomActionBar note={!isOnline && t('feedback.offline')}>
+      <Button
+        label={t('feedback.send')}
+        icon={Send}
+        disabled={!isOnline}
+        loading={isSubmitting}
+        onPress={handleSubmit(submitFeedback)}
+      />
+    </BottomActionBar>
+  );
+
   return (
     <Screen
       scroll
       contentStyle={styles.content}
-      header={
-        <ScreenHeader title={t('feedback.title')} onBack={navigation.goBack} />
-      }
+      header={header}
+      footer={footer}
     >
-      {isSent ? (
-        <EmptyState
-          icon={MailCheck}
-          title={t('feedback.sent.title')}
-          message={t('feedback.sent.message')}
-          actionLabel={t('common:actions.done')}
-          onAction={() => navigation.goBack()}
-        />
-      ) : (
-        <>
-          {!isOnline && <OfflineBanner message={t('feedback.offline')} />}
-          <Notice tone="brand" icon={Gift} message={t('feedback.gift')} />
-          <FeedbackFields control={control} disabled={isSubmitting} />
-          <FieldError message={error && getErrorMessage(error, 'account')} />
-          <Button
-            label={t('feedback.send')}
-            disabled={!isOnline}
-            loading={isSubmitting}
-            onPress={handleSubmit(submitFeedback)}
-          />
-          <ConfirmDialog {...discardDialogProps} />
-        </>
-      )}
+      <Notice tone="brand" icon={Gift} message={t('feedback.gift')} />
+      <FeedbackFields control={control} disabled={isSubmitting} />
+      <ConfirmDialog {...discardDialogProps} />
     </Screen>
   );
 }

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import {
-  ErrorState,
   Notice,
   OfflineBanner,
+  QueryFallback,
   Screen,
   ScreenHeader,
-  SkeletonList,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useCatalogue, useRefresh } from '../../companies';
+import { useRefresh } from '../../../hooks/useRefresh';
+import { useCatalogue } from '../../companies';
 import { PushPermissionBanner } from '../../notifications';
 import { NotificationGroups } from '../components/NotificationGroups';
 import { useNotificationSettings } from '../hooks/useNotificationSettings';
@@ -23,11 +23,12 @@ export function NotificationSettingsScreen({ navigation }) {
   const refetchAll = () =>
     Promise.all([settings.refetch(), catalogue.refetch()]);
   const refreshProps = useRefresh(refetchAll);
-  const error = settings.error ?? catalogue.error;
 
   function renderContent() {
-    if (error) return <ErrorState error={error} onRetry={refetchAll} />;
-    if (!settings.data || !catalogue.data) return <SkeletonList count={5} />;
+    if (!settings.data || !catalogue.data) {
+      const query = settings.data ? catalogue : settings;
+      return <QueryFallback query={{ ...query, refetch: refetchAll }} />;
+    }
     return (
       <>
         {settings.cachedAt !== null && (

@@ -111,6 +111,36 @@ test.each([
   expect(result).toBe(expected);
 });
 
+test('a stream that failed offline loads on reconnection', async () => {
+  const { setOnline } = await renderStream();
+  await callWebViewProp('onError');
+  await setOnline(false);
+  await screen.findByText(/^Connect to watch courses/);
+
+  await setOnline(true);
+
+  expect(screen.getByTestId('stream')).toBeOnTheScreen();
+});
+
+test('a loaded stream stays open offline', async () => {
+  const { setOnline } = await renderStream();
+  await callWebViewProp('onLoad');
+
+  await setOnline(false);
+
+  expect(screen.getByTestId('stream')).toBeOnTheScreen();
+});
+
+test('offline, a reminder is disabled with an explanation', async () => {
+  const { setOnline } = await renderLiveTab();
+  await screen.findByRole('switch');
+
+  await setOnline(false);
+
+  expect(screen.getByText(/^Connect to watch courses/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch')).toBeDisabled();
+});
+
 test('an unannounced navigation to http closes the page', async () => {
   await renderStream();
 

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../components';
+import { showErrorToast } from '../../../components';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { getErrorMessage } from '../../../i18n';
 import { learningApi } from '../api/learningApi';
 
 /** Returns the article's cached query, and stores all its images for offline reading. */
@@ -21,8 +20,11 @@ export function useArticle(articleId) {
   async function saveProgress(progressUpdate) {
     const { error } = await updateProgress({ articleId, progressUpdate });
     if (error) {
-      const detail = getErrorMessage(error, 'learning');
-      showToast({ type: 'error', message: t('article.saveFailed'), detail });
+      showErrorToast({
+        message: t('article.saveFailed'),
+        error,
+        namespace: 'learning',
+      });
     }
   }
 

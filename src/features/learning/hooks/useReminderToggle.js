@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../components';
-import { getErrorMessage } from '../../../i18n';
+import { showErrorToast } from '../../../components';
 import { useRequestPushPermission } from '../../notifications';
 import { learningApi } from '../api/learningApi';
 
@@ -17,8 +16,11 @@ export function useReminderToggle() {
       reminderUpdate: { enabled },
     });
     if (error) {
-      const detail = getErrorMessage(error, 'learning');
-      showToast({ type: 'error', message: t('live.reminderFailed'), detail });
+      showErrorToast({
+        message: t('live.reminderFailed'),
+        error,
+        namespace: 'learning',
+      });
     } else if (enabled) {
       await requestPushPermission();
     }

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   OfflineBanner,
+  QueryFallbackScreen,
   Screen,
   ScreenHeader,
 } from '../../../components';
 import { useStyles } from '../../../theme';
-import { createStyles } from '../components/articles/ArticleList.styles';
-import { QueryState } from '../components/QueryState';
+
 import { ArticleActions } from '../components/reader/ArticleActions';
+import { ArticleSkeleton } from '../components/reader/ArticleSkeleton';
 import { ArticleText } from '../components/reader/ArticleText';
 import { ImageGallery } from '../components/reader/ImageGallery';
 import { useArticle } from '../hooks/useArticle';
 import { hasGallery } from '../tracks';
+import { createStyles } from './ArticleScreen.styles';
 
 export function ArticleScreen({ navigation, route }) {
   const { t } = useTranslation('learning');
@@ -24,8 +26,15 @@ export function ArticleScreen({ navigation, route }) {
   const article = query.data;
 
   if (!article) {
-    const header = <ScreenHeader onBack={navigation.goBack} />;
-    return <QueryState header={header} query={query} subject="article" />;
+    return (
+      <QueryFallbackScreen
+        header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}
+        query={query}
+        skeleton={<ArticleSkeleton />}
+        notFound={{ title: t('article.notFound') }}
+        offlineMessage={t('article.offline')}
+      />
+    );
   }
 
   const isGalleryShown = hasGallery(article) && !isTextSelected;

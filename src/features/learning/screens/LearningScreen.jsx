@@ -1,14 +1,21 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Screen, ScreenHeader } from '../../../components';
+import {
+  IconButton,
+  Screen,
+  ScreenHeader,
+  TabStrip,
+} from '../../../components';
+import { useStyles } from '../../../theme';
 import { ArticleList } from '../components/articles/ArticleList';
-import { LearningTabs } from '../components/LearningTabs';
 import { LiveList } from '../components/live/LiveList';
 import { TABS } from '../tracks';
+import { createStyles } from './LearningScreen.styles';
 
 export function LearningScreen({ navigation, route }) {
   const { t } = useTranslation('learning');
+  const styles = useStyles(createStyles);
   const tab = route.params?.tab ?? TABS[0];
   const selectTab = value => navigation.setParams({ tab: value });
   const emptyNewsAction = {
@@ -21,7 +28,7 @@ export function LearningScreen({ navigation, route }) {
       header={
         <ScreenHeader
           large
-          variant="plain"
+          style={styles.header}
           title={t('title')}
           right={
             <IconButton
@@ -33,7 +40,15 @@ export function LearningScreen({ navigation, route }) {
         />
       }
     >
-      <LearningTabs value={tab} onChange={selectTab} />
+      <TabStrip
+        tabs={TABS.map(value => ({
+          value,
+          label: t(`tabs.${value}`),
+          accessibilityLabel: t(`tracks.${value}`),
+        }))}
+        selectedTab={tab}
+        onSelect={selectTab}
+      />
       {tab === 'live' ? (
         <LiveList />
       ) : (

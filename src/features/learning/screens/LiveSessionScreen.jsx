@@ -7,13 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   EmptyState,
   IconButton,
+  QueryFallbackScreen,
   Screen,
   ScreenHeader,
 } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatters } from '../../../utils';
 import { learningApi } from '../api/learningApi';
 import { StreamView } from '../components/live/StreamView';
-import { QueryState } from '../components/QueryState';
 
 const POLLING_INTERVAL_MS = 10_000;
 
@@ -22,26 +23,33 @@ export function LiveSessionScreen({ navigation, route }) {
   const { t } = useTranslation('learning');
   const { formatRelativeDateTime } = useFormatters();
   const { bottom } = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const [loadCount, setLoadCount] = useState(0);
   const { getLiveSession } = learningApi.endpoints;
   const argument = { liveSessionId: route.params.liveSessionId };
   const { currentData: session } = getLiveSession.useQueryState(argument);
-  const { error, refetch } = getLiveSession.useQuery(argument, {
+  const query = getLiveSession.useQuery(argument, {
     refetchOnMountOrArgChange: true,
-    pollingInterval: session?.watchUrl ? 0 : POLLING_INTERVAL_MS,
+    pollingInterval: isOnline && !session?.watchUrl ? POLLING_INTERVAL_MS : 0,
   });
 
-  if (!session || (error && !session.watchUrl)) {
+  const isOutdated = !isOnline || query.isError;
+  if (!session || (isOutdated && !session.watchUrl)) {
     const header = (
       <ScreenHeader title={t('tracks.live')} onBack={navigation.goBack} />
     );
     return (
-      <QueryState header={header} query={{ error, refetch }} subject="live" />
+      <QueryFallbackScreen
+        header={header}
+        query={query}
+        notFound={{ title: t('live.notFound') }}
+        offlineMessage={t('live.offline')}
+      />
     );
   }
 
   function reloadStream() {
-    refetch();
+    query.refetch();
     setLoadCount(count => count + 1);
   }
 
@@ -57,6 +65,7 @@ export function LiveSessionScreen({ navigation, route }) {
               <IconButton
                 icon={RotateCw}
                 label={t('stream.reload')}
+                disabled={!isOnline}
                 onPress={reloadStream}
               />
             )

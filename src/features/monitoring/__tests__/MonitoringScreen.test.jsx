@@ -19,6 +19,10 @@ jest.mock('@gorhom/bottom-sheet', () =>
   jest.requireActual('@gorhom/bottom-sheet/mock'),
 );
 
+const CHANGES = [
+  { label: { en: 'Amount' }, before: { en: '¥1' }, after: { en: '¥2' } },
+];
+
 function renderMonitoring({
   alerts = [createAlert(7)],
   watches = [createWatch({ unreadAlerts: alerts })],
@@ -29,6 +33,7 @@ function renderMonitoring({
     routes: {
       ...createCompanyRoutes(),
       ...createMonitoringRoutes({ watches, alerts }),
+      'GET /me/notification-settings': { notifyPrefs: { litigation: true } },
       'POST /alerts/7/read': { unread: 0 },
       'POST /alerts/read': { unread: 0 },
       ...routes,
@@ -66,13 +71,24 @@ test('past alerts stay visible without watches', async () => {
 });
 
 test('a change shows its event date and both values', async () => {
-  const changes = [
-    { label: { en: 'Amount' }, before: { en: '¥1' }, after: { en: '¥2' } },
-  ];
-  await renderMonitoring({ alerts: [createAlert(7, { changes })] });
+  await renderMonitoring({ alerts: [createAlert(7, { changes: CHANGES })] });
   await expectText('¥1 → ¥2');
   await expectText('Dated 2025-02-20');
 });
+
+test.each([
+  ['Case 12', 'Case 12'],
+  [null, 'Litigation cases changed'],
+])(
+  'a change with the subject %s is titled "%s" instead of its summary',
+  async (subject, expectedTitle) => {
+    await renderMonitoring({
+      alerts: [createAlert(7, { changes: CHANGES, subject })],
+    });
+    await expectText(expectedTitle);
+    expect(screen.queryByText('Summary 7')).toBeNull();
+  },
+);
 
 test.each([
   [{ isHistorical: true }, 'Newly collected historical record'],
@@ -134,6 +150,23 @@ test('the sheet combines severity and dimension', async () => {
   });
 });
 
+test('the sheet offers only the dimensions that raise alerts', async () => {
+  await renderMonitoring();
+  await press('Filter');
+  await press('Dimension, Any');
+  expect(await screen.findByRole('checkbox')).toHaveAccessibleName(
+    'Litigation cases',
+  );
+});
+
+test('the sheet selects a company', async () => {
+  const { server } = await renderMonitoring();
+  await press('Filter');
+  await press('Company, Any');
+  await press(COMPANY_NAME, 'radio');
+  await expectFilter(server, { companyCode: CREDIT_CODE });
+});
+
 test('older alerts load with the cursor', async () => {
   const listAlerts = ({ params }) =>
     params.cursor
@@ -170,4 +203,11 @@ test('offline, the stored feed is dated and cannot be marked read', async () => 
   await setOnline(false);
   await expectText(/Offline – data as of/);
   expect(screen.getByRole('button', { name: 'Mark all read' })).toBeDisabled();
+});
+
+test('a feed that was opened offline loads on reconnection', async () => {
+  const { setOnline } = await renderMonitoring({ isOnline: false });
+  await expectText('Connect to load these alerts.');
+  await setOnline(true);
+  await expectText('Summary 7');
 });

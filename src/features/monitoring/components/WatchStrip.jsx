@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { AppText, CompanyTile, Touchable } from '../../../components';
+import {
+  AppText,
+  CompanyTile,
+  Touchable,
+  UnreadBadge,
+} from '../../../components';
 import { useStyles } from '../../../theme';
 import { getTradeName } from '../../../utils';
 import { sortWatchesByUnread } from '../alerts';
-import { UnreadBadge } from './UnreadBadge';
 import { createStyles } from './WatchStrip.styles';
 
 /** Pressing the selected company again calls `onSelect(undefined)`. */

@@ -5,8 +5,8 @@ import {
   useMarkAlertReadMutation,
   useMarkAllAlertsReadMutation,
 } from '../../../api';
+import { showErrorToast } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { showFailure } from '../showFailure';
 
 export function useAlertActions() {
   const { t } = useTranslation('monitoring');
@@ -23,7 +23,7 @@ export function useAlertActions() {
     });
     if (read || !isOnline) return;
     const { error } = await markAlertRead({ alertId: id });
-    if (error) showFailure(t('markReadFailed'), error);
+    if (error) showErrorToast({ message: t('markReadFailed'), error });
   }
 
   /** Marks the alerts that match `filter`, up to `newestAlertId`, as read. */
@@ -31,7 +31,7 @@ export function useAlertActions() {
     const { error } = await markAllAlertsRead({
       markAllReadRequest: { ...filter, newestAlertId },
     });
-    if (error) showFailure(t('markReadFailed'), error);
+    if (error) showErrorToast({ message: t('markReadFailed'), error });
   }
 
   return { openAlert, markAllRead, isMarkingAll: isLoading };

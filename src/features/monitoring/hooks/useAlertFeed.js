@@ -1,29 +1,11 @@
-import { useMemo } from 'react';
-
-import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useCachedPages } from '../../../hooks/useCachedPages';
 import { alertsApi } from '../api/alertsApi';
 
-const { name, useInfiniteQuery } = alertsApi.endpoints.listAlertPages;
-const cachedEndpoint = { name, useQuery: useInfiniteQuery };
-
-/** Returns the cached query for the alerts that match `filter`. */
+/** Returns the cached pages of the alerts that match `filter`. */
 export function useAlertFeed(filter) {
-  const isOnline = useIsOnline();
-  const { isFetchingNextPage, fetchNextPage } = useInfiniteQuery(filter);
-  const { data, ...query } = useCachedQuery(cachedEndpoint, filter);
-  const alerts = useMemo(
-    () => data?.pages.flatMap(page => page.items) ?? [],
-    [data],
-  );
-  const hasNextPage = Boolean(data?.pages.at(-1)?.nextCursor);
-
-  return {
-    ...query,
-    alerts,
-    hasNextPage,
-    isFetchingNextPage,
-    loadNextPage: () =>
-      isOnline && hasNextPage && !query.isFetching && fetchNextPage(),
-  };
+  const feed = useCachedPages(alertsApi.endpoints.listAlertPages, {
+    argument: filter,
+  });
+  // A stored copy has pages, but no query state.
+  return { ...feed, hasNextPage: Boolean(feed.pages.at(-1)?.nextCursor) };
 }

@@ -6,9 +6,8 @@ import {
   useCreateWatchMutation,
   useDeleteWatchMutation,
 } from '../../../api';
-import { showToast } from '../../../components';
+import { showErrorToast, showToast } from '../../../components';
 import { useRequestPushPermission } from '../../notifications';
-import { showFailure } from '../showFailure';
 
 /** Each action shows its outcome in a toast and resolves to true on success. */
 export function useWatchActions() {
@@ -35,7 +34,11 @@ export function useWatchActions() {
       watchRequest: { companyCode: creditCode },
     });
     if (error) {
-      showFailure(t('watch.failed'), error);
+      showErrorToast({
+        message: t('watch.failed'),
+        error,
+        namespace: 'monitoring',
+      });
       return false;
     }
     replaceCachedWatch(creditCode, [watch]);
@@ -47,7 +50,7 @@ export function useWatchActions() {
   async function unwatchCompany(creditCode) {
     const { error } = await deleteWatch({ creditCode });
     if (error) {
-      showFailure(t('unwatch.failed'), error);
+      showErrorToast({ message: t('unwatch.failed'), error });
       return false;
     }
     replaceCachedWatch(creditCode, []);

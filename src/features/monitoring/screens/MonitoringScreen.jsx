@@ -1,20 +1,10 @@
-import Radar from 'lucide-react-native/icons/radar';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  Notice,
-  OfflineBanner,
-  Screen,
-} from '../../../components';
+import { Screen } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { openSearch } from '../../../navigation/actions';
-import { useStyles } from '../../../theme';
-import { PushPermissionBanner } from '../../notifications';
 import { AlertFeed } from '../components/feed/AlertFeed';
 import { EmptyFeed } from '../components/feed/EmptyFeed';
+import { FeedNotices } from '../components/feed/FeedNotices';
 import { AlertFilterBar } from '../components/filters/AlertFilterBar';
 import { MonitoringHeader } from '../components/MonitoringHeader';
 import { WatchStrip } from '../components/WatchStrip';
@@ -24,12 +14,11 @@ import { useAlertFeed } from '../hooks/useAlertFeed';
 import { useAlertFilter } from '../hooks/useAlertFilter';
 import { useUnreadCount } from '../hooks/useUnreadCount';
 import { useWatchList } from '../hooks/useWatchList';
-import { createStyles } from './MonitoringScreen.styles';
 
 /** The optional param `companyCode` selects one company's alerts. */
 export function MonitoringScreen({ navigation, route }) {
   const { t } = useTranslation('monitoring');
-  const styles = useStyles(createStyles);
+
   const isOnline = useIsOnline();
   const [filter, setFilter] = useAlertFilter(route.params);
   const watchList = useWatchList();
@@ -38,13 +27,13 @@ export function MonitoringScreen({ navigation, route }) {
   const { openAlert, markAllRead, isMarkingAll } = useAlertActions();
 
   const watches = watchList.data?.items ?? [];
-  const hasNoWatches = watchList.data?.items.length === 0;
+
   const isFiltered = countCriteria(filter) > 0;
-  const hasAlerts = feed.alerts.length > 0;
+  const hasAlerts = feed.items.length > 0;
   const hasUnreadAlerts =
-    feed.alerts.some(alert => !alert.read) ||
+    feed.items.some(alert => !alert.read) ||
     (feed.hasNextPage && unreadCount > 0);
-  const cachedAt = feed.cachedAt ?? watchList.cachedAt;
+
   const refetch = () => Promise.all([feed.refetch(), watchList.refetch()]);
 
   const header = (
@@ -56,7 +45,7 @@ export function MonitoringScreen({ navigation, route }) {
             isFiltered ? 'header.markFilteredRead' : 'header.markAllRead',
           ),
           disabled: !isOnline || !hasUnreadAlerts || isMarkingAll,
-          onPress: () => markAllRead(filter, feed.alerts[0].id),
+          onPress: () => markAllRead(filter, feed.items[0].id),
         }
       }
     >
@@ -70,64 +59,6 @@ export function MonitoringScreen({ navigation, route }) {
     </MonitoringHeader>
   );
 
-  const notices = (
-    <View>
-      {cachedAt !== null && (
-        <OfflineBanner
-          asOf={cachedAt}
-          message={isOnline ? t('refreshFailed') : undefined}
-          style={styles.notice}
-        />
-      )}
-      {watchList.error && !feed.error && (
-        <Notice
-          tone="medium"
-          message={t('watchListFailed')}
-          action={
-            <Button
-              variant="link"
-              label={t('common:actions.retry')}
-              onPress={refetch}
-            />
-          }
-          style={styles.notice}
-        />
-      )}
-      <PushPermissionBanner
-        expectsPushes={watches.length > 0}
-        style={styles.notice}
-      />
-      {hasNoWatches && hasAlerts && (
-        <Notice
-          title={t('empty.title')}
-          message={t('empty.pastAlerts')}
-          style={styles.notice}
-        />
-      )}
-    </View>
-  );
-
-  function renderEmptyState() {
-    if (hasNoWatches && !isFiltered) {
-      return (
-        <EmptyState
-          icon={Radar}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          actionLabel={t('empty.action')}
-          onAction={() => openSearch(navigation)}
-          style={styles.emptyState}
-        />
-      );
-    }
-    return (
-      <EmptyFeed
-        isFiltered={isFiltered}
-        onClearFilter={() => setFilter(EMPTY_FILTER)}
-      />
-    );
-  }
-
   return (
     <Screen header={header}>
       {(hasAlerts || isFiltered || watches.length > 0) && (
@@ -140,8 +71,14 @@ export function MonitoringScreen({ navigation, route }) {
       <AlertFeed
         key={JSON.stringify(filter)}
         feed={{ ...feed, isLoading: feed.isLoading || watchList.isLoading }}
-        notices={notices}
-        emptyState={renderEmptyState()}
+        notices={<FeedNotices feed={feed} watchList={watchList} />}
+        emptyState={
+          <EmptyFeed
+            isFiltered={isFiltered}
+            hasNoWatches={watchList.data?.items.length === 0}
+            onClearFilter={() => setFilter(EMPTY_FILTER)}
+          />
+        }
         onOpen={openAlert}
         onRefresh={refetch}
       />

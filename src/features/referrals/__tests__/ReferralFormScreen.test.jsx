@@ -24,7 +24,8 @@ const LABELS = {
   contactPhone: 'Contact phone',
 };
 
-const readDraft = () => createUserStorage(() => true).getItem('referralDraft');
+const readDraft = () =>
+  createUserStorage('user-1', () => true).getItem('referralDraft');
 const getInput = name => screen.getByLabelText(LABELS[name]);
 const getButton = name => screen.getByRole('button', { name });
 const enterText = (name, text) =>

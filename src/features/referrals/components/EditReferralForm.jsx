@@ -8,6 +8,7 @@ import {
   Button,
   ConfirmDialog,
   Screen,
+  showErrorToast,
   showToast,
 } from '../../../components';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -15,7 +16,6 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useInvalidFieldsNote } from '../hooks/useInvalidFieldsNote';
 import { useReferralForm } from '../hooks/useReferralForm';
 import { convertToValues } from '../utils/referralSchema';
-import { showError } from '../utils/showError';
 import { isEditable } from '../utils/statuses';
 import { ReferralFields } from './ReferralFields';
 
@@ -40,7 +40,7 @@ export function EditReferralForm({ header, referral }) {
       referralId: referral.id,
       referralRequest,
     });
-    if (error) showError(error);
+    if (error) showErrorToast({ error, namespace: 'referrals' });
     else showToast({ type: 'success', message: t('form.saved') });
   }
 

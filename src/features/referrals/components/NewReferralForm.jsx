@@ -12,6 +12,7 @@ import {
   ConfirmDialog,
   Notice,
   Screen,
+  showErrorToast,
   showToast,
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -20,7 +21,6 @@ import { useRequestPushPermission } from '../../notifications';
 import { useInvalidFieldsNote } from '../hooks/useInvalidFieldsNote';
 import { useReferralForm } from '../hooks/useReferralForm';
 import { createEmptyValues } from '../utils/referralSchema';
-import { showError } from '../utils/showError';
 import { ReferralFields } from './ReferralFields';
 
 export function NewReferralForm({ header, draft }) {
@@ -60,7 +60,7 @@ export function NewReferralForm({ header, draft }) {
     if (error) {
       if (error.code === 'idempotency_key_reused')
         draft.replaceIdempotencyKey(form.getValues());
-      showError(error);
+      showErrorToast({ error, namespace: 'referrals' });
       return;
     }
     draft.clearValues();

@@ -7,13 +7,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../../components';
 import { useStyles } from '../../../theme';
-import { useFormatters } from '../../../utils';
-import { formatMoney } from '../../../utils/money';
-import {
-  countCharacters,
-  FIELD_RULES,
-  parseFundingNeed,
-} from '../utils/referralSchema';
+import { countCharacters, formatMoney, useFormatters } from '../../../utils';
+import { FIELD_RULES, parseFundingNeed } from '../utils/referralSchema';
 import { FormTextField } from './FormTextField';
 import { createStyles } from './ReferralFields.styles';
 import { StageField } from './StageField';
@@ -84,7 +79,6 @@ export function ReferralFields({ form: { control, setFocus, setValue } }) {
         keyboardType="numbers-and-punctuation"
         enterKeyHint="done"
         autoComplete="off"
-        autoCorrect={false}
       />
       <StageField control={control} />
       <FormTextField

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '../../../components';
-import { CompanyPicker } from '../../search/components/CompanyPicker';
+import { CompanyPicker } from '../../search';
 
 export function ReferralCompanyScreen({ navigation }) {
   const { t } = useTranslation('referrals');

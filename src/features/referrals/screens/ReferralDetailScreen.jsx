@@ -12,10 +12,10 @@ import {
   SectionTitle,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { useStyles } from '../../../theme';
-import { useRefresh } from '../../companies';
-import { QueryFallback } from '../../reports/components/QueryFallback';
 import { ProjectDetails } from '../components/ProjectDetails';
+import { ReferralFallback } from '../components/ReferralFallback';
 import { ReferralHeading } from '../components/ReferralHeading';
 import { RewardBanner } from '../components/RewardBanner';
 import { StatusTimeline } from '../components/StatusTimeline';
@@ -35,7 +35,7 @@ export function ReferralDetailScreen({ navigation, route }) {
     <ScreenHeader title={t('detail.title')} onBack={navigation.goBack} />
   );
 
-  if (!referral) return <QueryFallback header={header} query={query} />;
+  if (!referral) return <ReferralFallback header={header} query={query} />;
 
   const footer = isEditable(referral) && (
     <BottomActionBar note={isOnline ? undefined : t('detail.offline')}>

@@ -2,9 +2,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, Screen, ScreenHeader } from '../../../components';
-import { QueryFallback } from '../../reports/components/QueryFallback';
 import { EditReferralForm } from '../components/EditReferralForm';
 import { NewReferralForm } from '../components/NewReferralForm';
+import { ReferralFallback } from '../components/ReferralFallback';
 import { useReferral } from '../hooks/useReferral';
 import { useReferralDraft } from '../hooks/useReferralDraft';
 
@@ -40,7 +40,7 @@ function ExistingReferral({ navigation, referralId }) {
   return query.data ? (
     <EditReferralForm header={header} referral={query.data} />
   ) : (
-    <QueryFallback header={header} query={query} />
+    <ReferralFallback header={header} query={query} />
   );
 }
 

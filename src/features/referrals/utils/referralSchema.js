@@ -2,7 +2,8 @@ import { BigNumber } from 'bignumber.js';
 import { z } from 'zod';
 
 import requestSchemas from '../../../api/generated/requestSchemas.json';
-import { formatAmountText, parseAmount } from '../../statements/utils/amounts';
+import { countCharacters } from '../../../utils';
+import { formatAmountText, parseAmount } from '../../../utils/amountText';
 
 /** The server's JSON Schema of each field. */
 export const FIELD_RULES = requestSchemas.ReferralRequest.properties;
@@ -16,9 +17,6 @@ const AMOUNT_ERROR_KEYS = {
   tooLarge: 'amountTooLarge',
   tooPrecise: 'amountTooPrecise',
 };
-
-/** Counts code points without the outer whitespace, as the server does. */
-export const countCharacters = text => [...text.trim()].length;
 
 const normalizePhone = text =>
   text

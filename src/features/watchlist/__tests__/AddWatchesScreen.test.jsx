@@ -94,3 +94,24 @@ test('watches a single company from the search', async () => {
   );
   expect(await findField()).toHaveDisplayValue('名单');
 });
+
+test('matching does not refetch the watch list', async () => {
+  const { server } = await submitList();
+  await screen.findByRole('checkbox', { name: /砚川材料/ });
+  expect(server.getRequests('GET /watches')).toHaveLength(1);
+});
+
+test('offline, adding the selection is disabled with an explanation', async () => {
+  const { setOnline } = await submitList();
+  await screen.findByRole('button', { name: 'Monitor 1' });
+  await setOnline(false);
+  expect(screen.getByText(/Connect to add these companies/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Monitor 1' })).toBeDisabled();
+});
+
+test('offline, matching is disabled with an explanation', async () => {
+  await renderScreen(AddWatchesScreen, { isOnline: false });
+  await fireEventAsync.changeText(await findField(), '名单');
+  expect(screen.getByText(/Connect to match your list/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Find matches' })).toBeDisabled();
+});

@@ -78,3 +78,20 @@ test('shows a failed export and opens no file', async () => {
   expect(await screen.findByText(/unavailable right now/)).toBeVisible();
   expect(services.files.open).not.toHaveBeenCalled();
 });
+
+test('offline, unmonitoring is disabled with an explanation', async () => {
+  const { setOnline } = await renderList();
+  const card = await screen.findByRole('button', { name: /杭州北/ });
+  await setOnline(false);
+  await fireEventAsync(card, 'accessibilityAction');
+  expect(screen.getByText(/Connect to unmonitor/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Unmonitor' })).toBeDisabled();
+});
+
+test('offline, exporting is disabled with an explanation', async () => {
+  const { setOnline } = await renderList();
+  await pressControl('button', 'Export');
+  await setOnline(false);
+  expect(screen.getByText('Connect to export the file.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Open file' })).toBeDisabled();
+});

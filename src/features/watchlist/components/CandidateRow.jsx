@@ -4,13 +4,7 @@ import { CheckboxRow, CompanyTile, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 
 /** `reason` says why `company` is offered. A watched company cannot be selected. */
-export function CandidateRow({
-  company,
-  entryKey,
-  reason,
-  isWatched,
-  addMany,
-}) {
+export function CandidateRow({ company, entryKey, reason, isWatched, batch }) {
   const { t } = useTranslation('watchlist');
   const { getLabel } = useFormatters();
   const { creditCode, name, province } = company;
@@ -31,9 +25,9 @@ export function CandidateRow({
     return <ListRow value={t('monitoring:watch.tag')} {...rowProps} />;
   return (
     <CheckboxRow
-      checked={Boolean(addMany.findChoice(company, entryKey))}
-      disabled={addMany.creation.isLoading}
-      onChange={() => addMany.toggleCompany(company, entryKey)}
+      checked={Boolean(batch.findChoice(company, entryKey))}
+      disabled={batch.creation.isLoading}
+      onChange={() => batch.toggleCompany(company, entryKey)}
       {...rowProps}
     />
   );

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { AppText, Card } from '../../../components';
 import { useStyles } from '../../../theme';
-import { classifyQuery } from '../../search/query';
+import { classifyQuery } from '../../search';
 import { CandidateRow } from './CandidateRow';
 import { createStyles } from './EntryCard.styles';
 import { SimilarCompanies } from './SimilarCompanies';
 
 /** One pasted entry with its candidates. The pasted text shows where it differs. */
-export function EntryCard({ entry, watchedCodes, addMany }) {
+export function EntryCard({ entry, watchedCodes, batch }) {
   const { t } = useTranslation('watchlist');
   const styles = useStyles(createStyles);
   const { name, code, outcome, isCodeRounded, candidates } = entry;
@@ -41,7 +41,7 @@ export function EntryCard({ entry, watchedCodes, addMany }) {
           entryKey={entry.key}
           reason={t(`matchedBy.${matchedBy}`)}
           isWatched={isWatched}
-          addMany={addMany}
+          batch={batch}
         />
       ))}
       {outcome === 'not_found' && classifyQuery(name ?? '') === 'valid' && (
@@ -49,7 +49,7 @@ export function EntryCard({ entry, watchedCodes, addMany }) {
           name={name}
           entryKey={entry.key}
           watchedCodes={watchedCodes}
-          addMany={addMany}
+          batch={batch}
         />
       )}
     </Card>

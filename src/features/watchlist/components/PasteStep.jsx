@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import {
   BottomActionBar,
   Button,
-  OfflineBanner,
   Screen,
   showToast,
   TextField,
@@ -13,10 +12,10 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n';
 
-export function PasteStep({ header, addMany }) {
+export function PasteStep({ header, batch }) {
   const { t } = useTranslation('watchlist');
   const isOnline = useIsOnline();
-  const { text, match, changeText, matchText } = addMany;
+  const { text, match, changeText, matchText } = batch;
 
   async function appendClipboardText() {
     const clipboardText = await getStringAsync().catch(() => '');
@@ -26,7 +25,7 @@ export function PasteStep({ header, addMany }) {
   }
 
   const footer = (
-    <BottomActionBar note={t('paste.note')}>
+    <BottomActionBar note={t(isOnline ? 'paste.note' : 'paste.offline')}>
       <Button
         variant="secondary"
         icon={ClipboardPaste}
@@ -44,7 +43,6 @@ export function PasteStep({ header, addMany }) {
 
   return (
     <Screen scroll header={header} footer={footer}>
-      {!isOnline && <OfflineBanner message={t('paste.offline')} />}
       <TextField
         multiline
         numberOfLines={10}

@@ -12,9 +12,9 @@ import {
 } from '../../../components';
 
 /** States what was added, and lists each company or entry that was not. */
-export function ResultStep({ header, addMany, onDone }) {
+export function ResultStep({ header, batch, onDone }) {
   const { t } = useTranslation('watchlist');
-  const { choices, namesByCode, match, creation } = addMany;
+  const { choices, namesByCode, match, creation } = batch;
   const { added, alreadyWatched, overLimit } = creation.data;
   const unresolvedEntries = match.data.items.filter(
     (entry, key) =>

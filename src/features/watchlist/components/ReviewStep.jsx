@@ -11,6 +11,7 @@ import {
   SectionTitle,
   Tag,
 } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n';
 import { useStyles } from '../../../theme';
 import { GROUP_TONES, groupEntries } from '../matches';
@@ -18,10 +19,11 @@ import { EntryCard } from './EntryCard';
 import { createStyles } from './ReviewStep.styles';
 
 /** `watchList` is undefined while it is not loaded. */
-export function ReviewStep({ header, addMany, watchList }) {
+export function ReviewStep({ header, batch, watchList }) {
   const { t } = useTranslation('watchlist');
   const styles = useStyles(createStyles);
-  const { text, namesByCode, match, creation } = addMany;
+  const isOnline = useIsOnline();
+  const { text, namesByCode, match, creation } = batch;
   const { items: entries, duplicateCount } = match.data;
   const sections = groupEntries(entries);
   const watchedCodes = new Set(
@@ -56,7 +58,7 @@ export function ReviewStep({ header, addMany, watchList }) {
         </AppText>
       </View>
     ) : (
-      <EntryCard entry={item} watchedCodes={watchedCodes} addMany={addMany} />
+      <EntryCard entry={item} watchedCodes={watchedCodes} batch={batch} />
     );
 
   const footer = (
@@ -79,18 +81,18 @@ export function ReviewStep({ header, addMany, watchList }) {
           style={styles.notice}
         />
       )}
-      <BottomActionBar>
+      <BottomActionBar note={!isOnline && t('review.offline')}>
         <Button
           variant="secondary"
           label={t('review.edit')}
           disabled={creation.isLoading}
-          onPress={() => addMany.changeText(text)}
+          onPress={() => batch.changeText(text)}
         />
         <Button
           label={t('review.submit', { total: namesByCode.size })}
-          disabled={namesByCode.size === 0}
+          disabled={namesByCode.size === 0 || !isOnline}
           loading={creation.isLoading}
-          onPress={addMany.watchSelection}
+          onPress={batch.watchSelection}
         />
       </BottomActionBar>
     </>

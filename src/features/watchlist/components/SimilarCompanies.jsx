@@ -2,17 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearchCompaniesQuery } from '../../../api';
 import { Button, ListRow } from '../../../components';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { CandidateRow } from './CandidateRow';
 
 const MAX_SUGGESTION_COUNT = 3;
 
 /** Offers the first search results for `name`. None starts selected. */
-export function SimilarCompanies({ name, entryKey, watchedCodes, addMany }) {
+export function SimilarCompanies({ name, entryKey, watchedCodes, batch }) {
   const { t } = useTranslation('watchlist');
+  const isOnline = useIsOnline();
   const { currentData, error, isFetching, refetch } = useSearchCompaniesQuery({
     query: name,
   });
 
+  if (!currentData && !isOnline)
+    return <ListRow title={t('similar.offline')} />;
   if (!currentData?.items.length) {
     const emptyState = error ? 'failed' : 'none';
     return (
@@ -40,7 +44,7 @@ export function SimilarCompanies({ name, entryKey, watchedCodes, addMany }) {
         entryKey={entryKey}
         reason={t('similar.reason')}
         isWatched={watchedCodes.has(company.creditCode)}
-        addMany={addMany}
+        batch={batch}
       />
     ));
 }

@@ -9,9 +9,9 @@ import {
   CompanyTile,
   RiskLevelTag,
   SwipeableCard,
+  UnreadBadge,
 } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
-import { UnreadBadge } from '../../monitoring';
 import { createStyles } from './WatchCard.styles';
 
 export function WatchCard({ watch, onOpen, onUnwatch }) {

@@ -9,11 +9,11 @@ import {
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useStyles } from '../../../theme';
 import { useWatchActions, useWatchList } from '../../monitoring';
-import { CompanyPicker } from '../../search/components/CompanyPicker';
+import { CompanyPicker } from '../../search';
 import { PasteStep } from '../components/PasteStep';
 import { ResultStep } from '../components/ResultStep';
 import { ReviewStep } from '../components/ReviewStep';
-import { useAddMany } from '../hooks/useAddMany';
+import { useWatchBatch } from '../hooks/useWatchBatch';
 import { createStyles } from './AddWatchesScreen.styles';
 
 const MODES = ['many', 'single'];
@@ -23,9 +23,9 @@ export function AddWatchesScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const { data: watchList } = useWatchList();
   const { watchCompany, isPending } = useWatchActions();
-  const addMany = useAddMany();
+  const batch = useWatchBatch();
   const [mode, setMode] = useState(MODES[0]);
-  const hasUnsavedText = addMany.text.trim() !== '' && !addMany.creation.data;
+  const hasUnsavedText = batch.text.trim() !== '' && !batch.creation.data;
   const dialogProps = useDiscardGuard(hasUnsavedText);
 
   async function addCompany({ creditCode }) {
@@ -47,7 +47,7 @@ export function AddWatchesScreen({ navigation }) {
         }
         onBack={() => navigation.goBack()}
       />
-      {!addMany.match.data && (
+      {!batch.match.data && (
         <SegmentedControl
           label={t('add.title')}
           options={MODES.map(value => ({ value, label: t(`add.${value}`) }))}
@@ -60,22 +60,20 @@ export function AddWatchesScreen({ navigation }) {
   );
 
   function renderStep() {
-    if (addMany.creation.data) {
+    if (batch.creation.data) {
       return (
         <ResultStep
           header={header}
-          addMany={addMany}
+          batch={batch}
           onDone={() => navigation.goBack()}
         />
       );
     }
-    if (addMany.match.data)
-      return (
-        <ReviewStep header={header} addMany={addMany} watchList={watchList} />
-      );
+    if (batch.match.data)
+      return <ReviewStep header={header} batch={batch} watchList={watchList} />;
     if (mode === 'single')
       return <CompanyPicker header={header} onSelect={addCompany} />;
-    return <PasteStep header={header} addMany={addMany} />;
+    return <PasteStep header={header} batch={batch} />;
   }
 
   return (

@@ -9,20 +9,19 @@ import {
   AppText,
   BottomActionBar,
   Button,
-  ConfirmDialog,
   EmptyState,
-  ErrorState,
   OfflineBanner,
+  QueryFallback,
   Screen,
   ScreenHeader,
   SegmentedControl,
   Sheet,
-  SkeletonList,
 } from '../../../components';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { useStyles } from '../../../theme';
-import { useRefresh } from '../../companies';
-import { useWatchActions, useWatchList } from '../../monitoring';
+import { useWatchList } from '../../monitoring';
 import { ExportForm } from '../components/ExportForm';
+import { UnwatchDialog } from '../components/UnwatchDialog';
 import { WatchCard } from '../components/WatchCard';
 import { SORT_KEYS, sortWatches } from '../sorting';
 import { createStyles } from './WatchListScreen.styles';
@@ -30,23 +29,16 @@ import { createStyles } from './WatchListScreen.styles';
 export function WatchListScreen({ navigation }) {
   const { t } = useTranslation('watchlist');
   const styles = useStyles(createStyles);
-  const { data, error, cachedAt, refetch } = useWatchList();
-  const { unwatchCompany, isPending } = useWatchActions();
+  const query = useWatchList();
+  const { data, cachedAt, refetch } = query;
   const refreshProps = useRefresh(refetch);
   const [sortKey, setSortKey] = useState('risk');
   const [isExportVisible, setIsExportVisible] = useState(false);
   const [removal, setRemoval] = useState({ company: null, isVisible: false });
   const openAddWatches = () => navigation.navigate('AddWatches');
-  const closeRemoval = () => setRemoval({ ...removal, isVisible: false });
-
-  async function confirmRemoval() {
-    await unwatchCompany(removal.company.creditCode);
-    closeRemoval();
-  }
 
   function renderStatus() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (!data) return <SkeletonList />;
+    if (!data) return <QueryFallback query={query} />;
     return (
       <EmptyState
         icon={Radar}
@@ -137,15 +129,10 @@ export function WatchListScreen({ navigation }) {
       >
         <ExportForm />
       </Sheet>
-      <ConfirmDialog
-        destructive
+      <UnwatchDialog
         visible={removal.isVisible}
-        title={t('removal.title')}
-        message={t('removal.message', { name: removal.company?.name })}
-        confirmLabel={t('monitoring:unwatch.action')}
-        loading={isPending}
-        onConfirm={confirmRemoval}
-        onCancel={closeRemoval}
+        company={removal.company}
+        onClose={() => setRemoval({ ...removal, isVisible: false })}
       />
     </Screen>
   );

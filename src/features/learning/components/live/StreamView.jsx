@@ -2,7 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AppText, ErrorState, showToast } from '../../../../components';
+import {
+  AppText,
+  ErrorState,
+  OfflineState,
+  showToast,
+} from '../../../../components';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useServices } from '../../../../hooks/useServices';
 import { useStyles, useTheme } from '../../../../theme';
 import { isAllowedPageUrl, isHttpsUrl } from '../../urls';
@@ -18,13 +24,19 @@ export function StreamView({ url, onRetry }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { WebView } = useServices();
+  const isOnline = useIsOnline();
   const [status, setStatus] = useState(isHttpsUrl(url) ? 'loading' : 'blocked');
 
+  // A page that has loaded stays open offline, since its player can reconnect.
+  const isSuspended =
+    !isOnline && (status === 'loading' || status === 'failed');
+  if (isSuspended && status === 'failed') setStatus('loading');
+
   useEffect(() => {
-    if (status !== 'loading') return undefined;
+    if (status !== 'loading' || isSuspended) return undefined;
     const timer = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status]);
+  }, [status, isSuspended]);
 
   const markAsFailed = () => setStatus('failed');
   const markAsLoaded = () =>
@@ -42,6 +54,7 @@ export function StreamView({ url, onRetry }) {
     return false;
   }
 
+  if (isSuspended) return <OfflineState message={t('live.offline')} />;
   if (status === 'failed' || status === 'blocked') {
     return (
       <ErrorState

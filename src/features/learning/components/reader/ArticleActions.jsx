@@ -3,12 +3,9 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { BottomActionBar, Button } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-
-const MIN_WIDTH_FOR_ICONS = 360;
 
 export function ArticleActions({
   article: { bookmarked, completed },
@@ -16,13 +13,12 @@ export function ArticleActions({
 }) {
   const { t } = useTranslation('learning');
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
+
   return (
     <BottomActionBar note={isOnline ? null : t('article.offlineActions')}>
       <Button
         variant="secondary"
-        icon={hasIcons && (bookmarked ? BookmarkCheck : Bookmark)}
+        icon={bookmarked ? BookmarkCheck : Bookmark}
         label={t(bookmarked ? 'article.bookmarked' : 'article.bookmark')}
         aria-selected={bookmarked}
         disabled={!isOnline}
@@ -30,7 +26,7 @@ export function ArticleActions({
       />
       <Button
         variant={completed ? 'secondary' : 'primary'}
-        icon={hasIcons && (completed ? CircleCheck : Check)}
+        icon={completed ? CircleCheck : Check}
         label={t(completed ? 'article.completed' : 'article.complete')}
         aria-selected={completed}
         disabled={!isOnline}

@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 
 import {
   AppText,
   Button,
-  ErrorState,
+  QueryFallback,
   SkeletonList,
 } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useRefresh } from '../../../../hooks/useRefresh';
 import { useStyles } from '../../../../theme';
-import { useRefresh } from '../../../companies/hooks/useRefresh';
 import { buildFeedRows } from '../../alerts';
 import { createStyles } from './AlertFeed.styles';
 import { AlertRow } from './AlertRow';
@@ -43,20 +42,27 @@ export function AlertFeed({ feed, notices, emptyState, onOpen, onRefresh }) {
   const { t } = useTranslation('monitoring');
   const styles = useStyles(createStyles);
   const refreshProps = useRefresh(onRefresh);
-  const rows = useMemo(
-    () => buildFeedRows(feed.alerts, feed.hasNextPage),
-    [feed.alerts, feed.hasNextPage],
-  );
+  const rows = buildFeedRows(feed.items, feed.hasNextPage);
 
-  function renderPlaceholder() {
-    if (feed.isLoading) return <SkeletonList count={4} />;
-    if (!feed.error) return emptyState;
+  if (rows.length === 0) {
     return (
-      <ErrorState
-        title={t('feed.failed')}
-        error={feed.error}
-        onRetry={onRefresh}
-      />
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        contentContainerStyle={[styles.content, styles.fill]}
+      >
+        {notices}
+        <View style={[styles.placeholder, styles.fill]}>
+          {feed.isLoading || feed.error ? (
+            <QueryFallback
+              query={{ ...feed, refetch: onRefresh }}
+              errorTitle={t('feed.failed')}
+              offlineMessage={t('feed.offline')}
+            />
+          ) : (
+            emptyState
+          )}
+        </View>
+      </ScrollView>
     );
   }
 
@@ -75,10 +81,8 @@ export function AlertFeed({ feed, notices, emptyState, onOpen, onRefresh }) {
       getItemType={row => row.type}
       renderItem={renderRow}
       ListHeaderComponent={notices}
-      ListEmptyComponent={
-        <View style={styles.placeholder}>{renderPlaceholder()}</View>
-      }
-      ListFooterComponent={rows.length > 0 ? <FeedFooter feed={feed} /> : null}
+
+      ListFooterComponent={<FeedFooter feed={feed} />}
       ListFooterComponentStyle={styles.footer}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={feed.loadNextPage}

@@ -28,6 +28,15 @@ export function AlertRow({ alert, isFirst, isLast, onPress }) {
   const { formatDate, formatTime, getLabel } = useFormatters();
   const ChangeIcon = CHANGE_ICONS[alert.changeType];
 
+  // The summary of a change would repeat the values of ValueChanges.
+  function getTitle() {
+    if (alert.changes.length === 0) return getLabel(alert.summary);
+    return (
+      alert.subject ??
+      t('alert.changed', { dimension: getLabel(alert.dimensionLabel) })
+    );
+  }
+
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider style={styles.divider} />}
@@ -64,7 +73,7 @@ export function AlertRow({ alert, isFirst, isLast, onPress }) {
             )}
           </View>
           <AppText variant={alert.read ? 'body' : 'bodyStrong'}>
-            {getLabel(alert.summary)}
+            {getTitle()}
           </AppText>
           {alert.changes.length > 0 && <ValueChanges changes={alert.changes} />}
           <View style={styles.tags}>

@@ -10,8 +10,9 @@ import { useStyles } from '../../../../theme';
 import { SEVERITIES } from '../../alerts';
 import { countCriteria, toggleValue } from '../../filters';
 import { createStyles } from './AlertFilterSheet.styles';
+import { CheckboxChips } from './CheckboxChips';
+import { CompanyOptions } from './CompanyOptions';
 import { DimensionOptions } from './DimensionOptions';
-import { OptionChips } from './OptionChips';
 
 /** Applies each choice at once through `onUpdate(criteria)`. */
 export function AlertFilterSheet({
@@ -71,14 +72,14 @@ export function AlertFilterSheet({
               onPress={() => setPage('company')}
             />
           </ListGroup>
-          <OptionChips
-            title={t('filters.severity')}
+          <CheckboxChips
+            label={t('filters.severity')}
             options={SEVERITIES.map(value => ({
               value,
               label: t(`severities.${value}`),
             }))}
             selectedValues={severities}
-            onPress={value =>
+            onToggle={value =>
               onUpdate({ severities: toggleValue(severities, value) })
             }
           />
@@ -93,17 +94,10 @@ export function AlertFilterSheet({
         />
       )}
       {page === 'company' && (
-        <OptionChips
-          role="radio"
-          options={[
-            { value: undefined, label: t('filters.any') },
-            ...watches.map(watch => ({
-              value: watch.companyCode,
-              label: watch.company.name,
-            })),
-          ]}
-          selectedValues={[companyCode]}
-          onPress={selectCompany}
+        <CompanyOptions
+          watches={watches}
+          selectedCode={companyCode}
+          onSelect={selectCompany}
         />
       )}
       <View style={styles.actions}>

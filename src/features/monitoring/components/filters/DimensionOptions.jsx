@@ -1,49 +1,62 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, SkeletonList } from '../../../../components';
+import { api } from '../../../../api';
+import { ChoiceChips, ErrorState, SkeletonList } from '../../../../components';
+import { useCachedQuery } from '../../../../hooks/useCachedQuery';
 import { useFormatters } from '../../../../utils';
-import { TABS } from '../../../companies/dimensions';
-import { useCatalogue } from '../../../companies/hooks/useCatalogue';
-import { OptionChips } from './OptionChips';
+import { useCatalogue } from '../../../companies';
+import { groupAlertDimensions } from '../../alertDimensions';
+import { CheckboxChips } from './CheckboxChips';
 
-/** Lists the catalogue's dimensions, one profile tab at a time. */
+/** Lists the dimensions that raise alerts, one profile tab at a time. */
 export function DimensionOptions({ selectedKeys, onToggle }) {
-  const { t } = useTranslation('companies');
+  const { t } = useTranslation('monitoring');
   const { getLabel } = useFormatters();
-  const { data, error, refetch } = useCatalogue();
+  const catalogue = useCatalogue();
+  const settings = useCachedQuery(api.endpoints.getNotificationSettings);
   const [selectedTab, setSelectedTab] = useState('risk');
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!data) return <SkeletonList count={3} />;
 
-  const listDimensions = tab => data.items.filter(item => item.tab === tab);
+  const failedQuery = [catalogue, settings].find(query => query.error);
+  if (failedQuery) {
+    return (
+      <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
+    );
+  }
+  if (!catalogue.data || !settings.data) return <SkeletonList count={3} />;
 
-  function formatTab(tab) {
+  const groups = groupAlertDimensions(
+    catalogue.data.items,
+    settings.data.notifyPrefs,
+  );
+  const listDimensions = tab =>
+    groups.find(group => group.tab === tab).dimensions;
+
+  function describeTab(tab) {
+    const title = t(`companies:tabs.${tab}`);
     const { length } = listDimensions(tab).filter(({ key }) =>
       selectedKeys.includes(key),
     );
-    return length > 0 ? `${t(`tabs.${tab}`)} · ${length}` : t(`tabs.${tab}`);
+    return length > 0 ? `${title} · ${length}` : title;
   }
 
   return (
     <>
-      <OptionChips
-        role="radio"
-        title={t('monitoring:filters.category')}
-        options={TABS.map(tab => ({ value: tab, label: formatTab(tab) }))}
-        selectedValues={[selectedTab]}
-        onPress={setSelectedTab}
+      <ChoiceChips
+        label={t('filters.category')}
+        values={groups.map(group => group.tab)}
+        selectedValue={selectedTab}
+        describeValue={describeTab}
+        onSelect={setSelectedTab}
       />
-      <OptionChips
-        title={t('monitoring:filters.dimensionsOf', {
-          tab: t(`tabs.${selectedTab}`),
-        })}
+      <CheckboxChips
+        label={t('filters.dimension')}
         options={listDimensions(selectedTab).map(({ key, label }) => ({
           value: key,
           label: getLabel(label),
         }))}
         selectedValues={selectedKeys}
-        onPress={onToggle}
+        onToggle={onToggle}
       />
     </>
   );

@@ -1,4 +1,3 @@
 export const createStyles = ({ spacing }) => ({
   notice: { marginTop: spacing.sm },
-  emptyState: { marginTop: spacing.xl * 4 },
 });

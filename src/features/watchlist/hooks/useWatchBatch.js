@@ -1,22 +1,19 @@
 import { useState } from 'react';
 
-import {
-  useCreateWatchesMutation,
-  useMatchCompaniesMutation,
-} from '../../../api';
 import { useRequestPushPermission } from '../../notifications';
+import { watchlistApi } from '../api/watchlistApi';
 import { getInitialChoices } from '../matches';
 
 /**
  * The state of adding a pasted list: `text`, then `match.data` with the
  * `choices`, then `creation.data`.
  */
-export function useAddMany() {
+export function useWatchBatch() {
   const requestPushPermission = useRequestPushPermission();
   const [text, setText] = useState('');
   const [choices, setChoices] = useState([]);
-  const [matchCompanies, match] = useMatchCompaniesMutation();
-  const [createWatches, creation] = useCreateWatchesMutation();
+  const [matchCompanies, match] = watchlistApi.useMatchCompaniesMutation();
+  const [createWatches, creation] = watchlistApi.useCreateWatchesMutation();
 
   const namesByCode = new Map(
     choices.map(({ company }) => [company.creditCode, company.name]),
@@ -29,6 +26,7 @@ export function useAddMany() {
   }
 
   async function matchText() {
+    setChoices([]);
     const { data } = await matchCompanies({ matchRequest: { text } });
     if (data) setChoices(getInitialChoices(data.items));
   }

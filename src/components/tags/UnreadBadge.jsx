@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText } from '../../../components';
-import { useStyles } from '../../../theme';
+import { useStyles } from '../../theme';
+import { AppText } from '../text/AppText';
 import { createStyles } from './UnreadBadge.styles';
 
 const MAX_DISPLAYED_COUNT = 99;

@@ -1,4 +1,0 @@
-export const createStyles = ({ spacing }) => ({
-  banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
-  content: { padding: spacing.lg },
-});

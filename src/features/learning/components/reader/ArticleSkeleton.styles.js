@@ -1,0 +1,4 @@
+export const createStyles = ({ spacing }) => ({
+  article: { gap: spacing.xl },
+  paragraph: { gap: spacing.md },
+});

@@ -1,0 +1,3 @@
+export const createStyles = ({ spacing }) => ({
+  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+});

@@ -1,0 +1,4 @@
+export const createStyles = () => ({
+  // The tabs continue the header and draw its border.
+  header: { borderBottomWidth: 0 },
+});
