@@ -35,6 +35,7 @@ module.exports = defineConfig([
   {
     files: ['index.js', 'src/**/*.{js,jsx}'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-imports': [
@@ -48,7 +49,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.jest },
   },
   {
-    files: ['**/*.config.js', '{.ci,e2e,scripts}/**/*.{js,mjs}'],
+    files: ['**/*.config.js', '{.ci,e2e,plugins,scripts}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -42,5 +42,10 @@ module.exports = {
         ],
       },
     })),
+    {
+      displayName: 'plugins',
+      roots: ['<rootDir>/plugins'],
+      transform: {},
+    },
   ],
 };
