@@ -11,6 +11,7 @@ export const fakePush = {
     return status === 'granted' ? { status, device } : { status };
   },
   unregister: async () => {},
+  clear: async () => {},
   subscribeToToken: () => () => {},
   subscribeToTaps: onTap => {
     globalThis.tapPush = onTap;

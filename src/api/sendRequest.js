@@ -1,13 +1,16 @@
 import { isAxiosError } from 'axios';
 
 import { resolveLanguage } from '../i18n';
-import { selectIsOnline } from '../store/slices/connectivitySlice';
+import {
+  outageSuspected,
+  selectIsOnline,
+} from '../store/slices/connectivitySlice';
 import { selectLanguagePreference } from '../store/slices/preferencesSlice';
 import {
   selectAccessToken,
   sessionExpired,
 } from '../store/slices/sessionSlice';
-import { CANCELLED_ERROR, toApiError } from './errors';
+import { CANCELLED_ERROR, isTransientError, toApiError } from './errors';
 import { getRouteTemplate } from './routeTemplates';
 
 async function getResult(httpClient, config) {
@@ -50,6 +53,7 @@ export async function sendRequest(
       code: error.code,
     });
   }
+  if (error && isTransientError(error)) dispatch(outageSuspected());
   if (error?.status === 401 && accessToken) dispatch(sessionExpired());
   return result;
 }

@@ -13,10 +13,12 @@ import { useServices } from '../hooks/useServices';
 import i18n, { resolveLanguage } from '../i18n';
 import { ServicesContext } from '../services/ServicesContext';
 import { subscribeToDevice } from '../store/deviceListeners';
+import { startServerMonitor } from '../store/serverMonitor';
 import {
   selectLanguagePreference,
   selectThemePreference,
 } from '../store/slices/preferencesSlice';
+import { selectIsSignedIn } from '../store/slices/sessionSlice';
 import { ThemeProvider, useTheme } from '../theme';
 import { ErrorBoundary } from './ErrorBoundary';
 
@@ -29,7 +31,8 @@ function UserInterfaceProviders({ children }) {
   const themePreference = useSelector(selectThemePreference);
   const languagePreference = useSelector(selectLanguagePreference);
   const systemLocales = useLocales();
-  const userId = useCurrentUser()?.id ?? null;
+  const user = useCurrentUser();
+  const userId = useSelector(selectIsSignedIn) ? user.id : null;
 
   useLayoutEffect(() => {
     i18n.changeLanguage(resolveLanguage(languagePreference));
@@ -58,7 +61,8 @@ function UserInterfaceProviders({ children }) {
 
 /** Provides every context that screens use, except navigation. */
 export function AppProviders({ services, store, children }) {
-  useEffect(() => subscribeToDevice(store, services.apiUrl), [services, store]);
+  useEffect(() => subscribeToDevice(store), [store]);
+  useEffect(() => startServerMonitor(store), [store]);
 
   return (
     <ServicesContext value={services}>

@@ -42,13 +42,16 @@ export const push = {
     }
   },
 
-  /** Removes the delivered notifications and invalidates the device token. */
+  /** Invalidates the device token. */
   async unregister() {
     // Invalidation fails offline and on a device without a push service.
-    await Promise.allSettled([
-      Notifications.dismissAllNotificationsAsync(),
-      Notifications.unregisterForNotificationsAsync(),
-    ]);
+    await Notifications.unregisterForNotificationsAsync().catch(() => {});
+  },
+
+  /** Removes the delivered notifications and a tap that has not been handled. */
+  async clear() {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.dismissAllNotificationsAsync();
   },
 
   /** Calls `onChange({provider, token})`. Returns the function that unsubscribes. */

@@ -1,40 +1,52 @@
 import NetInfo from '@react-native-community/netinfo';
+import { addListener } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 
 import {
-  connectivityChanged,
-  selectIsOnline,
+  networkChanged,
+  selectIsConnected,
+  selectIsServerReady,
 } from './slices/connectivitySlice';
 
-/**
- * Dispatches network and foreground changes to `store`, where RTK Query
- * refetches on reconnect. Returns the function that unsubscribes.
- */
-export function subscribeToDevice(store, apiUrl) {
-  // NetInfo's and Android's default probes use hosts blocked in mainland China.
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${apiUrl}/health/ready`,
-    reachabilityMethod: 'GET',
-    // Any HTTP status proves reachability; a 5xx is a server error.
-    reachabilityTest: async () => true,
-  });
+const selectIsAvailable = state =>
+  selectIsConnected(state) && selectIsServerReady(state);
 
+function subscribeToNetwork(dispatch) {
+  // `isInternetReachable` is unused: NetInfo's probe and Android's own, whose
+  // result NetInfo always forwards, use hosts blocked in mainland China.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  // `isConnected` is null while unknown.
+  return NetInfo.addEventListener(({ isConnected }) =>
+    dispatch(networkChanged(isConnected !== false)),
+  );
+}
+
+/**
+ * Dispatches network and foreground changes to `store`. RTK Query refetches
+ * when the network or the server returns. Returns the function that unsubscribes.
+ */
+export function subscribeToDevice(store) {
   return setupListeners(store.dispatch, (dispatch, actions) => {
-    const unsubscribeFromNetInfo = NetInfo.addEventListener(network => {
-      // Both fields are null while unknown, which counts as online.
-      const isOnline =
-        network.isConnected !== false && network.isInternetReachable !== false;
-      if (isOnline === selectIsOnline(store.getState())) return;
-      dispatch(connectivityChanged(isOnline));
-      dispatch(isOnline ? actions.onOnline() : actions.onOffline());
-    });
-    const appStateSubscription = AppState.addEventListener('change', status =>
-      dispatch(status === 'active' ? actions.onFocus() : actions.onFocusLost()),
+    const unsubscribeFromAvailability = dispatch(
+      addListener({
+        predicate: (action, state, previousState) =>
+          selectIsAvailable(state) !== selectIsAvailable(previousState),
+        effect: (action, { getState }) => {
+          const isAvailable = selectIsAvailable(getState());
+          dispatch(isAvailable ? actions.onOnline() : actions.onOffline());
+        },
+      }),
     );
+    const unsubscribeFromNetwork = subscribeToNetwork(dispatch);
+    const appStateSubscription = AppState.addEventListener('change', status => {
+      dispatch(status === 'active' ? actions.onFocus() : actions.onFocusLost());
+      // iOS delivers no network change to an app in the background.
+      if (status === 'active') NetInfo.refresh();
+    });
     return () => {
-      unsubscribeFromNetInfo();
+      unsubscribeFromAvailability();
+      unsubscribeFromNetwork();
       appStateSubscription.remove();
     };
   });

@@ -9,6 +9,7 @@ import { addTagTypes as tagTypes, api } from '../api';
 import { createHttpClient } from '../api/httpClient';
 import { addPersistenceListeners, loadPersistedState } from './persistence';
 import { connectivitySlice } from './slices/connectivitySlice';
+import { eventsSlice } from './slices/eventsSlice';
 import { languageSelected, preferencesSlice } from './slices/preferencesSlice';
 import { pushSlice } from './slices/pushSlice';
 import {
@@ -21,6 +22,7 @@ import {
 const reducer = combineSlices(
   api,
   connectivitySlice,
+  eventsSlice,
   preferencesSlice,
   pushSlice,
   sessionSlice,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const PERSISTED_SLICE_NAMES = ['session', 'preferences', 'push'];
+const PERSISTED_SLICE_NAMES = ['session', 'events', 'preferences', 'push'];
 
 /** Reads the persisted slices, as the store's preloaded state. */
 export async function loadPersistedState() {

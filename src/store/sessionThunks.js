@@ -5,10 +5,11 @@ import {
 } from './slices/sessionSlice';
 import { clearUserStorage } from './userStorage';
 
-function clearUserData({ files, crashReporting }) {
+function clearUserData({ crashReporting, files, push }) {
   return Promise.all([
     clearUserStorage().catch(crashReporting.reportError),
     files.clear().catch(crashReporting.reportError),
+    push.clear().catch(crashReporting.reportError),
   ]);
 }
 

@@ -6,19 +6,21 @@ const KEY_PREFIX = 'user/';
  * Creates JSON storage for one session's data. Once `isSessionActive()` is
  * false, reads return null and writes are dropped.
  */
-export function createUserStorage(isSessionActive) {
+export function createUserStorage(userId, isSessionActive) {
+  // Data that `clearUserStorage` failed to delete stays hidden from other users.
+  const userPrefix = `${KEY_PREFIX}${userId}/`;
   return {
     async getItem(key) {
-      const json = await AsyncStorage.getItem(KEY_PREFIX + key);
+      const json = await AsyncStorage.getItem(userPrefix + key);
       return json !== null && isSessionActive() ? JSON.parse(json) : null;
     },
     async setItem(key, value) {
       if (!isSessionActive()) return;
-      await AsyncStorage.setItem(KEY_PREFIX + key, JSON.stringify(value));
+      await AsyncStorage.setItem(userPrefix + key, JSON.stringify(value));
     },
     async removeItem(key) {
       if (!isSessionActive()) return;
-      await AsyncStorage.removeItem(KEY_PREFIX + key);
+      await AsyncStorage.removeItem(userPrefix + key);
     },
   };
 }

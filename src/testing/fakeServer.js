@@ -25,6 +25,7 @@ export function createFakeServer(routes = {}) {
   const server = {
     routes: { ...routes },
     isReachable: true,
+    requests,
     getRequests: route => requests.filter(request => request.route === route),
     adapter: handleRequest,
   };

@@ -20,9 +20,7 @@ async function renderWithProviders(element, options) {
   async function setOnline(isConnected) {
     server.isReachable = isConnected;
     const [listener] = NetInfo.addEventListener.mock.lastCall;
-    await act(async () =>
-      listener({ isConnected, isInternetReachable: isConnected }),
-    );
+    await act(async () => listener({ isConnected }));
   }
 
   return { server, services, store, setOnline };

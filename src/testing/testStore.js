@@ -1,7 +1,7 @@
 import { baseApi } from '../api/baseApi';
 import { createStore } from '../store';
 import { startSession } from '../store/sessionThunks';
-import { connectivityChanged } from '../store/slices/connectivitySlice';
+import { networkChanged } from '../store/slices/connectivitySlice';
 import { languageSelected } from '../store/slices/preferencesSlice';
 import { createFakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
@@ -39,6 +39,8 @@ export async function createTestStore({
   push,
 } = {}) {
   const server = createFakeServer({
+    // Never responds, so that no test's failed request is repeated by a timer.
+    'GET /health/ready': () => new Promise(() => {}),
     'GET /me': user,
     'PATCH /me': ({ body }) => ({ ...user, ...body }),
     ...createMonitoringRoutes(),
@@ -50,10 +52,11 @@ export async function createTestStore({
   const store = await createStore(services);
   stores.push(store);
   store.dispatch(languageSelected(language));
-  store.dispatch(connectivityChanged(isOnline));
+  store.dispatch(networkChanged(isOnline));
   if (user) {
     await store.dispatch(startSession({ accessToken: 'test-token', user }));
     services.files.clear.mockClear();
+    services.push.clear.mockClear();
   }
   return { server, services, store };
 }

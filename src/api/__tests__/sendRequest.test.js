@@ -32,6 +32,12 @@ test('forbids the HTTP cache to store a response', async () => {
   });
 });
 
+test('a request times out after 8 s', () => {
+  const client = createHttpClient({ apiUrl: 'https://api.example.test' });
+
+  expect(client.defaults.timeout).toBe(8000);
+});
+
 test('serializes an array as repeated keys', () => {
   const client = createHttpClient({ apiUrl: 'https://api.example.test' });
 

@@ -1,6 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 
+import { endSession } from '../../store/sessionThunks';
+import { sessionExpired } from '../../store/slices/sessionSlice';
 import {
   createErrorResponse,
   renderApp,
@@ -51,6 +53,35 @@ test('opens Search from the empty watch list', async () => {
   );
 
   expect(await screen.findByPlaceholderText(/credit code/)).toBeOnTheScreen();
+});
+
+test('sends each start-up request once', async () => {
+  const { server } = await renderApp();
+  await screen.findByText('Search a company to begin');
+
+  const routes = server.requests.map(({ route }) => route);
+  expect(routes).toEqual([...new Set(routes)]);
+});
+
+describe('crash reports', () => {
+  test("carry the user's id", async () => {
+    const { services } = await renderApp();
+
+    expect(services.crashReporting.setUserId).toHaveBeenLastCalledWith(
+      TEST_USER.id,
+    );
+  });
+
+  test.each([
+    ['sign-out', endSession()],
+    ['an expired token', sessionExpired()],
+  ])('carry no id after %s', async (name, action) => {
+    const { services, store } = await renderApp();
+
+    await act(async () => store.dispatch(action));
+
+    expect(services.crashReporting.setUserId).toHaveBeenLastCalledWith(null);
+  });
 });
 
 describe('after a render error', () => {

@@ -7,12 +7,14 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 afterEach(() => {
@@ -92,4 +94,24 @@ test('consumes the tap that started the app', () => {
 
   expect(onTap.mock.calls).toEqual([[data]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('clear drops a pending tap', async () => {
+  await push.clear();
+
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('clear removes the delivered notifications', async () => {
+  await push.clear();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test('unregister resolves without a push service', async () => {
+  Notifications.unregisterForNotificationsAsync.mockRejectedValue(
+    new Error('no service'),
+  );
+
+  await expect(push.unregister()).resolves.toBeUndefined();
 });

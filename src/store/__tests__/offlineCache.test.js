@@ -1,7 +1,7 @@
 import { createOfflineCache } from '../offlineCache';
 import { createUserStorage } from '../userStorage';
 
-const storage = createUserStorage(() => true);
+const storage = createUserStorage('user-1', () => true);
 const cache = createOfflineCache(storage, jest.fn());
 
 // A Han character takes 3 bytes in UTF-8.

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useEventStream } from '..';
 import { useListReportsQuery, useListWatchesQuery } from '../../../api';
@@ -16,8 +16,8 @@ function StreamScreen() {
 
 const routes = { 'GET /reports': { items: [] }, 'GET /watches': { items: [] } };
 
-async function renderStream() {
-  const app = await renderScreen(StreamScreen, { routes });
+async function renderStream(options) {
+  const app = await renderScreen(StreamScreen, { routes, ...options });
   const getSocket = () =>
     app.services.createWebSocket.mock.results.at(-1).value;
   return {
@@ -57,6 +57,17 @@ test.each([
     await waitFor(() => expect(countRequests()).toEqual(expectedCounts));
   },
 );
+
+test('refetches only the topics that changed since the last run', async () => {
+  const firstRun = await renderStream();
+  await firstRun.sendCounters({ reports: 4, alerts: 2 });
+  await screen.unmountAsync();
+  const { sendCounters, countRequests } = await renderStream({ user: null });
+
+  await sendCounters({ reports: 4, alerts: 3 });
+
+  await waitFor(() => expect(countRequests()).toEqual([1, 2]));
+});
 
 test('disconnects in the background and catches up afterwards', async () => {
   const { getSocket, sendCounters, countRequests } = await renderStream();

@@ -1,10 +1,14 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { api } from '../../../api';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
+import {
+  countersChanged,
+  selectEventCounters,
+} from '../../../store/slices/eventsSlice';
 import {
   selectAccessToken,
   sessionExpired,
@@ -19,6 +23,18 @@ const TAGS_BY_TOPIC = {
   statements: 'statements',
 };
 
+// The stored counters outlive a connection and a restart, so the first message
+// refetches only the topics with events that the app has not seen.
+const invalidateChangedTopics = counters => (dispatch, getState) => {
+  const knownCounters = selectEventCounters(getState());
+  const tags = Object.keys(TAGS_BY_TOPIC)
+    .filter(topic => (counters[topic] ?? 0) !== (knownCounters[topic] ?? 0))
+    .map(topic => TAGS_BY_TOPIC[topic]);
+  if (tags.length === 0) return;
+  dispatch(countersChanged(counters));
+  dispatch(api.util.invalidateTags(tags));
+};
+
 /** Refetches what the server reports as changed, while online in the foreground. */
 export function useEventStream() {
   const dispatch = useDispatch();
@@ -26,25 +42,15 @@ export function useEventStream() {
   const accessToken = useSelector(selectAccessToken);
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
-  // Outlives a connection, so that the next one detects the events it missed.
-  const countersRef = useRef({});
 
   useEffect(() => {
     if (!accessToken || !isForeground || !isOnline) return undefined;
-
-    function invalidateChangedTopics(counters) {
-      const tags = Object.keys(TAGS_BY_TOPIC)
-        .filter(topic => counters[topic] !== (countersRef.current[topic] ?? 0))
-        .map(topic => TAGS_BY_TOPIC[topic]);
-      countersRef.current = counters;
-      if (tags.length > 0) dispatch(api.util.invalidateTags(tags));
-    }
 
     return startEventStream({
       createSocket: () =>
         createWebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`),
       accessToken,
-      onCounters: invalidateChangedTopics,
+      onCounters: counters => dispatch(invalidateChangedTopics(counters)),
       onInvalidToken: () => dispatch(sessionExpired()),
     });
   }, [accessToken, apiUrl, createWebSocket, dispatch, isForeground, isOnline]);
