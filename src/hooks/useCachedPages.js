@@ -6,23 +6,23 @@ import { useIsOnline } from './useIsOnline';
 const getItems = list => list?.pages.flatMap(page => page.items) ?? [];
 
 /**
- * `useCachedQuery` for an infinite endpoint without an argument. It polls while
- * the screen has focus and an item satisfies `isInProgress`.
+ * `useCachedQuery` for an infinite endpoint. It polls while the
+ * screen has focus and an item satisfies `isInProgress`.
  */
 export function useCachedPages(
   endpoint,
-  { isInProgress = () => false, pollingInterval } = {},
+  { argument, isInProgress = () => false, pollingInterval } = {},
 ) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const { currentData, hasNextPage, isFetchingNextPage, fetchNextPage } =
-    endpoint.useInfiniteQuery();
+    endpoint.useInfiniteQuery(argument);
   const shouldPoll =
     isOnline && isFocused && getItems(currentData).some(isInProgress);
   // useCachedQuery calls `useQuery`, which an infinite endpoint names differently.
   const { data, ...query } = useCachedQuery(
     { name: endpoint.name, useQuery: endpoint.useInfiniteQuery },
-    undefined,
+    argument,
     { pollingInterval: shouldPoll ? pollingInterval : 0 },
   );
 
@@ -30,5 +30,12 @@ export function useCachedPages(
     if (isOnline && hasNextPage && !query.isFetching) fetchNextPage();
   }
 
-  return { ...query, items: getItems(data), isFetchingNextPage, loadNextPage };
+  return {
+    ...query,
+    pages: data?.pages ?? [],
+    items: getItems(data),
+    hasNextPage,
+    isFetchingNextPage,
+    loadNextPage,
+  };
 }

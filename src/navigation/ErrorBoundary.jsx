@@ -8,7 +8,7 @@ import { EmptyState, Screen } from '../components';
 function CrashScreen() {
   const { t } = useTranslation('navigation');
   return (
-    <Screen>
+    <Screen scroll>
       <EmptyState
         icon={TriangleAlert}
         title={t('crash.title')}

@@ -4,6 +4,8 @@ export { darkTheme, lightTheme } from './themes';
 export {
   fontAssets,
   fontFamilies,
+  getMaxFontScale,
   getTextStyle,
   typography,
 } from './typography';
+export { useHasLargeText } from './useHasLargeText';

@@ -46,6 +46,16 @@ export const textVariants = {
   micro: { fontSize: 11, lineHeight: 15, weight: 'regular' },
 };
 
+const MAX_FONT_SCALE = 2;
+const MAX_HEADLINE_FONT_SCALE = 1.5;
+
+/** Returns the limit on the system's font scale, which reaches 3.6 on iOS. */
+export function getMaxFontScale(variant) {
+  return textVariants[variant].fontSize >= textVariants.headline.fontSize
+    ? MAX_HEADLINE_FONT_SCALE
+    : MAX_FONT_SCALE;
+}
+
 /**
  * Returns the text style of `variant`. Inter has no Han glyphs and fallback
  * glyphs ignore the weight of a font file, so `isChinese` selects the system

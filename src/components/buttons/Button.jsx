@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useStyles, useTheme } from '../../theme';
 import { AppText } from '../text/AppText';
 import { createStyles } from './Button.styles';
+import { ButtonIconContext } from './ButtonIconContext';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -24,6 +26,7 @@ export function Button({
 }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const hasRoomForIcon = useContext(ButtonIconContext);
   const isLink = variant === 'link';
   const isSmall = compact || isLink;
   const labelColor = disabled ? 'textSecondary' : LABEL_COLORS[variant];
@@ -42,7 +45,7 @@ export function Button({
       {...touchableProps}
     >
       {loading && <ActivityIndicator size="small" color={colors[labelColor]} />}
-      {!loading && Icon && (
+      {!loading && hasRoomForIcon && Icon && (
         <Icon size={isSmall ? 16 : 18} color={colors[labelColor]} />
       )}
       <AppText

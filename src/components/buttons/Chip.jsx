@@ -5,7 +5,7 @@ import { AppText } from '../text/AppText';
 import { createStyles } from './Chip.styles';
 import { Touchable } from './Touchable';
 
-/** A 32-point chip centred in a 44-point target: rows need no vertical gap. */
+/** A 34-point chip centred in a 44-point target: rows need no vertical gap. */
 export function Chip({
   label,
   icon: Icon,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { useStyles, useTheme } from '../../theme';
+import { getMaxFontScale, useStyles, useTheme } from '../../theme';
 import { createStyles } from './InputBox.styles';
 
 /** An outlined input without a label. */
@@ -48,6 +48,7 @@ export function InputBox({
       )}
       <TextInput
         aria-invalid={invalid}
+        maxFontSizeMultiplier={getMaxFontScale('bodyLarge')}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.textBrand}
         selectionColor={colors.brandFill}

@@ -1,16 +1,34 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useStyles } from '../../theme';
+import { spacing, useHasLargeText, useStyles } from '../../theme';
+import { ButtonIconContext } from '../buttons/ButtonIconContext';
 import { AppText } from '../text/AppText';
 import { createStyles } from './BottomActionBar.styles';
 
-/** Lays out buttons in a row; the last one is the main action and is wider. */
+const MIN_WIDTH_FOR_ICONS = 375;
+// The bar does not scroll, so its note must leave room for the screen's content.
+const MAX_NOTE_SCALE = 1.3;
+
+/**
+ * Lays out buttons in a row, or in a column for large text. The last one is
+ * the main action and is wider.
+ */
 export function BottomActionBar({ note, style, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isColumn = useHasLargeText();
   const actions = Children.toArray(children);
+  const hasIcons =
+    actions.length === 1 || width / fontScale >= MIN_WIDTH_FOR_ICONS;
+
+  function getActionStyle(index) {
+    if (isColumn) return undefined;
+    return index === actions.length - 1 ? styles.mainAction : styles.action;
+  }
+
   return (
     <View
       style={[
@@ -20,22 +38,24 @@ export function BottomActionBar({ note, style, children }) {
       ]}
     >
       {note ? (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_NOTE_SCALE}
+        >
           {note}
         </AppText>
       ) : null}
-      <View style={styles.actions}>
-        {actions.map((action, index) => (
-          <View
-            key={action.key}
-            style={
-              index === actions.length - 1 ? styles.mainAction : styles.action
-            }
-          >
-            {action}
-          </View>
-        ))}
-      </View>
+      <ButtonIconContext value={hasIcons}>
+        <View style={isColumn ? styles.column : styles.row}>
+          {actions.map((action, index) => (
+            <View key={action.key} style={getActionStyle(index)}>
+              {action}
+            </View>
+          ))}
+        </View>
+      </ButtonIconContext>
     </View>
   );
 }

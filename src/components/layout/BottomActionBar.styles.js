@@ -8,7 +8,8 @@ export const createStyles = ({ colors, radii, spacing }) => ({
     backgroundColor: colors.backgroundCard,
     boxShadow: `0 -8px 16px ${colors.shadow}`,
   },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  column: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   action: { flex: 2 },
   mainAction: { flex: 3 },
 });

@@ -8,6 +8,9 @@ import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
 import { createStyles } from './ScreenHeader.styles';
 
+// The header does not scroll, and its title has two lines at most.
+const MAX_FONT_SCALE = 1.3;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -39,6 +42,7 @@ export function ScreenHeader({
               variant={large ? 'headline' : 'title'}
               color={isOnHero ? 'heroText' : 'textPrimary'}
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {title}
             </AppText>
@@ -48,6 +52,7 @@ export function ScreenHeader({
               variant="caption"
               color={isOnHero ? 'heroTextSecondary' : 'textSecondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {subtitle}
             </AppText>

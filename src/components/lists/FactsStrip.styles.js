@@ -1,5 +1,6 @@
 export const createStyles = ({ colors, spacing }) => ({
-  strip: { flexDirection: 'row', gap: spacing.xs },
+  column: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.xs },
   fact: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
   // The last fact takes the width that it needs, so that a date stays on one line.
   lastFact: {

@@ -10,9 +10,16 @@ import { createStyles } from './PagedList.styles';
 
 /**
  * The items of `list`, a `useCachedPages` result, with the offline banner, pull
- * to refresh and paging. `hint` follows the last item.
+ * to refresh and paging. `header` precedes the items and `hint` follows them.
  */
-export function PagedList({ list, renderItem, emptyState, hint, testID }) {
+export function PagedList({
+  list,
+  header,
+  renderItem,
+  emptyState,
+  hint,
+  testID,
+}) {
   const styles = useStyles(createStyles);
   const refreshProps = useRefresh(list.refetch);
 
@@ -45,6 +52,7 @@ export function PagedList({ list, renderItem, emptyState, hint, testID }) {
           data={list.items}
           keyExtractor={({ id }) => id}
           renderItem={renderItem}
+          ListHeaderComponent={header}
           ListFooterComponent={renderFooter()}
           onEndReached={list.loadNextPage}
           onEndReachedThreshold={1}

@@ -1,11 +1,13 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { Button } from '../buttons/Button';
 import { AppText } from '../text/AppText';
 import { createStyles } from './ConfirmDialog.styles';
 
+/** `disabled` and `loading` apply to the confirm button. */
 export function ConfirmDialog({
   visible,
   title,
@@ -13,12 +15,18 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   destructive = false,
+  disabled = false,
   loading = false,
   onConfirm,
   onCancel,
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   return (
     <Modal
       transparent
@@ -49,6 +57,7 @@ export function ConfirmDialog({
             <Button
               variant={destructive ? 'danger' : 'primary'}
               label={confirmLabel ?? t('actions.confirm')}
+              disabled={disabled}
               loading={loading}
               onPress={() => onConfirm()}
               style={styles.action}

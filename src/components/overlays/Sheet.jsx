@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, spacing, useStyles } from '../../theme';
@@ -41,6 +41,7 @@ export function Sheet({ visible, title, onClose, children }) {
       }
       return undefined;
     }
+    Keyboard.dismiss();
     isPresentedRef.current = true;
     sheetRef.current.present();
     const subscription = BackHandler.addEventListener(

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 
-import { useStyles, useTheme } from '../../theme';
+import { useHasLargeText, useStyles, useTheme } from '../../theme';
 import { AppText } from '../text/AppText';
 import { createStyles } from './Notice.styles';
 
@@ -15,6 +15,7 @@ export function Notice({
 }) {
   const styles = useStyles(createStyles);
   const { fill, text } = useTheme().tones[tone];
+  const hasLargeText = useHasLargeText();
   return (
     <View
       aria-live="polite"
@@ -35,8 +36,9 @@ export function Notice({
             {message}
           </AppText>
         ) : null}
+        {hasLargeText && action}
       </View>
-      {action}
+      {!hasLargeText && action}
     </View>
   );
 }

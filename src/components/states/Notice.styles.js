@@ -7,5 +7,5 @@ export const createStyles = ({ radii, spacing }) => ({
     paddingVertical: 10,
     borderRadius: radii.input,
   },
-  texts: { flex: 1, gap: 1 },
+  texts: { flex: 1, alignItems: 'flex-start', gap: 1 },
 });

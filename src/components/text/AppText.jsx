@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { Text } from 'react-native';
 
-import { getTextStyle, useTheme } from '../../theme';
+import { getMaxFontScale, getTextStyle, useTheme } from '../../theme';
 import { containsChinese } from '../../utils';
 
 /** Themed text. `color` names a colour token; `tone` overrides it. */
@@ -21,6 +21,7 @@ export function AppText({
   );
   return (
     <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getTextStyle(variant, { weight, isChinese }),
         { color: tone ? tones[tone].text : colors[color], textAlign: align },
