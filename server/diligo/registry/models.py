@@ -5,6 +5,7 @@ from enum import StrEnum
 from typing import Any
 
 import sqlalchemy as sa
+from sqlalchemy.dialects import mysql
 from sqlmodel import Field
 
 from diligo.companies.models import MAX_NAME_LENGTH, MAX_TITLE_LENGTH, RemovalReason
@@ -41,6 +42,8 @@ class ImportRun(Table, table=True):
     last_company_id: int
     started_at: datetime
     counts: dict[str, int] = Field(sa_type=sa.JSON)
+    # The text that `diligo registry import` prints, with warnings and the first rejected rows.
+    summary: str | None = Field(default=None, sa_type=mysql.MEDIUMTEXT)
     error: str | None = Field(default=None, sa_type=sa.Text)
 
 

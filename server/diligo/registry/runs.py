@@ -96,7 +96,7 @@ def finish_run(
     error: str | None = None,
 ) -> None:
     values: dict[str, object] = {"status": status, "counts": summary.get_counts(), "error": error}
-    values["input_digest"] = summary.input_digest
+    values |= {"input_digest": summary.input_digest, "summary": summary.format_text()}
     if run.is_continued:
         # The counts omit what the run changed before its interruption.
         values["counts"] = summary.get_counts() | {"continued": 1}

@@ -94,6 +94,7 @@ class ImportRunView(ConsoleView):
         BooleanField("is_snapshot"),
         TextAreaField("counts", getter=describe_counts),
         TextAreaField("error"),
+        TextAreaField("summary"),
     )
     list_fields = ("started_at", "source_id", "dimension", "as_of", "status", "counts")
     searchable_fields = ("source_id", "dimension", "status", "error")
