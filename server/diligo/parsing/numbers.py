@@ -50,9 +50,10 @@ CURRENCIES_BY_NUMBER = {"156": "CNY", "840": "USD", "344": "HKD", "978": "EUR", 
 PERCENT_UNITS = {"%": 0, "‰": -1, "fraction": 2}
 MULTIPLE_UNITS = ("", "X", "×", "倍", "次")
 
+# All groups have the same separator, since the comma of 1 234,567 is a decimal comma.
+GROUPED_DIGITS = r"[1-9]\d{0,2}(?P<separator>[, '’])\d{3}(?:(?P=separator)\d{3})*"
 NUMBER_PATTERN = re.compile(
-    r"(?P<prefix>\D*?)(?P<number>(?:[1-9]\d{0,2}(?:[, '’]\d{3})+|\d+)(?:\.\d*)?|\.\d+)"
-    r"(?P<suffix>\D*)"
+    rf"(?P<prefix>\D*?)(?P<number>(?:{GROUPED_DIGITS}|\d+)(?:\.\d*)?|\.\d+)(?P<suffix>\D*)"
 )
 ACCOUNTING_NEGATIVE_PATTERN = re.compile(r"\(([^()]*\d[^()]*)\)")
 UNIT_SEPARATOR_PATTERN = re.compile(r"[\s()]|单位:?|[整正]$")

@@ -9,20 +9,20 @@ PADDING_CHARACTERS = " \t\r\n\xa0\u3000\u200b\ufeff"
 CONTROL_PATTERN = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0e-\x1f\x7f]")
 TEXT_GUARD_PATTERN = re.compile(r"=\"(.*)\"|'(\d[^']*)", re.DOTALL)
 NULL_SPELLINGS = frozenset(
-    {"", "-", "--", "—", "——", "–", "－", "/", "\\n", "n/a", "#n/a", "na", "nan", "null", "none"}
-    | {
-        "无",
-        "暂无",
-        "未知",
-        "未公开",
-        "未公示",
-        "企业选择不公示",
-        "未披露",
-        "暂无数据",
-        "0000-00-00",
-    }
+    {"", "-", "--", "—", "——", "–", "－", "/", "\\n", "n/a", "na", "nan", "null", "none"}
+    | {"无", "暂无", "未知", "未公开", "未公示", "企业选择不公示", "未披露", "暂无数据"}
+    | {"0000-00-00"}
 )
-FORMULA_ERRORS = frozenset({"#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!"})
+# What the workbook reader returns for a formula without a saved result.
+UNCALCULATED_FORMULA = "#UNCALCULATED!"
+FORMULA_ERRORS = frozenset(
+    {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!", "#CALC!"}
+    | {"#FIELD!", "#BLOCKED!", "#CONNECT!", "#BUSY!", "#UNKNOWN!", "#GETTING_DATA", "#ERROR!"}
+    | {UNCALCULATED_FORMULA}
+)
+DITTO_MARKS = frozenset({"同上", "〃", "ditto", "Ditto"})
+# Cell texts that stand in the place of a value, and are not one.
+NON_VALUES = FORMULA_ERRORS | DITTO_MARKS
 MAX_NULL_LENGTH = max(map(len, NULL_SPELLINGS))
 
 
@@ -36,6 +36,18 @@ def clean_cell(cell: str) -> str | None:
     if text[:1] in "='" and (match := TEXT_GUARD_PATTERN.fullmatch(text)):
         text = (match[1] or match[2] or "").strip()
     return None if len(text) <= MAX_NULL_LENGTH and text.lower() in NULL_SPELLINGS else text
+
+
+def describe_non_value(text: str, address: str) -> str:
+    """Return the cause and the remedy for the cell at address, whose text is in NON_VALUES."""
+    if text == UNCALCULATED_FORMULA:
+        return (
+            f"cell {address} has a formula without a saved result; recalculate and save the "
+            "workbook in a spreadsheet program"
+        )
+    if text in DITTO_MARKS:
+        return f"cell {address} has the ditto mark {text}; repeat the value"
+    return f"cell {address} has the formula error {text}; correct it, or clear the cell"
 
 
 def fold_code(cell: str) -> str:

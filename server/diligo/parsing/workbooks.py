@@ -1,39 +1,38 @@
-"""Readers of XLSX and XLS workbooks. A cell's number format decides how its value is spelled."""
+"""Readers of XLSX and XLS workbooks."""
 
 import io
-import re
 import warnings
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
-from decimal import Decimal
-from functools import lru_cache, partial
+from functools import partial
 from typing import Any
 
-import openpyxl
 import xlrd
+from openpyxl.reader.excel import ExcelReader
 
 from diligo.parsing.errors import UnreadableFileError
-from diligo.parsing.numbers import MULTIPLIER_EXPONENTS, is_money_unit
-from diligo.parsing.sheets import Row, Sheet
-
-# A spreadsheet keeps 15 significant digits.
-MAX_EXACT_NUMBER = 10**15
-FORMAT_LITERAL_PATTERN = re.compile(r'"[^"]*"|[\\_*].|\[[^\]]*\]')
-ZERO_PADDED_FORMAT_PATTERN = re.compile(r"00+")
-# A comma after the digits divides the displayed number by 1,000, as in 0!.0,"万".
-SCALED_FORMAT_PATTERN = re.compile(r"[0#?],+(?![0#?,])")
-# Padding, colors, conditions and locales, but not the symbol of [$USD] or [$€-2].
-FORMAT_DIRECTIVE_PATTERN = re.compile(r"[_*].|\[(?!\$)[^\]]*\]|\[\$|(?:-[\w-]+)?\]")
-FORMAT_SYNTAX_PATTERN = re.compile(r'General|G/通用格式|[\d#?.,@!"\\\s()+-]', re.IGNORECASE)
+from diligo.parsing.merged_cells import create_rows
+from diligo.parsing.number_formats import format_number
+from diligo.parsing.sheets import CellRange, Row, Sheet
+from diligo.parsing.text import UNCALCULATED_FORMULA
+from diligo.parsing.xlsx_markup import SheetMarkup, is_calculated_on_load, read_sheet_markup
 
 
 def open_xlsx(name: str, content: bytes) -> list[Sheet]:
+    sheets = []
     with _report_errors(name), warnings.catch_warnings(action="ignore"):
-        workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-    return [
-        _create_sheet(f"{name}[{worksheet.title}]", partial(_read_xlsx_cells, worksheet))
-        for worksheet in workbook.worksheets
-    ]
+        reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True)
+        reader.read()
+        archive, parser = reader.archive, reader.parser
+        is_zero_placeholder = is_calculated_on_load(archive.read(parser.workbook_part_name))
+        part_names = {sheet.name: link.target for sheet, link in parser.find_sheets()}
+        for worksheet in reader.wb.worksheets:
+            with archive.open(part_names[worksheet.title]) as sheet_xml:
+                markup = read_sheet_markup(sheet_xml, is_zero_placeholder=is_zero_placeholder)
+            read_cells = partial(_read_xlsx_cells, worksheet, markup)
+            sheet_name = f"{name}[{worksheet.title}]"
+            sheets.append(_create_sheet(sheet_name, read_cells, markup.merged_ranges))
+    return sheets
 
 
 def open_xls(name: str, content: bytes) -> list[Sheet]:
@@ -42,17 +41,24 @@ def open_xls(name: str, content: bytes) -> list[Sheet]:
             file_contents=content, formatting_info=True, logfile=io.StringIO()
         )
     return [
-        _create_sheet(f"{name}[{worksheet.name}]", partial(_read_xls_cells, book, worksheet))
+        _create_sheet(
+            f"{name}[{worksheet.name}]",
+            partial(_read_xls_cells, book, worksheet),
+            [
+                CellRange(range(top + 1, bottom + 1), range(left, right))
+                for top, bottom, left, right in worksheet.merged_cells
+            ],
+        )
         for worksheet in book.sheets()
     ]
 
 
-def _create_sheet(name: str, read_cells: partial[Iterable[list[str]]]) -> Sheet:
+def _create_sheet(
+    name: str, read_cells: Callable[[], Iterator[list[str]]], merged_ranges: list[CellRange]
+) -> Sheet:
     def read_rows() -> Iterator[Row]:
         with _report_errors(name):
-            for line_number, cells in enumerate(read_cells(), start=1):
-                if any(map(str.strip, cells)):
-                    yield Row(line_number, cells)
+            yield from create_rows(read_cells(), merged_ranges)
 
     return Sheet(name, read_rows, has_ragged_rows=True)
 
@@ -68,21 +74,24 @@ def _report_errors(name: str) -> Iterator[None]:
         ) from error
 
 
-def _read_xlsx_cells(worksheet: Any) -> Iterable[list[str]]:
+def _read_xlsx_cells(worksheet: Any, markup: SheetMarkup) -> Iterator[list[str]]:
     # Some exporters declare a range that is smaller than their data.
     worksheet.reset_dimensions()
-    for cells in worksheet.iter_rows():
-        yield [_format_xlsx_cell(cell) for cell in cells]
+    for line_number, cells in enumerate(worksheet.iter_rows(), start=1):
+        texts = [_format_xlsx_cell(cell) for cell in cells]
+        for position in markup.uncalculated_positions.get(line_number, ()):
+            texts[position] = UNCALCULATED_FORMULA
+        yield texts
 
 
 def _format_xlsx_cell(cell: Any) -> str:
     value = cell.value
     if type(value) in (int, float):
-        return _format_number(value, cell.number_format)
+        return format_number(value, cell.number_format)
     return "" if value is None else str(value).removesuffix(" 00:00:00")
 
 
-def _read_xls_cells(book: xlrd.Book, worksheet: xlrd.sheet.Sheet) -> Iterable[list[str]]:
+def _read_xls_cells(book: xlrd.Book, worksheet: xlrd.sheet.Sheet) -> Iterator[list[str]]:
     for cells in worksheet.get_rows():
         yield [_format_xls_cell(book, cell) for cell in cells]
 
@@ -92,35 +101,7 @@ def _format_xls_cell(book: xlrd.Book, cell: Any) -> str:
         return str(xlrd.xldate_as_datetime(cell.value, book.datemode)).removesuffix(" 00:00:00")
     if cell.ctype == xlrd.XL_CELL_NUMBER:
         number_format = book.format_map[book.xf_list[cell.xf_index].format_key].format_str
-        return _format_number(cell.value, number_format or "")
+        return format_number(cell.value, number_format or "")
     if cell.ctype == xlrd.XL_CELL_ERROR:
         return xlrd.error_text_from_code[cell.value]
     return str(cell.value)
-
-
-def _format_number(value: float, number_format: str) -> str:
-    if abs(value) >= MAX_EXACT_NUMBER:
-        # Its last digits are lost. No parser accepts an exponent, so its row is rejected.
-        return f"{value:.14e}"
-    exponent, width, unit = _parse_number_format(number_format)
-    return f"{Decimal(f'{value:.15g}').scaleb(exponent):f}".zfill(width) + unit
-
-
-@lru_cache(maxsize=256)
-def _parse_number_format(number_format: str) -> tuple[int, int, str]:
-    """Return the power of ten, the zero-padded width and the unit that a format displays."""
-    section = number_format.partition(";")[0]
-    if "%" in FORMAT_LITERAL_PATTERN.sub("", section):
-        return 2, 0, "%"
-    if ZERO_PADDED_FORMAT_PATTERN.fullmatch(section):
-        return 0, len(section), ""
-    unit = FORMAT_SYNTAX_PATTERN.sub("", FORMAT_DIRECTIVE_PATTERN.sub("", section))
-    if SCALED_FORMAT_PATTERN.search(section):
-        # The multiplier describes the displayed number, and not the stored one.
-        unit = "".join(character for character in unit if character not in MULTIPLIER_EXPONENTS)
-    # Accounting formats show the yuan sign by default, whatever the column's unit.
-    unit = unit.strip("¥￥")
-    has_unit = (
-        unit == "%" or is_money_unit(unit) or not MULTIPLIER_EXPONENTS.keys().isdisjoint(unit)
-    )
-    return 0, 0, unit if has_unit else ""

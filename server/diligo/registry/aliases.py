@@ -22,15 +22,21 @@ HEADER_UNIT_PATTERNS = (
 )
 
 
-@lru_cache(maxsize=4096)
-def split_header(header: str) -> tuple[str, str]:
-    """Return the normalized name and the unit of a header such as 注册资本(万元)."""
+def split_unit(header: str) -> tuple[str, str]:
+    """Return the name and the unit of a header such as 注册资本(万元)."""
     folded_header = " ".join(fold_width(header).split())
     for pattern in HEADER_UNIT_PATTERNS:
         match = pattern.fullmatch(folded_header)
         if match and is_unit(match[2]):
-            return normalize_text(match[1]), match[2]
-    return normalize_text(header), ""
+            return match[1], match[2]
+    return header, ""
+
+
+@lru_cache(maxsize=4096)
+def split_header(header: str) -> tuple[str, str]:
+    """Return the header's normalized name, and its unit."""
+    name, unit = split_unit(header)
+    return normalize_text(name), unit
 
 
 @cache
@@ -66,6 +72,14 @@ def get_aliases(dimension_key: str) -> dict[str, tuple[int, str]]:
     for header, key in get_headers(dimension_key):
         aliases.setdefault(split_header(header)[0], (len(aliases), key))
     return aliases
+
+
+def is_known_header(header: str) -> bool:
+    """Return whether the header is customary, or names a key of any dimension."""
+    name = split_header(header)[0]
+    return is_customary_header(header) or any(
+        name in get_aliases(key) for key in get_imported_dimensions()
+    )
 
 
 def is_customary_header(header: str) -> bool:

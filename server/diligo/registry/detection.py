@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import replace
-from itertools import islice, zip_longest
+from itertools import islice
 
 from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.numbers import (
@@ -23,6 +23,7 @@ from diligo.registry.layouts import COMPANY_KEYS, Layout
 from diligo.registry.mapped_layouts import describe_mismatch, match_mapping
 from diligo.registry.mappings import SourceMapping, get_builtin_mappings
 from diligo.registry.options import get_imported_dimensions
+from diligo.registry.stacked_headers import flatten_header
 
 MAX_HEADER_ROW_COUNT = 30
 SCALE_SAMPLE_ROW_COUNT = 5000
@@ -43,13 +44,15 @@ def find_layouts(
     sheet_units: SheetUnits = {}
     if not rows:
         raise ImportRefusedError(f"{sheet.name} is empty")
-    for row, next_row in zip_longest(rows, rows[1:]):
+    headers = [flatten_header(rows[index:]) for index in range(len(rows))]
+    for row, header in zip(rows, headers, strict=True):
         sheet_units = {**sheet_units, **_find_sheet_units(row, is_header=True)}
         if mapping:
-            layouts = match_mapping(row, mapping, sheet_units)
+            layouts = match_mapping(header, mapping, sheet_units)
         else:
-            layouts = _match_known_headers(sheet.name, row, dimension_key, sheet_units)
+            layouts = _match_known_headers(sheet.name, header, dimension_key, sheet_units)
         if layouts:
+            next_row = next((item for item in rows if item.line_number > header.line_number), None)
             for layout in layouts:
                 _check_repeated_headers(sheet.name, layout)
             layouts = [_apply_unit_row(layout, next_row) for layout in layouts]
@@ -57,7 +60,7 @@ def find_layouts(
         sheet_units = {**sheet_units, **_find_sheet_units(row, is_header=False)}
     if mapping:
         raise ImportRefusedError(
-            f"{sheet.name} fits no table of the mapping: {describe_mismatch(rows, mapping)}"
+            f"{sheet.name} fits no table of the mapping: {describe_mismatch(headers, mapping)}"
         )
     raise ImportRefusedError(
         f"{sheet.name} has no header in its first {MAX_HEADER_ROW_COUNT} rows: expected a column "

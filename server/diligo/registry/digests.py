@@ -14,13 +14,14 @@ from sqlmodel import col
 
 from diligo.bulk import insert_rows, match_ids
 from diligo.companies.models import Company, PartyLink
+from diligo.companies.overviews import refresh_stored_links
 from diligo.companies.record_rules import get_resolution_date
 from diligo.registry.fingerprints import compute_hash
+from diligo.registry.input_rows import InputRow
 from diligo.registry.layouts import Layout
 from diligo.registry.models import ImportRun, RecordSource, RowDigest
 from diligo.registry.options import REGISTRATION_DIMENSION, REPRESENTATIVE_DIMENSION
 from diligo.registry.projections import LINK_FIELDS
-from diligo.registry.rows import InputRow
 from diligo.registry.runs import Run
 from diligo.registry.staging import MatchedRow, Staging
 from diligo.registry.state import CompanyState, RecordState, get_edited_dimensions
@@ -170,3 +171,5 @@ def _advance_dates(connection: sa.Connection, run: Run, company_ids: Sequence[in
         statements.append(sa.update(Company).where(match_ids(Company.id, company_ids)))
     for statement in statements:
         connection.execute(statement.values(as_of=run.as_of))
+    if relationships:
+        refresh_stored_links(connection, company_ids)

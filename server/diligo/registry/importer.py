@@ -19,6 +19,7 @@ from diligo.registry.coverage import (
 )
 from diligo.registry.digests import confirm_unchanged_companies
 from diligo.registry.errors import ImportRefusedError
+from diligo.registry.input_rows import InputRow
 from diligo.registry.inputs import InputTable, convert_mappings, open_tables
 from diligo.registry.locks import hold_import_lock
 from diligo.registry.models import RunStatus
@@ -26,7 +27,6 @@ from diligo.registry.options import REGISTRATION_DIMENSION, ImportOptions
 from diligo.registry.pending import attach_pending_rows
 from diligo.registry.projections import ALIAS_FIELDS
 from diligo.registry.repeats import compute_input_digest, count_repeated_rows
-from diligo.registry.rows import InputRow
 from diligo.registry.runs import Run, finish_run, start_run
 from diligo.registry.snapshots import apply_removals, stage_removals
 from diligo.registry.staging import Staging

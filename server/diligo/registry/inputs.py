@@ -1,6 +1,6 @@
 """The rows of an import, from files or from memory."""
 
-from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
+from collections.abc import Callable, Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from pathlib import Path
@@ -8,18 +8,18 @@ from pathlib import Path
 from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import Dimension
 from diligo.companies.normalization import normalize_credit_code
-from diligo.parsing.errors import InvalidValueError, UnreadableFileError
+from diligo.parsing.errors import UnreadableFileError
+from diligo.parsing.merged_cells import fill_merged_cells
 from diligo.parsing.sheets import Row, Sheet
 from diligo.parsing.tables import open_file
 from diligo.parsing.text import clean_cell
 from diligo.registry.detection import find_layouts
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.headers import match_header
+from diligo.registry.input_rows import InputRow, create_input_row, is_filtered
 from diligo.registry.layouts import Layout
 from diligo.registry.mappings import SourceMapping, load_mapping
 from diligo.registry.options import ImportOptions
-from diligo.registry.rows import InputRow
-from diligo.registry.summary import Origin
 
 
 @dataclass(frozen=True)
@@ -37,20 +37,21 @@ class InputTable:
         header_texts = set(filter(None, map(clean_cell, header.cells)))
         try:
             for row in self.sheet.read_rows():
-                if self.sheet.has_ragged_rows:
-                    row.cells.extend([""] * (len(header.cells) - len(row.cells)))
                 if row.line_number <= header.line_number:
                     continue
+                if self.sheet.has_ragged_rows:
+                    row = fill_merged_cells(row)
+                    row.cells.extend([""] * (len(header.cells) - len(row.cells)))
                 # Joined files repeat their header.
                 if row.cells == header.cells:
                     continue
                 if _is_header(row, header_texts):
                     self._check_repeated_header(row)
                     continue
-                if filters and _is_filtered(self.layout, row):
+                if filters and is_filtered(self.layout, row):
                     on_skip()
                 else:
-                    yield _create_input_row(self.sheet.name, self.layout, row)
+                    yield create_input_row(self.sheet.name, self.layout, row)
         except UnreadableFileError as error:
             raise ImportRefusedError(str(error)) from error
 
@@ -93,7 +94,7 @@ def convert_mappings(dimension: Dimension, rows: Iterable[Mapping[str, str]]) ->
         row = Row(line_number, list(mapping.values()))
         if unknown_keys := layouts[keys].unknown_headers:
             row = row._replace(error=f"{dimension.key} has no field {', '.join(unknown_keys)}")
-        yield _create_input_row("rows", layouts[keys], row)
+        yield create_input_row("rows", layouts[keys], row)
 
 
 def read_credit_codes(path: Path) -> list[str]:
@@ -101,7 +102,7 @@ def read_credit_codes(path: Path) -> list[str]:
     credit_codes = []
     try:
         for sheet in open_file(path).sheets:
-            for index, row in enumerate(sheet.read_rows()):
+            for index, row in enumerate(map(fill_merged_cells, sheet.read_rows())):
                 if credit_code := next(filter(None, map(normalize_credit_code, row.cells)), None):
                     credit_codes.append(credit_code)
                 elif index > 0:
@@ -132,30 +133,3 @@ def _is_header(row: Row, header_texts: set[str]) -> bool:
     if header_texts.isdisjoint(row.cells):
         return False
     return len(header_texts.intersection(map(clean_cell, row.cells))) > 1
-
-
-def _is_filtered(layout: Layout, row: Row) -> bool:
-    """A malformed row is rejected instead, since its cells may be in the wrong columns."""
-    if row.error or _check_width(row.cells, layout.header.cells):
-        return False
-    return not all(row_filter.keeps_row(row.cells) for row_filter in layout.filters)
-
-
-def _create_input_row(sheet_name: str, layout: Layout, row: Row) -> InputRow:
-    origin = Origin(sheet_name, row.line_number, row.cells)
-    if error := row.error or _check_width(row.cells, layout.header.cells):
-        return InputRow(origin, layout, {}, error)
-    try:
-        return InputRow(origin, layout, layout.read_values(row.cells))
-    except InvalidValueError as value_error:
-        return InputRow(origin, layout, {}, str(value_error))
-
-
-def _check_width(cells: Sequence[str], header: Sequence[str]) -> str | None:
-    """Return an error unless the row and the header differ by blank cells only."""
-    if len(cells) == len(header):
-        return None
-    surplus = cells[len(header) :] or header[len(cells) :]
-    if any(map(str.strip, surplus)):
-        return f"the row has {len(cells)} columns and the header has {len(header)}"
-    return None

@@ -2,12 +2,13 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
+from functools import cached_property
 from typing import NamedTuple
 
 from diligo.companies.catalogue import Dimension
 from diligo.parsing.errors import InvalidValueError
-from diligo.parsing.sheets import Row
-from diligo.parsing.text import FORMULA_ERRORS, clean_cell, fold_code
+from diligo.parsing.sheets import Row, format_address
+from diligo.parsing.text import NON_VALUES, clean_cell, describe_non_value, fold_code
 
 COMPANY_KEYS = frozenset({"credit_code", "organization_code", "stock_code", "name"})
 # A currency column is that of every amount, or of the field whose key precedes the suffix.
@@ -47,16 +48,25 @@ class Layout:
         keys = self.columns.keys() - COMPANY_KEYS
         return sum(not key.endswith(CURRENCY_KEY) for key in keys)
 
-    def read_values(self, cells: Sequence[str]) -> dict[str, str]:
+    @cached_property
+    def keys_by_position(self) -> dict[int, str]:
+        """The key of each column that is read, in the sheet's order."""
+        pairs = [(position, key) for key, position in self.columns.items()]
+        for key, positions in self.joined_columns.items():
+            pairs += [(position, key) for position in positions]
+        return dict(sorted(pairs))
+
+    def read_values(self, row: Row) -> dict[str, str]:
         """Return a row's known values by key."""
+        cells = row.cells
         values = {
             key: text
             for key, position in self.columns.items()
             if (text := clean_cell(cells[position]))
         }
-        if not FORMULA_ERRORS.isdisjoint(values.values()):
-            key = next(key for key, text in values.items() if text in FORMULA_ERRORS)
-            raise InvalidValueError(f"{key}: {values[key]} is a spreadsheet's formula error")
+        # Joined and filtered cells are not among the values.
+        if self.joined_columns or self.filters or not NON_VALUES.isdisjoint(values.values()):
+            self._check_cells(row)
         for key, positions in self.joined_columns.items():
             if text := _join_cells([cells[position] for position in positions]):
                 values[key] = text
@@ -64,6 +74,13 @@ class Layout:
             if key in values and (text := self._translate_code(key, values.pop(key))):
                 values[key] = text
         return {**self.constants, **values} if self.constants else values
+
+    def _check_cells(self, row: Row) -> None:
+        filter_names = {item.position: self.header.cells[item.position] for item in self.filters}
+        for position, name in (filter_names | self.keys_by_position).items():
+            if (text := clean_cell(row.cells[position])) and text in NON_VALUES:
+                address = format_address(row.line_number, position)
+                raise InvalidValueError(f"{name}: {describe_non_value(text, address)}")
 
     def _translate_code(self, key: str, code: str) -> str:
         code_table = self.codes[key]

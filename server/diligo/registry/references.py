@@ -77,7 +77,10 @@ def parse_reference(cells: Mapping[str, str]) -> CompanyReference:
     if name in TOTAL_ROW_NAMES:
         raise InvalidValueError("the row is a total, not a record")
     if not (name or stock_code or "organization_code" in codes):
-        raise InvalidValueError("the row has no company name and no complete company code")
+        raise InvalidValueError(
+            "the row has no company name and no complete company code; if a merged cell gave "
+            "them, import the workbook and not a text copy of it"
+        )
     return CompanyReference(**codes, stock_code=stock_code or None, normalized_name=name or None)
 
 

@@ -14,7 +14,8 @@ from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.numbers import format_decimal, parse_amount, parse_integer, parse_percent
 from diligo.parsing.text import fold_width
 from diligo.registry.fingerprints import Payload, compute_fingerprint, compute_hash, normalize_value
-from diligo.registry.layouts import CURRENCY_KEY, CURRENCY_SUFFIX, Layout
+from diligo.registry.input_rows import InputRow
+from diligo.registry.layouts import CURRENCY_KEY, CURRENCY_SUFFIX
 from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.summary import Origin
 
@@ -29,15 +30,6 @@ NO_CHANGE_WORDINGS = frozenset({"不变", "未变"})
 INDUSTRY_CODE_PATTERN = re.compile(r"(?<![A-Z])[A-T]\d{0,4}(?![A-Z\d])")
 
 _parse_province = lru_cache(maxsize=1024)(parse_province)
-
-
-class InputRow(NamedTuple):
-    origin: Origin
-    layout: Layout
-    # Known values by column key.
-    cells: dict[str, str]
-    # Why the row could not be split into the layout's columns.
-    error: str | None = None
 
 
 class ParsedRow(NamedTuple):

@@ -7,9 +7,10 @@ from itertools import groupby, islice
 from operator import itemgetter
 from typing import Any, NamedTuple, TypeVar
 
+from diligo.registry.input_rows import InputRow
 from diligo.registry.layouts import Layout
 from diligo.registry.references import CompanyReference
-from diligo.registry.rows import InputRow, ParsedRow
+from diligo.registry.rows import ParsedRow
 from diligo.registry.summary import Origin
 
 BATCH_SIZE = 2000

@@ -8,10 +8,11 @@ from stdnum.cn import uscc
 from diligo.parsing.errors import InvalidValueError
 from diligo.registry.digests import RowHasher, skip_unchanged_companies
 from diligo.registry.fingerprints import compute_hash
+from diligo.registry.input_rows import InputRow
 from diligo.registry.matching import get_identifiers, match_companies
 from diligo.registry.options import REGISTRATION_DIMENSION
 from diligo.registry.references import CompanyReference, parse_reference
-from diligo.registry.rows import InputRow, ParsedRow, find_identity, parse_row
+from diligo.registry.rows import ParsedRow, find_identity, parse_row
 from diligo.registry.runs import Run
 from diligo.registry.staging import MatchedRow, Staging, split_batches
 from diligo.registry.summary import ImportSummary
@@ -40,19 +41,23 @@ def _match_rows(
             try:
                 referenced_rows.append((row, _parse_row_reference(row)))
             except InvalidValueError as error:
-                summary.reject_row(row.origin, str(error))
+                summary.reject_row(row.origin, row.error or str(error))
                 staging.add_rejection([], None)
         matches = match_companies(connection, {reference for _, reference in referenced_rows})
         for row, reference in referenced_rows:
             credit_codes = matches[reference]
             company_key = min(credit_codes) if len(credit_codes) == 1 else compute_hash(*reference)
-            yield MatchedRow(company_key, hasher.hash_row(row), reference, credit_codes, row)
+            matched_row = MatchedRow(
+                company_key, hasher.hash_row(row), reference, credit_codes, row
+            )
+            if row.error:
+                _reject_row(matched_row, row.error, staging, summary)
+            else:
+                yield matched_row
         summary.listener.on_progress("validated", summary.row_count)
 
 
 def _parse_row_reference(row: InputRow) -> CompanyReference:
-    if row.error:
-        raise InvalidValueError(row.error)
     cells = row.cells
     # In a listing or an announcement, the stock code is a fact of the record. It identifies
     # the company only where nothing else does.
@@ -63,23 +68,32 @@ def _parse_row_reference(row: InputRow) -> CompanyReference:
 
 def _stage_row(matched_row: MatchedRow, staging: Staging, summary: ImportSummary) -> None:
     company_key, digest, reference, credit_codes, row = matched_row
-    company_keys = sorted(credit_codes) or [company_key]
     try:
         if len(credit_codes) > 1:
+            first_code, second_code, *_ = sorted(credit_codes)
             raise InvalidValueError(
-                f"the row fits {len(credit_codes)} companies, such as {company_keys[0]} and "
-                f"{company_keys[1]}; add its credit_code"
+                f"the row fits {len(credit_codes)} companies, such as {first_code} and "
+                f"{second_code}; add its credit_code"
             )
         if row.layout.dimension.key == REGISTRATION_DIMENSION:
             parsed_row = _parse_registration(row, reference, credit_codes, summary)
         else:
             parsed_row = parse_row(row)
     except InvalidValueError as error:
-        summary.reject_row(row.origin, str(error))
-        staging.add_rejection(company_keys, find_identity(row))
-        staging.add_rejected_identifiers(credit_codes or get_identifiers(reference))
+        _reject_row(matched_row, str(error), staging, summary)
     else:
         staging.add_row(company_key, reference, parsed_row, digest)
+
+
+def _reject_row(
+    matched_row: MatchedRow, reason: str, staging: Staging, summary: ImportSummary
+) -> None:
+    company_key, _, reference, credit_codes, row = matched_row
+    summary.reject_row(row.origin, reason)
+    staging.add_rejection(credit_codes or [company_key], find_identity(row))
+    staging.add_rejected_identifiers(credit_codes or get_identifiers(reference))
+    if row.is_misaligned:
+        staging.add_rejection([], None)
 
 
 def _parse_registration(

@@ -49,7 +49,7 @@ def test_reads_an_amount_with_its_unit_and_currency(text, column_unit, value, cu
 
 
 @pytest.mark.parametrize(
-    "text", ["1.234,56", "12,34", "1.2E+10", "5万卢比", "约100万", "1-2万", "一万五"]
+    "text", ["1.234,56", "12,34", "1 234,567", "1.2E+10", "5万卢比", "约100万", "1-2万", "一万五"]
 )
 def test_rejects_an_amount_that_could_be_misread(text):
     with pytest.raises(InvalidValueError):

@@ -62,6 +62,21 @@ def test_a_rejected_row_without_a_company_cancels_a_complete_list(registry, get_
     assert get_check_dates(FIRST_CODE) == []
 
 
+@pytest.mark.parametrize("ending", ["#N/A", "5,6"])
+def test_an_unreadable_row_leaves_its_company_unchecked_despite_a_valid_row(
+    registry, get_check_dates, tmp_path, ending
+):
+    text = f"credit_code,案号,执行标的\n{FIRST_CODE},执1号,5\n{FIRST_CODE},执2号,{ending}"
+    registry.import_file(write_text(tmp_path, text), dimension="enforcements", as_of=MARCH)
+    assert get_check_dates(FIRST_CODE) == []
+
+
+def test_an_error_cell_leaves_other_companies_checked(registry, get_check_dates):
+    rows = create_cases(1, credit_code=SECOND_CODE, amount="#N/A")
+    registry.import_rows("enforcements", rows, complete_list=True)
+    assert get_check_dates(FIRST_CODE) == ["2026-02-01"]
+
+
 def test_the_next_complete_list_checks_the_company_of_a_rejected_row(registry, get_check_dates):
     registry.import_records("enforcements", INVALID_CASES, complete_list=True)
     registry.import_rows("enforcements", [], complete_list=True, as_of=MARCH)

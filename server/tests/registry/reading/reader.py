@@ -12,6 +12,12 @@ def read_values(path, **options):
     return [parse_values(row) for table in tables for row in table.read_rows()]
 
 
+def read_cells(path, **options):
+    """Return each row's text by key, the company's identifiers included."""
+    tables, _ = open_tables(path, ImportOptions(**options))
+    return [row.error or row.cells for table in tables for row in table.read_rows()]
+
+
 def parse_values(row):
     try:
         return row.error or parse_row(row).get_values()

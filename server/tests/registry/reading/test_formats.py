@@ -1,28 +1,17 @@
 import zipfile
 from datetime import date
 
-import openpyxl
 import pytest
 
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.inputs import open_tables
 from diligo.registry.options import ImportOptions
 from tests.registry.reading.reader import read_values, write_text
+from tests.workbooks import write_xlsx
 
 HOLDER_HEADER = ["企业名称", "股东名称", "持股比例", "认缴出资日期"]
 HOLDER_TEXT = ",".join(HOLDER_HEADER) + "\n澄川贸易,王磊,35.5,2018-04-28\n"
 HOLDER = {"shareholder": "王磊", "share_ratio": "35.5", "subscribed_on": "2018-04-28"}
-
-
-def write_workbook(directory, rows, number_formats):
-    workbook = openpyxl.Workbook()
-    for row in rows:
-        workbook.active.append(row)
-    for coordinate, number_format in number_formats.items():
-        workbook.active[coordinate].number_format = number_format
-    workbook.create_sheet("blank")
-    workbook.save(directory / "input.xlsx")
-    return directory / "input.xlsx"
 
 
 def write_archive(directory, members):
@@ -34,11 +23,11 @@ def write_archive(directory, members):
 
 def test_percent_and_date_cells_are_read_as_displayed(tmp_path):
     rows = [["股东名单"], [], HOLDER_HEADER, ["澄川贸易", "王磊", 0.355, date(2018, 4, 28)]]
-    assert read_values(write_workbook(tmp_path, rows, {"C4": "0%"})) == [HOLDER]
+    assert read_values(write_xlsx(tmp_path, rows, number_formats={"C4": "0%"})) == [HOLDER]
 
 
 def test_a_workbook_row_may_end_early(tmp_path):
-    path = write_workbook(tmp_path, [HOLDER_HEADER, ["澄川贸易", "王磊"]], {})
+    path = write_xlsx(tmp_path, [HOLDER_HEADER, ["澄川贸易", "王磊"]])
     assert read_values(path) == [{"shareholder": "王磊"}]
 
 
@@ -60,7 +49,7 @@ def test_a_workbook_row_may_end_early(tmp_path):
 def test_a_number_format_gives_an_amount_its_unit(tmp_path, number_format, amount, currency):
     rows = [["企业名称", "股东名称", "认缴出资额"], ["澄川贸易", "王磊", 5]]
     (values,) = read_values(
-        write_workbook(tmp_path, rows, {"C2": number_format}), dimension="shareholders"
+        write_xlsx(tmp_path, rows, number_formats={"C2": number_format}), dimension="shareholders"
     )
     assert values["subscribed_capital"] == {"amount": amount, "currency": currency}
 
@@ -83,7 +72,7 @@ def test_a_malformed_json_line_is_rejected_alone(tmp_path, line):
 
 
 def test_an_archive_gives_each_member_in_its_own_format(tmp_path):
-    workbook = write_workbook(tmp_path, [HOLDER_HEADER, ["澄川贸易", "王磊", 35.5, 43218]], {})
+    workbook = write_xlsx(tmp_path, [HOLDER_HEADER, ["澄川贸易", "王磊", 35.5, 43218]])
     members = {
         "甲/股东.csv": HOLDER_TEXT.encode("gb18030"),
         "乙.xlsx": workbook.read_bytes(),

@@ -29,6 +29,7 @@ from tests.statements.recognition.printed_forms import (
         ),
         ("存货|800.00", "存货|8,000.00", "inventory", "subtotal_mismatch"),
         ("700.00", "#REF!", "inventory", "unreadable_amount"),
+        ("700.00", "#N/A", "inventory", "unreadable_amount"),
         ("700.00", "约700", "inventory", "unreadable_amount"),
         ("700.00", "7.0E+02", "inventory", "unreadable_amount"),
         ("1,200.50", "1.200,50", "inventory", "unreadable_amount"),

@@ -73,6 +73,14 @@ def test_sheet_names_tell_consolidated_from_parent_figures(write_files):
     assert get_values(recognize_files(write_files(workbook)), "revenue") == (9000, 8000)
 
 
+def test_a_formula_without_a_saved_result_is_unreadable(write_files):
+    workbook = encode_workbook(资产负债表=BALANCE_SHEET.replace("700.00", "=300+400"))
+
+    item = get_item(recognize_files(write_files(workbook)), "inventory")
+
+    assert "unreadable_amount" in item.reasons
+
+
 def test_two_files_make_one_statement(write_files):
     paths = write_files(encode_csv(BALANCE_SHEET), encode_csv(INCOME_STATEMENT))
 
