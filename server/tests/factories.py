@@ -8,6 +8,7 @@ from uuid import uuid4
 from sqlmodel import select
 
 from diligo.companies.catalogue import get_catalogue, get_score_rules
+from diligo.companies.irregular_lists import refresh_irregular_lists
 from diligo.companies.models import (
     AliasKind,
     Company,
@@ -112,6 +113,8 @@ def insert_party(session, company, relationship, name, party_identifier=None, **
         as_of=TODAY,
     )
     _save(session, link)
+    refresh_irregular_lists(session.connection(), [company.id])
+    session.commit()
     return record
 
 

@@ -1,71 +1,70 @@
 """Recognizes a branch and finds its head office."""
 
 import re
-from datetime import datetime
+from typing import NamedTuple
 
-from sqlmodel import Session, col, or_, select
+from sqlmodel import Session
 
-from diligo.companies.models import Company, PartyLink, Relationship
+from diligo.companies.models import Company, Relationship
 from diligo.companies.normalization import normalize_text
-from diligo.companies.parties import resolve_company_names
-from diligo.companies.schemas import HeadOffice
-from diligo.companies.summaries import summarize_companies
+from diligo.companies.parties import resolve_companies
+from diligo.companies.queries import fetch_rows
 
 BRANCH_TYPE_PATTERN = re.compile("分公司|分支机构")
 BRANCH_NAME_PATTERN = re.compile("(分公司|支公司|分行|支行|分厂|分店|分所|营业部|办事处|代表处)$")
 # A branch's name must start with its head office's name.
 HEAD_OFFICE_NAME_PATTERN = re.compile(r".+?(?<![分支])公司(?=.{2})")
 
+# A condition on company_id or on a null party_identifier would make MySQL scan most of party_links.
+SELECT_BRANCH_LINKS = f"""
+    SELECT company_id, party_identifier FROM party_links
+    WHERE relationship = '{Relationship.BRANCH}'
+    AND (party_identifier = %(credit_code)s OR normalized_party_name = %(name)s)
+"""
 
-def find_head_office(
-    session: Session, company: Company, now: datetime
-) -> tuple[bool, HeadOffice | None]:
-    """Return whether company is a branch, and its head office if that can be told."""
-    listing_companies = _find_listing_companies(session, company)
+
+class BranchStatus(NamedTuple):
+    is_branch: bool
+    # None if the head office cannot be told.
+    head_office_name: str | None = None
+    # None also if the head office is not in the registry.
+    head_office: Company | None = None
+
+
+def get_branch_status(
+    session: Session, company: Company, *, may_be_listed: bool = True
+) -> BranchStatus:
+    """may_be_listed is False if no link has the credit code or the name of company."""
+    listing_ids = _find_listing_company_ids(session, company) if may_be_listed else set()
     name_match = HEAD_OFFICE_NAME_PATTERN.match(company.name)
     is_branch = bool(
-        listing_companies
+        listing_ids
         or BRANCH_TYPE_PATTERN.search(company.company_type or "")
         or (name_match and BRANCH_NAME_PATTERN.search(company.normalized_name))
     )
-    if len(listing_companies) == 1:
-        return True, _describe_head_office(session, listing_companies[0], now)
+    if len(listing_ids) == 1:
+        return _load_status(session, listing_ids.pop())
     if not is_branch or name_match is None:
-        return is_branch, None
-
+        return BranchStatus(is_branch)
     normalized_name = normalize_text(name_match[0])
-    credit_code = resolve_company_names(session, [normalized_name]).get(normalized_name)
-    if credit_code is None:
-        return True, HeadOffice(name=name_match[0], credit_code=None, risk_level=None)
-    head_office = session.exec(select(Company).where(Company.credit_code == credit_code)).one()
-    return True, _describe_head_office(session, head_office, now)
+    head_office = resolve_companies(session, [normalized_name]).by_name.get(normalized_name)
+    if head_office is None:
+        return BranchStatus(is_branch=True, head_office_name=name_match[0])
+    return _load_status(session, head_office.id)
 
 
-def _find_listing_companies(session: Session, company: Company) -> list[Company]:
-    """Return the companies whose current branch records name company."""
-    # Conditions on company_id or on a null party_identifier make MySQL scan most of party_links,
-    # so they are applied after the query.
-    statement = (
-        select(Company, PartyLink.party_identifier)
-        .join(PartyLink, col(PartyLink.company_id) == Company.id)
-        .where(
-            PartyLink.relationship == Relationship.BRANCH,
-            or_(
-                PartyLink.party_identifier == company.credit_code,
-                PartyLink.normalized_party_name == company.normalized_name,
-            ),
-        )
+def _find_listing_company_ids(session: Session, company: Company) -> set[int]:
+    """Return the ids of the other companies whose current branch records name company."""
+    rows = fetch_rows(
+        session, SELECT_BRANCH_LINKS, credit_code=company.credit_code, name=company.normalized_name
     )
-    listing_companies = {
-        listing.id: listing
-        for listing, identifier in session.exec(statement)
-        if listing.id != company.id and identifier in (None, company.credit_code)
+    return {
+        company_id
+        for company_id, identifier in rows
+        if company_id != company.id and identifier in (None, company.credit_code)
     }
-    return list(listing_companies.values())
 
 
-def _describe_head_office(session: Session, company: Company, now: datetime) -> HeadOffice:
-    [summary] = summarize_companies(session, [company], now)
-    return HeadOffice(
-        name=company.name, credit_code=company.credit_code, risk_level=summary.risk_level
-    )
+def _load_status(session: Session, head_office_id: int) -> BranchStatus:
+    head_office = session.get_one(Company, head_office_id)
+    return BranchStatus(True, head_office.name, head_office)

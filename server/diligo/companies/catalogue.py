@@ -119,6 +119,11 @@ def get_stored_dimensions() -> dict[str, Dimension]:
 
 
 @cache
+def get_risk_keys() -> list[str]:
+    return [key for key, dimension in get_catalogue().items() if dimension.tab == Tab.RISK]
+
+
+@cache
 def get_score_rules() -> dict[str, ScoreRule]:
     """Return the score's inputs by dimension key, in the order of the breakdown."""
     rules = {key: item.score for key, item in get_catalogue().items() if item.score}

@@ -2,27 +2,42 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import datetime, timedelta
-from functools import cache
-from typing import Any
+from datetime import date, datetime, timedelta
+from functools import lru_cache
 
-import sqlalchemy as sa
-from sqlmodel import Session, col
+from pydantic import TypeAdapter
+from sqlmodel import Session
 
 from diligo.adapters.clock import get_calendar_date
-from diligo.companies.models import (
-    Company,
-    CompanyAlias,
-    CompanyCoverage,
-    CompleteCoverage,
-    CoverageGap,
-    Source,
-)
+from diligo.companies.queries import UtcDatetime, fetch_json_rows
 from diligo.companies.schemas import Coverage
 
 MAX_COVERAGE_AGE = timedelta(days=30)
 
 CoverageByDimension = dict[str, list[Coverage]]
+
+# A gap is a company's exception to a source's complete list. It is selected as an undated check.
+SELECT_GAPS = " UNION ALL ".join(
+    f"SELECT c.{id_column}, g.dimension, g.source_id, NULL FROM {table} c"
+    f" JOIN coverage_gaps g ON g.identifier = c.{column} WHERE c.{id_column} IN %(company_ids)s"
+    for table, id_column, column in [
+        ("companies", "id", "credit_code"),
+        ("companies", "id", "organization_code"),
+        ("companies", "id", "normalized_name"),
+        ("company_aliases", "company_id", "normalized_value"),
+    ]
+)
+# A check of a complete list has no company_id.
+SELECT_CHECKS = f"""
+    SELECT GROUP_CONCAT(JSON_ARRAY(as_of, name, overdue_at, company_id, dimension)) FROM (
+        SELECT company_id, dimension, source_id, as_of FROM company_coverage
+        WHERE company_id IN %(company_ids)s AND {{condition}}
+        UNION ALL
+        SELECT NULL, dimension, source_id, as_of FROM complete_coverage WHERE {{condition}}
+        UNION ALL {SELECT_GAPS}
+    ) AS checks JOIN sources ON sources.id = source_id
+"""
+CHECK_ROWS = TypeAdapter(list[tuple[date | None, str, UtcDatetime | None, int | None, str]])
 
 
 def get_coverage(
@@ -32,68 +47,39 @@ def get_coverage(
     dimension_keys: Collection[str] | None = None,
 ) -> dict[int, CoverageByDimension]:
     """Return each company's latest check by each source, newest first, in one query."""
-    statement = _build_statement(filters_dimensions=dimension_keys is not None)
-    parameters = {"company_ids": list(company_ids), "dimension_keys": list(dimension_keys or ())}
-    rows = session.connection().execute(statement, parameters).all()
+    if not company_ids:
+        return {}
+    condition = "TRUE" if dimension_keys is None else "dimension IN %(dimension_keys)s"
+    rows = fetch_json_rows(
+        session,
+        CHECK_ROWS,
+        SELECT_CHECKS.format(condition=condition),
+        company_ids=list(company_ids),
+        dimension_keys=list(dimension_keys or ()),
+    )
+    gaps = {(company_id, key, name) for as_of, name, _, company_id, key in rows if as_of is None}
+    # Sorts by descending date, then by the source's name.
+    rows.sort(key=lambda row: (date.max - (row[0] or date.max), row[1]))
 
     oldest_current_date = get_calendar_date(now) - MAX_COVERAGE_AGE
     coverage: dict[int, CoverageByDimension] = {
         company_id: defaultdict(list) for company_id in company_ids
     }
-    gaps = {(row.company_id, row.dimension, row.name) for row in rows if row.as_of is None}
-    for checked_id, dimension_key, as_of, source_name, overdue_at in rows:
+    for as_of, source_name, overdue_at, checked_id, key in rows:
         if as_of is None:
             continue
         is_overdue = overdue_at is not None and overdue_at < now
-        is_stale = is_overdue or as_of < oldest_current_date
-        check = Coverage(source=source_name, as_of=as_of, is_stale=is_stale)
+        check = _build_check(source_name, as_of, is_overdue or as_of < oldest_current_date)
         for company_id in company_ids if checked_id is None else [checked_id]:
-            if checked_id is None and (company_id, dimension_key, source_name) in gaps:
+            if checked_id is None and (company_id, key, source_name) in gaps:
                 continue
-            dimension_checks = coverage[company_id][dimension_key]
-            if all(other.source != check.source for other in dimension_checks):
-                dimension_checks.append(check)
+            checks = coverage[company_id][key]
+            if not checks or all(other.source != source_name for other in checks):
+                checks.append(check)
     return coverage
 
 
-@cache
-def _build_statement(*, filters_dimensions: bool) -> sa.Select[*tuple[Any, ...]]:
-    company_checks = sa.select(
-        col(CompanyCoverage.company_id),
-        col(CompanyCoverage.dimension),
-        col(CompanyCoverage.source_id),
-        col(CompanyCoverage.as_of),
-    ).where(col(CompanyCoverage.company_id).in_(sa.bindparam("company_ids")))
-    complete_checks = sa.select(
-        sa.null(),
-        col(CompleteCoverage.dimension),
-        col(CompleteCoverage.source_id),
-        col(CompleteCoverage.as_of),
-    )
-    if filters_dimensions:
-        keys: sa.BindParameter[Any] = sa.bindparam("dimension_keys")
-        company_checks = company_checks.where(col(CompanyCoverage.dimension).in_(keys))
-        complete_checks = complete_checks.where(col(CompleteCoverage.dimension).in_(keys))
-    checks = sa.union_all(company_checks, complete_checks, *_select_gaps()).subquery()
-    return (
-        sa.select(checks.c.company_id, checks.c.dimension, checks.c.as_of)
-        .add_columns(col(Source.name), col(Source.overdue_at))
-        .join(Source, col(Source.id) == checks.c.source_id)
-        .order_by(checks.c.as_of.desc(), col(Source.name))
-    )
-
-
-def _select_gaps() -> list[sa.Select[*tuple[Any, ...]]]:
-    """Select the companies' exceptions to complete lists, as checks without a date."""
-    identifier_columns = [
-        (col(Company.id), col(Company.credit_code)),
-        (col(Company.id), col(Company.organization_code)),
-        (col(Company.id), col(Company.normalized_name)),
-        (col(CompanyAlias.company_id), col(CompanyAlias.normalized_value)),
-    ]
-    return [
-        sa.select(company_id, col(CoverageGap.dimension), col(CoverageGap.source_id), sa.null())
-        .where(company_id.in_(sa.bindparam("company_ids")))
-        .where(identifier == CoverageGap.identifier)
-        for company_id, identifier in identifier_columns
-    ]
+@lru_cache(maxsize=1024)
+def _build_check(source_name: str, as_of: date, is_stale: bool) -> Coverage:
+    """A source checks many companies and dimensions on one date, so they share the instance."""
+    return Coverage(source=source_name, as_of=as_of, is_stale=is_stale)

@@ -6,6 +6,7 @@ from enum import StrEnum
 from typing import Any
 
 import sqlalchemy as sa
+from sqlalchemy.dialects import mysql
 from sqlmodel import Field
 
 from diligo.database import Table, create_ascii_type, create_enum_type
@@ -49,6 +50,10 @@ class Relationship(StrEnum):
     OFFICER = "officer"
     REPRESENTATIVE = "representative"
     BRANCH = "branch"
+
+
+HOLDINGS = (Relationship.SHAREHOLDER, Relationship.TOP_SHAREHOLDER)
+ROLES = (Relationship.OFFICER, Relationship.REPRESENTATIVE)
 
 
 class Source(Table, table=True):
@@ -128,6 +133,18 @@ class DimensionRecord(Table, table=True):
     )
 
 
+class StoredOverview(Table, table=True):
+    """The overviews.Overview of a company with many records, as JSON."""
+
+    __tablename__ = "stored_overviews"
+
+    company_id: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
+    # Computed by overviews.compute_format_hash. A row with another value is ignored.
+    format_hash: str = Field(sa_type=create_ascii_type(32))
+    has_links: bool
+    content: bytes = Field(sa_type=mysql.MEDIUMBLOB)
+
+
 class PartyLink(Table, table=True):
     """The party of a current shareholder, officer, representative or branch record.
 
@@ -149,6 +166,14 @@ class PartyLink(Table, table=True):
     share_ratio: Decimal | None = Field(default=None, max_digits=11, decimal_places=8)
     source_id: int
     as_of: date
+
+
+class IrregularHolderList(Table, table=True):
+    """A company whose holdings come from several lists, or total over 100%."""
+
+    __tablename__ = "irregular_holder_lists"
+
+    company_id: int = Field(primary_key=True, sa_column_kwargs={"autoincrement": False})
 
 
 class RecordKey(Table, table=True):

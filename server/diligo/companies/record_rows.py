@@ -1,16 +1,14 @@
 """Fetches stored records by id."""
 
 from collections.abc import Collection
-from datetime import UTC, date, datetime
-from typing import Annotated, Any, NamedTuple
+from datetime import date
+from typing import Any, NamedTuple
 
-from pydantic import AfterValidator, TypeAdapter
+from pydantic import TypeAdapter
 from sqlmodel import Session
 
-from diligo.companies.json_rows import fetch_json_rows
 from diligo.companies.models import CompanyRole, RemovalReason
-
-UtcDatetime = Annotated[datetime, AfterValidator(lambda value: value.replace(tzinfo=UTC))]
+from diligo.companies.queries import UtcDatetime, fetch_json_rows
 
 
 class RecordRow(NamedTuple):
@@ -27,7 +25,7 @@ class RecordRow(NamedTuple):
     removed_at: UtcDatetime | None
     removal_reason: RemovalReason | None
     source_name: str
-    own_credit_code: str
+    company_id: int
     party_name: str | None
     party_identifier: str | None
 
@@ -36,11 +34,10 @@ RECORD_ROWS = TypeAdapter(list[RecordRow])
 SELECT_RECORDS = """
     SELECT GROUP_CONCAT(JSON_ARRAY(
         records.id, dimension, item_id, event_date, title, payload, company_role, records.as_of,
-        removed_at, removal_reason, sources.name, credit_code, party_name, party_identifier
+        removed_at, removal_reason, sources.name, records.company_id, party_name, party_identifier
     ))
     FROM dimension_records AS records
     STRAIGHT_JOIN sources ON sources.id = records.source_id
-    STRAIGHT_JOIN companies ON companies.id = records.company_id
     LEFT JOIN party_links ON party_links.company_id = records.company_id AND record_id = records.id
     WHERE records.id IN %(ids)s
 """

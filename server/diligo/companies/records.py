@@ -1,7 +1,6 @@
 """Reads a company's records as a dimension shows them."""
 
-from collections import defaultdict
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping
 from datetime import date, datetime
 from typing import Any
 
@@ -13,7 +12,7 @@ from diligo.companies.catalogue import Dimension, get_catalogue, get_history_ori
 from diligo.companies.listings import select_page_ids
 from diligo.companies.models import DimensionRecord, RemovalReason
 from diligo.companies.normalization import normalize_texts
-from diligo.companies.parties import resolve_company_names
+from diligo.companies.record_links import Mention, UnlinkedRecords, link_records
 from diligo.companies.record_rows import RecordRow, fetch_record_rows
 from diligo.companies.record_rules import get_resolution_date
 from diligo.companies.schemas import DisplayedRemovalReason, Record
@@ -57,13 +56,14 @@ def get_record(session: Session, company_id: int, dimension: Dimension, item_id:
 
 def load_records(session: Session, record_ids: Mapping[str, list[int]]) -> dict[str, list[Record]]:
     """Return the records of record_ids, by dimension key and in order, in two queries."""
-    all_ids = [record_id for ids in record_ids.values() for record_id in ids]
-    rows = fetch_record_rows(session, all_ids)
-    links = _resolve_links(session, rows.values())
-    return {
-        key: [_build_record(get_catalogue()[key], rows[id_], links[id_]) for id_ in ids]
-        for key, ids in record_ids.items()
-    }
+    return link_records(session, load_unlinked_records(session, record_ids))
+
+
+def load_unlinked_records(session: Session, record_ids: Mapping[str, list[int]]) -> UnlinkedRecords:
+    rows_by_id = fetch_record_rows(session, [id_ for ids in record_ids.values() for id_ in ids])
+    rows = {key: [rows_by_id[id_] for id_ in ids] for key, ids in record_ids.items()}
+    records = {key: [_build_record(get_catalogue()[key], row) for row in rows[key]] for key in rows}
+    return UnlinkedRecords(records=records, mentions=_list_mentions(rows))
 
 
 def get_removal_date(
@@ -76,28 +76,24 @@ def get_removal_date(
     return get_calendar_date(removed_at)
 
 
-def _resolve_links(session: Session, rows: Iterable[RecordRow]) -> dict[int, dict[str, str]]:
-    """Return credit codes by record id and party field. A company does not link to itself."""
+def _list_mentions(rows: Mapping[str, list[RecordRow]]) -> list[Mention]:
+    catalogue = get_catalogue()
     parties = [
-        (row, key)
-        for row in rows
-        for key, field in get_catalogue()[row.dimension].fields.items()
-        if field.type == "party" and key in row.payload
+        (key, index, field_key, row)
+        for key in rows
+        for index, row in enumerate(rows[key])
+        for field_key, field in catalogue[row.dimension].fields.items()
+        if field.type == "party" and field_key in row.payload and field_key in catalogue[key].fields
     ]
-    names = normalize_texts([row.payload[key] for row, key in parties])
-    credit_codes = resolve_company_names(session, set(names))
-    links: dict[int, dict[str, str]] = defaultdict(dict)
-    for (row, key), name in zip(parties, names, strict=True):
-        credit_code = credit_codes.get(name)
-        # The source's own identifier for the party overrules a match by name.
-        identifier = row.party_identifier if row.payload[key] == row.party_name else None
-        is_namesake = identifier is not None and identifier != credit_code
-        if credit_code and credit_code != row.own_credit_code and not is_namesake:
-            links[row.id][key] = credit_code
-    return links
+    names = normalize_texts([row.payload[field_key] for _, _, field_key, row in parties])
+    mentions = []
+    for (key, index, field_key, row), name in zip(parties, names, strict=True):
+        identifier = row.party_identifier if row.payload[field_key] == row.party_name else None
+        mentions.append(Mention(key, index, field_key, name, identifier, row.company_id))
+    return mentions
 
 
-def _build_record(dimension: Dimension, row: RecordRow, links: dict[str, str]) -> Record:
+def _build_record(dimension: Dimension, row: RecordRow) -> Record:
     """Return row as dimension shows it, which is the row's own dimension or its history."""
     origin = get_catalogue()[row.dimension]
     payload, event_date, reason = row.payload, row.event_date, row.removal_reason
@@ -110,7 +106,7 @@ def _build_record(dimension: Dimension, row: RecordRow, links: dict[str, str]) -
         date=event_date,
         title=row.title,
         payload={key: payload[key] for key in dimension.fields if key in payload},
-        links={key: links[key] for key in dimension.fields if key in links},
+        links={},
         company_role=row.company_role,
         source=row.source_name,
         as_of=row.as_of,

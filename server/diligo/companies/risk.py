@@ -1,6 +1,6 @@
 """The risk score, red flags and level. docs/risk.md states the rules."""
 
-from diligo.companies.catalogue import get_catalogue, get_score_rules
+from diligo.companies.catalogue import get_catalogue, get_risk_keys, get_score_rules
 from diligo.companies.coverage import CoverageByDimension
 from diligo.companies.models import Company, CompanyRole, CompanyStatus
 from diligo.companies.risk_counts import RiskCounts
@@ -33,8 +33,8 @@ def assess_risk(
     components = []
     claimant_points = 0
     for key, rule in get_score_rules().items():
-        record_count = counts.scored[key].total()
-        claimant_points += counts.scored[key][CompanyRole.CLAIMANT] * rule.weight
+        record_count = counts.count_scored_records(key)
+        claimant_points += counts.count_scored_records(key, CompanyRole.CLAIMANT) * rule.weight
         components.append(
             ScoreComponent(
                 dimension=key,
@@ -46,17 +46,22 @@ def assess_risk(
         )
     points = sum(component.points for component in components)
     red_flags = _find_red_flags(company, counts)
-    cases = counts.scored["litigation"]
     return RiskAssessment(
         score=min(points, MAX_SCORE),
         level=_classify_level(points - claimant_points, red_flags, components),
         components=components,
-        litigation_roles=LitigationRoles(
-            plaintiff_count=cases[CompanyRole.CLAIMANT],
-            defendant_count=cases[CompanyRole.RESPONDENT],
-            other_count=cases[CompanyRole.THIRD_PARTY] + cases[CompanyRole.UNKNOWN],
-        ),
+        litigation_roles=_count_litigation_roles(counts),
         red_flags=red_flags,
+    )
+
+
+def _count_litigation_roles(counts: RiskCounts) -> LitigationRoles:
+    plaintiff_count = counts.count_scored_records("litigation", CompanyRole.CLAIMANT)
+    defendant_count = counts.count_scored_records("litigation", CompanyRole.RESPONDENT)
+    return LitigationRoles(
+        plaintiff_count=plaintiff_count,
+        defendant_count=defendant_count,
+        other_count=counts.count_scored_records("litigation") - plaintiff_count - defendant_count,
     )
 
 
@@ -90,10 +95,10 @@ def _find_red_flags(company: Company, counts: RiskCounts) -> list[RedFlag]:
                 dimension="business_registration", level="high", record_count=1, text=status_text
             )
         )
-    for key, dimension in get_catalogue().items():
-        if dimension.red_flag_level is None or key not in counts.current:
+    for key in filter(counts.current.__contains__, get_risk_keys()):
+        dimension, roles = get_catalogue()[key], counts.current[key]
+        if dimension.red_flag_level is None:
             continue
-        roles = counts.current[key]
         if record_count := roles[CompanyRole.RESPONDENT] + roles[CompanyRole.UNKNOWN]:
             noun = "record" if record_count == 1 else "records"
             text = LocalizedText(

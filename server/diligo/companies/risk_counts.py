@@ -1,18 +1,18 @@
-"""Counts the current risk records of many companies in at most two queries."""
+"""Counts companies' current risk records by dimension and by the company's role."""
 
 from collections import Counter, defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
 from datetime import date
-from functools import lru_cache
+from functools import cache, lru_cache
 
 from pydantic import TypeAdapter
 from sqlmodel import Session
 
-from diligo.companies.catalogue import Tab, get_catalogue, get_score_rules
-from diligo.companies.json_rows import fetch_json_rows
+from diligo.companies.catalogue import get_risk_keys, get_score_rules
 from diligo.companies.models import CompanyRole
 from diligo.companies.normalization import normalize_texts
+from diligo.companies.queries import fetch_json_rows
 
 RoleCounts = Counter[CompanyRole]
 
@@ -38,40 +38,54 @@ VALUE_ROWS = TypeAdapter(list[tuple[int, str, str | None]])
 
 
 @dataclass
-class RiskCounts:
-    """One company's record counts, by dimension and then by the company's role."""
+class RiskTotals:
+    """The counts that do not depend on the date, by dimension key."""
 
-    current: dict[str, RoleCounts] = field(default_factory=lambda: defaultdict(Counter))
-    # The records that the score counts: within the time window, merged dimensions included.
-    scored: dict[str, RoleCounts] = field(default_factory=lambda: defaultdict(Counter))
+    current: dict[str, RoleCounts] = field(default_factory=dict)
     # For each merged dimension, the number of records that it adds to its score input.
     merged: dict[str, int] = field(default_factory=dict)
+
+
+@dataclass
+class RiskCounts(RiskTotals):
+    # The current records that have left their score input's time window.
+    expired: dict[str, RoleCounts] = field(default_factory=dict)
+
+    def count_scored_records(self, key: str, role: CompanyRole | None = None) -> int:
+        """Return how many records the score input key counts, in role or in all roles."""
+        current, expired = self.current.get(key), self.expired.get(key)
+        record_count = _count_role(current, role) - _count_role(expired, role)
+        merged_key = get_score_rules()[key].merged_dimension
+        if merged_key and role in (None, CompanyRole.UNKNOWN):
+            record_count += self.merged.get(merged_key, 0)
+        return record_count
 
 
 def count_risk_records(
     session: Session, company_ids: Collection[int], today: date
 ) -> dict[int, RiskCounts]:
-    if not company_ids:
-        return {}
-    score_rules = get_score_rules()
-    statement = _build_count_statement(today, is_single_company=len(company_ids) == 1)
-    rows = fetch_json_rows(session, COUNT_ROWS, statement, company_ids=list(company_ids))
-
+    """Return the counts by company id, in at most two queries. company_ids must not be empty."""
     counts = {company_id: RiskCounts() for company_id in company_ids}
-    for company_id, key, is_expired, record_count, role_counts in rows:
-        roles: RoleCounts = Counter(dict(zip(KNOWN_ROLES, role_counts, strict=True)))
-        roles[CompanyRole.UNKNOWN] = record_count - sum(role_counts)
-        # Unary plus drops the roles without a record.
-        roles = +roles
-        if is_expired:
-            counts[company_id].scored[key].subtract(roles)
-            continue
-        counts[company_id].current[key] = roles
-        if key in score_rules:
-            counts[company_id].scored[key].update(roles)
-    for key, rule in score_rules.items():
-        if rule.merged_dimension and rule.merge_field:
-            _add_merged_records(session, counts, key, rule.merged_dimension, rule.merge_field)
+    current_select = _build_current_select(is_single_company=len(counts) == 1)
+    _add_role_counts(session, counts, [current_select, *_build_expired_selects(today).values()])
+    _add_merged_counts(session, counts)
+    return counts
+
+
+def count_risk_totals(session: Session, company_id: int) -> RiskTotals:
+    counts = RiskCounts()
+    _add_role_counts(session, {company_id: counts}, [_build_current_select(is_single_company=True)])
+    _add_merged_counts(session, {company_id: counts})
+    return RiskTotals(counts.current, counts.merged)
+
+
+def apply_time_windows(
+    session: Session, company_id: int, totals: RiskTotals, today: date
+) -> RiskCounts:
+    counts = RiskCounts(totals.current, totals.merged)
+    selects = [sql for key, sql in _build_expired_selects(today).items() if key in totals.current]
+    if selects:
+        _add_role_counts(session, {company_id: counts}, selects)
     return counts
 
 
@@ -81,42 +95,70 @@ def subtract_years(day: date, year_count: int) -> date:
     return day.replace(year=day.year - year_count, day=28 if is_leap_day else day.day)
 
 
-@lru_cache(maxsize=2)
-def _build_count_statement(today: date, *, is_single_company: bool) -> str:
-    """Count the current records, then those that have left a score's time window."""
-    risk_keys = [key for key, dimension in get_catalogue().items() if dimension.tab == Tab.RISK]
+def _count_role(roles: RoleCounts | None, role: CompanyRole | None) -> int:
+    if roles is None:
+        return 0
+    return roles[role] if role else roles.total()
+
+
+@cache
+def _build_current_select(*, is_single_company: bool) -> str:
     column = "dimension" if is_single_company else FILTERED_DIMENSION
-    is_risk = f"{column} IN ({', '.join(map(repr, risk_keys))})"
-    selects = [COUNT_RECORDS.format(is_expired=False, condition=is_risk)]
+    condition = f"{column} IN ({', '.join(map(repr, get_risk_keys()))})"
+    return COUNT_RECORDS.format(is_expired=False, condition=condition)
+
+
+@lru_cache(maxsize=1)
+def _build_expired_selects(today: date) -> dict[str, str]:
+    """Return one SELECT for each score input that has a time window, by dimension key."""
+    selects = {}
     for key, rule in get_score_rules().items():
         if rule.window_years:
             start_date = subtract_years(today, rule.window_years)
             condition = f"dimension = '{key}' AND event_date < '{start_date}'"
-            selects.append(COUNT_RECORDS.format(is_expired=True, condition=condition))
-    return " UNION ALL ".join(selects)
+            selects[key] = COUNT_RECORDS.format(is_expired=True, condition=condition)
+    return selects
 
 
-def _add_merged_records(
-    session: Session, counts: dict[int, RiskCounts], key: str, merged_key: str, merge_field: str
+def _add_role_counts(
+    session: Session, counts: Mapping[int, RiskCounts], selects: list[str]
 ) -> None:
-    """Score under key each record of merged_key whose merge_field value is not yet counted."""
-    company_ids = [company_id for company_id in counts if merged_key in counts[company_id].current]
-    if not company_ids:
-        return
+    statement = " UNION ALL ".join(selects)
+    rows = fetch_json_rows(session, COUNT_ROWS, statement, company_ids=list(counts))
+    for company_id, key, is_expired, record_count, role_counts in rows:
+        roles: RoleCounts = Counter(dict(zip(KNOWN_ROLES, role_counts, strict=True)))
+        roles[CompanyRole.UNKNOWN] = record_count - sum(role_counts)
+        company_counts = counts[company_id]
+        (company_counts.expired if is_expired else company_counts.current)[key] = roles
+
+
+def _add_merged_counts(session: Session, counts: Mapping[int, RiskCounts]) -> None:
+    """Count each record of a merged dimension whose merge_field value its score input lacks."""
+    for key, rule in get_score_rules().items():
+        merged_key = rule.merged_dimension
+        company_ids = [id_ for id_, item in counts.items() if merged_key in item.current]
+        if merged_key and company_ids:
+            values = _load_merge_values(session, company_ids, [key, merged_key], rule.merge_field)
+            for company_id in company_ids:
+                new_values = values[company_id, merged_key] - values[company_id, key]
+                counts[company_id].merged[merged_key] = len(new_values)
+
+
+def _load_merge_values(
+    session: Session, company_ids: list[int], keys: list[str], merge_field: str | None
+) -> dict[tuple[int, str], set[str | int]]:
+    """Return the normalized values of merge_field, by company id and dimension key."""
     rows = fetch_json_rows(
         session,
         VALUE_ROWS,
         SELECT_VALUES,
         company_ids=company_ids,
-        keys=[key, merged_key],
+        keys=keys,
         path=f"$.{merge_field}",
     )
     values: dict[tuple[int, str], set[str | int]] = defaultdict(set)
     normalized_values = normalize_texts([value or "" for _, _, value in rows])
-    for index, (company_id, dimension_key, _) in enumerate(rows):
+    for index, (company_id, key, _) in enumerate(rows):
         # A record without a value matches no other.
-        values[company_id, dimension_key].add(normalized_values[index] or index)
-    for company_id in company_ids:
-        new_values = values[company_id, merged_key] - values[company_id, key]
-        counts[company_id].scored[key][CompanyRole.UNKNOWN] += len(new_values)
-        counts[company_id].merged[merged_key] = len(new_values)
+        values[company_id, key].add(normalized_values[index] or index)
+    return values

@@ -7,7 +7,6 @@ from sqlmodel import Session
 
 from diligo.auth.dependencies import CurrentUser, get_current_user
 from diligo.companies import service
-from diligo.companies.catalogue import get_catalogue
 from diligo.companies.schemas import DimensionDescription
 from diligo.dependencies import SessionDep
 from diligo.schemas import Page
@@ -27,4 +26,4 @@ CreditCode = Annotated[str, Path(alias="creditCode")]
 
 @router.get("/dimensions")
 def list_dimensions() -> Page[DimensionDescription]:
-    return Page(items=list(map(service.describe_dimension, get_catalogue().values())))
+    return Page(items=service.describe_catalogue())

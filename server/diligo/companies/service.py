@@ -1,13 +1,21 @@
 """Reads a company and summarizes its stored dimensions."""
 
+from functools import cache
+
+import sqlalchemy as sa
 from sqlmodel import Session, select
 
-from diligo.companies.catalogue import Dimension, get_history_origins, get_stored_dimensions
+from diligo.companies.catalogue import (
+    Dimension,
+    get_catalogue,
+    get_history_origins,
+    get_stored_dimensions,
+)
 from diligo.companies.coverage import CoverageByDimension
-from diligo.companies.listings import summarize_listings
 from diligo.companies.models import Company
 from diligo.companies.normalization import normalize_credit_code
-from diligo.companies.records import load_records
+from diligo.companies.overviews import Overview
+from diligo.companies.record_links import link_records
 from diligo.companies.schemas import (
     Coverage,
     DimensionDescription,
@@ -17,12 +25,17 @@ from diligo.companies.schemas import (
 from diligo.errors import NotFoundError
 from diligo.schemas import LocalizedText
 
+SELECT_COMPANY = select(Company).where(Company.credit_code == sa.bindparam("credit_code"))
+
 
 def begin_snapshot(session: Session) -> None:
     """Commit, then begin a transaction whose reads all see the same state of the registry."""
-    session.commit()
+    session.flush()
+    connection = session.connection()
+    # session.commit() would return the connection to the pool, which resets it and pings it.
+    connection.exec_driver_sql("COMMIT")
     # Applies to the next transaction only, which saves the round trips of a session-wide change.
-    session.connection().exec_driver_sql("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
+    connection.exec_driver_sql("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ")
 
 
 def find_company(session: Session, text: str) -> Company | None:
@@ -30,7 +43,7 @@ def find_company(session: Session, text: str) -> Company | None:
     credit_code = normalize_credit_code(text)
     if credit_code is None:
         return None
-    return session.exec(select(Company).where(Company.credit_code == credit_code)).first()
+    return session.exec(SELECT_COMPANY, params={"credit_code": credit_code}).first()
 
 
 def get_company(session: Session, credit_code: str) -> Company:
@@ -47,6 +60,11 @@ def get_dimension(key: str) -> Dimension:
     return dimension
 
 
+@cache
+def describe_catalogue() -> list[DimensionDescription]:
+    return list(map(describe_dimension, get_catalogue().values()))
+
+
 def describe_dimension(dimension: Dimension) -> DimensionDescription:
     fields = [
         FieldDescription(key=key, type=field.type, label=LocalizedText(en=field.en, zh=field.zh))
@@ -56,19 +74,17 @@ def describe_dimension(dimension: Dimension) -> DimensionDescription:
 
 
 def summarize_stored_dimensions(
-    session: Session, company_id: int, coverage: CoverageByDimension, record_limit: int
+    session: Session, overview: Overview, coverage: CoverageByDimension
 ) -> list[DimensionSummary]:
-    dimensions = get_stored_dimensions()
-    counts, record_ids = summarize_listings(session, company_id, record_limit)
-    records = load_records(session, record_ids)
+    records = link_records(session, overview.previews)
     return [
         DimensionSummary(
             key=key,
-            count=counts[key],
+            count=overview.record_counts.get(key, 0),
             coverage=_get_dimension_coverage(dimension, coverage),
             records=records.get(key, []),
         )
-        for key, dimension in dimensions.items()
+        for key, dimension in get_stored_dimensions().items()
     ]
 
 

@@ -1,5 +1,7 @@
 """Registration statuses, classified from a source's whole wording."""
 
+from functools import lru_cache
+
 from diligo.companies.models import CompanyStatus
 from diligo.companies.normalization import normalize_text
 
@@ -31,12 +33,17 @@ STATUS_BY_WORDING = {
 
 def classify_status(wording: str | None) -> CompanyStatus:
     """Return UNKNOWN, never ACTIVE, for a missing or unrecognized wording."""
-    return STATUS_BY_WORDING.get(normalize_text(wording or ""), CompanyStatus.UNKNOWN)
+    return STATUS_BY_WORDING.get(_normalize_wording(wording), CompanyStatus.UNKNOWN)
 
 
 def has_status_warning(wording: str | None) -> bool:
-    return normalize_text(wording or "") in WARNING_WORDINGS
+    return _normalize_wording(wording) in WARNING_WORDINGS
 
 
 def is_in_liquidation(wording: str | None) -> bool:
-    return normalize_text(wording or "") in LIQUIDATION_WORDINGS
+    return _normalize_wording(wording) in LIQUIDATION_WORDINGS
+
+
+@lru_cache(maxsize=256)
+def _normalize_wording(wording: str | None) -> str:
+    return normalize_text(wording or "")

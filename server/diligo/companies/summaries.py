@@ -39,12 +39,15 @@ def assess_companies(
         return []
     company_ids = [company.id for company in companies]
     counts = count_risk_records(session, company_ids, get_calendar_date(now))
-    coverage = coverage or get_coverage(session, company_ids, now, list(get_score_rules()))
-    results = []
-    for company in companies:
-        risk = assess_risk(company, counts[company.id], coverage[company.id])
-        results.append(AssessedCompany(_build_summary(company, counts[company.id], risk), risk))
-    return results
+    coverage = coverage or get_coverage(session, company_ids, now, get_score_rules())
+    return [assess_company(item, counts[item.id], coverage[item.id]) for item in companies]
+
+
+def assess_company(
+    company: Company, counts: RiskCounts, coverage: CoverageByDimension
+) -> AssessedCompany:
+    risk = assess_risk(company, counts, coverage)
+    return AssessedCompany(_build_summary(company, counts, risk), risk)
 
 
 def _build_summary(company: Company, counts: RiskCounts, risk: RiskAssessment) -> CompanySummary:

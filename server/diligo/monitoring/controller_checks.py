@@ -16,8 +16,8 @@ from diligo.monitoring.fan_out import build_event_row, create_alerts
 from diligo.monitoring.models import AlertEvent, ControllerCheck, Watch
 from diligo.monitoring.schemas import AlertContent, AlertTarget, ValueChange
 from diligo.monitoring.sentences import compose_sentence, format_value
-from diligo.ownership.links import load_party_edges
 from diligo.ownership.nodes import get_company_node
+from diligo.ownership.party_edges import load_party_edges
 from diligo.ownership.structure import MAX_DEPTH
 from diligo.registry.models import ChangeKind
 from diligo.schemas import LocalizedText

@@ -6,13 +6,12 @@ from typing import Literal, NamedTuple
 
 from sqlmodel import Session
 
-from diligo.companies.models import Company
 from diligo.companies.normalization import normalize_text
+from diligo.companies.party_kinds import classify_party
 from diligo.ownership.control import Control, find_control
-from diligo.ownership.nodes import Node, build_person_node, get_company_node
-from diligo.ownership.party_kinds import classify_party
+from diligo.ownership.nodes import Node, build_person_node
 from diligo.ownership.stakes import Stakes, compute_stakes, get_direct_stakes
-from diligo.ownership.structure import Structure, load_structure, load_structures
+from diligo.ownership.structure import Structure, load_structures
 
 BENEFICIAL_OWNER_THRESHOLD = Fraction(1, 4)
 
@@ -30,10 +29,6 @@ class Analysis(NamedTuple):
     owners: list[Owner]
 
 
-def analyze_company(session: Session, company: Company) -> Analysis:
-    return analyze_structure(load_structure(session, get_company_node(company)), company.legal_rep)
-
-
 def analyze_structure(structure: Structure, legal_rep: str | None = None) -> Analysis:
     stakes = compute_stakes(structure)
     control = find_control(structure, stakes.direct)
@@ -48,7 +43,7 @@ def find_controllers(session: Session, companies: Iterable[Node]) -> dict[str, C
     """
     return {
         structure.root.id: find_control(structure, get_direct_stakes(structure))
-        for structure in load_structures(session, companies)
+        for structure in load_structures(session, companies, known_holders={})
     }
 
 

@@ -1,16 +1,16 @@
 """Describes the shortest paths between two companies."""
 
+from dataclasses import replace
 from datetime import datetime
 
 from sqlmodel import Session
 
-from diligo.companies.branches import BRANCH_NAME_PATTERN, find_head_office
+from diligo.companies.branches import BRANCH_NAME_PATTERN, get_branch_status
 from diligo.companies.models import Company, Relationship
 from diligo.errors import InvalidInputError
 from diligo.ownership.nodes import Edge, Node, get_company_node
 from diligo.ownership.parties import describe_link, describe_parties
 from diligo.ownership.path_search import MAX_STEP_COUNT, Step, search_paths
-from diligo.ownership.resolution import load_company_nodes
 from diligo.ownership.schemas import Connection, ConnectionPath, Link, Role
 
 MAX_PATH_COUNT = 10
@@ -29,7 +29,7 @@ def find_connection(
         session,
         (origin, get_company_node(other_company)),
         MAX_PATH_COUNT + 1,
-        _infer_branch_edges(session, [company, other_company], now),
+        _infer_branch_edges(session, [company, other_company]),
     )
     paths = [(_list_nodes(origin, steps), steps) for steps in result.paths[:MAX_PATH_COUNT]]
     skipped_nodes = result.skipped_nodes[:MAX_SKIPPED_PARTY_COUNT]
@@ -50,19 +50,17 @@ def find_connection(
     )
 
 
-def _infer_branch_edges(session: Session, companies: list[Company], now: datetime) -> list[Edge]:
+def _infer_branch_edges(session: Session, companies: list[Company]) -> list[Edge]:
     """Join each branch to the head office in its profile, which may have no record of it."""
     edges = []
     for company in companies:
         if not BRANCH_NAME_PATTERN.search(company.normalized_name):
             continue
-        _is_branch, head_office = find_head_office(session, company, now)
-        if head_office and head_office.credit_code:
-            [head_node] = load_company_nodes(session, [head_office.credit_code]).values()
+        if head_office := get_branch_status(session, company).head_office:
             edges.append(
                 Edge(
                     party=get_company_node(company),
-                    company=head_node,
+                    company=get_company_node(head_office),
                     relationship=Relationship.BRANCH,
                     share_ratio=None,
                     position=None,
@@ -87,4 +85,4 @@ def _describe_step(step: Step) -> Link:
     positions = dict.fromkeys(
         edge.position for edge in step if edge.position and edge.party.id == main_edge.party.id
     )
-    return describe_link(main_edge._replace(position="、".join(positions) or None))
+    return describe_link(replace(main_edge, position="、".join(positions) or None))

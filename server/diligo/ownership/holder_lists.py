@@ -13,7 +13,8 @@ HALF_HUNDREDTH = Decimal("0.005")
 def select_holder_list(holdings: Sequence[Edge]) -> list[Edge]:
     """Return the newest source's list, largest stake first. A top-ten list takes precedence.
 
-    The importer keeps only each source's latest period.
+    The importer keeps only each source's latest period. The returned edges of a list that totals
+    over 100% are flagged in place.
     """
     if not holdings:
         return []
@@ -25,7 +26,8 @@ def select_holder_list(holdings: Sequence[Edge]) -> list[Edge]:
         if edge.source_id == newest.source_id and edge.relationship == newest.relationship
     ]
     if get_unlisted_ratio(edges) < 0:
-        edges = [edge._replace(is_over_100_percent=True) for edge in edges]
+        for edge in edges:
+            edge.is_over_100_percent = True
     return sorted(edges, key=get_edge_order)
 
 

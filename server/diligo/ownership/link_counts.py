@@ -6,7 +6,7 @@ from typing import Any
 from pydantic import TypeAdapter
 from sqlmodel import Session
 
-from diligo.companies.json_rows import fetch_json_rows
+from diligo.companies.queries import fetch_json_rows
 from diligo.ownership.nodes import Node
 
 COUNT_ROWS = TypeAdapter(list[tuple[str, int | str | None, int]])

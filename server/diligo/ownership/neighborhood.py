@@ -1,15 +1,17 @@
 """A company's direct holders, investees and officers."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import NamedTuple
 
 from sqlmodel import Session
 
-from diligo.companies.models import Company
-from diligo.ownership.links import load_company_edges, load_limited_party_edges
-from diligo.ownership.nodes import HOLDINGS, ROLES, Edge, Node, get_company_node
+from diligo.companies.link_rows import LinkRow
+from diligo.companies.models import HOLDINGS, ROLES, Company
+from diligo.ownership.company_edges import load_company_edges
+from diligo.ownership.nodes import Edge, Node, get_company_node
 from diligo.ownership.parties import describe_link, describe_parties
+from diligo.ownership.party_edges import load_limited_party_edges
 from diligo.ownership.schemas import Neighborhood, Party
 
 MAX_HOLDER_COUNT = 200
@@ -43,17 +45,24 @@ class NeighborEdges(NamedTuple):
 
 
 def get_neighborhood(session: Session, company: Company, now: datetime) -> Neighborhood:
-    center = get_company_node(company)
-    edges = load_neighbor_edges(session, center, load_company_edges(session, [center])[center.id])
+    edges = load_neighbor_edges(session, get_company_node(company))
     return describe_neighborhood(edges, describe_parties(session, edges.get_listed_nodes(), now))
 
 
-def load_neighbor_edges(session: Session, center: Node, holders: list[Edge]) -> NeighborEdges:
+def load_neighbor_edges(
+    session: Session,
+    center: Node,
+    rows: Sequence[LinkRow] | None = None,
+    *,
+    may_invest: bool = True,
+) -> NeighborEdges:
+    """rows are the center's holdings and roles, which are fetched unless they are given."""
+    edges = load_company_edges(session, [center], HOLDINGS + ROLES, rows)[center.id]
+    holders = [edge for edge in edges if edge.relationship in HOLDINGS]
     investments, is_cut = load_limited_party_edges(
-        session, [center], HOLDINGS, MAX_LOADED_INVESTMENT_COUNT
+        session, [center] if may_invest else [], HOLDINGS, MAX_LOADED_INVESTMENT_COUNT
     )
-    roles = load_company_edges(session, [center], ROLES)[center.id]
-    return NeighborEdges(center, holders, investments[center.id], roles, is_cut)
+    return NeighborEdges(center, holders, investments[center.id], edges[len(holders) :], is_cut)
 
 
 def describe_neighborhood(edges: NeighborEdges, parties: Mapping[str, Party]) -> Neighborhood:

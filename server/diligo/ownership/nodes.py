@@ -1,19 +1,17 @@
-"""The parties and links of the ownership graph, as tuples that are cheap to build in bulk."""
+"""The parties and links of the ownership graph."""
 
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from hashlib import blake2b
-from typing import NamedTuple
 
 from diligo.companies.models import Company, Relationship
-from diligo.ownership.party_kinds import classify_company
-from diligo.ownership.schemas import PartyKind, Role
-
-HOLDINGS = (Relationship.SHAREHOLDER, Relationship.TOP_SHAREHOLDER)
-ROLES = (Relationship.OFFICER, Relationship.REPRESENTATIVE)
+from diligo.companies.party_kinds import PartyKind, classify_company
+from diligo.ownership.schemas import Role
 
 
-class Node(NamedTuple):
+@dataclass(slots=True)
+class Node:
     """A party. Compare nodes by id: the other fields depend on the record that named it."""
 
     id: str
@@ -29,7 +27,8 @@ class Node(NamedTuple):
     person_credit_code: str | None = None
 
 
-class Edge(NamedTuple):
+@dataclass(slots=True)
+class Edge:
     """party holds a stake or a position in company, or is its branch."""
 
     party: Node

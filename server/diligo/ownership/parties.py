@@ -7,7 +7,6 @@ from fractions import Fraction
 
 from sqlmodel import Session, col, select
 
-from diligo.companies.catalogue import get_catalogue
 from diligo.companies.models import Company
 from diligo.companies.schemas import CompanySummary
 from diligo.companies.summaries import summarize_companies
@@ -48,6 +47,10 @@ def describe_parties(
     }
 
 
+def build_person_reference(node: Node) -> PersonReference | None:
+    return PersonReference(node.person_credit_code, node.name) if node.person_credit_code else None
+
+
 def describe_link(edge: Edge) -> Link:
     return Link(
         source_id=edge.party.id,
@@ -75,16 +78,10 @@ def _strip_zeros(value: Decimal) -> Decimal:
 
 def _describe_party(node: Node, summary: CompanySummary | None, is_matched: bool) -> Party:
     party = Party(id=node.id, kind=node.kind, name=node.name, is_matched_by_name=is_matched)
-    if node.person_credit_code:
-        party.person = PersonReference(credit_code=node.person_credit_code, name=node.name)
+    party.person = build_person_reference(node)
     if summary:
-        dimensions = get_catalogue()
         party.credit_code = summary.credit_code
         party.status = summary.status
         party.risk_level = summary.risk_level
-        party.risk_record_count = sum(
-            count
-            for key, count in summary.risk_counts.items()
-            if key in dimensions and dimensions[key].tab == "risk"
-        )
+        party.risk_record_count = sum(summary.risk_counts.values())
     return party

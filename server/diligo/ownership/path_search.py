@@ -1,7 +1,7 @@
 """Finds the shortest paths between two companies by bidirectional breadth-first search."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import chain, islice
 from operator import attrgetter
@@ -10,14 +10,17 @@ from typing import NamedTuple
 from sqlmodel import Session
 
 from diligo.companies.models import Relationship
+from diligo.ownership.company_edges import load_company_edges
 from diligo.ownership.link_counts import count_links
-from diligo.ownership.links import load_company_edges, load_party_edges
 from diligo.ownership.nodes import Edge, Node
+from diligo.ownership.party_edges import load_party_edges
 
 MAX_STEP_COUNT = 6
 MAX_INTERMEDIARY_LINK_COUNT = 200
 # The number of links that one search may load.
 MAX_LOADED_LINK_COUNT = 8000
+# The number of nodes whose links one query counts.
+COUNT_BATCH_SIZE = 200
 RELATIONSHIPS = tuple(Relationship)
 # Distinguishes a legal entity from a pooled holder (其他股东) and from an unrecognized person.
 LEGAL_FORM_PATTERN = re.compile(
@@ -43,9 +46,11 @@ class Traversal:
     """The search from one of the two companies."""
 
     frontier: dict[str, Node]
+    # The links of the frontier's counted nodes, so a minimum while uncounted_nodes has any.
     frontier_link_count: int
     # By the id of each visited node: the steps to it, by the id of the previous node.
     predecessors: dict[str, dict[str, Step]]
+    uncounted_nodes: dict[str, Node] = field(default_factory=dict)
     skipped_nodes: dict[str, Node] = field(default_factory=dict)
 
     def visit_neighbors(self, edges: Sequence[Edge]) -> dict[str, Node]:
@@ -60,17 +65,19 @@ class Traversal:
                     steps.setdefault(node.id, []).append(edge)
         return neighbors
 
-    def advance_frontier(self, session: Session, neighbors: dict[str, Node]) -> None:
-        intermediaries = list(filter(can_be_intermediary, neighbors.values()))
-        link_counts = count_links(session, intermediaries)
-        self.frontier = {}
+    def advance_frontier(self, neighbors: dict[str, Node]) -> None:
+        self.frontier = {key: node for key, node in neighbors.items() if can_be_intermediary(node)}
+        self.uncounted_nodes = dict(self.frontier)
         self.frontier_link_count = 0
-        for node in intermediaries:
-            if link_counts[node.id] > MAX_INTERMEDIARY_LINK_COUNT:
-                self.skipped_nodes[node.id] = node
+
+    def count_frontier_links(self, session: Session, node_ids: Iterable[str]) -> None:
+        """Count the uncounted nodes among node_ids, and skip those with too many links."""
+        nodes = [self.uncounted_nodes.pop(key) for key in node_ids if key in self.uncounted_nodes]
+        for node_id, link_count in count_links(session, nodes).items():
+            if link_count > MAX_INTERMEDIARY_LINK_COUNT:
+                self.skipped_nodes[node_id] = self.frontier.pop(node_id)
             else:
-                self.frontier[node.id] = node
-                self.frontier_link_count += link_counts[node.id]
+                self.frontier_link_count += link_count
 
     def generate_paths(self, node_id: str) -> Iterator[list[Step]]:
         """Yield the shortest paths from this traversal's company to node_id."""
@@ -101,13 +108,17 @@ def search_paths(
     )
     paths: list[list[Step]] = []
     loaded_link_count = 0
-    for step_count in range(1, MAX_STEP_COUNT + 1):
-        traversal, opposite = sorted((forward, backward), key=attrgetter("frontier_link_count"))
+    for _ in range(MAX_STEP_COUNT):
+        remaining_link_count = MAX_LOADED_LINK_COUNT - loaded_link_count
+        traversal, opposite = _sort_traversals(session, forward, backward, remaining_link_count)
+        if not traversal.frontier:
+            break
         loaded_link_count += traversal.frontier_link_count
         if loaded_link_count > MAX_LOADED_LINK_COUNT:
             break
         edges = _load_edges(session, list(traversal.frontier.values()))
         neighbors = traversal.visit_neighbors([*edges, *inferred_edges])
+        opposite.count_frontier_links(session, neighbors)
         joined_paths = (
             first_half + second_half[::-1]
             for node_id in neighbors
@@ -116,16 +127,30 @@ def search_paths(
             for second_half in backward.generate_paths(node_id)
         )
         paths = list(islice(joined_paths, max_path_count))
-        if paths or step_count == MAX_STEP_COUNT:
+        if paths:
             break
-        traversal.advance_frontier(session, neighbors)
-        if not traversal.frontier:
-            break
+        traversal.advance_frontier(neighbors)
     skipped_nodes = sorted(
         (forward.skipped_nodes | backward.skipped_nodes).values(),
         key=lambda node: not (node.id in forward.predecessors and node.id in backward.predecessors),
     )
     return SearchResult(paths, skipped_nodes, loaded_link_count > MAX_LOADED_LINK_COUNT)
+
+
+def _sort_traversals(
+    session: Session, forward: Traversal, backward: Traversal, remaining_link_count: int
+) -> list[Traversal]:
+    """Return the one whose frontier has fewer links first, counting only as many as decide that.
+
+    Counting also stops when both have over remaining_link_count.
+    """
+    while True:
+        smaller, larger = sorted((forward, backward), key=attrgetter("frontier_link_count"))
+        if not smaller.uncounted_nodes or smaller.frontier_link_count > remaining_link_count:
+            return [smaller, larger]
+        smaller.count_frontier_links(
+            session, list(islice(smaller.uncounted_nodes, COUNT_BATCH_SIZE))
+        )
 
 
 def _load_edges(session: Session, nodes: Sequence[Node]) -> list[Edge]:

@@ -6,13 +6,13 @@ from datetime import datetime
 
 from sqlmodel import Session, select
 
-from diligo.companies.models import Company, Source
+from diligo.companies.models import HOLDINGS, ROLES, Company, Source
 from diligo.companies.normalization import normalize_text
 from diligo.errors import NotFoundError
-from diligo.ownership.links import find_edges, load_party_edges
-from diligo.ownership.nodes import HOLDINGS, ROLES, Edge, Node, build_person_node, get_edge_order
-from diligo.ownership.parties import describe_parties, trim_percent
-from diligo.ownership.schemas import Namesake, Person, PersonReference, PersonRole
+from diligo.ownership.nodes import Edge, Node, build_person_node, get_edge_order
+from diligo.ownership.parties import build_person_reference, describe_parties, trim_percent
+from diligo.ownership.party_edges import find_edges, load_party_edges
+from diligo.ownership.schemas import Namesake, Person, PersonRole
 
 MAX_COMPANY_COUNT = 100
 MAX_NAMESAKE_COUNT = 20
@@ -59,9 +59,7 @@ def get_person(session: Session, company: Company, name: str, now: datetime) -> 
         has_more_roles=len(role_groups) > MAX_COMPANY_COUNT,
         namesakes=[
             Namesake(
-                person=PersonReference(
-                    credit_code=group[0].company.credit_code, name=group[0].party.name
-                ),
+                person=build_person_reference(group[0].party),
                 company=parties[group[0].company.id],
                 roles=list(dict.fromkeys(edge.role for edge in group)),
             )

@@ -1,27 +1,34 @@
 """Responses about ownership, persons and connections. Percentages run from 0 to 100."""
 
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from typing import Literal
 
+from pydantic import with_config
+
 from diligo.companies.models import CompanyStatus
+from diligo.companies.party_kinds import PartyKind
 from diligo.companies.schemas import Coverage, Money, RiskLevel
 from diligo.schemas import ApiModel
 
-# An organization is a company or fund that is not in the registry.
-PartyKind = Literal["company", "person", "organization", "government", "nominee"]
 Role = Literal["shareholder", "officer", "representative", "branch"]
 OwnershipWarning = Literal["over_100_percent", "unknown_stakes", "cross_holding", "limit_reached"]
 
 
-class PersonReference(ApiModel):
+# A response has hundreds of parties, and a dataclass is built faster than an ApiModel.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class PersonReference:
     """A person is addressed by a company and a name."""
 
     credit_code: str
     name: str
 
 
-class Party(ApiModel):
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class Party:
     # The same party has the same id in every response.
     id: str
     kind: PartyKind

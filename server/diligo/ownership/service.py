@@ -4,14 +4,15 @@ from collections.abc import Mapping, Sequence
 from datetime import date, datetime
 from decimal import Decimal
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session
 
-from diligo.companies.coverage import CoverageByDimension, get_coverage
-from diligo.companies.models import Company, DimensionRecord, Source
+from diligo.companies.coverage import CoverageByDimension
+from diligo.companies.models import Company, Source
+from diligo.companies.queries import fetch_rows
 from diligo.companies.schemas import CompanySummary, Coverage, Money
-from diligo.ownership.analysis import Analysis, Owner, analyze_company
+from diligo.ownership.analysis import Analysis, Owner
 from diligo.ownership.chains import Path, describe_chain, find_paths
-from diligo.ownership.neighborhood import NeighborEdges, describe_neighborhood, load_neighbor_edges
+from diligo.ownership.neighborhood import NeighborEdges, describe_neighborhood
 from diligo.ownership.nodes import Edge, Node
 from diligo.ownership.parties import convert_to_percent, describe_parties
 from diligo.ownership.schemas import (
@@ -23,24 +24,20 @@ from diligo.ownership.schemas import (
 )
 
 HOLDER_DIMENSIONS = ("top_shareholders", "shareholders")
+SELECT_PERIOD_END = "SELECT MAX(event_date) FROM dimension_records WHERE id IN %(ids)s"
 
 
-def get_ownership(
+def describe_ownership(
     session: Session,
     company: Company,
     now: datetime,
-    analysis: Analysis | None = None,
-    neighbors: NeighborEdges | None = None,
-    coverage: CoverageByDimension | None = None,
-    summary: CompanySummary | None = None,
+    *,
+    analysis: Analysis,
+    neighbors: NeighborEdges,
+    coverage: CoverageByDimension,
+    summary: CompanySummary,
 ) -> Ownership:
-    """Return the ownership of company. The optional arguments are loaded unless they are given."""
-    analysis = analysis or analyze_company(session, company)
-    structure, stakes = analysis.structure, analysis.stakes
-    holders = structure.direct_holders
-    neighbors = neighbors or load_neighbor_edges(session, structure.root, holders)
-    if coverage is None:
-        coverage = get_coverage(session, [company.id], now, HOLDER_DIMENSIONS)[company.id]
+    structure, stakes, holders = analysis.structure, analysis.stakes, neighbors.holders
     owners = [_identify_representative(owner, neighbors.roles) for owner in analysis.owners]
     control_paths = _find_control_paths(analysis)
     owner_paths = [_find_owner_paths(analysis, owner) for owner in owners]
@@ -48,9 +45,7 @@ def get_ownership(
     nodes = neighbors.get_listed_nodes() + [owner.node for owner in owners]
     for paths in (control_paths, *(paths for paths, _ in owner_paths)):
         nodes += [structure.nodes[node_id] for path in paths for node_id in path]
-    parties = describe_parties(
-        session, nodes, now, structure.matched_ids, [summary] if summary else []
-    )
+    parties = describe_parties(session, nodes, now, structure.matched_ids, [summary])
     untraced_ratio = convert_to_percent(stakes.untraced / (stakes.traced + stakes.untraced))
     is_top_ten = any(edge.is_top_ten for edge in holders)
     return Ownership(
@@ -148,8 +143,9 @@ def _get_holder_coverage(
 
 
 def _get_period_end(session: Session, holders: Sequence[Edge]) -> date | None:
-    is_holder_record = col(DimensionRecord.id).in_([edge.record_id for edge in holders])
-    return session.exec(select(func.max(DimensionRecord.event_date)).where(is_holder_record)).one()
+    record_ids = [edge.record_id for edge in holders]
+    period_end: date | None = fetch_rows(session, SELECT_PERIOD_END, ids=record_ids)[0][0]
+    return period_end
 
 
 def _get_capital(company: Company) -> Money | None:

@@ -2,11 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from sqlmodel import Session
 
-from diligo.ownership.links import load_company_edges
+from diligo.ownership.company_edges import load_company_edges
 from diligo.ownership.nodes import Edge, Node
 
 MAX_DEPTH = 10
@@ -21,8 +21,6 @@ class Structure:
     depths: dict[str, int] = field(default_factory=dict)
     # By company id, largest stake first. A company without a known holder has no entry.
     holders: dict[str, list[Edge]] = field(default_factory=dict)
-    # The holders of root, before the party limit and the matching of persons.
-    direct_holders: list[Edge] = field(default_factory=list)
     # The persons that stand for namesakes in several companies.
     matched_ids: set[str] = field(default_factory=set)
     # The companies of which a limit omitted at least one holder.
@@ -42,15 +40,16 @@ class Structure:
         return [edge for edge in edges if edge.share_ratio and not edge.is_over_100_percent]
 
 
-def load_structure(session: Session, company: Node) -> Structure:
-    return load_structures(session, [company])[0]
+def load_structures(
+    session: Session, companies: Iterable[Node], known_holders: Mapping[str, list[Edge]]
+) -> list[Structure]:
+    """Return one structure for each of companies, with the same queries for all of them.
 
-
-def load_structures(session: Session, companies: Iterable[Node]) -> list[Structure]:
-    """Return one structure for each of companies, with the same queries for all of them."""
+    known_holders has the holder lists that are already loaded, by company node id.
+    """
     structures = [Structure(company) for company in companies]
     frontiers = [[structure.root] for structure in structures]
-    holders: dict[str, list[Edge]] = {}
+    holders = dict(known_holders)
     while any(frontiers):
         missing = {node.id: node for nodes in frontiers for node in nodes if node.id not in holders}
         loaded = load_company_edges(session, missing.values())
@@ -60,7 +59,6 @@ def load_structures(session: Session, companies: Iterable[Node]) -> list[Structu
             for structure, frontier in zip(structures, frontiers, strict=True)
         ]
     for structure in structures:
-        structure.direct_holders = holders[structure.root.id]
         match_persons(structure)
     return structures
 
@@ -105,4 +103,4 @@ def match_persons(structure: Structure) -> None:
     for edges in structure.holders.values():
         for index, edge in enumerate(edges):
             if edge.party.id in replacements:
-                edges[index] = edge._replace(party=replacements[edge.party.id])
+                edges[index] = replace(edge, party=replacements[edge.party.id])

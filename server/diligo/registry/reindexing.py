@@ -7,6 +7,7 @@ import sqlalchemy as sa
 from sqlmodel import col
 
 from diligo.companies.models import Company
+from diligo.companies.overviews import refresh_overviews
 from diligo.registry.locks import hold_import_lock
 from diligo.search.index import index_companies
 
@@ -33,6 +34,7 @@ def reindex_companies(
             if not company_ids:
                 return
             changed_count = index_companies(connection, company_ids)
+            refresh_overviews(connection, company_ids)
             connection.commit()
         after_id = company_ids[-1]
         yield ReindexedBatch(after_id, len(company_ids), changed_count)

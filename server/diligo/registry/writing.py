@@ -7,7 +7,9 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.mysql import insert
 
 from diligo.bulk import delete_rows, insert_rows
+from diligo.companies.irregular_lists import refresh_irregular_lists
 from diligo.companies.models import Company, CompanyAlias, DimensionRecord, PartyLink, RecordKey
+from diligo.companies.overviews import refresh_overviews
 from diligo.database import Table
 from diligo.registry.changes import build_changes
 from diligo.registry.digests import write_digests
@@ -25,12 +27,17 @@ def write_companies(connection: sa.Connection, run: Run, companies: Sequence[Com
     _write_states(connection, Company, companies)
     records = [record for company in companies for record in company.iterate_records()]
     _write_records(connection, records)
-    _write_links(connection, records)
+    relinked_ids = _write_links(connection, records)
     _write_record_keys(connection, records)
     write_digests(connection, run, companies)
     stored_companies = [company for company in companies if company.stored_row]
     if renamed_ids := _write_aliases(connection, stored_companies):
         update_company_roles(connection, renamed_ids)
+    edited_ids = {record.row["company_id"] for record in records if record.row != record.stored_row}
+    stored_ids = {company.row["id"] for company in stored_companies}
+    # A new company has no holdings yet, and too few records for a stored overview.
+    refresh_irregular_lists(connection, relinked_ids & stored_ids)
+    refresh_overviews(connection, (edited_ids | relinked_ids | renamed_ids) & stored_ids)
     indexed_ids = renamed_ids | {
         company.row["id"] for company in stored_companies if company.is_changed
     }
@@ -83,7 +90,8 @@ def _write_records(connection: sa.Connection, records: Sequence[RecordState]) ->
     insert_rows(connection, RecordSource, changed_sources, replace=True)
 
 
-def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> None:
+def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> set[int]:
+    """Return the ids of the companies of which a link was written or deleted."""
     changed_links = []
     removed_keys = []
     for record in records:
@@ -95,6 +103,7 @@ def _write_links(connection: sa.Connection, records: Sequence[RecordState]) -> N
             removed_keys.append((record.row["company_id"], record.row["id"]))
     delete_rows(connection, PartyLink, removed_keys)
     insert_rows(connection, PartyLink, changed_links, replace=True)
+    return {link["company_id"] for link in changed_links} | {key[0] for key in removed_keys}
 
 
 def _write_record_keys(connection: sa.Connection, records: Sequence[RecordState]) -> None:

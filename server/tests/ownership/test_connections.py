@@ -124,6 +124,23 @@ def test_a_search_that_stops_at_its_limit_says_so(client, session, monkeypatch):
     assert (connection["paths"], connection["isLimitReached"]) == ([], True)
 
 
+def test_a_hub_that_the_other_side_reaches_before_it_is_counted_is_skipped(
+    client, session, monkeypatch
+):
+    monkeypatch.setattr(path_search, "COUNT_BATCH_SIZE", 1)
+    monkeypatch.setattr(path_search, "MAX_INTERMEDIARY_LINK_COUNT", 5)
+    first, holder, hub, second = insert_companies(session, 4)
+    insert_holding(session, holder, first)
+    insert_holding(session, hub, first)
+    insert_holding(session, hub, second)
+    insert_officers(session, holder, 4)
+    insert_officers(session, hub, 4)
+    insert_officers(session, second, 2)
+    connection = request_connection(client, first, second).json()
+    assert connection["paths"] == []
+    assert [party["name"] for party in connection["skippedParties"]] == [hub.name]
+
+
 def test_paths_beyond_the_listed_ones_are_flagged(client, session, monkeypatch):
     monkeypatch.setattr(connections, "MAX_PATH_COUNT", 1)
     first, second, *holders = insert_companies(session, 4)

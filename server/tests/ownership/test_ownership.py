@@ -4,11 +4,13 @@ from decimal import Decimal
 import pytest
 from sqlmodel import update
 
-from diligo.companies.models import PartyLink, Relationship
-from diligo.ownership import neighborhood, service
+from diligo.companies.models import HOLDINGS, ROLES, PartyLink, Relationship
+from diligo.ownership import neighborhood
 from diligo.ownership.analysis import find_controllers
-from diligo.ownership.links import load_company_edges, load_party_edges
-from diligo.ownership.nodes import HOLDINGS, ROLES, get_company_node
+from diligo.ownership.company_edges import load_company_edges
+from diligo.ownership.dimensions.relations import Relations
+from diligo.ownership.nodes import get_company_node
+from diligo.ownership.party_edges import load_party_edges
 from tests.constants import START_TIME, TODAY
 from tests.factories import (
     cover_company,
@@ -44,7 +46,7 @@ def insert_holder(session):
 
 @pytest.fixture
 def get_ownership(session):
-    return lambda company: service.get_ownership(session, company, START_TIME)
+    return lambda company: Relations(session, company, START_TIME).ownership
 
 
 def get_owner_ratios(ownership):

@@ -1,13 +1,16 @@
 """Suspected affiliates: companies with the same phone number, e-mail address or address."""
 
 import json
+from collections.abc import Sequence
+from typing import Any
 
 from diligo.companies.match_keys import CONTACT_FIELDS, parse_contact
+from diligo.companies.parties import COMPANY_COLUMNS
+from diligo.companies.queries import fetch_rows
 from diligo.ownership.dimensions.entries import Derivation, Entry
 from diligo.ownership.dimensions.labels import CONTACT_LABELS
 from diligo.ownership.dimensions.relations import Relations
 from diligo.ownership.nodes import build_company_node
-from diligo.ownership.resolution import COMPANY_COLUMNS, fetch_rows
 
 # A value in more records belongs to a bookkeeping agent or a serviced office.
 MAX_SHARING_RECORD_COUNT = 50
@@ -29,12 +32,7 @@ SELECT_MATCHES = f"""
 
 
 def derive_suspected_affiliates(relations: Relations) -> Derivation:
-    rows = fetch_rows(
-        relations.session,
-        SELECT_MATCHES,
-        company_id=relations.company.id,
-        dimensions=list(CONTACT_FIELDS),
-    )
+    rows = _fetch_matches(relations) if relations.references.shares_record_key else []
     entries: dict[tuple[str, ...], Entry] = {}
     for dimension_key, payload_text, source_id, as_of, *columns in rows[:MAX_MATCH_COUNT]:
         payload = json.loads(payload_text)
@@ -50,3 +48,12 @@ def derive_suspected_affiliates(relations: Relations) -> Derivation:
             entries.setdefault(identity, Entry(identity, values, source_id, as_of, node.company_id))
     coverage = relations.get_search_coverage(["contact_details"], has_results=bool(entries))
     return Derivation(list(entries.values()), coverage, len(rows) > MAX_MATCH_COUNT)
+
+
+def _fetch_matches(relations: Relations) -> Sequence[Any]:
+    return fetch_rows(
+        relations.session,
+        SELECT_MATCHES,
+        company_id=relations.company.id,
+        dimensions=list(CONTACT_FIELDS),
+    )

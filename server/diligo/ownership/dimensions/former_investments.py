@@ -5,12 +5,11 @@ from datetime import UTC, date
 
 from diligo.adapters.clock import get_calendar_date
 from diligo.companies.match_keys import compute_former_holder_key
-from diligo.companies.parties import resolve_company_names
+from diligo.companies.parties import COMPANY_COLUMNS, resolve_companies
+from diligo.companies.queries import fetch_rows
 from diligo.ownership.dimensions.entries import Derivation, Entry
 from diligo.ownership.dimensions.relations import Relations
-from diligo.ownership.links import SELECT_FORMER_NAMES
 from diligo.ownership.nodes import build_company_node
-from diligo.ownership.resolution import COMPANY_COLUMNS, fetch_rows
 
 MAX_EXIT_COUNT = 500
 
@@ -32,10 +31,11 @@ SELECT_EXITS = f"""
 
 def derive_former_investments(relations: Relations) -> Derivation:
     session, company = relations.session, relations.company
-    former_names = fetch_rows(session, SELECT_FORMER_NAMES, company_ids=[company.id])
+    former_names = relations.references.former_names or []
+    if not former_names and not relations.references.is_named_as_former_holder:
+        return _build_derivation(relations, [], is_truncated=False)
     names = {
-        compute_former_holder_key(name): name
-        for name in (company.normalized_name, *(row[0] for row in former_names))
+        compute_former_holder_key(name): name for name in (company.normalized_name, *former_names)
     }
     rows = fetch_rows(
         session,
@@ -44,13 +44,13 @@ def derive_former_investments(relations: Relations) -> Derivation:
         company_id=company.id,
         credit_code=company.credit_code,
     )
-    credit_codes = resolve_company_names(session, {names[row[0]] for row in rows})
+    holders = resolve_companies(session, {names[row[0]] for row in rows}).by_name
     # A removed row is no exit if the holding goes on under a new name, and no second exit.
     known_ids = {edge.company.id for edge in relations.investments}
     exits: dict[tuple[str, ...], tuple[date, Entry]] = {}
     for key, record_id, ratio, exited_on, removed_at, source_id, as_of, *columns in rows:
         node = build_company_node(*columns)
-        is_namesake = credit_codes.get(names[key]) != company.credit_code
+        is_namesake = names[key] not in holders or holders[names[key]].id != company.id
         if is_namesake or (removed_at and node.id in known_ids):
             continue
         known_ids.add(node.id)
@@ -64,5 +64,11 @@ def derive_former_investments(relations: Relations) -> Derivation:
         entry = Entry(identity, values, source_id, as_of, node.company_id, record_id)
         exits[identity] = (exit_date or date.min, entry)
     entries = [entry for _, entry in sorted(exits.values(), key=lambda item: item[0], reverse=True)]
+    return _build_derivation(relations, entries, is_truncated=len(rows) > MAX_EXIT_COUNT)
+
+
+def _build_derivation(
+    relations: Relations, entries: list[Entry], *, is_truncated: bool
+) -> Derivation:
     coverage = relations.get_search_coverage(["former_shareholders"], has_results=bool(entries))
-    return Derivation(entries, coverage, len(rows) > MAX_EXIT_COUNT)
+    return Derivation(entries, coverage, is_truncated)

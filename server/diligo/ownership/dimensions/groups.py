@@ -6,12 +6,13 @@ from typing import NamedTuple
 
 from sqlmodel import Session
 
+from diligo.companies.models import HOLDINGS, ROLES
 from diligo.ownership.analysis import Analysis
 from diligo.ownership.control import VotingGroups
 from diligo.ownership.dimensions.subsidiaries import Subsidiary, find_subsidiaries
-from diligo.ownership.links import load_limited_party_edges
 from diligo.ownership.neighborhood import NeighborEdges
-from diligo.ownership.nodes import HOLDINGS, ROLES, Edge, Node
+from diligo.ownership.nodes import Edge, Node
+from diligo.ownership.party_edges import load_limited_party_edges
 from diligo.ownership.structure import MAX_DEPTH
 
 # Beyond the company's own links. Each costs time in every profile of the group.

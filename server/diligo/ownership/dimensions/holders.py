@@ -17,16 +17,15 @@ from diligo.schemas import LocalizedText
 
 
 def derive_head_office(relations: Relations) -> Derivation:
-    is_branch, head_office = relations.branch_status
+    is_branch, name, company = relations.branch_status
     coverage = relations.coverage["business_registration"]
-    if head_office is None:
+    if name is None:
         return Derivation([], coverage, is_undetermined=is_branch)
-    company = relations.head_office_company
-    values = {"head_office": get_company_node(company) if company else head_office.name}
+    values = {"head_office": get_company_node(company) if company else name}
     # The name of a head office outside the registry comes from the branch's own name.
     cited = company or relations.company
     company_id = company.id if company else None
-    entry = Entry((head_office.name,), values, cited.source_id, cited.as_of, company_id)
+    entry = Entry((name,), values, cited.source_id, cited.as_of, company_id)
     return Derivation([entry], coverage)
 
 

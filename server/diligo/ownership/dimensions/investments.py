@@ -91,7 +91,7 @@ def list_group_members(relations: Relations) -> list[Member]:
     for head, subsidiaries, is_suspected, _ in families:
         prefix = "suspected_" if is_suspected else ""
         if head.kind == "company":
-            holding = structure.direct_holders[0]
+            holding = relations.neighbors.holders[0]
             members.setdefault(head.id, Member(head, f"{prefix}controller", head, holding))
         for node_id, item in subsidiaries.items():
             relationship = prefix + ("controller" if node_id in structure.nodes else "sibling")

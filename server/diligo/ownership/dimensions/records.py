@@ -11,11 +11,12 @@ from sqlmodel import Session
 
 from diligo.companies.catalogue import Dimension, get_catalogue
 from diligo.companies.models import CompanyRole
+from diligo.companies.queries import fetch_rows
 from diligo.companies.schemas import Money, Record
 from diligo.ownership.dimensions.entries import Entry
+from diligo.ownership.dimensions.relations import Relations
 from diligo.ownership.nodes import Node
 from diligo.ownership.parties import trim_percent
-from diligo.ownership.resolution import fetch_rows
 
 SELECT_REGISTRATIONS = """
     SELECT id, legal_rep, status_text, founded_on, registered_capital, capital_currency
@@ -32,15 +33,13 @@ def compute_item_id(entry: Entry) -> str:
 
 
 def build_records(
-    session: Session, entries: Mapping[str, Sequence[Entry]], own_credit_code: str
+    relations: Relations, entries: Mapping[str, Sequence[Entry]]
 ) -> dict[str, list[Record]]:
-    """Return the records of entries by dimension key. None of them links to own_credit_code."""
+    """Return the records of entries by dimension key. None links to the company itself."""
+    session, own_credit_code = relations.session, relations.company.credit_code
     catalogue = get_catalogue()
     keyed_entries = [(key, entry) for key, items in entries.items() for entry in items]
     records: dict[str, list[Record]] = {key: [] for key in entries}
-    if not keyed_entries:
-        return records
-    source_names = dict(fetch_rows(session, "SELECT id, name FROM sources"))
     registrations = _load_registrations(session, {entry.company_id for _, entry in keyed_entries})
     holding_ids = {
         entry.holding_record_id
@@ -54,7 +53,7 @@ def build_records(
             "subscribed_capital": json.loads(capital.get(entry.holding_record_id) or "null"),
             **entry.values,
         }
-        source_name = source_names[entry.source_id]
+        source_name = relations.source_names[entry.source_id]
         records[key].append(
             _build_record(catalogue[key], entry, values, source_name, own_credit_code)
         )

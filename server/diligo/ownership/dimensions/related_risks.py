@@ -6,6 +6,7 @@ from functools import cache
 from diligo.companies.catalogue import get_catalogue, get_score_rules
 from diligo.companies.coverage import get_coverage
 from diligo.companies.models import CompanyRole
+from diligo.companies.queries import fetch_rows
 from diligo.companies.risk_counts import FILTERED_DIMENSION
 from diligo.companies.schemas import Coverage
 from diligo.ownership.dimensions.entries import Derivation, Entry
@@ -13,7 +14,6 @@ from diligo.ownership.dimensions.investments import list_group_members
 from diligo.ownership.dimensions.labels import RELATIONSHIP_LABELS
 from diligo.ownership.dimensions.relations import Relations
 from diligo.ownership.nodes import Edge, Node, get_company_node
-from diligo.ownership.resolution import fetch_rows
 
 MIN_RELATED_PERCENT = 5
 MAX_RELATED_PARTY_COUNT = 100
@@ -58,7 +58,7 @@ def derive_related_party_risks(relations: Relations) -> Derivation:
 def _find_related_parties(relations: Relations) -> list[tuple[Node, str]]:
     """Return each related company or organization with its closest relationship, closest first."""
     members = [(item.node, item.relationship) for item in list_group_members(relations)]
-    head_office = relations.head_office_company
+    head_office = relations.branch_status.head_office
     candidates = [
         *([(get_company_node(head_office), "head_office")] if head_office else []),
         *(member for member in members if not member[1].endswith("sibling")),

@@ -7,18 +7,23 @@ from functools import cached_property
 
 from sqlmodel import Session
 
-from diligo.companies.branches import find_head_office
+from diligo.adapters.clock import get_calendar_date
+from diligo.companies.branches import BranchStatus, get_branch_status
 from diligo.companies.coverage import CoverageByDimension, get_coverage
 from diligo.companies.models import Company
-from diligo.companies.schemas import Coverage, HeadOffice
-from diligo.companies.service import find_company
-from diligo.companies.summaries import AssessedCompany, assess_companies
-from diligo.ownership.analysis import Analysis, analyze_company
+from diligo.companies.overviews import Overview
+from diligo.companies.queries import fetch_rows
+from diligo.companies.risk_counts import apply_time_windows, count_risk_totals
+from diligo.companies.schemas import Coverage
+from diligo.companies.summaries import AssessedCompany, assess_company
+from diligo.ownership.analysis import Analysis, analyze_structure
 from diligo.ownership.dimensions.groups import Group, load_group
+from diligo.ownership.dimensions.references import References, load_references
 from diligo.ownership.neighborhood import NeighborEdges, load_neighbor_edges
-from diligo.ownership.nodes import Edge
+from diligo.ownership.nodes import Edge, get_company_node
 from diligo.ownership.schemas import Ownership
-from diligo.ownership.service import HOLDER_DIMENSIONS, get_ownership
+from diligo.ownership.service import HOLDER_DIMENSIONS, describe_ownership
+from diligo.ownership.structure import load_structures
 
 # No company has this id, so only the complete lists cover it.
 UNKNOWN_COMPANY_ID = 0
@@ -29,21 +34,37 @@ class Relations:
     session: Session
     company: Company
     now: datetime
+    # Saves counting the company's risks and fetching its links.
+    overview: Overview | None = None
 
     @cached_property
     def assessment(self) -> AssessedCompany:
-        return assess_companies(self.session, [self.company], self.now, self._coverage_by_company)[
-            0
-        ]
+        company_id, today = self.company.id, get_calendar_date(self.now)
+        totals = (
+            self.overview.risk_totals
+            if self.overview
+            else count_risk_totals(self.session, company_id)
+        )
+        counts = apply_time_windows(self.session, company_id, totals, today)
+        return assess_company(self.company, counts, self.coverage)
 
     @cached_property
-    def analysis(self) -> Analysis:
-        return analyze_company(self.session, self.company)
+    def references(self) -> References:
+        return load_references(self.session, self.company)
 
     @cached_property
     def neighbors(self) -> NeighborEdges:
-        structure = self.analysis.structure
-        return load_neighbor_edges(self.session, structure.root, structure.direct_holders)
+        rows = self.overview.links if self.overview else None
+        center = get_company_node(self.company)
+        return load_neighbor_edges(
+            self.session, center, rows, may_invest=self.references.may_be_linked
+        )
+
+    @cached_property
+    def analysis(self) -> Analysis:
+        root = self.neighbors.center
+        [structure] = load_structures(self.session, [root], {root.id: self.neighbors.holders})
+        return analyze_structure(structure, self.company.legal_rep)
 
     @cached_property
     def investments(self) -> list[Edge]:
@@ -52,14 +73,14 @@ class Relations:
 
     @cached_property
     def ownership(self) -> Ownership:
-        return get_ownership(
+        return describe_ownership(
             self.session,
             self.company,
             self.now,
-            self.analysis,
-            self.neighbors,
-            self.coverage,
-            self.assessment.summary,
+            analysis=self.analysis,
+            neighbors=self.neighbors,
+            coverage=self.coverage,
+            summary=self.assessment.summary,
         )
 
     @cached_property
@@ -67,14 +88,14 @@ class Relations:
         return load_group(self.session, self.analysis, self.neighbors)
 
     @cached_property
-    def branch_status(self) -> tuple[bool, HeadOffice | None]:
-        return find_head_office(self.session, self.company, self.now)
+    def branch_status(self) -> BranchStatus:
+        return get_branch_status(
+            self.session, self.company, may_be_listed=self.references.is_named_by_link
+        )
 
     @cached_property
-    def head_office_company(self) -> Company | None:
-        _, head_office = self.branch_status
-        credit_code = head_office.credit_code if head_office else None
-        return find_company(self.session, credit_code) if credit_code else None
+    def source_names(self) -> dict[int, str]:
+        return dict(fetch_rows(self.session, "SELECT id, name FROM sources"))
 
     @property
     def coverage(self) -> CoverageByDimension:

@@ -38,7 +38,7 @@ OFFSET_CURSOR: TypeAdapter[tuple[int]] = TypeAdapter(tuple[Annotated[int, Field(
 def summarize_dimensions(relations: Relations, record_limit: int) -> list[DimensionSummary]:
     derivations = {key: derive(relations) for key, derive in DERIVERS.items()}
     entries = {key: item.entries[:record_limit] for key, item in derivations.items()}
-    records = build_records(relations.session, entries, relations.company.credit_code)
+    records = build_records(relations, entries)
     return [
         DimensionSummary(
             key=key,
@@ -56,9 +56,7 @@ def list_records(relations: Relations, key: str, cursor: str | None) -> Page[Rec
     (offset,) = (0,) if cursor is None else decode_cursor(OFFSET_CURSOR, cursor)
     entries = DERIVERS[key](relations).entries
     end = offset + PAGE_SIZE
-    records = build_records(
-        relations.session, {key: entries[offset:end]}, relations.company.credit_code
-    )
+    records = build_records(relations, {key: entries[offset:end]})
     next_cursor = encode_cursor(OFFSET_CURSOR, (end,)) if end < len(entries) else None
     return Page(items=records[key], next_cursor=next_cursor)
 
@@ -66,8 +64,5 @@ def list_records(relations: Relations, key: str, cursor: str | None) -> Page[Rec
 def get_record(relations: Relations, key: str, item_id: str) -> Record:
     for entry in DERIVERS[key](relations).entries:
         if compute_item_id(entry) == item_id:
-            records = build_records(
-                relations.session, {key: [entry]}, relations.company.credit_code
-            )
-            return records[key][0]
+            return build_records(relations, {key: [entry]})[key][0]
     raise NotFoundError("record_not_found", f"itemId names no record of {key}")

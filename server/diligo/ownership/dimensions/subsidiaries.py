@@ -10,7 +10,8 @@ from typing import NamedTuple
 
 from diligo.ownership.nodes import Edge, Node
 
-MAJORITY_PERCENT = 50
+MAJORITY_PERCENT = Decimal(50)
+NO_VOTES = Decimal(0)
 
 
 class Subsidiary(NamedTuple):
@@ -28,22 +29,24 @@ def find_subsidiaries(
     """Return by node id, nearest first, the companies of which parent's side holds over half."""
     subsidiaries: dict[str, Subsidiary] = {}
     holdings: dict[str, list[Edge]] = defaultdict(list)
-    voting_percents: dict[str, Decimal] = defaultdict(Decimal)
+    voting_percents: dict[str, Decimal] = {}
     queue = deque([parent.id])
     while queue:
         for edge in investments.get(queue.popleft(), ()):
             company = edge.company
-            if company.id == parent.id or company.kind != "company" or edge.is_over_100_percent:
+            company_id = company.id
+            if company_id == parent.id or company.kind != "company" or edge.is_over_100_percent:
                 continue
-            edges = holdings[company.id]
+            edges = holdings[company_id]
             edges.append(edge)
-            voting_percents[company.id] += edge.share_ratio or 0
-            if company.id not in subsidiaries and voting_percents[company.id] > MAJORITY_PERCENT:
-                main_holding = max(edges, key=lambda item: item.share_ratio or 0)
+            percent = voting_percents.get(company_id, NO_VOTES) + (edge.share_ratio or NO_VOTES)
+            voting_percents[company_id] = percent
+            if percent > MAJORITY_PERCENT and company_id not in subsidiaries:
+                main_holding = max(edges, key=lambda item: item.share_ratio or NO_VOTES)
                 holder = subsidiaries.get(main_holding.party.id)
                 depth = holder.depth + 1 if holder else 1
-                subsidiaries[company.id] = Subsidiary(company, depth, main_holding, edges)
-                queue.append(company.id)
+                subsidiaries[company_id] = Subsidiary(company, depth, main_holding, edges)
+                queue.append(company_id)
     return subsidiaries
 
 

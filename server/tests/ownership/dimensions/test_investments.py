@@ -6,6 +6,8 @@ from diligo.ownership.dimensions import groups
 from tests.constants import TODAY
 from tests.ownership.dimensions.harness import BORROWER, GOVERNMENT, PARENT, SIBLING, SUBSIDIARY
 
+FORMER_NAME = "澄川软件有限公司"
+
 
 @pytest.fixture
 def investees(network):
@@ -113,3 +115,36 @@ def test_investments_beyond_the_limit_make_a_partial_list(network, monkeypatch, 
     network.import_holdings((BORROWER, 60, SUBSIDIARY), (BORROWER, 60, SIBLING))
     summary = network.get_summary(key)
     assert (summary["count"], summary["isTruncated"]) == (1, True)
+
+
+def test_holding_that_a_newer_source_omits_is_no_investment(network):
+    older_date = TODAY - timedelta(days=9)
+    network.import_holdings((BORROWER, 30, SUBSIDIARY), source="Older", as_of=older_date)
+    network.import_holdings((PARENT, 30, SUBSIDIARY), source="Newer")
+    assert network.list_titles("outbound_investments") == []
+
+
+def test_corrected_list_gives_control(network):
+    older_date = TODAY - timedelta(days=9)
+    network.import_holdings((BORROWER, 80, SUBSIDIARY), (PARENT, 70, SUBSIDIARY), as_of=older_date)
+    network.import_holdings((BORROWER, 80, SUBSIDIARY))
+    assert network.list_titles("controlled_companies") == [SUBSIDIARY]
+
+
+def test_holding_under_a_former_name_is_an_investment(network):
+    network.import_records("former_names", [(BORROWER, {"former_name": FORMER_NAME})])
+    network.import_holdings((FORMER_NAME, 30, SUBSIDIARY))
+    assert network.list_titles("outbound_investments") == [SUBSIDIARY]
+
+
+def test_exit_under_a_former_name_is_a_former_investment(network):
+    network.import_records("former_names", [(BORROWER, {"former_name": FORMER_NAME})])
+    network.import_records("former_shareholders", [(SUBSIDIARY, {"shareholder": FORMER_NAME})])
+    assert network.list_titles("former_outbound_investments") == [SUBSIDIARY]
+
+
+def test_current_name_among_the_former_names_does_not_double_the_links(network, monkeypatch):
+    monkeypatch.setattr("diligo.ownership.neighborhood.MAX_LOADED_INVESTMENT_COUNT", 1)
+    network.import_records("former_names", [(BORROWER, {"former_name": BORROWER})])
+    network.import_holdings((BORROWER, 60, SUBSIDIARY))
+    assert not network.get_summary("outbound_investments")["isTruncated"]

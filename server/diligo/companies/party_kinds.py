@@ -3,12 +3,15 @@
 import re
 from functools import lru_cache
 from pathlib import Path
+from typing import Literal
 
 import yaml
 from pypinyin import lazy_pinyin
 
 from diligo.companies.normalization import normalize_text
-from diligo.ownership.schemas import PartyKind
+
+# An organization is a company or fund that is not in the registry.
+PartyKind = Literal["company", "person", "organization", "government", "nominee"]
 
 WORDINGS = yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8"))
 
@@ -29,7 +32,7 @@ PERSON_PATTERN = re.compile(
     f"{HAN}{{2,3}}|[{WORDINGS['surnames']}]{HAN}{{3}}"
     f"|({_join_wordings('compound_surnames')}){HAN}{{2}}"
 )
-TRANSLITERATED_PERSON_PATTERN = re.compile(f"{HAN}+([·•・.]{HAN}+)+")
+TRANSLITERATED_PERSON_PATTERN = re.compile(f"{HAN}++([·•・.]{HAN}++)+")
 TRAILING_PARENTHESIS_PATTERN = re.compile(r"(?<=.)[(（][^(（]*[)）]$")
 LATIN_WORD_PATTERN = re.compile("[a-z]+")
 
@@ -44,9 +47,10 @@ def classify_company(name: str, normalized_name: str) -> PartyKind:
     return "company"
 
 
-@lru_cache(maxsize=4096)
+# The links of one party repeat its name.
+@lru_cache(maxsize=256)
 def classify_party(
-    name: str, normalized_name: str, party_type: str | None = None, *, is_officer: bool = False
+    name: str, normalized_name: str, party_type: str | None = None, is_officer: bool = False
 ) -> PartyKind:
     """Return any kind but "company". An unrecognized holder is an organization, so untraced."""
     if (kind := classify_company(name, normalized_name)) != "company":

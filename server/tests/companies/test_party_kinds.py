@@ -1,7 +1,7 @@
 import pytest
 
 from diligo.companies.normalization import normalize_text
-from diligo.ownership.party_kinds import classify_party
+from diligo.companies.party_kinds import classify_party
 
 NAMES = {
     "person": ["沈知远", "张国有", "欧阳若衡", "陈李晚舟", "艾力·买买提", "王磊(大)", "ZHANG WEI"],
