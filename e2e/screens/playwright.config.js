@@ -16,5 +16,8 @@ export default defineConfig({
       grep: /@screenshots/,
       use: { reducedMotion: 'reduce' },
     },
+    { name: 'small-account', grep: /@small-account/ },
+    // Last, because it advances the server's clock.
+    { name: 'large-account', grep: /@large-account/ },
   ],
 });

@@ -1,8 +1,10 @@
 import { registerScreenshotTests } from './screenshots';
 import { test } from './steps';
+import { registerTimingTest } from './timing';
 
 /**
- * Declares how to reach a screen. Each step receives
+ * Declares how to reach a screen, for its screenshots and its timing.
+ * Each step receives
  * `{ page, t, api, control, account, data }`, and runs in both languages.
  *
  * - `prepare` creates the screen's data before the app starts, and returns `data`.
@@ -21,5 +23,6 @@ import { test } from './steps';
 export function defineScreen(screenName, screen) {
   test.describe(screenName, () => {
     registerScreenshotTests(screenName, screen);
+    registerTimingTest(screenName, screen);
   });
 }
