@@ -3,8 +3,11 @@ import { expect, test as baseTest } from '../../support/fixtures';
 
 export const test = baseTest.extend({
   /** The argument of every step of a screen definition, without `data`. */
-  stepContext: async ({ page, t, api, control, account }, provide) =>
-    provide({ page, t, api, control, account }),
+  stepContext: async ({ page, t, api, control, account }, provide) => {
+    await provide({ page, t, api, control, account });
+    // A polling screen can leave a route handler running.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
 });
 
 /** Runs the steps before `screen.open`, and returns the later steps' argument. */
