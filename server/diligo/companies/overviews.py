@@ -24,6 +24,8 @@ from diligo.companies.record_links import UnlinkedRecords
 from diligo.companies.records import load_unlinked_records
 from diligo.companies.risk_counts import RiskTotals, count_risk_totals
 
+# Raise this when a change to the code alters the overview of the same records.
+FORMAT_VERSION = 1
 PREVIEW_RECORD_COUNT = 3
 MIN_STORED_RECORD_COUNT = 100
 MIN_STORED_LINK_COUNT = 100
@@ -114,5 +116,11 @@ def refresh_stored_links(connection: sa.Connection, company_ids: Collection[int]
 @cache
 def compute_format_hash() -> str:
     """Hash what an overview depends on besides records, so that a release ignores older ones."""
-    inputs = [get_catalogue(), WORDINGS, Overview.model_json_schema(), PREVIEW_RECORD_COUNT]
+    inputs = [
+        FORMAT_VERSION,
+        get_catalogue(),
+        WORDINGS,
+        Overview.model_json_schema(),
+        PREVIEW_RECORD_COUNT,
+    ]
     return blake2b(to_json(inputs), digest_size=16).hexdigest()

@@ -35,9 +35,11 @@ IS_MATCHED_BY_NAME = f"""l.relationship IN %(relationships)s
 PARTY_CLAUSES = {
     "codes": "WHERE l.party_identifier IN %(codes)s AND l.relationship IN %(relationships)s",
     "names": f"WHERE l.normalized_party_name IN %(names)s AND {IS_MATCHED_BY_NAME}",
+    # The links under the companies' former names.
     "company_ids": f"""JOIN company_aliases a ON a.normalized_value = l.normalized_party_name
         WHERE a.company_id IN %(company_ids)s AND a.kind = '{AliasKind.FORMER_NAME}'
-        AND a.normalized_value NOT IN %(names)s AND {IS_MATCHED_BY_NAME}""",
+        AND a.normalized_value <> (SELECT normalized_name FROM companies WHERE id = a.company_id)
+        AND {IS_MATCHED_BY_NAME}""",
     "identifiers": """JOIN party_links identified ON identified.company_id = l.company_id
         AND identified.normalized_party_name = l.normalized_party_name
         WHERE identified.party_identifier IN %(identifiers)s""",
