@@ -1,5 +1,6 @@
 """Registration statuses, classified from a source's whole wording."""
 
+import re
 from functools import lru_cache
 
 from diligo.companies.models import CompanyStatus
@@ -29,6 +30,8 @@ WORDINGS_BY_STATUS = {
 STATUS_BY_WORDING = {
     wording: status for status, wordings in WORDINGS_BY_STATUS.items() for wording in wordings
 }
+# Vendors append the date, as in 注销（2023-05-06）.
+DATE_SUFFIX_PATTERN = re.compile(r"\d[\d年月日]{5,}$")
 
 
 def classify_status(wording: str | None) -> CompanyStatus:
@@ -46,4 +49,4 @@ def is_in_liquidation(wording: str | None) -> bool:
 
 @lru_cache(maxsize=256)
 def _normalize_wording(wording: str | None) -> str:
-    return normalize_text(wording or "")
+    return DATE_SUFFIX_PATTERN.sub("", normalize_text(wording or ""))

@@ -11,7 +11,8 @@ TEXT_GUARD_PATTERN = re.compile(r"=\"(.*)\"|'(\d[^']*)", re.DOTALL)
 NULL_SPELLINGS = frozenset(
     {"", "-", "--", "—", "——", "–", "－", "/", "\\n", "n/a", "na", "nan", "null", "none"}
     | {"无", "暂无", "未知", "未公开", "未公示", "企业选择不公示", "未披露", "暂无数据"}
-    | {"0000-00-00"}
+    | {"无记录", "无数据", "暂无记录", "暂无信息", "暂无相关信息", "未查询到", "未查到", "未发现"}
+    | {"查无记录", "0000-00-00"}
 )
 # What the workbook reader returns for a formula without a saved result.
 UNCALCULATED_FORMULA = "#UNCALCULATED!"

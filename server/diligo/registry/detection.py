@@ -1,6 +1,5 @@
 """Finds a sheet's header below its title rows, and the dimensions that the sheet holds."""
 
-import re
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import replace
@@ -8,32 +7,20 @@ from itertools import islice
 
 from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.numbers import (
-    DIGIT_PATTERN,
-    is_count_unit,
-    is_money_unit,
-    is_unit,
     parse_percent,
 )
 from diligo.parsing.sheets import Row, Sheet
-from diligo.parsing.text import fold_width
-from diligo.registry.aliases import split_header
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.headers import SheetUnits, choose_layout, is_usable, match_header
-from diligo.registry.layouts import COMPANY_KEYS, Layout
+from diligo.registry.layouts import Layout
 from diligo.registry.mapped_layouts import describe_mismatch, match_mapping
 from diligo.registry.mappings import SourceMapping, get_builtin_mappings
 from diligo.registry.options import get_imported_dimensions
+from diligo.registry.sheet_units import apply_unit_row, find_sheet_units
 from diligo.registry.stacked_headers import flatten_header
 
 MAX_HEADER_ROW_COUNT = 30
 SCALE_SAMPLE_ROW_COUNT = 5000
-# A title row such as 单位：万元 gives the unit of every amount below it, and 万股 that of shares.
-SHEET_UNIT_PATTERN = re.compile(
-    r"单位\s*[:为是\s]\s*((?:(?!单位)[^。)])+)|\(([^():]*[元股][^():]*)\)"
-)
-# An unknown currency still counts as the unit, so that its amounts are rejected, not read as yuan.
-CURRENCY_LIKE_PATTERN = re.compile(r"[百千万亿].*[元币镑盾铢]|.*(卢布|卢比|比索|克朗|法郎|林吉特)")
-UNIT_LIST_SEPARATOR_PATTERN = re.compile(r"[\s,;、/(]+")
 
 
 def find_layouts(
@@ -46,7 +33,7 @@ def find_layouts(
         raise ImportRefusedError(f"{sheet.name} is empty")
     headers = [flatten_header(rows[index:]) for index in range(len(rows))]
     for row, header in zip(rows, headers, strict=True):
-        sheet_units = {**sheet_units, **_find_sheet_units(row, is_header=True)}
+        sheet_units = {**sheet_units, **find_sheet_units(row, is_header=True)}
         if mapping:
             layouts = match_mapping(header, mapping, sheet_units)
         else:
@@ -55,9 +42,9 @@ def find_layouts(
             next_row = next((item for item in rows if item.line_number > header.line_number), None)
             for layout in layouts:
                 _check_repeated_headers(sheet.name, layout)
-            layouts = [_apply_unit_row(layout, next_row) for layout in layouts]
+            layouts = [apply_unit_row(layout, next_row) for layout in layouts]
             return [_mark_unscaled_columns(sheet, layout) for layout in layouts]
-        sheet_units = {**sheet_units, **_find_sheet_units(row, is_header=False)}
+        sheet_units = {**sheet_units, **find_sheet_units(row, is_header=False)}
     if mapping:
         raise ImportRefusedError(
             f"{sheet.name} fits no table of the mapping: {describe_mismatch(headers, mapping)}"
@@ -82,49 +69,6 @@ def _match_known_headers(
         filter(is_usable, (match_header(row, dimensions[key], sheet_units) for key in keys))
     )
     return [choose_layout(sheet_name, layouts)] if layouts and not dimension_key else layouts
-
-
-def _find_sheet_units(row: Row, *, is_header: bool) -> SheetUnits:
-    """In a header, only a cell of its own states the sheet's units."""
-    cells = list(map(fold_width, row.cells))
-    if is_header:
-        matches = list(filter(None, map(SHEET_UNIT_PATTERN.fullmatch, cells)))
-    else:
-        matches = list(SHEET_UNIT_PATTERN.finditer(" ".join(cells)))
-    units: dict[str, str] = {}
-    for match in matches:
-        for unit in filter(None, UNIT_LIST_SEPARATOR_PATTERN.split(match[1] or match[2])):
-            if is_money_unit(unit) or CURRENCY_LIKE_PATTERN.fullmatch(unit):
-                units.setdefault("money", unit)
-            elif unit.endswith("股") and is_count_unit(unit):
-                units.setdefault("shares", unit)
-    return units
-
-
-def _apply_unit_row(layout: Layout, row: Row | None) -> Layout:
-    """Take a row with units such as 万元, and no company or digit, as part of the header."""
-    if row is None:
-        return layout
-    cells = dict(enumerate(fold_width(cell).strip("()[]") for cell in row.cells))
-    values = {key: cells.get(position, "") for key, position in layout.columns.items()}
-    row_units = {key: text for key, text in values.items() if text and is_unit(text)}
-    if (
-        not row_units
-        or any(map(values.get, COMPANY_KEYS))
-        or DIGIT_PATTERN.search("".join(row.cells))
-    ):
-        return layout
-    # A header's own unit wins over the row's, which wins over the title's.
-    row_units = {
-        key: unit
-        for key, unit in row_units.items()
-        if not split_header(layout.header.cells[layout.columns[key]])[1]
-    }
-    return replace(
-        layout,
-        header=layout.header._replace(line_number=row.line_number),
-        units=layout.units | row_units,
-    )
 
 
 def _check_repeated_headers(sheet_name: str, layout: Layout) -> None:

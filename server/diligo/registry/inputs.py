@@ -20,6 +20,9 @@ from diligo.registry.input_rows import InputRow, create_input_row, is_filtered
 from diligo.registry.layouts import Layout
 from diligo.registry.mappings import SourceMapping, load_mapping
 from diligo.registry.options import ImportOptions
+from diligo.registry.sheet_units import check_unit_note
+
+MAX_NOTE_CELL_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -48,6 +51,8 @@ class InputTable:
                 if _is_header(row, header_texts):
                     self._check_repeated_header(row)
                     continue
+                if len(row.cells) - row.cells.count("") <= MAX_NOTE_CELL_COUNT:
+                    check_unit_note(self.sheet.name, self.layout, row)
                 if filters and is_filtered(self.layout, row):
                     on_skip()
                 else:

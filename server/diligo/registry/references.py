@@ -20,7 +20,11 @@ REGISTRATION_NUMBER_PATTERN = re.compile(r"\d{13}|\d{15}")
 STOCK_CODE_PATTERN = re.compile(r"(?:s[hz]|bj)?(\d{6})(?:s[hsz]|bj)?")
 CODE_SEPARATOR_PATTERN = re.compile(r"[-\s']")
 MIN_STOCK_CODE_LENGTH = 5
-TOTAL_ROW_NAMES = frozenset({"合计", "总计", "小计", "total"})
+# A spreadsheet's subtotal repeats its group's name, as in 澄川贸易 汇总.
+TOTAL_LABEL_PATTERN = re.compile(r".*(?:合计|总计|小计|汇总)|(?:sub|grand)?total")
+TOTAL_ROW_ERROR = "the row is a total, not a record"
+FORMER_NAME_NOTE_PATTERN = re.compile(r"\((?:曾用名|原名|原:).*\)$")
+NAME_LIST_PATTERN = re.compile(r"(?:公司|厂|店|合伙\))\s*[、,;/\n]\s*\w")
 
 
 class CompanyReference(NamedTuple):
@@ -66,7 +70,7 @@ def parse_reference(cells: Mapping[str, str]) -> CompanyReference:
             codes = _parse_code(key, cells[key]) | codes
     if "credit_code" in codes:
         return CompanyReference(codes["credit_code"])
-    name = normalize_text(cells.get("name", ""))
+    name = _parse_name(cells.get("name", ""))
     stock_code = normalize_stock_code(cells.get("stock_code", ""))
     if max(len(name), len(stock_code)) > MAX_NAME_LENGTH:
         raise InvalidValueError(f"name or stock_code exceeds {MAX_NAME_LENGTH} characters")
@@ -74,14 +78,23 @@ def parse_reference(cells: Mapping[str, str]) -> CompanyReference:
         raise InvalidValueError(
             f"stock_code: {stock_code!r} lacks its leading zeros; format the column as text"
         )
-    if name in TOTAL_ROW_NAMES:
-        raise InvalidValueError("the row is a total, not a record")
     if not (name or stock_code or "organization_code" in codes):
         raise InvalidValueError(
             "the row has no company name and no complete company code; if a merged cell gave "
             "them, import the workbook and not a text copy of it"
         )
     return CompanyReference(**codes, stock_code=stock_code or None, normalized_name=name or None)
+
+
+def _parse_name(text: str) -> str:
+    """Return the normalized name. A list of names would match none of its companies."""
+    text = FORMER_NAME_NOTE_PATTERN.sub("", fold_width(text))
+    if NAME_LIST_PATTERN.search(text):
+        raise InvalidValueError(f"name: {text!r} lists several parties; give each its own row")
+    name = normalize_text(text)
+    if TOTAL_LABEL_PATTERN.fullmatch(name):
+        raise InvalidValueError(TOTAL_ROW_ERROR)
+    return name
 
 
 def _parse_code(key: str, text: str) -> dict[str, str]:

@@ -17,6 +17,7 @@ from diligo.registry.fingerprints import Payload, compute_fingerprint, compute_h
 from diligo.registry.input_rows import InputRow
 from diligo.registry.layouts import CURRENCY_KEY, CURRENCY_SUFFIX
 from diligo.registry.options import REGISTRATION_DIMENSION
+from diligo.registry.references import TOTAL_LABEL_PATTERN, TOTAL_ROW_ERROR
 from diligo.registry.summary import Origin
 
 # An item_id is the identity followed by a number that tells records of one identity apart.
@@ -26,6 +27,8 @@ BLANK_WORDINGS = {
     "date": {"长期", "长期有效", "永久", "至今", "无固定期限"},
     "integer": {"新进"},
 }
+# A longer text that ends in 汇总 may be the title of a notice or an article.
+MAX_TOTAL_LABEL_LENGTH = 8
 NO_CHANGE_WORDINGS = frozenset({"不变", "未变"})
 INDUSTRY_CODE_PATTERN = re.compile(r"(?<![A-Z])[A-T]\d{0,4}(?![A-Z\d])")
 
@@ -55,6 +58,7 @@ def parse_row(row: InputRow) -> ParsedRow:
     if dimension.key == REGISTRATION_DIMENSION:
         attributes = _parse_company_attributes(row)
     else:
+        _check_total_row(row, payload)
         attributes = _parse_party_attributes(row.cells)
     return create_row(dimension, payload, attributes, row.origin)
 
@@ -77,6 +81,14 @@ def find_identity(row: InputRow) -> str | None:
         return _compute_identity(dimension, _parse_fields(row, dimension.identity_fields))
     except InvalidValueError:
         return None
+
+
+def _check_total_row(row: InputRow, payload: Payload) -> None:
+    """A company's total has its label in place of the identity, or else has no identity."""
+    values = [payload[key] for key in row.layout.dimension.identity_fields if key in payload]
+    for text in map(normalize_value, values or row.origin.cells):
+        if len(text) <= MAX_TOTAL_LABEL_LENGTH and TOTAL_LABEL_PATTERN.fullmatch(text):
+            raise InvalidValueError(TOTAL_ROW_ERROR)
 
 
 def _check_resolution_date(dimension: Dimension, payload: Payload) -> None:

@@ -1,3 +1,5 @@
+import pytest
+
 from diligo.companies.models import Company, CompanyAlias, CompanyCoverage, PartyLink
 from diligo.registry.models import PendingRows, RegistryChange
 from diligo.search.models import SearchEntry
@@ -101,3 +103,13 @@ def test_pending_records_attach_in_date_order_without_changes(empty_registry):
     assert [record.payload["amount"]["amount"] for record in records] == ["2", "2"]
     assert empty_registry.select_rows(CompanyCoverage, dimension="enforcements")[0].as_of == MARCH
     assert empty_registry.select_rows(PendingRows) == empty_registry.get_change_kinds() == []
+
+
+@pytest.mark.parametrize(
+    ("wording", "expected_status"),
+    [("注销（2023-05-06）", "cancelled"), ("吊销 2019年3月4日", "revoked")],
+)
+def test_a_status_may_end_in_its_date(registry, wording, expected_status):
+    registry.import_company(FIRST_CODE, registration_status=wording)
+    (company,) = registry.select_rows(Company)
+    assert company.status == expected_status

@@ -2,8 +2,11 @@
 
 import pytest
 
+from diligo.parsing.errors import InvalidValueError
 from diligo.registry.errors import ImportRefusedError
-from tests.registry.reading.reader import read_values, write_text
+from diligo.registry.references import parse_reference
+from tests.registry.harness import FIRST_CODE
+from tests.registry.reading.reader import read_cells, read_values, write_text
 
 LISTING_TEXT = "name,列入原因,列入日期,移出日期\n澄川贸易,失联,2024-01-05,"
 CASE_TEXT = "name,案号,执行标的\n澄川贸易,执1号,5\n"
@@ -17,6 +20,7 @@ CASE_TEXT = "name,案号,执行标的\n澄川贸易,执1号,5\n"
         "单位：万元/人",
         "金额单位为万元",
         "单位：万股、万元",
+        "企业名单,万元",
     ],
 )
 def test_a_title_gives_amounts_their_unit(tmp_path, title):
@@ -79,3 +83,57 @@ def test_an_unknown_currency_in_a_title_rejects_the_amount(tmp_path):
 def test_a_negative_capital_is_rejected(tmp_path):
     (reason,) = read_values(write_text(tmp_path, "name,注册资本\n澄川贸易,-20万"))
     assert "negative capital" in reason
+
+
+def test_an_english_scale_in_a_title_rejects_the_amount(tmp_path):
+    (reason,) = read_values(write_text(tmp_path, "Unit: RMB '000\nname,注册资本\n澄川贸易,20"))
+    assert "unknown currency or unit" in reason
+
+
+def test_a_translated_header_gives_its_unit(tmp_path):
+    text = "name,registered_capital\n企业名称,注册资本(万元)\n澄川贸易,20"
+    (values,) = read_values(write_text(tmp_path, text))
+    assert values["registered_capital"]["amount"] == "200000"
+
+
+@pytest.mark.parametrize("note", ["注：金额单位为万元", "单位：,万元,"])
+def test_another_unit_below_the_header_is_refused(tmp_path, note):
+    with pytest.raises(ImportRefusedError, match="csv:3 states the unit 万元 below the header"):
+        read_values(write_text(tmp_path, CASE_TEXT + note), dimension="enforcements")
+
+
+def test_a_note_may_repeat_the_default_unit(tmp_path):
+    values, _ = read_values(write_text(tmp_path, CASE_TEXT + "单位：元"), dimension="enforcements")
+    assert values["amount"]["amount"] == "5"
+
+
+@pytest.mark.parametrize("row", ["1,澄川贸易,合 计,5", "小计,澄川贸易,,5"])
+def test_a_companys_total_is_not_a_record(tmp_path, row):
+    path = write_text(tmp_path, f"序号,name,案号,执行标的\n{row}")
+    assert read_values(path, dimension="enforcements") == ["the row is a total, not a record"]
+
+
+def test_a_wording_for_no_result_is_not_a_record(tmp_path):
+    path = write_text(tmp_path, "name,案号\n澄川贸易,未查询到")
+    (reason,) = read_values(path, dimension="enforcements")
+    assert "no value in any field" in reason
+
+
+@pytest.mark.parametrize(
+    ("name", "message"),
+    [("澄川贸易有限公司 汇总", "is a total"), ("澄川贸易有限公司、王磊", "several parties")],
+)
+def test_a_name_that_is_not_one_company_is_rejected(name, message):
+    with pytest.raises(InvalidValueError, match=message):
+        parse_reference({"name": name})
+
+
+def test_a_former_name_in_brackets_is_not_part_of_the_name():
+    reference = parse_reference({"name": "澄川贸易（曾用名：北岸商行）"})
+    assert reference.normalized_name == "澄川贸易"
+
+
+def test_the_credit_code_column_wins_over_a_persons_number(tmp_path):
+    text = f"行政相对人名称,证件号码,行政相对人代码_1,处罚文号\n澄川贸易,,{FIRST_CODE},罚1号"
+    (cells,) = read_cells(write_text(tmp_path, text), dimension="administrative_penalties")
+    assert cells["credit_code"] == FIRST_CODE
