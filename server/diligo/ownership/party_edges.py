@@ -62,17 +62,28 @@ def load_limited_party_edges(
     parties: Iterable[Node],
     relationships: Collection[Relationship],
     row_limit: int | None = None,
+    target_ids: Collection[int] | None = None,
 ) -> tuple[dict[str, list[Edge]], bool]:
-    """Return what load_party_edges does from at most row_limit links, and whether more exist."""
+    """Return what load_party_edges does from at most row_limit links, and whether more exist.
+
+    target_ids, which must not be empty, restricts the edges to those that end at these companies.
+    """
     nodes = {node.id: node for node in parties}
     keys = _collect_party_keys(nodes.values())
     edges: dict[str, list[Edge]] = defaultdict(list)
     if not keys:
         return edges, False
-    statement = " UNION ALL ".join(SELECT_LINKS + PARTY_CLAUSES[key] for key in keys)
+    condition = " AND l.company_id IN %(target_ids)s" if target_ids else ""
+    statement = " UNION ALL ".join(SELECT_LINKS + PARTY_CLAUSES[key] + condition for key in keys)
     if row_limit is not None:
         statement += f" LIMIT {row_limit + 1}"
-    rows = _fetch_links(session, statement, relationships=list(map(str, relationships)), **keys)
+    rows = _fetch_links(
+        session,
+        statement,
+        relationships=list(map(str, relationships)),
+        target_ids=list(target_ids or ()),
+        **keys,
+    )
     for edge in sorted(_build_edges(session, rows[:row_limit]), key=get_edge_order):
         if edge.party.id in nodes and edge.relationship in relationships:
             edges[edge.party.id].append(edge)

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
-from itertools import chain, islice
+from itertools import chain, islice, permutations
 from operator import attrgetter
 from typing import NamedTuple
 
@@ -13,7 +13,7 @@ from diligo.companies.models import Relationship
 from diligo.ownership.company_edges import load_company_edges
 from diligo.ownership.link_counts import count_links
 from diligo.ownership.nodes import Edge, Node
-from diligo.ownership.party_edges import load_party_edges
+from diligo.ownership.party_edges import load_limited_party_edges, load_party_edges
 
 MAX_STEP_COUNT = 6
 MAX_INTERMEDIARY_LINK_COUNT = 200
@@ -21,6 +21,8 @@ MAX_INTERMEDIARY_LINK_COUNT = 200
 MAX_LOADED_LINK_COUNT = 8000
 # The number of nodes whose links one query counts.
 COUNT_BATCH_SIZE = 200
+# Beyond this many links, the last step loads only the edges between the two frontiers.
+MAX_LAST_STEP_LINK_COUNT = 500
 RELATIONSHIPS = tuple(Relationship)
 # Distinguishes a legal entity from a pooled holder (其他股东) and from an unrecognized person.
 LEGAL_FORM_PATTERN = re.compile(
@@ -46,7 +48,7 @@ class Traversal:
     """The search from one of the two companies."""
 
     frontier: dict[str, Node]
-    # The links of the frontier's counted nodes, so a minimum while uncounted_nodes has any.
+    # An uncounted node is taken to have one link.
     frontier_link_count: int
     # By the id of each visited node: the steps to it, by the id of the previous node.
     predecessors: dict[str, dict[str, Step]]
@@ -65,15 +67,20 @@ class Traversal:
                     steps.setdefault(node.id, []).append(edge)
         return neighbors
 
-    def advance_frontier(self, neighbors: dict[str, Node]) -> None:
+    def advance_frontier(self, session: Session, neighbors: dict[str, Node]) -> None:
         self.frontier = {key: node for key, node in neighbors.items() if can_be_intermediary(node)}
         self.uncounted_nodes = dict(self.frontier)
-        self.frontier_link_count = 0
+        self.frontier_link_count = len(self.frontier)
+        self.count_next_batch(session)
+
+    def count_next_batch(self, session: Session) -> None:
+        self.count_frontier_links(session, list(islice(self.uncounted_nodes, COUNT_BATCH_SIZE)))
 
     def count_frontier_links(self, session: Session, node_ids: Iterable[str]) -> None:
         """Count the uncounted nodes among node_ids, and skip those with too many links."""
         nodes = [self.uncounted_nodes.pop(key) for key in node_ids if key in self.uncounted_nodes]
         for node_id, link_count in count_links(session, nodes).items():
+            self.frontier_link_count -= 1
             if link_count > MAX_INTERMEDIARY_LINK_COUNT:
                 self.skipped_nodes[node_id] = self.frontier.pop(node_id)
             else:
@@ -108,16 +115,26 @@ def search_paths(
     )
     paths: list[list[Step]] = []
     loaded_link_count = 0
-    for _ in range(MAX_STEP_COUNT):
-        remaining_link_count = MAX_LOADED_LINK_COUNT - loaded_link_count
-        traversal, opposite = _sort_traversals(session, forward, backward, remaining_link_count)
+    is_limit_reached = False
+    for step_count in range(1, MAX_STEP_COUNT + 1):
+        is_last_step = step_count == MAX_STEP_COUNT
+        link_limit = MAX_LOADED_LINK_COUNT - loaded_link_count
+        if is_last_step:
+            link_limit = min(link_limit, MAX_LAST_STEP_LINK_COUNT)
+        traversal, opposite = _sort_traversals(session, forward, backward, link_limit)
         if not traversal.frontier:
             break
-        loaded_link_count += traversal.frontier_link_count
-        if loaded_link_count > MAX_LOADED_LINK_COUNT:
+        if traversal.frontier_link_count <= link_limit:
+            loaded_link_count += traversal.frontier_link_count
+            edges = [*_load_edges(session, list(traversal.frontier.values())), *inferred_edges]
+        elif is_last_step:
+            edges = [*_load_joining_edges(session, traversal, opposite), *inferred_edges]
+            ends = (node.id for edge in edges for node in (edge.party, edge.company))
+            traversal.count_frontier_links(session, ends)
+        else:
+            is_limit_reached = True
             break
-        edges = _load_edges(session, list(traversal.frontier.values()))
-        neighbors = traversal.visit_neighbors([*edges, *inferred_edges])
+        neighbors = traversal.visit_neighbors(edges)
         opposite.count_frontier_links(session, neighbors)
         joined_paths = (
             first_half + second_half[::-1]
@@ -127,33 +144,43 @@ def search_paths(
             for second_half in backward.generate_paths(node_id)
         )
         paths = list(islice(joined_paths, max_path_count))
-        if paths:
+        if paths or is_last_step:
             break
-        traversal.advance_frontier(neighbors)
+        traversal.advance_frontier(session, neighbors)
     skipped_nodes = sorted(
         (forward.skipped_nodes | backward.skipped_nodes).values(),
         key=lambda node: not (node.id in forward.predecessors and node.id in backward.predecessors),
     )
-    return SearchResult(paths, skipped_nodes, loaded_link_count > MAX_LOADED_LINK_COUNT)
+    return SearchResult(paths, skipped_nodes, is_limit_reached)
 
 
 def _sort_traversals(
-    session: Session, forward: Traversal, backward: Traversal, remaining_link_count: int
+    session: Session, forward: Traversal, backward: Traversal, link_limit: int
 ) -> list[Traversal]:
     """Return the one whose frontier has fewer links first, counting only as many as decide that.
 
-    Counting also stops when both have over remaining_link_count.
+    Counting also stops when both have over link_limit.
     """
     while True:
         smaller, larger = sorted((forward, backward), key=attrgetter("frontier_link_count"))
-        if not smaller.uncounted_nodes or smaller.frontier_link_count > remaining_link_count:
+        if not smaller.uncounted_nodes or smaller.frontier_link_count > link_limit:
             return [smaller, larger]
-        smaller.count_frontier_links(
-            session, list(islice(smaller.uncounted_nodes, COUNT_BATCH_SIZE))
-        )
+        smaller.count_next_batch(session)
 
 
 def _load_edges(session: Session, nodes: Sequence[Node]) -> list[Edge]:
     incoming_edges = load_company_edges(session, nodes, RELATIONSHIPS)
     outgoing_edges = load_party_edges(session, nodes, RELATIONSHIPS)
     return list(chain(*incoming_edges.values(), *outgoing_edges.values()))
+
+
+def _load_joining_edges(session: Session, first: Traversal, second: Traversal) -> list[Edge]:
+    """Return the edges between the two frontiers, in either direction."""
+    edges: list[Edge] = []
+    for sources, targets in permutations([first.frontier.values(), second.frontier.values()]):
+        if target_ids := [node.company_id for node in targets if node.company_id is not None]:
+            edges_by_party, _ = load_limited_party_edges(
+                session, sources, RELATIONSHIPS, target_ids=target_ids
+            )
+            edges += chain(*edges_by_party.values())
+    return edges

@@ -164,6 +164,36 @@ def test_a_company_is_not_searched_against_itself(client, session):
     assert (response.status_code, response.json()["code"]) == (422, "same_company")
 
 
+@pytest.fixture
+def longest_chain(session, monkeypatch):
+    """Seven companies, each of which holds the next. The last step joins the two frontiers."""
+    monkeypatch.setattr(path_search, "MAX_LAST_STEP_LINK_COUNT", 0)
+    companies = insert_companies(session, path_search.MAX_STEP_COUNT + 1)
+    for holder, company in pairwise(companies):
+        insert_holding(session, holder, company)
+    return companies
+
+
+@pytest.mark.parametrize("direction", [1, -1])
+def test_the_last_step_joins_large_frontiers(client, longest_chain, direction):
+    companies = longest_chain[::direction]
+    assert list_paths(client, companies[0], companies[-1]) == [[item.name for item in companies]]
+
+
+def test_the_last_step_passes_through_no_uncounted_hub(client, session, monkeypatch):
+    monkeypatch.setattr(path_search, "MAX_STEP_COUNT", 2)
+    monkeypatch.setattr(path_search, "MAX_LAST_STEP_LINK_COUNT", 0)
+    monkeypatch.setattr(path_search, "MAX_INTERMEDIARY_LINK_COUNT", 2)
+    monkeypatch.setattr(path_search, "COUNT_BATCH_SIZE", 1)
+    first, holder, hub, second = insert_companies(session, 4)
+    insert_holding(session, holder, first)
+    insert_holding(session, hub, first)
+    insert_holding(session, hub, second)
+    insert_officers(session, hub, 1)
+    insert_officers(session, second, 3)
+    assert list_paths(client, first, second) == []
+
+
 @pytest.mark.parametrize("seed", range(4))
 def test_the_paths_equal_those_of_an_exhaustive_search(client, session, seed):
     generator = random.Random(seed)
