@@ -8,6 +8,7 @@ from diligo.schemas import Language
 from diligo.texts import load_text_files
 
 TEMPLATES_PATH = Path(__file__).with_suffix(".yaml")
+EXPONENTS_BY_SUFFIX = {"M": 6, "B": 9, "T": 12}
 
 
 def format_money(money: Money, language: Language) -> str:
@@ -17,13 +18,22 @@ def format_money(money: Money, language: Language) -> str:
 
 
 def format_compact_money(money: Money, language: Language) -> str:
-    """Return an amount such as ¥86.0M or 8,600万元."""
+    """Return an amount such as ¥86.0M, ¥2.38B or 8,600万元."""
     if language == "zh" and abs(money.amount) >= 10**4:
         return _add_currency(f"{(money.amount / 10**4).normalize():,f}万", money.currency, language)
     if language == "en" and abs(money.amount) >= 10**6:
-        millions = (money.amount / 10**6).quantize(Decimal("0.1"), ROUND_HALF_UP)
-        return _add_currency(f"{millions:,}M", money.currency, language)
+        return _add_currency(_abbreviate_amount(money.amount), money.currency, language)
     return format_money(money, language)
+
+
+def _abbreviate_amount(amount: Decimal) -> str:
+    """Return amount with one or two decimals, under the first suffix that keeps it below 1,000."""
+    for suffix, exponent in EXPONENTS_BY_SUFFIX.items():
+        scaled_amount = amount.scaleb(-exponent).quantize(Decimal("0.01"), ROUND_HALF_UP)
+        text = f"{scaled_amount:,}".removesuffix("0") + suffix
+        if abs(scaled_amount) < 1000:
+            break
+    return text
 
 
 def _add_currency(number: str, currency: str, language: Language) -> str:

@@ -66,7 +66,7 @@ def test_a_missing_cash_flow_is_reported_as_unchecked():
 def test_a_sign_states_its_amounts_in_both_languages():
     [sign], _ = find_signs(total_equity="-12345678.90")
 
-    assert "-¥12.3M" in sign.text.en
+    assert "-¥12.35M" in sign.text.en
     assert "-1,234.57万元" in sign.text.zh
 
 
