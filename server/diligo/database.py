@@ -1,6 +1,7 @@
 """The database engine, shared column types and schema migration."""
 
 from enum import StrEnum
+from functools import cache
 from pathlib import Path
 from typing import Any
 
@@ -89,13 +90,18 @@ def migrate_database(engine: sa.Engine) -> None:
 
 def is_database_migrated(connection: sa.Connection) -> bool:
     current_revision = MigrationContext.configure(connection).get_current_revision()
-    return current_revision == ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()
+    return current_revision == _load_head_revision()
 
 
 def describe_database_error(error: sa.exc.DBAPIError) -> str:
     """Return the error's number without the server's message, which can quote a row's values."""
     error_number = error.orig.args[0] if error.orig and error.orig.args else None
     return f"The database call failed with error {error_number}"
+
+
+@cache
+def _load_head_revision() -> str | None:
+    return ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()
 
 
 def _execute_on_server(database_url: str, statement_template: str) -> None:

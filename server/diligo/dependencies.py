@@ -1,10 +1,12 @@
 """FastAPI dependencies that all features share."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator
 from datetime import date
 from typing import Annotated
 
+from anyio import CancelScope
 from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from sqlmodel import Session
 
@@ -20,22 +22,19 @@ async def get_context(connection: HTTPConnection) -> Context:
 ContextDep = Annotated[Context, Depends(get_context)]
 
 
-async def acquire_connection_slot(connection: HTTPConnection) -> AsyncIterator[None]:
+async def open_request_session(connection: HTTPConnection) -> AsyncIterator[Session]:
     """Wait for a database connection on the event loop instead of in a thread.
 
     Otherwise a burst deadlocks: requests that hold connections wait for threads, whose
     occupants wait for connections.
     """
     async with connection.app.state.connection_semaphore:
-        yield
-
-
-def open_request_session(
-    context: ContextDep,
-    _slot: Annotated[None, Depends(acquire_connection_slot, scope="function")],
-) -> Iterator[Session]:
-    with context.open_session() as session:
-        yield session
+        session = connection.app.state.context.open_session()
+        try:
+            yield session
+        finally:
+            with CancelScope(shield=True):
+                await run_in_threadpool(session.close)
 
 
 async def get_today(context: ContextDep) -> date:

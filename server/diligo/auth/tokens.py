@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 import jwt
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
 from diligo.auth.models import AccessToken, User
@@ -12,6 +13,13 @@ from diligo.errors import UnauthorizedError
 TOKEN_LIFETIME = timedelta(days=30)
 ALGORITHM = "HS256"
 AUDIENCE = "diligo-api"
+# Built once, since nearly every request runs it.
+SELECT_TOKEN_USER = (
+    select(User)
+    .join(AccessToken)
+    .where(col(AccessToken.id) == bindparam("token_id"))
+    .where(col(AccessToken.expires_at) > bindparam("now"))
+)
 
 
 def issue_token(session: Session, context: Context, user_id: str) -> str:
@@ -40,12 +48,8 @@ def decode_token_id(context: Context, token: str) -> str:
 
 
 def get_token_user(session: Session, context: Context, token_id: str) -> User:
-    user = session.exec(
-        select(User)
-        .join(AccessToken)
-        .where(AccessToken.id == token_id)
-        .where(AccessToken.expires_at > context.adapters.clock.get_time())
-    ).first()
+    parameters = {"token_id": token_id, "now": context.adapters.clock.get_time()}
+    user = session.exec(SELECT_TOKEN_USER, params=parameters).first()
     if user is None:
         raise UnauthorizedError("invalid_token", "The bearer token has expired or was revoked")
     return user

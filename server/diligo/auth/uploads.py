@@ -13,8 +13,7 @@ from starlette.types import Receive, Scope, Send
 
 from diligo.auth.dependencies import bearer_scheme, get_current_token_id
 from diligo.auth.tokens import get_token_user
-from diligo.context import Context
-from diligo.dependencies import acquire_connection_slot, get_context
+from diligo.dependencies import get_context, open_request_session
 
 # For the multipart boundaries, the part headers and the text fields.
 FORM_OVERHEAD_BYTES = 64 * 1024
@@ -48,10 +47,5 @@ def decode_file_name(upload: UploadFile) -> str:
 async def _authenticate_request(request: Request) -> None:
     context = await get_context(request)
     token_id = await get_current_token_id(context, await bearer_scheme(request))
-    async with asynccontextmanager(acquire_connection_slot)(request):
-        await run_in_threadpool(_check_token, context, token_id)
-
-
-def _check_token(context: Context, token_id: str) -> None:
-    with context.open_session() as session:
-        get_token_user(session, context, token_id)
+    async with asynccontextmanager(open_request_session)(request) as session:
+        await run_in_threadpool(get_token_user, session, context, token_id)

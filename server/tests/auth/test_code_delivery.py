@@ -152,3 +152,9 @@ def test_no_connection_is_held_during_delivery(driver, adapters, context):
     driver.request_code()
 
     assert connection_counts == [0]
+
+
+def test_code_has_six_digits_with_leading_zeros(driver, monkeypatch):
+    monkeypatch.setattr("diligo.auth.code_delivery.secrets.randbelow", lambda _limit: 42)
+
+    assert driver.receive_code() == "000042"
