@@ -1,4 +1,4 @@
-"""One short-lived process for each task whose time and memory depend on an uploaded file."""
+"""One short-lived process for each task whose time and memory depend on a user's data."""
 
 import multiprocessing
 import os

@@ -41,6 +41,7 @@ def describe_change(change: RegistryChange, role: CompanyRole) -> AlertContent:
     event_date = _get_event_date(dimension, change)
     age = get_calendar_date(change.created_at) - event_date if event_date else timedelta()
     target = _get_target(dimension, change)
+    has_subject = bool(value_changes) and dimension.key != REGISTRATION_DIMENSION
     if _get_changed_fields(dimension, change) == {"legal_rep"}:
         dimension = get_catalogue()[REPRESENTATIVE_DIMENSION]
         target = AlertTarget(tab=dimension.tab, dimension=dimension.key, item_id=None)
@@ -51,6 +52,7 @@ def describe_change(change: RegistryChange, role: CompanyRole) -> AlertContent:
         change_type=change.kind,
         removal_reason=reason,
         summary=compose_sentence(*role_keys, key, event, values=values),
+        subject=change.title if has_subject else None,
         event_date=event_date,
         is_historical=change.kind == ChangeKind.ADDED and age > HISTORICAL_AGE,
         changes=value_changes,

@@ -27,9 +27,11 @@ def list_user_alerts(session: Session, user_id: str, query: AlertQuery) -> Page[
     conditions = _build_conditions(session, user_id, query)
     if query.cursor:
         conditions.append(col(Alert.id) < int(query.cursor))
-    alert_ids = session.exec(
-        select(Alert.id).where(*conditions).order_by(col(Alert.id).desc()).limit(query.limit + 1)
-    ).all()
+    id_query = select(Alert.id).where(*conditions).order_by(col(Alert.id).desc())
+    if not query.unread:
+        # MySQL prefers the narrower ix_alerts_unread, and then sorts all of the user's alerts.
+        id_query = id_query.with_hint(Alert, "FORCE INDEX (ix_alerts_feed)")
+    alert_ids = session.exec(id_query.limit(query.limit + 1)).all()
     page_ids = alert_ids[: query.limit]
     next_cursor = str(page_ids[-1]) if len(alert_ids) > query.limit else None
     return Page(items=load_alerts(session, page_ids), next_cursor=next_cursor)
@@ -60,9 +62,12 @@ def count_unread_alerts(session: Session, user_id: str) -> UnreadCount:
     return UnreadCount(unread=session.exec(select(sa.func.count()).where(*conditions)).one())
 
 
-def summarize_unread_alerts(session: Session, user_id: str) -> dict[str, tuple[int, AlertPublic]]:
+def summarize_unread_alerts(
+    session: Session, user_id: str, company_ids: Collection[int]
+) -> dict[str, tuple[int, AlertPublic]]:
     """Return the number of unread alerts and the latest one, by credit code."""
     conditions = _build_conditions(session, user_id, AlertFilter(unread=True))
+    conditions.append(match_ids(Alert.company_id, company_ids))
     query = select(sa.func.max(Alert.id), sa.func.count()).where(*conditions)
     counts = dict(session.exec(query.group_by(col(Alert.company_id))).all())
     return {alert.company_code: (counts[alert.id], alert) for alert in load_alerts(session, counts)}

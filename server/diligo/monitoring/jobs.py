@@ -8,15 +8,14 @@ from sqlmodel import Session, col, select
 
 from diligo.bulk import match_ids
 from diligo.context import Context
-from diligo.monitoring.batches import find_last_finished_run_id, has_controller_checks
 from diligo.monitoring.controller_checks import process_controller_checks
 from diligo.monitoring.fan_out import process_change_batch
-from diligo.monitoring.models import AlertEvent
+from diligo.monitoring.import_batches import find_last_finished_run_id, has_controller_checks
+from diligo.monitoring.models import ALERT_RETENTION, AlertEvent
 from diligo.monitoring.pushes import enqueue_alert_pushes
 from diligo.registry.models import RegistryChange
 from diligo.transactions import commit_with_retry
 
-ALERT_RETENTION = timedelta(days=180)
 # Also the period within which a repeat in another dimension is recognized.
 CHANGE_RETENTION = timedelta(days=30)
 DELETION_BATCH_SIZE = 500

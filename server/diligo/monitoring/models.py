@@ -1,6 +1,6 @@
 """Watches, the changes that they caught, and each watcher's alerts."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 
 import sqlalchemy as sa
@@ -9,6 +9,8 @@ from sqlmodel import Field
 from diligo.companies.catalogue import Severity
 from diligo.companies.models import MAX_NAME_LENGTH
 from diligo.database import Table, create_ascii_type
+
+ALERT_RETENTION = timedelta(days=180)
 
 
 class Watch(Table, table=True):

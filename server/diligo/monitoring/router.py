@@ -9,7 +9,7 @@ from diligo.auth.users import lock_user
 from diligo.companies.router import CreditCode
 from diligo.companies.service import get_company
 from diligo.dependencies import ContextDep, SessionDep
-from diligo.monitoring import feed, preferences, watches
+from diligo.monitoring import feed, preferences, watch_list, watches
 from diligo.monitoring.schemas import (
     AlertId,
     AlertPublic,
@@ -32,15 +32,15 @@ def create_watch(
 ) -> WatchPublic:
     now = context.adapters.clock.get_time()
     company = get_company(session, request.company_code)
-    watches.watch_companies(session, user.id, [company], now)
-    (watch,) = watches.describe_watches(session, user.id, now, company.id)
+    watches.watch_company(session, user.id, company, now)
+    (watch,) = watch_list.describe_watches(session, user.id, now, company.id)
     session.commit()
     return watch
 
 
 @router.get("/watches")
 def list_watches(user: CurrentUser, session: SessionDep, context: ContextDep) -> WatchList:
-    return watches.get_watch_list(session, user.id, context.adapters.clock.get_time())
+    return watch_list.get_watch_list(session, user.id, context.adapters.clock.get_time())
 
 
 @router.delete("/watches/{creditCode}", status_code=204)

@@ -44,6 +44,8 @@ class AlertContent(ApiModel):
     change_type: ChangeKind
     removal_reason: DisplayedRemovalReason | None = None
     summary: LocalizedText
+    # The title of the record that has changes. None for the company's own fields.
+    subject: str | None = None
     # The event's own date. None when the source states none.
     event_date: date | None = None
     # A newly collected historical record: event_date is over 180 days before occurred_at.

@@ -2,32 +2,24 @@
 
 import re
 from collections.abc import Mapping, Sequence
-from functools import cache
 from pathlib import Path
 from typing import Any
-
-import yaml
 
 from diligo.companies.catalogue import FieldType
 from diligo.companies.schemas import Money
 from diligo.reports.analysis.phrases import PhraseFormatter
 from diligo.reports.content.translations import Translator
 from diligo.schemas import Language, LocalizedText
+from diligo.texts import load_text_files
 
 TEMPLATES_PATH = Path(__file__).with_suffix(".yaml")
 OPTIONAL_CLAUSE_PATTERN = re.compile(r"\[([^\]]*)\]")
 PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
 
 
-@cache
-def load_sentence_templates() -> dict[str, LocalizedText]:
-    entries = yaml.load(TEMPLATES_PATH.read_bytes(), yaml.CSafeLoader)
-    return {key: LocalizedText(**entry) for key, entry in entries.items()}
-
-
 def compose_sentence(*keys: str, values: Mapping[str, object] | None = None) -> LocalizedText:
     """Fill the first template of keys that exists. A value of None is unknown."""
-    templates = load_sentence_templates()
+    templates = load_text_files(TEMPLATES_PATH)
     template = next(templates[key] for key in keys if key in templates)
     known_values = {key: value for key, value in (values or {}).items() if value is not None}
     return LocalizedText(

@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from diligo.adapters.clock import get_calendar_date
+from diligo.adapters.isolated_runner import TaskLimits
 from diligo.auth.dependencies import CurrentUser
 from diligo.companies.router import SnapshotSession
 from diligo.dependencies import ContextDep, SessionDep
@@ -15,11 +16,14 @@ from diligo.monitoring.batch.schemas import (
     MatchRequest,
     MatchResult,
 )
-from diligo.monitoring.batch.watching import watch_up_to_limit
+from diligo.monitoring.batch.watching import watch_credit_codes
 from diligo.monitoring.export.review import MAX_PERIOD_DAYS, load_review
 from diligo.monitoring.export.sheets import build_sheets
 from diligo.monitoring.export.workbook import XLSX_MEDIA_TYPE, write_workbook
 from diligo.schemas import Language
+
+# Thousands of rows take seconds, which in this process would delay every other request.
+EXPORT_LIMITS = TaskLimits(timeout_seconds=120, memory_bytes=2 * 1024**3)
 
 router = APIRouter(prefix="/watches", tags=["monitoring"])
 
@@ -36,7 +40,7 @@ def create_watches(
     request: BatchWatchRequest, user: CurrentUser, session: SessionDep, context: ContextDep
 ) -> BatchWatchResult:
     now = context.adapters.clock.get_time()
-    result = watch_up_to_limit(session, user.id, request.company_codes, now)
+    result = watch_credit_codes(session, user.id, request.company_codes, now)
     session.commit()
     return result
 
@@ -51,11 +55,13 @@ def export_watches(
 ) -> Response:
     now = context.adapters.clock.get_time()
     review = load_review(session, user.id, days, now)
+    # No connection is held while the file is written.
+    session.close()
+    sheets = build_sheets(review, language or user.language)
+    content = context.adapters.isolated_runner.run_task(EXPORT_LIMITS, write_workbook, sheets)
     file_name = f"diligo-watch-list-{get_calendar_date(now)}.xlsx"
     return Response(
-        write_workbook(build_sheets(review, language or user.language)),
+        content,
         media_type=XLSX_MEDIA_TYPE,
-        headers={
-            "Content-Disposition": f'attachment; filename="{file_name}"',
-        },
+        headers={"Content-Disposition": f'attachment; filename="{file_name}"'},
     )

@@ -5,9 +5,10 @@ import pytest
 from diligo.companies.catalogue import get_catalogue
 from diligo.companies.models import CompanyRole, RemovalReason
 from diligo.monitoring.contents import describe_change
-from diligo.monitoring.sentences import PLACEHOLDER_PATTERN, load_sentence_templates
+from diligo.monitoring.sentences import PLACEHOLDER_PATTERN, TEMPLATES_PATH
 from diligo.registry.errors import ImportRefusedError
 from diligo.registry.models import ChangeKind, RegistryChange
+from diligo.texts import load_text_files
 from tests.constants import START_TIME
 from tests.registry.harness import FIRST_CODE, create_cases
 
@@ -111,8 +112,16 @@ def test_every_dimension_has_a_sentence_without_any_optional_field():
 
 
 def test_templates_name_only_fields_of_their_dimension():
-    for key, template in load_sentence_templates().items():
+    for key, template in load_text_files(TEMPLATES_PATH).items():
         dimension = get_catalogue().get(key.split(".")[0])
         if dimension and dimension.origin == "imported":
             names = set(PLACEHOLDER_PATTERN.findall(template.en + template.zh))
             assert names <= {"subject", "differences", *dimension.fields}, key
+
+
+def test_changed_record_is_the_subject(monitor):
+    monitor.import_records("shareholders", [{"shareholder": "顾远舟", "share_ratio": "8"}])
+    monitor.watch()
+    monitor.refresh("shareholders", [{"shareholder": "顾远舟", "share_ratio": "15"}])
+    (alert,) = monitor.get_alerts()
+    assert alert["subject"] == "顾远舟"

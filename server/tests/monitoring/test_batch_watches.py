@@ -116,3 +116,11 @@ def test_batch_fills_the_list_and_names_the_rest(client, session):
 def test_batch_with_an_unknown_code_adds_nothing(client, code):
     assert get_error(post_batch(client, [code, "91110000MAZZZZZZZZ"])) == (404, "company_not_found")
     assert client.get("/watches").json()["items"] == []
+
+
+def test_batch_watches_two_spellings_of_a_code_once(client, code):
+    assert post_batch(client, [code.lower(), code]).json()["added"] == [code]
+
+
+def test_batch_with_a_malformed_code_is_refused(client, code):
+    assert get_error(post_batch(client, [code, "不是代码"])) == (404, "company_not_found")

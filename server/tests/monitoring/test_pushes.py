@@ -64,3 +64,19 @@ def test_later_long_import_does_not_hold_a_push_for_ever(monitor, context):
     with hold_import_lock(context.engine):
         monitor.run_worker()
     assert len(monitor.get_push_texts()) == 1
+
+
+def test_alert_appears_when_the_push_fails(monitor, adapters):
+    adapters.push.is_failing = True
+    monitor.watch()
+    monitor.refresh("litigation", create_cases(1))
+    assert (len(monitor.get_alerts()), monitor.get_push_texts()) == (1, [])
+
+
+def test_batch_gives_one_push_for_each_company(monitor, adapters):
+    credit_codes = monitor.import_companies(2)
+    for credit_code in credit_codes:
+        monitor.watch(credit_code)
+        monitor.import_records("litigation", create_cases(2), credit_code)
+    monitor.run_worker()
+    assert sorted(message.data["creditCode"] for message in adapters.push.messages) == credit_codes

@@ -117,3 +117,17 @@ def test_language_defaults_to_the_accounts(create_client, create_user):
 
 def test_period_beyond_alert_retention_is_refused(client):
     assert get_error(client.get("/watches/export?days=181")) == (422, "invalid_request")
+
+
+def test_file_is_written_in_a_process_without_a_connection(client, context, adapters):
+    connection_counts = []
+
+    def record_connection_count(_sheets):
+        connection_counts.append(context.engine.pool.checkedout())
+        return b""
+
+    adapters.isolated_runner.replacement = record_connection_count
+
+    client.get("/watches/export")
+
+    assert connection_counts == [0]

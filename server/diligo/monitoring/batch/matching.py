@@ -18,8 +18,8 @@ from diligo.monitoring.batch.schemas import (
     MatchOutcome,
     MatchResult,
 )
-from diligo.monitoring.batch.watching import load_watched_ids
-from diligo.monitoring.watches import MAX_WATCH_COUNT
+from diligo.monitoring.batch.watching import find_companies
+from diligo.monitoring.watches import MAX_WATCH_COUNT, load_watched_ids
 
 # A spreadsheet keeps 15 significant digits of a number.
 ROUNDED_CODE_PATTERN = re.compile(r"\d{15}000")
@@ -73,9 +73,7 @@ def match_pasted_list(session: Session, user_id: str, text: str, now: datetime) 
 
 def _resolve_entries(session: Session, entries: list[PastedEntry]) -> list[Resolution]:
     """Return one resolution for each matched company and each other distinct entry."""
-    credit_codes = {entry.credit_code for entry in entries} - {None}
-    code_query = select(Company).where(col(Company.credit_code).in_(credit_codes))
-    companies_by_code = {company.credit_code: company for company in session.exec(code_query)}
+    companies_by_code = find_companies(session, (entry.credit_code or "" for entry in entries))
     hits_by_name = _find_names(session, {entry.normalized_name for entry in entries} - {""})
     resolutions: dict[object, Resolution] = {}
     for index, entry in enumerate(entries):

@@ -1,33 +1,35 @@
-"""Watches as many of a list of companies as the limit allows."""
+"""Watches as many of a list of credit codes as the limit allows."""
 
+from collections.abc import Iterable
 from datetime import datetime
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
-from diligo.auth.users import lock_user
-from diligo.companies.service import get_company
+from diligo.companies.models import Company
+from diligo.companies.normalization import normalize_credit_code
+from diligo.errors import NotFoundError
 from diligo.monitoring.batch.schemas import BatchWatchResult
-from diligo.monitoring.models import Watch
-from diligo.monitoring.watches import MAX_WATCH_COUNT, watch_companies
+from diligo.monitoring.watches import watch_companies
 
 
-def load_watched_ids(session: Session, user_id: str) -> set[int]:
-    return set(session.exec(select(Watch.company_id).where(Watch.user_id == user_id)))
+def find_companies(session: Session, credit_codes: Iterable[str]) -> dict[str, Company]:
+    """Return the companies that have one of the normalized credit_codes, by credit code."""
+    query = select(Company).where(col(Company.credit_code).in_(set(credit_codes)))
+    return {company.credit_code: company for company in session.exec(query)}
 
 
-def watch_up_to_limit(
-    session: Session, user_id: str, credit_codes: list[str], now: datetime
+def watch_credit_codes(
+    session: Session, user_id: str, texts: list[str], now: datetime
 ) -> BatchWatchResult:
-    """Watch credit_codes in order until the list is full. The caller commits."""
-    requested_companies = [get_company(session, credit_code) for credit_code in credit_codes]
-    companies = {company.id: company for company in requested_companies}.values()
-    lock_user(session, user_id)
-    watched_ids = load_watched_ids(session, user_id)
-    new_companies = [company for company in companies if company.id not in watched_ids]
-    capacity = MAX_WATCH_COUNT - len(watched_ids)
-    added_companies = watch_companies(session, user_id, new_companies[:capacity], now)
+    """texts are credit codes in any case or width. The caller commits."""
+    credit_codes = [normalize_credit_code(text) or "" for text in texts]
+    companies = find_companies(session, credit_codes)
+    for index, credit_code in enumerate(credit_codes):
+        if credit_code not in companies:
+            raise NotFoundError("company_not_found", f"No company has companyCodes[{index}]")
+    outcome = watch_companies(session, user_id, [companies[code] for code in credit_codes], now)
     return BatchWatchResult(
-        added=[company.credit_code for company in added_companies],
-        already_watched=[company.credit_code for company in companies if company.id in watched_ids],
-        over_limit=[company.credit_code for company in new_companies[capacity:]],
+        added=[company.credit_code for company in outcome.added],
+        already_watched=[company.credit_code for company in outcome.already_watched],
+        over_limit=[company.credit_code for company in outcome.over_limit],
     )

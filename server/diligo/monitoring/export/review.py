@@ -2,21 +2,21 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 
 from sqlmodel import Session, col, select
 
-from diligo.adapters.clock import CALENDAR_TIME_ZONE, get_calendar_date
+from diligo.adapters.clock import get_calendar_date, get_day_start
 from diligo.companies.coverage import CoverageByDimension, get_coverage
 from diligo.companies.models import Company
 from diligo.companies.schemas import RiskAssessment, RiskLevel
 from diligo.companies.summaries import assess_companies
 from diligo.monitoring.feed import load_alerts
-from diligo.monitoring.models import Alert, AlertEvent, Watch
+from diligo.monitoring.models import ALERT_RETENTION, Alert, AlertEvent, Watch
 from diligo.monitoring.schemas import AlertPublic
 
-# Alerts expire after this many days, so a longer period would omit changes.
-MAX_PERIOD_DAYS = 180
+# A longer period would omit the changes whose alerts have expired.
+MAX_PERIOD_DAYS = ALERT_RETENTION.days
 LEVEL_ORDER: list[RiskLevel] = ["high", "medium", "incomplete", "low"]
 
 
@@ -40,7 +40,6 @@ class Review:
 def load_review(session: Session, user_id: str, day_count: int, now: datetime) -> Review:
     """The period is the last day_count calendar days, today included."""
     first_day = get_calendar_date(now) - timedelta(days=day_count - 1)
-    period_start = datetime.combine(first_day, time.min, CALENDAR_TIME_ZONE).astimezone(UTC)
     rows = session.exec(
         select(Company, Watch.created_at)
         .join(Watch, col(Watch.company_id) == Company.id)
@@ -52,7 +51,7 @@ def load_review(session: Session, user_id: str, day_count: int, now: datetime) -
         select(Alert.id)
         .join(AlertEvent, col(AlertEvent.id) == Alert.event_id)
         .where(Alert.user_id == user_id, col(Alert.company_id).in_(company_ids))
-        .where(AlertEvent.created_at >= period_start)
+        .where(AlertEvent.created_at >= get_day_start(first_day))
     ).all()
     alerts = defaultdict(list)
     for alert in load_alerts(session, alert_ids):

@@ -1,9 +1,6 @@
 """Lays out a review as three sheets: the companies, their changes and the notes."""
 
-from functools import cache
 from pathlib import Path
-
-import yaml
 
 from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import get_catalogue, get_score_rules
@@ -13,8 +10,10 @@ from diligo.monitoring.export.review import Review, ReviewedCompany
 from diligo.monitoring.export.workbook import CellValue, FilledText, Sheet
 from diligo.monitoring.schemas import AlertPublic
 from diligo.reports.content.translations import Translator
-from diligo.schemas import Language, LocalizedText
+from diligo.schemas import Language
+from diligo.texts import load_text_files
 
+TEXTS_PATH = Path(__file__).with_name("texts.yaml")
 LEVEL_COLORS: dict[RiskLevel, str] = {
     "high": "FAD9D6",
     "medium": "FFE6C7",
@@ -48,17 +47,11 @@ CHANGE_WIDTHS = IDENTITY_WIDTHS | {
 NOTE_WIDTHS = {"item": 26, "detail": 100}
 
 
-@cache
-def load_export_texts() -> dict[str, LocalizedText]:
-    entries = yaml.safe_load(Path(__file__).with_name("texts.yaml").read_bytes())
-    return {key: LocalizedText(**entry) for key, entry in entries.items()}
-
-
 class ExportTranslator(Translator):
     """Adds the export's texts to those that it shares with reports."""
 
     def get_text(self, key: str, **values: object) -> str:
-        if text := load_export_texts().get(key):
+        if text := load_text_files(TEXTS_PATH).get(key):
             return self.get_label(text).format(**values)
         return super().get_text(key, **values)
 

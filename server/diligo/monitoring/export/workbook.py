@@ -7,7 +7,7 @@ from io import BytesIO
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell
-from openpyxl.styles import Alignment, Font, PatternFill
+from openpyxl.styles import DEFAULT_FONT, Alignment, Font, NamedStyle, PatternFill
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.worksheet import Worksheet
 
@@ -18,6 +18,8 @@ INVALID_XML_PATTERN = re.compile("[\x00-\x08\x0b-\x1f\ud800-\udfff\ufffe\uffff]"
 HEADER_FONT = Font(bold=True, color="FFFFFF")
 HEADER_FILL = PatternFill("solid", fgColor="0B1B32")
 ALIGNMENT = Alignment(horizontal="left", vertical="top", wrap_text=True)
+# Assigning a named style is several times faster than assigning ALIGNMENT, which is hashed.
+CELL_STYLE_NAME = "Cell"
 
 
 @dataclass(frozen=True)
@@ -41,6 +43,7 @@ class Sheet:
 def write_workbook(sheets: list[Sheet]) -> bytes:
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
+    workbook.add_named_style(NamedStyle(CELL_STYLE_NAME, font=DEFAULT_FONT, alignment=ALIGNMENT))
     for sheet in sheets:
         _write_sheet(workbook.create_sheet(sheet.title), sheet)
     output = BytesIO()
@@ -67,7 +70,7 @@ def _write_sheet(worksheet: Worksheet, sheet: Sheet) -> None:
 
 def _create_cell(worksheet: Worksheet, value: CellValue) -> Cell:
     cell = Cell(worksheet, row=1, column=1)
-    cell.alignment = ALIGNMENT
+    cell.style = CELL_STYLE_NAME
     if isinstance(value, FilledText):
         cell.fill = PatternFill("solid", fgColor=value.fill_color)
         value = value.text
