@@ -4,9 +4,9 @@ import hashlib
 import json
 from datetime import datetime
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, func, select
 
-from diligo.adapters.clock import get_calendar_date
+from diligo.adapters.clock import get_calendar_date, get_day_start
 from diligo.auth.users import lock_user
 from diligo.context import Adapters
 from diligo.errors import RateLimitError
@@ -36,7 +36,7 @@ def add_feedback(
         return repeated
 
     now = adapters.clock.get_time()
-    _check_daily_limit(session, user_id, now)
+    _enforce_daily_limit(session, user_id, now)
     feedback = Feedback(
         user_id=user_id,
         idempotency_key=idempotency_key,
@@ -56,15 +56,12 @@ def _hash_submission(category: FeedbackCategory, text: str, screenshot: bytes | 
     return hashlib.sha256(json.dumps([category, text]).encode() + (screenshot or b"")).hexdigest()
 
 
-def _check_daily_limit(session: Session, user_id: str, now: datetime) -> None:
-    creation_times = session.exec(
-        select(Feedback.created_at)
-        .where(Feedback.user_id == user_id)
-        .order_by(col(Feedback.created_at).desc())
-        .limit(DAILY_FEEDBACK_LIMIT)
-    )
-    days = [get_calendar_date(created_at) for created_at in creation_times]
-    if days.count(get_calendar_date(now)) >= DAILY_FEEDBACK_LIMIT:
+def _enforce_daily_limit(session: Session, user_id: str, now: datetime) -> None:
+    day_start = get_day_start(get_calendar_date(now))
+    feedback_count = session.exec(
+        select(func.count()).where(Feedback.user_id == user_id, Feedback.created_at >= day_start)
+    ).one()
+    if feedback_count >= DAILY_FEEDBACK_LIMIT:
         raise RateLimitError(
             "feedback_limit_reached",
             f"The limit of {DAILY_FEEDBACK_LIMIT} submissions a day is reached",

@@ -1,7 +1,6 @@
 """Reading published articles, and saving a user's bookmarks and completions."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import UTC, datetime
 from itertools import pairwise
 from typing import Annotated, Any
@@ -16,6 +15,7 @@ from diligo.companies.cursors import decode_cursor, encode_cursor
 from diligo.errors import NotFoundError
 from diligo.learning.languages import choose_title, match_titled
 from diligo.learning.models import ID_PATTERN, Article, ArticleImage, Progress, Track
+from diligo.learning.reader import Reader
 from diligo.learning.schemas import (
     ArticleDetail,
     ArticleLink,
@@ -26,7 +26,6 @@ from diligo.learning.schemas import (
     TrackProgress,
 )
 from diligo.learning.summaries import ArticleRow, get_body, summarize_articles
-from diligo.schemas import Language
 
 PAGE_SIZE = 20
 COURSE_TRACKS = (Track.NEWCOMER, Track.EXPERT)
@@ -37,15 +36,6 @@ CursorTime = Annotated[
 CURSOR_ADAPTER: TypeAdapter[tuple[datetime, int, str]] = TypeAdapter(
     tuple[CursorTime, int, Annotated[str, Field(pattern=ID_PATTERN)]]
 )
-
-
-@dataclass(frozen=True)
-class Reader:
-    """Who reads, in which language and when."""
-
-    user_id: str
-    language: Language
-    now: datetime
 
 
 def list_track_articles(

@@ -7,9 +7,9 @@ from sqlmodel import Session, col, select
 
 from diligo.auth.users import lock_user
 from diligo.errors import ConflictError, NotFoundError
-from diligo.learning.articles import Reader
 from diligo.learning.languages import choose_title, match_titled
 from diligo.learning.models import LiveReminder, LiveSession, LiveState
+from diligo.learning.reader import Reader
 from diligo.learning.schemas import LiveSessionPublic
 from diligo.learning.urls import parse_https_url
 

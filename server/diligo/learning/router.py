@@ -10,6 +10,7 @@ from diligo.errors import NotFoundError
 from diligo.learning import articles, live
 from diligo.learning.images import MEDIA_TYPES
 from diligo.learning.models import ID_PATTERN, Track
+from diligo.learning.reader import Reader
 from diligo.learning.schemas import (
     ArticleDetail,
     ArticlePage,
@@ -28,13 +29,11 @@ articles_router = APIRouter(prefix="/articles", tags=["articles"])
 live_router = APIRouter(prefix="/live", tags=["live"])
 
 
-async def get_reader(
-    user: CurrentUser, language: RequestLanguage, context: ContextDep
-) -> articles.Reader:
-    return articles.Reader(user.id, language, context.adapters.clock.get_time())
+async def get_reader(user: CurrentUser, language: RequestLanguage, context: ContextDep) -> Reader:
+    return Reader(user.id, language, context.adapters.clock.get_time())
 
 
-ReaderDep = Annotated[articles.Reader, Depends(get_reader)]
+ReaderDep = Annotated[Reader, Depends(get_reader)]
 
 
 @articles_router.get("")
@@ -82,7 +81,7 @@ def download_article_image(
         content = context.adapters.storage.read_file(image.file_key)
     except FileNotFoundError as error:
         raise NotFoundError("image_not_found", "The image's file is not in storage") from error
-    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+    headers = {"X-Content-Type-Options": "nosniff"}
     return Response(content, media_type=image.media_type, headers=headers)
 
 

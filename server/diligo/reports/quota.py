@@ -1,10 +1,10 @@
 """Daily limits on reports and their e-mails."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 
 from sqlmodel import Session
 
-from diligo.adapters.clock import CALENDAR_TIME_ZONE, get_calendar_date
+from diligo.adapters.clock import get_calendar_date, get_day_start
 from diligo.errors import RateLimitError
 from diligo.reports.models import ReportUsage
 from diligo.reports.schemas import ReportQuota
@@ -19,7 +19,7 @@ def get_quota(session: Session, user_id: str, today: date) -> ReportQuota:
         limit=DAILY_REPORT_LIMIT,
         used=report_count,
         remaining=DAILY_REPORT_LIMIT - report_count,
-        resets_at=datetime.combine(today + timedelta(days=1), time.min, CALENDAR_TIME_ZONE),
+        resets_at=get_day_start(today + timedelta(days=1)),
     )
 
 

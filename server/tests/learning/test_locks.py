@@ -3,8 +3,9 @@
 import pytest
 from sqlalchemy.exc import OperationalError
 
-from diligo.learning.articles import Reader, save_progress
+from diligo.learning.articles import save_progress
 from diligo.learning.live import save_reminder
+from diligo.learning.reader import Reader
 from diligo.learning.schemas import ProgressUpdate
 from tests.constants import START_TIME
 from tests.learning.factories import insert_article, insert_live_session

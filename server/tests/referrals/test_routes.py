@@ -105,6 +105,24 @@ def test_edit_replaces_the_fields_and_ignores_staff_fields(client, referral_id):
     assert client.get(path).json().items() >= expected.items()
 
 
+@pytest.mark.parametrize(
+    "statuses",
+    [
+        ["reviewing"],
+        ["reviewing", "matched"],
+        ["reviewing", "matched", "closed_success"],
+        ["closed_declined"],
+    ],
+    ids=lambda statuses: statuses[-1],
+)
+def test_only_a_submitted_referral_is_editable(client, referral_id, change_status, statuses):
+    change_status(*statuses)
+
+    response = client.put(f"/referrals/{referral_id}", json=REQUEST)
+
+    assert get_error(response) == (409, "referral_not_editable")
+
+
 def test_edit_that_starts_before_staff_commit_is_refused(client, context, session, referral_id):
     path = f"/referrals/{referral_id}"
     change_referral_status(session, referral_id, ReferralStatus.REVIEWING, START_TIME)
