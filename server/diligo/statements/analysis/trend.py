@@ -25,7 +25,7 @@ class TrendEntry(NamedTuple):
 def build_trend(session: Session, statement: Statement, period: str, figures: Figures) -> Trend:
     """Of several statements for one year, statement is used, else the one edited last."""
     other_statements = session.exec(
-        select(Statement)
+        select(Statement.id, Statement.period, Statement.currency)
         .where(
             Statement.user_id == statement.user_id,
             Statement.company_code == statement.company_code,
@@ -36,12 +36,12 @@ def build_trend(session: Session, statement: Statement, period: str, figures: Fi
     )
     years = {parse_period(period)[0]}
     periods_by_id, exclusions = {}, []
-    for other in other_statements:
-        if other.period is None:
+    for other_id, other_period, currency in other_statements:
+        if other_period is None:
             continue
-        year, month_count = parse_period(other.period)
+        year, month_count = parse_period(other_period)
         reason: Literal["other_currency", "other_period_type", "duplicate_period"]
-        if other.currency != statement.currency:
+        if currency != statement.currency:
             reason = "other_currency"
         elif month_count != figures.month_count:
             reason = "other_period_type"
@@ -49,9 +49,9 @@ def build_trend(session: Session, statement: Statement, period: str, figures: Fi
             reason = "duplicate_period"
         else:
             years.add(year)
-            periods_by_id[other.id] = other.period
+            periods_by_id[other_id] = other_period
             continue
-        exclusions.append(TrendExclusion(statement_id=other.id, period=other.period, reason=reason))
+        exclusions.append(TrendExclusion(statement_id=other_id, period=other_period, reason=reason))
 
     entries = [TrendEntry(statement.id, period, figures), *_load_entries(session, periods_by_id)]
     entries.sort(key=lambda entry: entry.period)
