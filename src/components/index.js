@@ -26,6 +26,7 @@ export { ScreenHeader } from './layout/ScreenHeader';
 export { DetailCard } from './lists/DetailCard';
 export { ExpandableCard } from './lists/ExpandableCard';
 export { FactsStrip } from './lists/FactsStrip';
+export { FindingRow } from './lists/FindingRow';
 export { IconTile } from './lists/IconTile';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';

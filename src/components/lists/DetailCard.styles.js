@@ -1,3 +1,7 @@
 export const createStyles = ({ sizes, spacing }) => ({
-  title: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.card },
+  title: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -2,16 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  QueryFallback,
-  Screen,
-  Skeleton,
-  SkeletonList,
-} from '../../../components';
-import { radii } from '../../../theme';
-
-const HERO_HEIGHT = 108;
+import { EmptyState, QueryFallback, Screen } from '../../../components';
+import { AnalysisSkeleton } from './AnalysisSkeleton';
 
 /** The screen for a `useAnalysis` result that has no data. */
 export function AnalysisFallback({ header, query, statementId }) {
@@ -34,12 +26,7 @@ export function AnalysisFallback({ header, query, statementId }) {
             title: t('statements:notFound.title'),
             message: t('statements:notFound.message'),
           }}
-          skeleton={
-            <>
-              <Skeleton width="100%" height={HERO_HEIGHT} radius={radii.hero} />
-              <SkeletonList />
-            </>
-          }
+          skeleton={<AnalysisSkeleton />}
         />
       )}
     </Screen>

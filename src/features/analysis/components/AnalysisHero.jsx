@@ -19,10 +19,10 @@ const BALANCE_APPEARANCES = {
   unknown: { icon: CircleDashed, color: darkTheme.colors.heroTextSecondary },
 };
 
-function HeroFact({ label, value, icon: Icon, color, style }) {
+function HeroFact({ label, value, icon: Icon, color }) {
   const styles = useStyles(createStyles);
   return (
-    <View accessible style={[styles.fact, style]}>
+    <View accessible style={styles.fact}>
       <AppText variant="micro" color="heroTextSecondary">
         {label}
       </AppText>
@@ -31,7 +31,7 @@ function HeroFact({ label, value, icon: Icon, color, style }) {
         <AppText
           variant="bodyStrong"
           color="heroText"
-          style={[styles.valueText, color && { color }]}
+          style={color && { color }}
         >
           {value}
         </AppText>
@@ -75,19 +75,22 @@ export function AnalysisHero({ analysis }) {
           </AppText>
         </View>
       </View>
-      <View style={styles.facts}>
-        <HeroFact label={t('metrics.revenue')} value={formatItem('revenue')} />
-        <HeroFact
-          label={t('metrics.netProfit')}
-          value={formatItem('net_profit')}
-          style={styles.divided}
-        />
-        <HeroFact
-          label={t('balance.title')}
-          value={t(`balance.states.${balanceCheck.state}`)}
-          style={styles.divided}
-          {...BALANCE_APPEARANCES[balanceCheck.state]}
-        />
+      <View style={styles.factsClip}>
+        <View style={styles.facts}>
+          <HeroFact
+            label={t('metrics.revenue')}
+            value={formatItem('revenue')}
+          />
+          <HeroFact
+            label={t('metrics.netProfit')}
+            value={formatItem('net_profit')}
+          />
+          <HeroFact
+            label={t('balance.title')}
+            value={t(`balance.states.${balanceCheck.state}`)}
+            {...BALANCE_APPEARANCES[balanceCheck.state]}
+          />
+        </View>
       </View>
     </LinearGradient>
   );

@@ -98,7 +98,8 @@ export function QuartileBand({ benchmark, value, format }) {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[
               styles.label,
-              { left: center - labelWidth / 2, width: labelWidth },
+              // Twice the estimated width, so that a wider font cannot wrap.
+              { left: center - labelWidth, width: 2 * labelWidth },
             ]}
           >
             {labels[index]}

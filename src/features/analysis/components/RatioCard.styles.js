@@ -5,7 +5,7 @@ export const createStyles = ({ colors, spacing }) => ({
     paddingVertical: 10,
   },
   title: { minHeight: 0 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   company: {
     width: 11,

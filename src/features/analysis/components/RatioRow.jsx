@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppText, Tag, Touchable } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { useFormatters } from '../../../utils';
+import { attachMinusSigns } from '../../../utils/text';
 import { fillExpression, formatRatio } from '../formatting';
 import { QuartileBand } from './QuartileBand';
 import { RatioDefinition } from './RatioDefinition';
@@ -43,6 +44,11 @@ export function RatioRow({ ratio, currency, showCaption }) {
   const { formatMoney, getLabel } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const { benchmark, format, value, isUnreliable } = ratio;
+  const calculation = ratio.operands.every(operand => operand.value === null)
+    ? getLabel(ratio.formula)
+    : attachMinusSigns(
+        fillExpression(ratio, amount => formatMoney(amount, currency)),
+      );
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
@@ -75,7 +81,7 @@ export function RatioRow({ ratio, currency, showCaption }) {
       </View>
       <View style={styles.calculation}>
         <AppText variant="caption" color="textSecondary" style={styles.label}>
-          {fillExpression(ratio, amount => formatMoney(amount, currency))}
+          {calculation}
         </AppText>
         <Chevron size={14} color={colors.textSecondary} />
       </View>

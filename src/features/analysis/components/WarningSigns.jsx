@@ -3,44 +3,16 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
-  AppText,
   ExpandableCard,
-  IconTile,
+  FindingRow,
   ListGroup,
   ListRow,
-  Tag,
 } from '../../../components';
-import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
-import { createStyles } from './WarningSigns.styles';
 
 const SEVERITY_ICONS = { high: OctagonAlert, medium: TriangleAlert };
-
-function WarningSign({ sign: { severity, title, text, advice } }) {
-  const { t } = useTranslation('analysis');
-  const styles = useStyles(createStyles);
-  const { getLabel } = useFormatters();
-  return (
-    <View accessible style={styles.sign}>
-      <IconTile icon={SEVERITY_ICONS[severity]} tone={severity} />
-      <View style={styles.texts}>
-        <View style={styles.heading}>
-          <AppText variant="bodyStrong" style={styles.signTitle}>
-            {getLabel(title)}
-          </AppText>
-          <Tag tone={severity} label={t(`reports:severity.${severity}`)} />
-        </View>
-        <AppText variant="bodySmall">{getLabel(text)}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {getLabel(advice)}
-        </AppText>
-      </View>
-    </View>
-  );
-}
 
 export function WarningSigns({ analysis: { warningSigns, uncheckedNote } }) {
   const { t } = useTranslation('analysis');
@@ -73,7 +45,17 @@ export function WarningSigns({ analysis: { warningSigns, uncheckedNote } }) {
       title={t('warnings.title')}
       caption={t('warnings.count', { count: warningSigns.length })}
       items={warningSigns}
-      renderItem={sign => <WarningSign key={sign.key} sign={sign} />}
+      renderItem={({ key, severity, title, text, advice }) => (
+        <FindingRow
+          key={key}
+          icon={SEVERITY_ICONS[severity]}
+          tone={severity}
+          title={getLabel(title)}
+          severityLabel={t(`reports:severity.${severity}`)}
+          text={getLabel(text)}
+          advice={getLabel(advice)}
+        />
+      )}
       footer={uncheckedRow}
     />
   );

@@ -9,7 +9,7 @@ export function FinancialReportBody({ report }) {
       <AnalysisHero analysis={snapshot.analysis} />
       <ReportSummary snapshot={snapshot} />
       <AnalysisSections analysis={snapshot.analysis} />
-      <StatementItems snapshot={snapshot} />
+      <StatementItems analysis={snapshot.analysis} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { ExpandableCard, ListRow } from '../../../components';
+import { ExpandableCard, FindingRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { getDimensionIcon } from '../../companies';
 import { SEVERITY_TONES } from '../utils/evidence';
@@ -12,11 +12,8 @@ export function KeyFindings({ snapshot: { findings }, onOpenEvidence }) {
 
   function renderFinding(finding) {
     const { key, severity, dimension, group } = finding;
-    const [title, text] = [finding.title, finding.text].map(label =>
-      getLabel(label),
-    );
     return (
-      <ListRow
+      <FindingRow
         key={key}
         icon={
           severity === 'favorable'
@@ -24,11 +21,9 @@ export function KeyFindings({ snapshot: { findings }, onOpenEvidence }) {
             : getDimensionIcon({ key: dimension, tab: group })
         }
         tone={SEVERITY_TONES[severity]}
-        title={title}
-        subtitle={t('findings.subtitle', {
-          severity: t(`severity.${severity}`),
-          text,
-        })}
+        title={getLabel(finding.title)}
+        severityLabel={t(`severity.${severity}`)}
+        text={getLabel(finding.text)}
         onPress={() => onOpenEvidence(finding)}
       />
     );

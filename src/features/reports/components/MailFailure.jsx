@@ -1,5 +1,7 @@
 import MailWarning from 'lucide-react-native/icons/mail-warning';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import {
   Button,
@@ -8,10 +10,12 @@ import {
   showErrorToast,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useTheme } from '../../../theme';
 import { reportsApi } from '../api/reportsApi';
 
 export function MailFailure({ report, onChangeAddress }) {
   const { t } = useTranslation('reports');
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [resendReport, { isLoading }] = reportsApi.useResendReportMutation();
   const isDisabled = !isOnline || isLoading;
@@ -36,6 +40,14 @@ export function MailFailure({ report, onChangeAddress }) {
         tone="medium"
         title={t('resend.notSent')}
         subtitle={report.emailTo}
+        showChevron={false}
+        trailing={
+          isLoading ? (
+            <ActivityIndicator color={colors.textLink} />
+          ) : (
+            <RotateCw size={18} color={colors.textLink} />
+          )
+        }
         disabled={isDisabled}
         onPress={handleResend}
       />

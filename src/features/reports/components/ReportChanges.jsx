@@ -1,16 +1,14 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, ExpandableCard, ListRow } from '../../../components';
-import { useStyles } from '../../../theme';
+import { ExpandableCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { getDimensionIcon } from '../../companies';
 import { convertChangeToEvidence } from '../utils/evidence';
-import { createStyles } from './ReportChanges.styles';
+import { CardParagraph } from './CardParagraph';
 
 export function ReportChanges({ snapshot: { comparison }, onOpenEvidence }) {
   const { t } = useTranslation('reports');
-  const styles = useStyles(createStyles);
   const { formatDate, getLabel } = useFormatters();
   if (!comparison) return null;
 
@@ -32,11 +30,7 @@ export function ReportChanges({ snapshot: { comparison }, onOpenEvidence }) {
     <ExpandableCard
       title={t('changes.title')}
       caption={formatDate(comparison.previousGeneratedAt)}
-      header={
-        <AppText selectable style={styles.paragraph}>
-          {getLabel(comparison.summary)}
-        </AppText>
-      }
+      header={<CardParagraph text={getLabel(comparison.summary)} />}
       items={[...factRows, ...dimensionRows]}
       renderItem={(row, index) => <ListRow key={index} tone="info" {...row} />}
     />

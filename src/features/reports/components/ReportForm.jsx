@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   BottomActionBar,
@@ -14,12 +15,12 @@ import {
   Notice,
   OfflineBanner,
   Screen,
-  SegmentedControl,
   showErrorToast,
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
 import { TABS } from '../../companies';
 import { describePeriod } from '../../statements';
@@ -29,10 +30,13 @@ import { reportRequestSchema } from '../utils/formSchemas';
 import { EmailField } from './EmailField';
 import { FinancialContents } from './FinancialContents';
 import { GroupsField } from './GroupsField';
+import { LanguageField } from './LanguageField';
+import { createStyles } from './ReportForm.styles';
 
 /** With `statement`, an `{id, period}`, the form requests a financial report. */
 export function ReportForm({ header, company, statement, onCreated }) {
   const { t } = useTranslation('reports');
+  const styles = useStyles(createStyles);
   const { language, formatDateTime } = useFormatters();
   const isOnline = useIsOnline();
   const defaultEmail = useCurrentUser()?.reportEmail ?? '';
@@ -116,26 +120,14 @@ export function ReportForm({ header, company, statement, onCreated }) {
         title={t('builder.aiTitle')}
         message={t(statement ? 'financial.aiMessage' : 'builder.aiMessage')}
       />
-      <EmailField
-        control={control}
-        hint={defaultEmail ? undefined : t('email.missingHint')}
-      />
+      <View style={styles.delivery}>
+        <EmailField
+          control={control}
+          hint={defaultEmail ? undefined : t('email.missingHint')}
+        />
+        <LanguageField control={control} />
+      </View>
       {statement ? <FinancialContents /> : <GroupsField control={control} />}
-      <Controller
-        control={control}
-        name="language"
-        render={({ field }) => (
-          <SegmentedControl
-            label={t('builder.language')}
-            options={['zh', 'en'].map(value => ({
-              value,
-              label: t(`builder.languages.${value}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
       <ConfirmDialog {...discardDialogProps} />
     </Screen>
   );

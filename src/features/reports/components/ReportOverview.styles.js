@@ -1,12 +1,6 @@
 export const createStyles = ({ spacing }) => ({
   card: { gap: spacing.md },
-  assessment: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    alignItems: 'center',
-    gap: spacing.card,
-  },
-  // Wraps below the gauge when less than flexBasis remains.
-  level: { flexGrow: 1, flexBasis: 130, alignItems: 'flex-start', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.card },
+  column: { alignItems: 'center', gap: spacing.sm },
+  level: { flex: 1, alignItems: 'flex-start', gap: 6 },
 });

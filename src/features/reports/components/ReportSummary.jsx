@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, SectionTitle } from '../../../components';
+import { DetailCard } from '../../../components';
 import { useFormatters } from '../../../utils';
+import { CardParagraph } from './CardParagraph';
 
-export function ReportSummary({ snapshot }) {
+export function ReportSummary({ snapshot: { summary, generatedAt } }) {
   const { t } = useTranslation('reports');
-  const { getLabel } = useFormatters();
+  const { formatDateTime, getLabel } = useFormatters();
   return (
-    <Card>
-      <SectionTitle title={t('summary.title')} />
-      <AppText selectable variant="bodySmall">
-        {getLabel(snapshot.summary)}
-      </AppText>
-    </Card>
+    <DetailCard
+      title={t('summary.title')}
+      caption={formatDateTime(generatedAt)}
+    >
+      <CardParagraph text={getLabel(summary)} />
+    </DetailCard>
   );
 }

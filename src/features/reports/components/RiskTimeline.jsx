@@ -20,7 +20,7 @@ export function RiskTimeline({ snapshot }) {
         icon={getDimensionIcon(dimension)}
         tone={SEVERITY_TONES[severity]}
         title={getLabel(label)}
-        subtitle={`${formatDate(date)} · ${title}`}
+        subtitle={`${formatDate(date)}\n${title}`}
         value={amount ? formatMoney(amount.amount, amount.currency) : undefined}
         onPress={() => openRecord(dimension, record)}
       />

@@ -1,72 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, DetailCard, Divider, Tag } from '../../../components';
-import { useStyles, useTheme } from '../../../theme';
-import { UNKNOWN_VALUE, useFormatters } from '../../../utils';
-import { isComponentUnknown, MAX_SCORE } from '../utils/riskBands';
+import { AppText, DetailCard, Divider } from '../../../components';
+import { useStyles } from '../../../theme';
+import { useFormatters } from '../../../utils';
+import { MAX_SCORE } from '../utils/riskBands';
 import { createStyles } from './ScoreBreakdown.styles';
+import { ScoreComponentRow } from './ScoreComponentRow';
 
 // The points of a full bar, unless a component has more.
 const MIN_SCALE_POINTS = 20;
-
-function ComponentRow({ component, label, tone, scalePoints }) {
-  const { t } = useTranslation('reports');
-  const styles = useStyles(createStyles);
-  const { tones } = useTheme();
-  const { formatCount } = useFormatters();
-  const { recordCount, weight, points, coverageState } = component;
-  const isUnknown = isComponentUnknown(component);
-  const color = points > 0 ? 'textPrimary' : 'textSecondary';
-  return (
-    <View accessible style={styles.row}>
-      <AppText variant="bodySmall" color={color} style={styles.label}>
-        {label}
-      </AppText>
-      <View style={styles.graphic}>
-        {(coverageState === 'current' || points > 0) && (
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${(100 * points) / scalePoints}%`,
-                  backgroundColor: tones[tone].graphic,
-                },
-              ]}
-            />
-          </View>
-        )}
-        {coverageState !== 'current' && (
-          <Tag
-            tone={coverageState === 'stale' ? 'medium' : 'neutral'}
-            label={t(
-              coverageState === 'stale'
-                ? 'breakdown.stale'
-                : 'common:notChecked',
-            )}
-          />
-        )}
-      </View>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        align="right"
-        style={styles.formula}
-      >
-        {`${isUnknown ? UNKNOWN_VALUE : formatCount(recordCount)} × ${weight}`}
-      </AppText>
-      <AppText
-        variant="bodyStrong"
-        color={color}
-        align="right"
-        style={styles.points}
-      >
-        {isUnknown ? UNKNOWN_VALUE : formatCount(points)}
-      </AppText>
-    </View>
-  );
-}
 
 export function ScoreBreakdown({ snapshot: { risk, componentLabels } }) {
   const { t } = useTranslation('reports');
@@ -106,7 +49,7 @@ export function ScoreBreakdown({ snapshot: { risk, componentLabels } }) {
     <DetailCard title={t('breakdown.title')} caption={t('breakdown.caption')}>
       <View style={styles.content}>
         {components.map(component => (
-          <ComponentRow
+          <ScoreComponentRow
             key={component.dimension}
             component={component}
             label={t(

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ExpandableCard, ListRow } from '../../../components';
 import { useFormatters } from '../../../utils';
 
-export function StatementItems({ snapshot: { analysis, generatedAt } }) {
+export function StatementItems({ analysis }) {
   const { t } = useTranslation('reports');
-  const { formatDateTime, formatExactMoney, formatMoney, getLabel } =
-    useFormatters();
+  const { formatExactMoney, formatMoney, getLabel } = useFormatters();
   const { items, currency } = analysis;
   return (
     <ExpandableCard
       title={t('financial.itemsTitle')}
-      caption={formatDateTime(generatedAt)}
       items={items}
       renderItem={({ code, label, value, priorValue, origin }) => (
         <ListRow

@@ -132,7 +132,7 @@ test('a refused file gives its cause and leads to manual entry', async () => {
     lineItems: [],
   });
   await screen.findByText(/The file has a password/);
-  fireEvent.press(getButton('Type the figures instead'));
+  fireEvent.press(getButton('Type the figures'));
   expect(screen.getByLabelText(CURRENT_ASSETS)).toHaveDisplayValue('');
 });
 

@@ -15,11 +15,13 @@ import {
   Screen,
 } from '../../../components';
 import { getErrorMessage } from '../../../i18n';
-import { useTheme } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
+import { createStyles } from './RecognitionStatus.styles';
 
 /** The screen of a statement that is being recognized or was refused. */
 export function RecognitionStatus({ header, statement, cachedAt, onType }) {
   const { t } = useTranslation('statements');
+  const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isFailed = statement.state === 'failed';
@@ -35,7 +37,7 @@ export function RecognitionStatus({ header, statement, cachedAt, onType }) {
           })
         }
       />
-      <Button label={t('typeInstead')} onPress={onType} />
+      <Button label={t('recognition.typeFigures')} onPress={onType} />
     </BottomActionBar>
   );
 
@@ -45,12 +47,15 @@ export function RecognitionStatus({ header, statement, cachedAt, onType }) {
       {isFailed ? (
         <EmptyState
           icon={FileX}
+          tone="high"
+          style={styles.status}
           title={t('recognition.failed')}
           message={getErrorMessage({ code: statement.errorCode }, 'statements')}
         />
       ) : (
         <EmptyState
           icon={ScanText}
+          style={styles.status}
           title={t(`recognition.${statement.state}`)}
           message={t('recognition.hint')}
         />

@@ -1,3 +1,8 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Loader from 'lucide-react-native/icons/loader';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
@@ -5,12 +10,12 @@ import { CompanyHeading, SwipeableCard, Tag } from '../../../components';
 import { useFormatters } from '../../../utils';
 import { describePeriod } from '../utils/periods';
 
-const STATE_TONES = {
-  uploaded: 'info',
-  recognising: 'info',
-  review: 'medium',
-  analysed: 'brand',
-  failed: 'high',
+const STATE_TAG_PROPS = {
+  uploaded: { tone: 'neutral', icon: Clock },
+  recognising: { tone: 'neutral', icon: Loader },
+  review: { tone: 'medium', icon: Pencil },
+  analysed: { tone: 'info', icon: ChartColumn },
+  failed: { tone: 'high', icon: CircleX },
 };
 
 export function StatementListItem({ statement, onOpen, onDelete }) {
@@ -37,7 +42,7 @@ export function StatementListItem({ statement, onOpen, onDelete }) {
         caption={caption}
       >
         {period && <Tag label={period} tone="neutral" />}
-        <Tag label={state} tone={STATE_TONES[statement.state]} />
+        <Tag label={state} {...STATE_TAG_PROPS[statement.state]} />
       </CompanyHeading>
     </SwipeableCard>
   );

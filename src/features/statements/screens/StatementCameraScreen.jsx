@@ -112,7 +112,7 @@ export function StatementCameraScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.viewport}>
+    <Screen header={header} footer={footer} style={styles.viewport}>
       <CameraView
         ref={cameraRef}
         facing="back"

@@ -110,7 +110,7 @@ export function listUnconfirmedCodes(draft, statement) {
     .map(({ code }) => code);
 }
 
-export function listInvalidCodes({ rows, unit }) {
+function listInvalidCodes({ rows, unit }) {
   return Object.keys(rows).filter(code =>
     AMOUNT_FIELDS.some(field => parseAmount(rows[code][field], unit).error),
   );

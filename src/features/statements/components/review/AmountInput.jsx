@@ -14,13 +14,15 @@ const KEYBOARD_TYPE = Platform.select({
   default: 'numbers-and-punctuation',
 });
 const MAX_TEXT_LENGTH = 40;
-// The text lengths that fit half of a phone's width.
-const MAX_NORMAL_FONT_LENGTH = 14;
-const MAX_SMALL_FONT_LENGTH = 17;
 
-/** Shows the resulting amount while focused, and rewrites it in `unit` on blur. */
+/**
+ * Shows the resulting amount while focused, and rewrites it in `unit` on blur.
+ * `layout` is from `getAmountLayout`.
+ */
 export function AmountInput({
-  label,
+  name,
+  columnTitle,
+  layout,
   text,
   unit,
   currency,
@@ -34,8 +36,7 @@ export function AmountInput({
   const { amount, error } = parseAmount(text, unit);
   // A valid amount passes through invalid prefixes, such as "1,2".
   const visibleError = isFocused ? undefined : error;
-  const showsAmount =
-    amount && (isFocused || text.length > MAX_SMALL_FONT_LENGTH);
+  const isStacked = layout === 'stacked';
 
   function handleBlur() {
     setIsFocused(false);
@@ -44,9 +45,14 @@ export function AmountInput({
   }
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, !isStacked && styles.column]}>
+      {isStacked && (
+        <AppText aria-hidden variant="caption" color="textSecondary">
+          {columnTitle}
+        </AppText>
+      )}
       <InputBox
-        accessibilityLabel={label}
+        accessibilityLabel={`${name}, ${columnTitle}`}
         value={text}
         placeholder={UNKNOWN_VALUE}
         invalid={Boolean(visibleError)}
@@ -60,15 +66,12 @@ export function AmountInput({
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={styles.box}
-        inputStyle={[
-          styles.input,
-          text.length > MAX_NORMAL_FONT_LENGTH && styles.longInput,
-        ]}
+        inputStyle={[styles.input, layout === 'compact' && styles.compactInput]}
       />
       <FieldError message={visibleError && t(`amountErrors.${visibleError}`)} />
-      {showsAmount ? (
+      {isFocused && amount ? (
         <AppText variant="caption" color="textSecondary" align="right">
-          = {formatExactMoney(amount, currency)}
+          {formatExactMoney(amount, currency)}
         </AppText>
       ) : null}
     </View>

@@ -1,6 +1,7 @@
 export const createStyles = ({ sizes, spacing, typography }) => ({
-  field: { flex: 1, gap: spacing.xs },
+  field: { gap: spacing.xs },
+  column: { flex: 1 },
   box: { minHeight: sizes.touchTarget, paddingHorizontal: 10 },
   input: { paddingVertical: spacing.sm, textAlign: 'right' },
-  longInput: { fontSize: typography.bodySmall.fontSize },
+  compactInput: { fontSize: typography.bodySmall.fontSize },
 });

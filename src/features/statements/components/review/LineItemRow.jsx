@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   AppText,
@@ -13,6 +13,7 @@ import {
 } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
+import { getAmountLayout } from '../../utils/amountLayout';
 import { AMOUNT_FIELDS, removeRow, updateRow } from '../../utils/draft';
 import { AmountInput } from './AmountInput';
 import { createStyles } from './LineItemRow.styles';
@@ -39,7 +40,9 @@ export const LineItemRow = memo(function LineItemRow({
     reason => reason !== 'assumed_unit' || !isUnitConfirmed,
   );
   const isUnconfirmed = Boolean(savedItem?.needsConfirmation) && !row.confirmed;
-  const isBlank = AMOUNT_FIELDS.every(field => row[field] === '');
+  const texts = AMOUNT_FIELDS.map(field => row[field]);
+  const isBlank = texts.every(text => text === '');
+  const layout = getAmountLayout(texts, useWindowDimensions());
 
   const changeItem = changes =>
     updateDraft(draft => updateRow(draft, account.code, changes));
@@ -74,11 +77,13 @@ export const LineItemRow = memo(function LineItemRow({
           style={styles.remove}
         />
       </View>
-      <View style={styles.amounts}>
+      <View style={[styles.amounts, layout !== 'stacked' && styles.columns]}>
         {AMOUNT_FIELDS.map(field => (
           <AmountInput
             key={field}
-            label={`${name}, ${t(`columns.${account.kind}.${field}`)}`}
+            name={name}
+            columnTitle={t(`columns.${account.kind}.${field}`)}
+            layout={layout}
             text={row[field]}
             unit={unit}
             currency={currency}
@@ -103,7 +108,7 @@ export const LineItemRow = memo(function LineItemRow({
           </View>
           <Button
             compact
-            label={t('common:actions.confirm')}
+            label={t('review.confirm')}
             accessibilityLabel={t('review.confirmItem', { name })}
             onPress={() => changeItem({ confirmed: true })}
           />

@@ -10,7 +10,8 @@ export const createStyles = ({ colors, spacing, tones }) => ({
   },
   name: { flex: 1, gap: 2 },
   remove: { marginRight: -spacing.md },
-  amounts: { flexDirection: 'row', gap: spacing.sm },
+  amounts: { gap: spacing.sm },
+  columns: { flexDirection: 'row' },
   evidence: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -29,16 +29,12 @@ export function StatementSettings({ draft, onOpen }) {
   ];
   return (
     <Card padded={false} style={styles.strip}>
-      {settings.map(({ name, value, isMissing }, index) => (
+      {settings.map(({ name, value, isMissing }) => (
         <Touchable
           key={name}
           accessibilityLabel={`${t(`${name}.title`)}, ${value}`}
           onPress={() => onOpen(name)}
-          style={[
-            styles.setting,
-            index > 0 && styles.divided,
-            isMissing && styles.missing,
-          ]}
+          style={[styles.setting, isMissing && styles.missing]}
         >
           <View style={styles.title}>
             <AppText variant="caption" color="textSecondary">

@@ -1,13 +1,18 @@
 export const createStyles = ({ colors, spacing, tones }) => ({
-  strip: { flexDirection: 'row' },
+  // The gaps show the background as dividers, also when a cell wraps.
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    backgroundColor: colors.borderDefault,
+  },
   setting: {
     flexGrow: 1,
-    flexShrink: 1,
     gap: 2,
+    backgroundColor: colors.backgroundCard,
     paddingVertical: 10,
-    paddingHorizontal: spacing.card,
+    paddingHorizontal: 10,
   },
-  divided: { borderLeftWidth: 1, borderColor: colors.borderDefault },
   missing: { backgroundColor: tones.medium.fill },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { BigNumber } from 'bignumber.js';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -76,7 +76,11 @@ function UnitOptions({ onSelect, ...props }) {
             showChevron={false}
             leading={
               isSelected ? (
-                <CircleDot size={20} color={colors.textBrand} />
+                <CircleCheck
+                  size={20}
+                  color={colors.actionText}
+                  fill={colors.actionFill}
+                />
               ) : (
                 <Circle size={20} color={colors.borderControl} />
               )

@@ -1,0 +1,42 @@
+import { expect } from '@playwright/test';
+
+import { listItems } from './actions';
+
+export const DAILY_REPORT_LIMIT = 20;
+
+const REPORT_TIMEOUT_MS = 60_000;
+
+/** Waits until each of the account's reports has been e-mailed, or its e-mail has failed. */
+async function waitForReports(api) {
+  await expect
+    .poll(
+      async () => {
+        const reports = await listItems(api, '/reports');
+        return reports.filter(({ mailState }) => mailState === 'pending');
+      },
+      { timeout: REPORT_TIMEOUT_MS },
+    )
+    .toEqual([]);
+}
+
+/** Resolves to the report on `company` once it is complete. `fields` extend the request. */
+export async function createReport(api, company, fields) {
+  const response = await api.post('/reports', {
+    data: { companyCode: company.creditCode, ...fields },
+  });
+  await waitForReports(api);
+  return response.json();
+}
+
+export async function exhaustReportQuota(api, company) {
+  for (let index = 0; index < DAILY_REPORT_LIMIT; index += 1) {
+    await api.post('/reports', {
+      data: { companyCode: company.creditCode, groups: ['history'] },
+    });
+  }
+  await waitForReports(api);
+}
+
+export function setMailFailure(control, recipient, isFailing) {
+  return control.put('/dev/mail/failure', { data: { isFailing, recipient } });
+}
