@@ -109,7 +109,7 @@ def run_reindex(
         int, typer.Option(min=0, help="Resume after this company id, from the last progress line.")
     ] = 0,
 ) -> None:
-    """Recompute every company's search index entry, and write those that differ."""
+    """Recompute every company's search index entry and stored overview."""
     from diligo.database import create_database_engine
     from diligo.registry.reindexing import reindex_companies
 
