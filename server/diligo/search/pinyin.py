@@ -3,6 +3,7 @@
 import re
 from functools import cache, lru_cache
 from itertools import product
+from threading import Lock
 
 from pypinyin import lazy_pinyin, load_phrases_dict, load_single_dict
 from pypinyin.constants import PHRASES_DICT
@@ -27,10 +28,14 @@ PHRASE_READINGS = {
 # As the last word of a name, 行 is a shop: 琴行, 车行, 茶行.
 SHOP_PATTERN = re.compile(r"(?<![旅出同前运发执飞步])行(?=$|有限|股份)")
 
+# Loading changes pypinyin's global dictionaries, and @cache lets two first calls overlap.
+_loading_lock = Lock()
+
 
 def get_syllables(text: str) -> list[str]:
     """Return one item a character: its syllable, itself if it is ASCII, or else ''."""
-    phrase_bigrams = _load_phrase_bigrams()
+    with _loading_lock:
+        phrase_bigrams = _load_phrase_bigrams()
     syllables: list[str] = []
     start = 0
     # No phrase spans a cut, so the short pieces read as they do in text, and are cached.

@@ -1,5 +1,8 @@
+from threading import Thread
+
 import pytest
 
+from diligo.search import pinyin
 from diligo.search.pinyin import get_syllables
 from tests.factories import insert_company
 from tests.search.results import format_match, get_names
@@ -16,6 +19,27 @@ from tests.search.results import format_match, get_names
 )
 def test_polyphone_is_read_by_its_phrase(text, expected):
     assert get_syllables(text) == expected.split()
+
+
+def test_a_second_thread_waits_while_the_readings_load(monkeypatch):
+    second_thread = Thread(target=get_syllables, args=["银行"])
+    loaded_readings = []
+
+    def load_with_second_thread(readings):
+        loaded_readings.append(readings)
+        if len(loaded_readings) == 1:
+            second_thread.start()
+            # Times out while the second thread is blocked.
+            second_thread.join(timeout=0.2)
+
+    get_syllables("银行")
+    pinyin._load_phrase_bigrams.cache_clear()
+    monkeypatch.setattr(pinyin, "load_single_dict", load_with_second_thread)
+
+    get_syllables("银行")
+    second_thread.join()
+
+    assert len(loaded_readings) == 1
 
 
 @pytest.mark.parametrize(
