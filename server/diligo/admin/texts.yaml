@@ -70,7 +70,7 @@ field.gift_note: { en: 'Gift', zh: '礼品记录' }
 field.id: { en: 'Id', zh: '编号' }
 field.industry: { en: 'Industry', zh: '行业' }
 field.is_enabled: { en: 'Enabled', zh: '启用' }
-field.is_snapshot: { en: 'Snapshot', zh: '全量快照' }
+field.mode: { en: 'Mode', zh: '导入方式' }
 field.language: { en: 'Language', zh: '语言' }
 field.line_number: { en: 'Line', zh: '行号' }
 field.name: { en: 'Name', zh: '名称' }
@@ -176,6 +176,8 @@ category.suggestion: { en: 'Suggestion', zh: '改进建议' }
 category.bug: { en: 'Bug', zh: '功能异常' }
 category.complaint: { en: 'Complaint', zh: '投诉' }
 category.idea: { en: 'Idea', zh: '新想法' }
+mode.snapshot: { en: 'Snapshot', zh: '全量快照' }
+mode.incremental: { en: 'Incremental', zh: '增量导入' }
 freshness.current: { en: 'On schedule', zh: '正常' }
 freshness.overdue: { en: 'Overdue', zh: '已逾期' }
 freshness.manual: { en: 'Imported by hand', zh: '手动导入' }
@@ -203,6 +205,9 @@ action.publish_confirmation:
 action.published: { en: 'The article is published.', zh: '文章已发布。' }
 action.view_saved: { en: 'View the saved version', zh: '查看最新内容' }
 
+error.unavailable:
+  en: 'The console is unavailable right now. Reload this page in a moment.'
+  zh: '后台暂时不可用，请稍后刷新本页。'
 error.already_used:
   en: 'This name is already in use.'
   zh: '该名称已被使用。'

@@ -52,7 +52,22 @@ td[data-label='Value'] {
   overflow-wrap: anywhere;
 }
 
-td[data-column^='title_'] .text-truncate,
-td[data-column$='_name'] .text-truncate {
-  max-width: 17em !important;
+/* Long texts wrap, so that a list fits a laptop's screen. The library sets max-width inline. */
+td:is(
+    [data-column^='title_'],
+    [data-column$='_name'],
+    [data-column='speaker'],
+    [data-column='text'],
+    [data-column='counts'],
+    [data-column='error'],
+    [data-column='reason'],
+    [data-column='cells']
+  )
+  .text-truncate {
+  display: -webkit-box !important;
+  min-width: 5em;
+  white-space: normal;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }

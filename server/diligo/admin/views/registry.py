@@ -6,7 +6,7 @@ from typing import Any
 from sqlmodel import Session, col, func, select
 from starlette.requests import Request
 from starlette_admin.actions import link_row_action
-from starlette_admin.fields import BooleanField, IntegerField, StringField, TextAreaField
+from starlette_admin.fields import IntegerField, StringField, TextAreaField
 
 from diligo.admin.fields import (
     BeijingTimeField,
@@ -52,6 +52,10 @@ def get_freshness(request: Request, source: Source) -> str:
     return "overdue" if source.overdue_at <= now else "current"
 
 
+def get_import_mode(_request: Request, run: ImportRun) -> str:
+    return "snapshot" if run.is_snapshot else "incremental"
+
+
 def describe_counts(_request: Request, run: ImportRun | RefreshRun) -> str | None:
     names = ("rows", *Outcome, "removed", "attached")
     texts = [
@@ -91,7 +95,7 @@ class ImportRunView(ConsoleView):
         ChoiceField("dimension", choices_loader=get_dimension_choices),
         StringField("as_of"),
         create_choice_field("status", RunStatus),
-        BooleanField("is_snapshot"),
+        create_choice_field("mode", ("snapshot", "incremental"), getter=get_import_mode),
         TextAreaField("counts", getter=describe_counts),
         TextAreaField("error"),
         TextAreaField("summary"),
