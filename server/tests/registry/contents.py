@@ -6,8 +6,8 @@ from sqlmodel import SQLModel
 from diligo.companies.models import Company, DimensionRecord, Source
 
 FEATURE_MODULES = ("diligo.companies.models", "diligo.registry.models", "diligo.search.models")
-# The digests are a cache whose hashes include the source's id.
-EXCLUDED_TABLES = {"import_runs", "row_digests"}
+# The digests and overviews are caches whose values include surrogate ids.
+EXCLUDED_TABLES = {"import_runs", "row_digests", "stored_overviews"}
 EXCLUDED_COLUMNS = {"id", "run_id", "first_run_id", "digest"}
 
 
