@@ -8,14 +8,13 @@ from diligo.adapters.clock import get_calendar_date
 from diligo.companies.catalogue import get_catalogue
 from diligo.context import Context
 from diligo.registry.importer import import_rows
-from diligo.registry.options import ImportOptions
+from diligo.registry.options import REGISTRATION_DIMENSION, ImportOptions
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 # Rows that the source listed on UNPUBLISHED_AS_OF and has dropped since, which fills History.
 UNPUBLISHED_DIRECTORY = DATA_DIRECTORY / "unpublished"
 UNPUBLISHED_AS_OF = date(2024, 6, 30)
 SOURCE_NAME = "示例数据 (fictional)"
-COMPANY_DIMENSION = "business_registration"
 # Only this company's registration is known, so its profile shows "Not checked".
 UNCHECKED_CREDIT_CODE = "91120116MAP00R8FXT"
 
@@ -56,9 +55,9 @@ class InMemoryRegistrySource:
             self._imported_on[dimension] = today
 
     def _create_options(self, dimension: str, as_of: date) -> ImportOptions:
-        if dimension == COMPANY_DIMENSION:
+        if dimension == REGISTRATION_DIMENSION:
             return ImportOptions(source=SOURCE_NAME, as_of=as_of, dimension=dimension)
-        credit_codes = [row["credit_code"] for row in self._rows[COMPANY_DIMENSION]]
+        credit_codes = [row["credit_code"] for row in self._rows[REGISTRATION_DIMENSION]]
         return ImportOptions(
             source=SOURCE_NAME,
             as_of=as_of,
