@@ -18,7 +18,10 @@ function definePerson(screenName, company, fields) {
   defineScreen(screenName, {
     navigate: ({ page }) => openCompany(page, company),
     open: ({ page, t }) =>
-      pressButton(page, new RegExp(`^${t('company.legalRep')}, [^,]+$`)),
+      page
+        .getByRole('button', { name: `${t('company.legalRep')}, ` })
+        .first()
+        .click(),
     getContent: ({ page, t }) => getText(page, t('connections:person.roles')),
     ...fields,
   });

@@ -6,13 +6,17 @@ import { defineScreen } from './support/defineScreen';
 const FIRST_COMPANY_INDEX = 310;
 const WATCH_COUNT = 3;
 
-/** Watches companies and gives each a new case, and so an unread alert. */
+/** Watches companies and gives each a case with a new amount, and so an unread alert. */
 async function createUnreadAlerts({ api, control }) {
   for (let index = 0; index < WATCH_COUNT; index += 1) {
     const company = await registerCompany(control, FIRST_COMPANY_INDEX + index);
     await api.post('/watches', { data: { companyCode: company.creditCode } });
     await replaceRows(control, company, 'litigation', [
-      { case_number: `(2026)藏0102民初${Date.now()}号`, role: '被告' },
+      {
+        case_number: '(2026)藏0102民初1号',
+        role: '被告',
+        amount: String(Date.now()),
+      },
     ]);
   }
 }

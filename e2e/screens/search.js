@@ -71,12 +71,8 @@ defineScreen('search-filters', {
 });
 
 defineScreen('search-filter-industry', {
-  navigate: async context => {
-    await openSearch(context);
-    await openFilters(context);
-  },
-  open: ({ page, t }) =>
-    pressButton(page, new RegExp(`^${t('search:filters.industry.title')}, `)),
+  navigate: openSearch,
+  open: ({ page, t }) => pressButton(page, t('search:filters.industry.title')),
   getContent: ({ page, t }) =>
     page.getByRole('radiogroup', { name: t('search:filters.industry.title') }),
   requestPath: /filters$/,

@@ -4,6 +4,7 @@ export { DimensionList } from './components/dimensions/DimensionList';
 export { HeadOfficeCard } from './components/HeadOfficeCard';
 export { CoverageNote } from './components/records/CoverageNote';
 export { RecordPreview } from './components/records/RecordPreview';
+export { SourceLine } from './components/records/SourceLine';
 export { getDimensionIcon, getTabIcon } from './dimensionIcons';
 export {
   COVERAGE_LABEL_KEYS,

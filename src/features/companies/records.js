@@ -52,12 +52,15 @@ export function getRemovalReason(record) {
   return record.removedAt ? (record.removalReason ?? 'unpublished') : null;
 }
 
-/** The status is marked as adverse only on a current, severe record against the company. */
-export function getStatusTone(dimension, record) {
-  const isAdverse =
-    dimension.tab === 'risk' &&
-    dimension.severity === 'high' &&
-    !record.removedAt &&
-    !['claimant', 'third_party'].includes(record.companyRole);
-  return isAdverse ? 'high' : 'info';
+/** The status is marked as adverse only on a current risk record against the company. */
+export function getStatusTone({ severity, tab }, { companyRole, removedAt }) {
+  if (
+    tab !== 'risk' ||
+    removedAt ||
+    ['claimant', 'third_party'].includes(companyRole)
+  ) {
+    return 'info';
+  }
+  if (severity === 'high') return 'high';
+  return companyRole === 'respondent' ? 'medium' : 'info';
 }

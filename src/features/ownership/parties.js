@@ -1,5 +1,6 @@
 const ADVERSE_STATUSES = ['revoked', 'cancelled'];
-const LEGAL_FORM_SUFFIX = /(?:股份)?有限(?:责任)?公司$/;
+const LEGAL_FORM_SUFFIX =
+  /(?:(?:股份)?有限(?:责任)?公司|(?:合伙企业)?[(（]有限合伙[)）])$/;
 
 /** Returns the `{tone, text}` that marks a risky `party`, or null. */
 export function getRiskMark({ riskLevel, riskRecordCount, status }, t) {

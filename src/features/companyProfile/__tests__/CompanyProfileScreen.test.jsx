@@ -133,6 +133,12 @@ describe('header', () => {
     expect(screen.getByText('Head office: High risk')).toBeOnTheScreen();
   });
 
+  it("does not call a branch's manager its legal representative", async () => {
+    await renderProfile({ isBranch: true });
+    expect(screen.getByText('In charge')).toBeOnTheScreen();
+    expect(screen.queryByText('Legal rep.')).toBeNull();
+  });
+
   it('names the unchecked and stale inputs of an incomplete level', async () => {
     const components = [
       createScoreComponent('administrative_penalties', {

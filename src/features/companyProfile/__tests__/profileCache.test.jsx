@@ -51,7 +51,9 @@ it('shows a viewed profile offline with the banner and Generate disabled', async
   expect(await screen.findByText(COMPANY_NAME)).toBeOnTheScreen();
   expect(screen.getByText(BANNER_PATTERN)).toBeOnTheScreen();
   expect(getGenerateButton()).toBeDisabled();
-  expect(screen.getByText('Connect to generate a report')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Connect to monitor or generate a report'),
+  ).toBeOnTheScreen();
 });
 
 it('enables Generate when the connection returns', async () => {

@@ -6,7 +6,9 @@ import {
   AppText,
   CompanyStatusTag,
   CompanyTile,
+  getRiskTone,
   RiskLevelTag,
+  Tag,
   Touchable,
 } from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
@@ -17,7 +19,7 @@ import { ProfileFacts } from './ProfileFacts';
 import { createStyles } from './ProfileHero.styles';
 import { RiskBadges } from './RiskBadges';
 
-const LONG_NAME_LENGTH = 24;
+const LONG_NAME_LENGTH = 15;
 
 export function ProfileHero({
   profile,
@@ -83,17 +85,14 @@ export function ProfileHero({
               {describeRiskReason(risk, t, getLabel)}
             </AppText>
             {profile.isBranch && (
-              <AppText
-                variant="caption"
-                weight="semibold"
-                color="heroTextBrand"
-              >
-                {t('headOffice.level', {
+              <Tag
+                tone={getRiskTone(headOfficeLevel)}
+                label={t('headOffice.level', {
                   level: headOfficeLevel
                     ? t(`common:riskLevel.${headOfficeLevel}`)
                     : t('common:notChecked'),
                 })}
-              </AppText>
+              />
             )}
           </View>
           <ChevronRight size={16} color={colors.heroTextSecondary} />

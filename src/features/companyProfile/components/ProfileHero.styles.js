@@ -27,5 +27,5 @@ export const createStyles = ({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.heroInset,
   },
   levelTag: { maxWidth: '50%' },
-  reason: { flex: 1 },
+  reason: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });

@@ -3,10 +3,19 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Flag from 'lucide-react-native/icons/flag';
+import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Card, Notice, Tag, Touchable } from '../../../components';
+import {
+  AppText,
+  Card,
+  getRiskTone,
+  IconTile,
+  Notice,
+  Tag,
+  Touchable,
+} from '../../../components';
 import { useStyles, useTheme } from '../../../theme';
 import { useFormatters } from '../../../utils';
 import { findDimension } from '../../companies';
@@ -75,6 +84,7 @@ export function RiskAssessmentCard({
   return (
     <Card padded={false} style={styles.card}>
       <Header style={styles.header} {...toggleProps}>
+        <IconTile icon={Gauge} tone={getRiskTone(risk.level)} />
         <View style={styles.summary}>
           <AppText variant="bodyStrong">{describeScore(risk, t)}</AppText>
           {redFlags.length > 0 && (
@@ -84,6 +94,13 @@ export function RiskAssessmentCard({
               label={t('risk.flagCount', { count: redFlags.length })}
             />
           )}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            style={styles.direction}
+          >
+            {t('risk.scoreDirection')}
+          </AppText>
         </View>
         {hasDetails && <Chevron size={18} color={colors.textSecondary} />}
       </Header>

@@ -3,8 +3,9 @@ export const createStyles = ({ colors, sizes, spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 10,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   summary: {
     flex: 1,
@@ -12,8 +13,9 @@ export const createStyles = ({ colors, sizes, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    rowGap: 2,
   },
+  direction: { width: '100%' },
   roles: { marginBottom: 10 },
   flag: {
     flexDirection: 'row',

@@ -49,9 +49,8 @@ test('roles in one company share a card with their source', async () => {
   expect(await screen.findAllByText(COMPANY.name)).toHaveLength(1);
   expect(screen.getByText('Holds 42%')).toBeOnTheScreen();
   expect(screen.getByText('董事长')).toBeOnTheScreen();
-  expect(
-    screen.getByText('Source: Test registry, as of 2026-01-05'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Source: Test registry')).toBeOnTheScreen();
+  expect(screen.getByText('As of 2026-01-05')).toBeOnTheScreen();
 });
 
 test('an unknown stake is not shown as a number', async () => {

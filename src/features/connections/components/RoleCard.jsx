@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Card, Divider, Tag } from '../../../components';
+import { Card, Divider, Tag } from '../../../components';
 import { useStyles } from '../../../theme';
 import { useFormatters } from '../../../utils';
+import { SourceLine } from '../../companies';
 import { describeRole } from '../roles';
 import { PartySummary } from './PartySummary';
 import { createStyles } from './RoleCard.styles';
@@ -12,14 +13,12 @@ import { createStyles } from './RoleCard.styles';
 export function RoleCard({ company, roles }) {
   const { t } = useTranslation('connections');
   const styles = useStyles(createStyles);
-  const { formatDate, formatPercent } = useFormatters();
+  const { formatPercent } = useFormatters();
   const labels = new Set(
     roles.map(role => describeRole(role, t, formatPercent)),
   );
-  const sources = new Set(
-    roles.map(({ source, asOf }) =>
-      t('companies:coverage.source', { source, date: formatDate(asOf) }),
-    ),
+  const sources = new Map(
+    roles.map(({ source, asOf }) => [`${source}/${asOf}`, { source, asOf }]),
   );
 
   return (
@@ -31,9 +30,9 @@ export function RoleCard({ company, roles }) {
           <Tag key={label} tone="info" label={label} />
         ))}
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {[...sources].join('\n')}
-      </AppText>
+      {[...sources].map(([key, source]) => (
+        <SourceLine key={key} {...source} />
+      ))}
     </Card>
   );
 }

@@ -106,6 +106,23 @@ describe('unread alerts', () => {
     expect(screen.getAllByText('1 new')).toHaveLength(5);
   });
 
+  test('a tile names the dimension and the kind of change', async () => {
+    await renderScreen(HomeScreen, { routes: createRoutes(1) });
+    expect(
+      await screen.findByText('Litigation cases · Added'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a tile with several alerts says that it shows only the latest', async () => {
+    const unreadAlerts = [createAlert(1), createAlert(2)];
+    await renderScreen(HomeScreen, {
+      routes: createMonitoringRoutes({
+        watches: [createWatch({ unreadAlerts })],
+      }),
+    });
+    expect(await screen.findByText(/^Latest: /)).toBeOnTheScreen();
+  });
+
   test('a failed request does not read as no alerts', async () => {
     await renderScreen(HomeScreen, {
       routes: { [WATCHES_ROUTE]: SERVER_ERROR },

@@ -16,7 +16,7 @@ export function AlertsStatus({ watchList, style }) {
     return (
       <OfflineBanner
         asOf={data?.items.length > 0 ? cachedAt : null}
-        message={t('search:offline')}
+        message={t('offline')}
         style={style}
       />
     );

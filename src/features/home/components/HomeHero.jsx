@@ -63,7 +63,8 @@ export function HomeHero({ isCompact, onSearchPress }) {
         >
           <Search size={20} color={colors.textPrimary} />
           <AppText
-            variant="bodyLarge"
+            variant="body"
+            numberOfLines={1}
             color="textSecondary"
             style={styles.placeholder}
           >

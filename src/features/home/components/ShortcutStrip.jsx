@@ -22,7 +22,7 @@ const SHORTCUTS = [
   {
     key: 'live',
     icon: Radio,
-    tone: 'brand',
+    tone: 'info',
     target: ['Learning', { tab: 'live' }],
   },
 ];

@@ -45,10 +45,13 @@ export function UnreadTile({ watch, onPress }) {
           variant="caption"
           weight="medium"
           tone={tone}
-          numberOfLines={2}
+          numberOfLines={3}
           style={styles.text}
         >
-          {getLabel(alert.dimensionLabel)}
+          {t(unread > 1 ? 'unread.latestChange' : 'unread.change', {
+            dimension: getLabel(alert.dimensionLabel),
+            changeType: t(`monitoring:changeTypes.${alert.changeType}`),
+          })}
         </AppText>
       </View>
       <Divider />

@@ -46,6 +46,27 @@ test('a controller is shown as inferred, with its chain', async () => {
   );
 });
 
+test('an owner who is the controller shows its chains on request', async () => {
+  const steps = [
+    { party: FOUNDER, shareRatio: '60' },
+    { party: COMPANY_PARTY, shareRatio: null },
+  ];
+  const holding = {
+    party: FOUNDER,
+    totalShareRatio: '60',
+    chains: [{ steps, shareRatio: '60' }],
+  };
+  await renderTab({
+    holders: HOLDERS,
+    controller: { ...holding, state: 'determined' },
+    beneficialOwners: [{ ...holding, basis: 'ownership' }],
+  });
+  pressButton('Show the chain');
+  expect(screen.getByTestId('beneficial-owners')).toHaveTextContent(
+    /沈知远60%this company/,
+  );
+});
+
 test('an undetermined controller names the largest holder', async () => {
   await renderTab({
     holders: [[PARENT, '28.69']],

@@ -19,8 +19,8 @@ const ZOOM_FACTOR = 1.4;
 const VISIBLE_MARGIN = 80;
 
 /**
- * Pans and zooms a `layout`. When the layout changes, the node with `anchorId`,
- * or else the root, moves into view with its neighbors.
+ * Pans and zooms a `layout`. When it or the viewport's width changes,
+ * the node with `anchorId`, or else the root, moves into view with its neighbors.
  */
 export function useGraphViewport(layout, anchorId) {
   const [size, setSize] = useState(null);
@@ -75,7 +75,7 @@ export function useGraphViewport(layout, anchorId) {
   const isMeasured = size !== null;
   useEffect(() => {
     if (isMeasured) centerAnchor();
-  }, [isMeasured, layout]);
+  }, [isMeasured, layout, width]);
 
   const pan = Gesture.Pan()
     .averageTouches(true)

@@ -65,6 +65,14 @@ test('a province and an industry from the API combine', async () => {
   await expectLastSearch(server, { province: '江苏', industry: 'K' });
 });
 
+test('the Province chip opens its options directly', async () => {
+  const server = await openFilters();
+  await pressControl('button', 'Show results');
+  await fireEventAsync.press(screen.getByLabelText('Province'));
+  await pressControl('radio', 'Jiangsu');
+  await expectLastSearch(server, { province: '江苏' });
+});
+
 test('removing one filter keeps the others', async () => {
   const server = await openFilters();
   await pressControl('radio', 'Revoked');

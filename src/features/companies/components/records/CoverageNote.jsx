@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components';
-import { useFormatters } from '../../../../utils';
+import { SourceLine } from './SourceLine';
 
 /** Names each source that checked a dimension, or explains that none has. */
 export function CoverageNote({ coverage, count, isTruncated, style }) {
   const { t } = useTranslation('companies');
-  const { formatDate } = useFormatters();
   return (
     <View style={style}>
       {isTruncated && (
@@ -24,18 +23,8 @@ export function CoverageNote({ coverage, count, isTruncated, style }) {
           )}
         </AppText>
       )}
-      {coverage.map(({ source, asOf, isStale }) => (
-        <AppText
-          key={source}
-          variant="caption"
-          color="textSecondary"
-          tone={isStale ? 'medium' : undefined}
-        >
-          {t(isStale ? 'coverage.staleSource' : 'coverage.source', {
-            source,
-            date: formatDate(asOf),
-          })}
-        </AppText>
+      {coverage.map(entry => (
+        <SourceLine key={entry.source} {...entry} />
       ))}
     </View>
   );

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components';
 import { useHasLargeText, useStyles } from '../../../../theme';
 import { useFormatters } from '../../../../utils';
-import { FieldValue } from './FieldValue';
+import { formatFieldValue } from '../../records';
 import { createStyles } from './PreviewField.styles';
 
 /** A labelled value of a record's preview, cut after `lineCount` lines. */
 export function PreviewField({ field, value, lineCount }) {
   const styles = useStyles(createStyles);
-  const { getLabel, language } = useFormatters();
+  const formatters = useFormatters();
+  const { getLabel, language } = formatters;
   const isRow = !useHasLargeText();
   const labelStyle = language === 'zh' ? styles.narrowLabel : styles.label;
   // A chain of holdings is misleading without its last steps.
@@ -23,13 +24,13 @@ export function PreviewField({ field, value, lineCount }) {
       >
         {getLabel(field.label)}
       </AppText>
-      <FieldValue
-        field={field}
-        value={value}
+      <AppText
         variant="label"
         numberOfLines={isChain ? undefined : lineCount}
         style={isRow && styles.value}
-      />
+      >
+        {formatFieldValue(field, value, formatters)}
+      </AppText>
     </View>
   );
 }

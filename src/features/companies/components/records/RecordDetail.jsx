@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  AppText,
-  Card,
-  ListGroup,
-  ListRow,
-  Notice,
-} from '../../../../components';
+import { AppText, Card, ListGroup, Notice } from '../../../../components';
 import { useStyles } from '../../../../theme';
-import { formatDate } from '../../../../utils';
+import { formatDate, useFormatters } from '../../../../utils';
 import { useCompanyNavigation } from '../../hooks/useCompanyNavigation';
-import { getLinkedCreditCode, getRemovalReason } from '../../records';
+import {
+  formatFieldValue,
+  getLinkedCreditCode,
+  getRemovalReason,
+} from '../../records';
 import { DimensionIcon } from './DimensionIcon';
 import { createStyles } from './RecordDetail.styles';
 import { RecordField } from './RecordField';
@@ -20,6 +18,7 @@ import { RecordTags } from './RecordTags';
 export function RecordDetail({ company, dimension, record, person }) {
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
+  const formatters = useFormatters();
   const { openCompany, openPerson } = useCompanyNavigation(company);
   const removalReason = getRemovalReason(record);
 
@@ -61,15 +60,19 @@ export function RecordDetail({ company, dimension, record, person }) {
         {dimension.fields.map(field => (
           <RecordField
             key={field.key}
-            field={field}
-            value={record.payload[field.key]}
+            label={formatters.getLabel(field.label)}
+            text={formatFieldValue(
+              field,
+              record.payload[field.key],
+              formatters,
+            )}
             onPress={getLinkHandler(field)}
           />
         ))}
       </ListGroup>
       <ListGroup>
-        <ListRow title={t('record.source')} value={record.source} />
-        <ListRow title={t('record.asOf')} value={formatDate(record.asOf)} />
+        <RecordField label={t('record.source')} text={record.source} />
+        <RecordField label={t('record.asOf')} text={formatDate(record.asOf)} />
       </ListGroup>
     </>
   );

@@ -3,8 +3,6 @@ import { Linking, View } from 'react-native';
 
 import { AppText, showToast } from '../../../../components';
 import { useHasLargeText, useStyles } from '../../../../theme';
-import { useFormatters } from '../../../../utils';
-import { FieldValue } from './FieldValue';
 import { LinkRow } from './LinkRow';
 import { createStyles } from './RecordField.styles';
 
@@ -12,11 +10,9 @@ const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
 const INLINE_MAXIMUM_LENGTH = 32;
 
 /** A labelled value. It is a link when it has `onPress` or is a web URL. */
-export function RecordField({ field, value, onPress }) {
+export function RecordField({ label, text, onPress }) {
   const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
-  const { getLabel } = useFormatters();
-  const text = typeof value === 'string' ? value : '';
   const isStacked = useHasLargeText() || text.length > INLINE_MAXIMUM_LENGTH;
   const openUrl = () =>
     Linking.openURL(text).catch(() =>
@@ -32,7 +28,7 @@ export function RecordField({ field, value, onPress }) {
         color="textSecondary"
         style={!isStacked && styles.label}
       >
-        {getLabel(field.label)}
+        {label}
       </AppText>
       {openLink ? (
         <LinkRow
@@ -42,7 +38,9 @@ export function RecordField({ field, value, onPress }) {
           style={valueStyle}
         />
       ) : (
-        <FieldValue selectable field={field} value={value} style={valueStyle} />
+        <AppText selectable style={valueStyle}>
+          {text}
+        </AppText>
       )}
     </View>
   );

@@ -4,7 +4,8 @@ export const createStyles = ({ spacing }) => ({
   item: { marginBottom: spacing.sm },
   toggles: {
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.card,
     paddingBottom: spacing.sm,
   },
 });

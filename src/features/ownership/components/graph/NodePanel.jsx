@@ -66,15 +66,20 @@ function GroupActions({ node, expansion, onOpenList }) {
 }
 
 /** The actions of the selected `node`, or a hint when it is undefined. */
-export function NodePanel(props) {
+export function NodePanel({ node, expansion, onOpenList }) {
   const { t } = useTranslation('ownership');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { node } = props;
   return (
     <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
-      {node?.party && <PartyActions {...props} />}
-      {node?.group && <GroupActions {...props} />}
+      {node?.party && <PartyActions node={node} expansion={expansion} />}
+      {node?.group && (
+        <GroupActions
+          node={node}
+          expansion={expansion}
+          onOpenList={onOpenList}
+        />
+      )}
       {!node && (
         <AppText variant="bodySmall" color="textSecondary" align="center">
           {t('graph.hint')}

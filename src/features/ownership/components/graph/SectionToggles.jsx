@@ -1,20 +1,10 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Minus from 'lucide-react-native/icons/minus';
-import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { AppText, Button } from '../../../../components';
+import { AppText, Chip } from '../../../../components';
 import { useStyles } from '../../../../theme';
 import { SECTIONS } from '../../graphModel';
 import { createStyles } from './SectionToggles.styles';
-
-const SECTION_ICONS = {
-  holders: ArrowUp,
-  investees: ArrowDown,
-  officers: Users,
-};
 
 /** Expands or collapses the holders, investees and officers of a company `party`. */
 export function SectionToggles({ party, getSectionControl }) {
@@ -29,18 +19,17 @@ export function SectionToggles({ party, getSectionControl }) {
       <View style={styles.toggles}>
         {controls.map(
           ({ isDisabled, isExpanded, isLoading, section, toggle }) => (
-            <Button
+            <Chip
               key={section}
-              compact
-              variant={isExpanded ? 'primary' : 'secondary'}
-              icon={isExpanded ? Minus : SECTION_ICONS[section]}
+              selected={isExpanded}
+              icon={isLoading ? ActivityIndicator : undefined}
               label={t(`graph.toggles.${section}`)}
               accessibilityHint={party.name}
               aria-expanded={isExpanded}
-              disabled={isDisabled}
-              loading={isLoading}
+              aria-busy={isLoading}
+              disabled={isDisabled || isLoading}
               onPress={toggle}
-              style={styles.toggle}
+              style={[styles.toggle, isDisabled && styles.disabled]}
             />
           ),
         )}

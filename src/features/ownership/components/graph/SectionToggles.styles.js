@@ -1,4 +1,5 @@
-export const createStyles = ({ spacing }) => ({
-  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  toggle: { flexGrow: 1, paddingHorizontal: spacing.sm },
+export const createStyles = () => ({
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  toggle: { flexGrow: 1 },
+  disabled: { opacity: 0.55 },
 });

@@ -8,21 +8,20 @@ import { PartyRow } from '../PartyRow';
 import { createStyles } from './ChainedParty.styles';
 import { OwnershipChain } from './OwnershipChain';
 
-const INITIAL_CHAIN_COUNT = 2;
-
 /** A controller or owner above the chains through which it holds the company. */
 export function ChainedParty({
   party,
   details,
   chains,
   hasMoreChains = false,
+  initialChainCount = 2,
 }) {
   const { t } = useTranslation('ownership');
   const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleChains = isExpanded
     ? chains
-    : chains.slice(0, INITIAL_CHAIN_COUNT);
+    : chains.slice(0, initialChainCount);
   const hiddenCount = chains.length - visibleChains.length;
   return (
     <View style={styles.container}>
@@ -33,7 +32,9 @@ export function ChainedParty({
       {hiddenCount > 0 && (
         <Button
           variant="link"
-          label={t('chain.showMore', { count: hiddenCount })}
+          label={t(visibleChains.length > 0 ? 'chain.showMore' : 'chain.show', {
+            count: hiddenCount,
+          })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -74,7 +74,8 @@ function Controller({ controller, undeterminedText }) {
   );
 }
 
-function BeneficialOwners({ owners, undeterminedText }) {
+/** An owner who is also the controller starts without the chains shown above. */
+function BeneficialOwners({ owners, controllerId, undeterminedText }) {
   const { t } = useTranslation('ownership');
   return (
     <View testID="beneficial-owners">
@@ -93,6 +94,7 @@ function BeneficialOwners({ owners, undeterminedText }) {
             ]}
             chains={chains}
             hasMoreChains={hasMoreChains}
+            initialChainCount={party.id === controllerId ? 0 : undefined}
           />
         ),
       )}
@@ -129,6 +131,7 @@ export function ControlCard({ ownership }) {
       <Divider />
       <BeneficialOwners
         owners={beneficialOwners}
+        controllerId={controller.party?.id}
         undeterminedText={undeterminedText}
       />
       {!isUnchecked && (

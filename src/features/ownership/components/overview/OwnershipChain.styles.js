@@ -1,15 +1,17 @@
 export const createStyles = ({ colors, radii, spacing }) => ({
   chain: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: spacing.xs,
+    gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radii.chip,
     backgroundColor: colors.backgroundInset,
   },
-  name: { flexShrink: 1 },
-  stake: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  stake: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: 54,
+  },
+  name: { flex: 1 },
 });

@@ -65,6 +65,7 @@ export function PreviewRow({ section, list, onOpenGroup }) {
               ]
                 .filter(Boolean)
                 .join(', ')}
+              lineCount={3}
               captionLineCount={2}
               style={styles.node}
               {...nodeProps}

@@ -1,10 +1,4 @@
 export const createStyles = ({ spacing }) => ({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    marginTop: -spacing.xs,
-    paddingBottom: spacing.xs,
-  },
+  bar: { flexGrow: 0, marginTop: -spacing.xs, marginBottom: spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

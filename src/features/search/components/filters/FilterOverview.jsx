@@ -1,5 +1,3 @@
-import Factory from 'lucide-react-native/icons/factory';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,8 +12,7 @@ import {
 import { useFilterLabel } from '../../hooks/useFilterLabel';
 import { FilterChips } from './FilterChips';
 import { createStyles } from './FilterOverview.styles';
-
-const ROW_ICONS = { province: MapPin, industry: Factory };
+import { REGISTRY_FILTERS } from './registryFilters';
 
 /** Shows every filter. A row calls `onOpen(key)` for its long option list. */
 export function FilterOverview({ filters, onChange, onOpen, onDone }) {
@@ -31,7 +28,7 @@ export function FilterOverview({ filters, onChange, onOpen, onDone }) {
   return (
     <>
       <ListGroup>
-        {Object.entries(ROW_ICONS).map(([key, icon]) => (
+        {Object.entries(REGISTRY_FILTERS).map(([key, { icon }]) => (
           <ListRow
             key={key}
             icon={icon}

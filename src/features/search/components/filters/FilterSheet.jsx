@@ -5,18 +5,29 @@ import { Button, Sheet } from '../../../../components';
 import { FilterOverview } from './FilterOverview';
 import { RegistryFilterChips } from './RegistryFilterChips';
 
-/** Applies each choice at once, so dismissing the sheet loses nothing. */
-export function FilterSheet({ visible, filters, onChange, onClose }) {
+/**
+ * Applies each choice at once, so dismissing the sheet loses nothing. With a
+ * `shortcutKey` it shows only that registry filter, and a choice closes it.
+ */
+export function FilterSheet({
+  visible,
+  shortcutKey,
+  filters,
+  onChange,
+  onClose,
+}) {
   const { t } = useTranslation('search');
-  const [openKey, setOpenKey] = useState(null);
+  const [selectedKey, setSelectedKey] = useState(null);
+  const openKey = shortcutKey ?? selectedKey;
 
   function selectOption(option) {
     onChange({ ...filters, [openKey]: option });
-    setOpenKey(null);
+    setSelectedKey(null);
+    if (shortcutKey) onClose();
   }
 
   function closeSheet() {
-    setOpenKey(null);
+    setSelectedKey(null);
     onClose();
   }
 
@@ -33,17 +44,19 @@ export function FilterSheet({ visible, filters, onChange, onClose }) {
             selectedOption={filters[openKey]}
             onSelect={selectOption}
           />
-          <Button
-            variant="secondary"
-            label={t('filters.back')}
-            onPress={() => setOpenKey(null)}
-          />
+          {!shortcutKey && (
+            <Button
+              variant="secondary"
+              label={t('filters.back')}
+              onPress={() => setSelectedKey(null)}
+            />
+          )}
         </>
       ) : (
         <FilterOverview
           filters={filters}
           onChange={onChange}
-          onOpen={setOpenKey}
+          onOpen={setSelectedKey}
           onDone={closeSheet}
         />
       )}

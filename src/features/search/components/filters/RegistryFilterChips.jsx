@@ -5,8 +5,7 @@ import { ErrorState, OfflineState, SkeletonList } from '../../../../components';
 import { useCachedQuery } from '../../../../hooks/useCachedQuery';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { FilterChips } from './FilterChips';
-
-const RESPONSE_FIELDS = { province: 'provinces', industry: 'industries' };
+import { REGISTRY_FILTERS } from './registryFilters';
 
 /** FilterChips with the options that the API lists for `filterKey`. */
 export function RegistryFilterChips({ filterKey, ...chipsProps }) {
@@ -27,7 +26,7 @@ export function RegistryFilterChips({ filterKey, ...chipsProps }) {
   return (
     <FilterChips
       filterKey={filterKey}
-      options={data[RESPONSE_FIELDS[filterKey]]}
+      options={data[REGISTRY_FILTERS[filterKey].responseField]}
       {...chipsProps}
     />
   );

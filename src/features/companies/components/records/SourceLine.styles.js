@@ -1,0 +1,4 @@
+export const createStyles = ({ spacing }) => ({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  part: { flexShrink: 1 },
+});
