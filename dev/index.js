@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import App from '../src/App';
 import { createPhoneServices } from '../src/services/phoneServices';
 import { getDevApiUrl } from './apiUrl';
+import { forwardNetworkEvents } from './browserNetwork';
 import { browserFiles } from './services/browserFiles';
 import { BrowserWebView } from './services/BrowserWebView';
 import { fakeBilling } from './services/fakeBilling';
@@ -25,5 +26,7 @@ const services = {
   ...(isRunningInExpoGo() && { push: fakePush }),
   billing: fakeBilling,
 };
+
+if (Platform.OS === 'web') forwardNetworkEvents();
 
 registerRootComponent(() => <App services={services} />);

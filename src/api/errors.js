@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 
 export const NETWORK_ERROR = { status: null, code: 'network_error' };
-export const TIMEOUT_ERROR = { status: null, code: 'timeout' };
+const TIMEOUT_ERROR = { status: null, code: 'timeout' };
 export const CANCELLED_ERROR = { status: null, code: 'cancelled' };
 
 const GATEWAY_STATUSES = [502, 503, 504];

@@ -9,6 +9,8 @@ import {
   selectIsServerReady,
 } from './slices/connectivitySlice';
 
+const REFRESH_INTERVAL_MS = 5000;
+
 const selectIsAvailable = state =>
   selectIsConnected(state) && selectIsServerReady(state);
 
@@ -16,10 +18,22 @@ function subscribeToNetwork(dispatch) {
   // `isInternetReachable` is unused: NetInfo's probe and Android's own, whose
   // result NetInfo always forwards, use hosts blocked in mainland China.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  // `isConnected` is null while unknown.
-  return NetInfo.addEventListener(({ isConnected }) =>
-    dispatch(networkChanged(isConnected !== false)),
-  );
+
+  let refreshTimer;
+  const unsubscribe = NetInfo.addEventListener(network => {
+    // `isConnected` is null while unknown.
+    const isConnected = network.isConnected !== false;
+    dispatch(networkChanged(isConnected));
+    clearInterval(refreshTimer);
+    // Without polling, one missed event would leave the app offline.
+    if (!isConnected) {
+      refreshTimer = setInterval(NetInfo.refresh, REFRESH_INTERVAL_MS);
+    }
+  });
+  return () => {
+    clearInterval(refreshTimer);
+    unsubscribe();
+  };
 }
 
 /**

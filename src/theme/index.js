@@ -1,11 +1,5 @@
 export { durations, radii, sizes, spacing } from './metrics';
 export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
 export { darkTheme, lightTheme } from './themes';
-export {
-  fontAssets,
-  fontFamilies,
-  getMaxFontScale,
-  getTextStyle,
-  typography,
-} from './typography';
+export { fontAssets, getMaxFontScale, getTextStyle } from './typography';
 export { useHasLargeText } from './useHasLargeText';

@@ -13,7 +13,7 @@ export const fontAssets = {
   Inter_700Bold,
 };
 
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   italic: 'Inter_500Medium_Italic',
@@ -29,7 +29,7 @@ const SYSTEM_FONT_WEIGHTS = {
   bold: '700',
 };
 
-export const textVariants = {
+const textVariants = {
   score: { fontSize: 40, lineHeight: 46, weight: 'bold' },
   display: { fontSize: 28, lineHeight: 34, weight: 'semibold' },
   headline: { fontSize: 22, lineHeight: 28, weight: 'semibold' },

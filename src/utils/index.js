@@ -1,9 +1,4 @@
-export {
-  formatDate,
-  formatDateTime,
-  formatRelativeDateTime,
-  formatTime,
-} from './dates';
+export { formatDate, formatDateTime, formatRelativeDateTime } from './dates';
 export { formatExactMoney, formatMoney } from './money';
 export { formatCount, formatPercent, UNKNOWN_VALUE } from './numbers';
 export { containsChinese, countCharacters } from './text';

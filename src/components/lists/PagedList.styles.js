@@ -1,5 +1,5 @@
 export const createStyles = ({ spacing }) => ({
-  banner: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
-  content: { padding: spacing.lg, paddingTop: spacing.sm },
+  banner: { marginHorizontal: spacing.lg, marginTop: spacing.lg },
+  content: { padding: spacing.lg },
   emptyContent: { flexGrow: 1 },
 });

@@ -60,6 +60,16 @@ describe('the network', () => {
     expect(isOnline()).toBe(true);
   });
 
+  test('is polled only while disconnected', async () => {
+    NetInfo.refresh.mockClear();
+    emitNetworkState({ isConnected: false });
+    await advanceSeconds(10);
+    emitNetworkState({ isConnected: true });
+    await advanceSeconds(10);
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(2);
+  });
+
   test('is read again in the foreground', async () => {
     NetInfo.refresh.mockClear();
     await setAppState('active');
