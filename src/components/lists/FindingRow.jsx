@@ -33,11 +33,13 @@ export function FindingRow({
     >
       <View style={styles.heading}>
         <IconTile icon={icon} tone={tone} />
-        <AppText variant="bodyStrong" style={styles.title}>
-          {title}
-        </AppText>
-        <View>
-          <Tag tone={tone} label={severityLabel} />
+        <View style={styles.labels}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
+          <View>
+            <Tag tone={tone} label={severityLabel} />
+          </View>
         </View>
         {onPress && <ChevronRight size={18} color={colors.textSecondary} />}
       </View>
