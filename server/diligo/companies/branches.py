@@ -31,17 +31,24 @@ class BranchStatus(NamedTuple):
     head_office: Company | None = None
 
 
+def is_registered_as_branch(company: Company) -> bool:
+    """Decide by company's own type and name, without other companies' branch records."""
+    return bool(
+        BRANCH_TYPE_PATTERN.search(company.company_type or "")
+        or (
+            BRANCH_NAME_PATTERN.search(company.normalized_name)
+            and HEAD_OFFICE_NAME_PATTERN.match(company.name)
+        )
+    )
+
+
 def get_branch_status(
     session: Session, company: Company, *, may_be_listed: bool = True
 ) -> BranchStatus:
     """may_be_listed is False if no link has the credit code or the name of company."""
     listing_ids = _find_listing_company_ids(session, company) if may_be_listed else set()
     name_match = HEAD_OFFICE_NAME_PATTERN.match(company.name)
-    is_branch = bool(
-        listing_ids
-        or BRANCH_TYPE_PATTERN.search(company.company_type or "")
-        or (name_match and BRANCH_NAME_PATTERN.search(company.normalized_name))
-    )
+    is_branch = bool(listing_ids) or is_registered_as_branch(company)
     if len(listing_ids) == 1:
         return _load_status(session, listing_ids.pop())
     if not is_branch or name_match is None:

@@ -120,6 +120,9 @@ class CompanySummary(ApiModel):
     status_text: str | None
     # Active, but suspended, in liquidation or about to be cancelled.
     has_status_warning: bool
+    # A branch's risk figures omit its head office's. Only a profile also finds a branch that
+    # is known from another company's branch records alone.
+    is_branch: bool
     legal_rep: str | None
     registered_capital: Decimal | None
     capital_currency: str | None

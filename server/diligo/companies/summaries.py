@@ -7,6 +7,7 @@ from typing import NamedTuple
 from sqlmodel import Session
 
 from diligo.adapters.clock import get_calendar_date
+from diligo.companies.branches import is_registered_as_branch
 from diligo.companies.catalogue import get_score_rules
 from diligo.companies.coverage import CoverageByDimension, get_coverage
 from diligo.companies.models import Company
@@ -57,6 +58,7 @@ def _build_summary(company: Company, counts: RiskCounts, risk: RiskAssessment) -
         status=company.status,
         status_text=company.status_text,
         has_status_warning=has_status_warning(company.status_text),
+        is_branch=is_registered_as_branch(company),
         legal_rep=company.legal_rep,
         registered_capital=company.registered_capital,
         capital_currency=company.capital_currency,

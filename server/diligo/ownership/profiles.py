@@ -20,7 +20,6 @@ class CompanyProfile(CompanySummary):
     source: str
     as_of: date
     fetched_at: datetime
-    is_branch: bool
     head_office: HeadOffice | None
     risk: RiskAssessment
     ownership: Ownership
@@ -45,11 +44,10 @@ def build_profile(
         )
     }
     return CompanyProfile(
-        **dict(summary),
+        **dict(summary, is_branch=relations.branch_status.is_branch),
         source=relations.source_names[company.source_id],
         as_of=company.as_of,
         fetched_at=now,
-        is_branch=relations.branch_status.is_branch,
         head_office=_describe_head_office(session, relations.branch_status, now),
         risk=risk,
         ownership=relations.ownership,

@@ -3,6 +3,7 @@ import pytest
 from diligo.companies import service
 from diligo.companies.models import Relationship
 from diligo.companies.records import list_records
+from diligo.companies.summaries import summarize_companies
 from diligo.ownership.profiles import build_profile
 from tests.constants import START_TIME
 from tests.factories import (
@@ -128,6 +129,12 @@ def test_absent_head_office_has_a_name_and_no_level(session, get_profile):
     profile = get_profile(insert_company(session, "北岸银行股份有限公司宁波分行"))
     expected = {"name": "北岸银行股份有限公司", "creditCode": None, "riskLevel": None}
     assert (profile["isBranch"], profile["headOffice"]) == (True, expected)
+
+
+def test_summary_marks_a_branch(session, context, company):
+    branch = insert_company(session, f"{company.name}宁波分公司")
+    summaries = summarize_companies(session, [company, branch], context.clock.get_time())
+    assert [summary.is_branch for summary in summaries] == [False, True]
 
 
 def test_ordinary_company_is_not_a_branch(company, get_profile):

@@ -8,7 +8,13 @@ export function useCompanyFacts(company) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   return [
-    { label: t('company.legalRep'), value: company.legalRep },
+    {
+      // A branch is not a legal person, so it has a person in charge instead.
+      label: t(
+        company.isBranch ? 'company.personInCharge' : 'company.legalRep',
+      ),
+      value: company.legalRep,
+    },
     {
       label: t('company.registeredCapital'),
       value: formatMoney(company.registeredCapital, company.capitalCurrency),

@@ -57,8 +57,9 @@ function getTone(counts, isChecked, riskLevel) {
   return isChecked && riskLevel === 'low' ? 'low' : 'neutral';
 }
 
-function getNoteKey(counts, uncheckedCount) {
+function getNoteKey(counts, uncheckedCount, isBranch) {
   if (uncheckedCount === 0) {
+    if (isBranch) return 'common:company.branchNote';
     return counts.length === 0 ? 'risk.clean' : null;
   }
   if (counts.length > 0 || uncheckedCount < SCORE_INPUTS.length) {
@@ -69,17 +70,18 @@ function getNoteKey(counts, uncheckedCount) {
 
 /**
  * Summarizes a company's risk as `{tone, counts, noteKey}`. The tone is 'low'
- * only with full coverage, no risk records and a low level. `descriptions`
- * is the catalogue, which decides each count's tone.
+ * only with full coverage, no risk records and a low level, and never for a
+ * branch, whose head office bears the liability. `descriptions` is the catalogue, which decides each count's tone.
  */
 export function summarizeRisk(
-  { riskCounts, riskLevel, uncheckedDimensions },
+  { riskCounts, riskLevel, uncheckedDimensions, isBranch },
   descriptions,
 ) {
   const counts = getCounts(mergePenalties(riskCounts), descriptions);
+  const isChecked = uncheckedDimensions.length === 0 && !isBranch;
   return {
     counts,
-    tone: getTone(counts, uncheckedDimensions.length === 0, riskLevel),
-    noteKey: getNoteKey(counts, uncheckedDimensions.length),
+    tone: getTone(counts, isChecked, riskLevel),
+    noteKey: getNoteKey(counts, uncheckedDimensions.length, isBranch),
   };
 }

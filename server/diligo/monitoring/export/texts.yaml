@@ -41,8 +41,9 @@ notes.created: {en: Exported (Beijing time), zh: 导出时间（北京时间）}
 notes.levels:
   en: >-
     Levels and scores are those at the time of export. "Incomplete data" is not a low risk: a score
-    input was not checked or is out of date, so the score may be too low.
-  zh: 风险等级和评分为导出时的结果。“数据不完整”不等于低风险：部分评分指标未核查或数据已过期，评分可能偏低。
+    input was not checked or is out of date, so the score may be too low. A branch's level leaves
+    out its head office's risk.
+  zh: 风险等级和评分为导出时的结果。“数据不完整”不等于低风险：部分评分指标未核查或数据已过期，评分可能偏低。分支机构的风险等级不含总公司的风险。
 notes.coverage:
   en: Score inputs and red-flag categories that no source has checked for the company.
   zh: 尚无数据来源对该企业核查过的评分指标及重大风险类别。

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -14,17 +13,12 @@ import { createStyles } from './ProfileFacts.styles';
 
 /** The hero's facts. The legal representative opens a page if it is a person. */
 export function ProfileFacts({ profile }) {
-  const { t } = useTranslation('companies');
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { openPerson } = useCompanyNavigation(profile);
   const isColumn = useHasLargeText();
   const [representative, ...otherFacts] = useCompanyFacts(profile);
-  const { value } = representative;
-  // A branch is not a legal person, so it has a person in charge instead.
-  const label = profile.isBranch
-    ? t('profile.personInCharge')
-    : representative.label;
+  const { label, value } = representative;
   const person = findPerson(profile.ownership, profile.legalRep);
   if (!person)
     return <FactsStrip facts={[{ label, value }, ...otherFacts]} onHero />;

@@ -29,6 +29,13 @@ test('a checked company without records is green', () => {
   });
 });
 
+test('a branch without records is grey and points to its head office', () => {
+  expect(summarizeCompany({ isBranch: true })).toMatchObject({
+    tone: 'neutral',
+    noteKey: 'common:company.branchNote',
+  });
+});
+
 test('a company that no source covers is grey and not checked', () => {
   expect(
     summarizeCompany({

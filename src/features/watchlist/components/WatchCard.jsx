@@ -32,16 +32,14 @@ export function WatchCard({ watch, onOpen, onUnwatch }) {
           .join(t('list.separator')),
       }),
     );
+  const notes = company.isBranch
+    ? [t('common:company.branchNote'), ...coverageTexts]
+    : coverageTexts;
   const levelText = t(`common:riskLevel.${company.riskLevel}`);
 
   return (
     <SwipeableCard
-      accessibilityLabel={[
-        company.name,
-        levelText,
-        unreadText,
-        ...coverageTexts,
-      ]
+      accessibilityLabel={[company.name, levelText, unreadText, ...notes]
         .filter(Boolean)
         .join(', ')}
       action={{
@@ -78,7 +76,7 @@ export function WatchCard({ watch, onOpen, onUnwatch }) {
             </AppText>
           )}
         </View>
-        {coverageTexts.map(text => (
+        {notes.map(text => (
           <AppText key={text} variant="caption" color="textSecondary">
             {text}
           </AppText>
