@@ -131,9 +131,9 @@ def test_absent_head_office_has_a_name_and_no_level(session, get_profile):
     assert (profile["isBranch"], profile["headOffice"]) == (True, expected)
 
 
-def test_summary_marks_a_branch(session, context, company):
+def test_summary_marks_a_branch(session, company):
     branch = insert_company(session, f"{company.name}宁波分公司")
-    summaries = summarize_companies(session, [company, branch], context.clock.get_time())
+    summaries = summarize_companies(session, [company, branch], START_TIME)
     assert [summary.is_branch for summary in summaries] == [False, True]
 
 
