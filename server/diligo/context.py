@@ -1,6 +1,7 @@
 """What a request handler or a job needs from its process."""
 
 from dataclasses import dataclass, field
+from datetime import datetime
 
 from sqlalchemy import Engine
 from sqlmodel import Session
@@ -28,11 +29,18 @@ class Adapters:
     isolated_runner: IsolatedRunner = field(default_factory=ForkServerRunner)
 
 
+@dataclass
+class DatabaseStatus:
+    # The last time that background work could not connect.
+    unreachable_at: datetime | None = None
+
+
 @dataclass(frozen=True)
 class Context:
     settings: Settings
     adapters: Adapters
     engine: Engine
+    database_status: DatabaseStatus = field(default_factory=DatabaseStatus)
 
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)

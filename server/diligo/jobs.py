@@ -14,9 +14,12 @@ from typing import TypeVar
 from sqlalchemy import ColumnElement
 from sqlmodel import Field, Session, col, select
 
+from diligo.context import Context
 from diligo.database import Table, create_ascii_type
 
 MAX_EXPIRED_LEASE_COUNT = 3
+# After a database outage, the holder of an expired lease has this long to store its result.
+OUTAGE_GRACE_PERIOD = timedelta(seconds=15)
 
 logger = logging.getLogger(__name__)
 
@@ -58,12 +61,16 @@ JobT = TypeVar("JobT", bound=LeasedJob)
 
 def claim_job(
     session: Session,
+    context: Context,
     model: type[JobT],
-    now: datetime,
     lease_duration: timedelta,
     *conditions: ColumnElement[bool],
 ) -> JobT | None:
     """Lease the oldest claimable row that meets conditions. The caller commits."""
+    now = context.adapters.clock.get_time()
+    unreachable_at = context.database_status.unreachable_at
+    if unreachable_at is not None and now < unreachable_at + OUTAGE_GRACE_PERIOD:
+        conditions = (*conditions, col(model.lease_token).is_(None))
     job = session.exec(
         select(model)
         .where(col(model.claimable_at) <= now, *conditions)

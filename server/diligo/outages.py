@@ -5,6 +5,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from typing import TypeVar
 
+from pymysql.constants.CR import CR_CONN_HOST_ERROR
 from sqlalchemy import exc
 from sqlmodel import Session
 from tenacity import retry, retry_if_exception_type, stop_after_delay, wait_fixed
@@ -17,7 +18,7 @@ from diligo.database import describe_database_error
 DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 OUTAGE_ERRORS = (*DATABASE_OUTAGE_ERRORS, StorageError)
 RECONNECT_INTERVAL_SECONDS = 1
-RECONNECT_TIMEOUT_SECONDS = 60
+RECONNECT_TIMEOUT_SECONDS = 120
 
 ResultT = TypeVar("ResultT")
 
@@ -34,10 +35,11 @@ def describe_outage(error: Exception) -> str:
 
 
 @contextmanager
-def log_task_errors(task_name: str) -> Iterator[None]:
+def log_task_errors(context: Context, task_name: str) -> Iterator[None]:
     """Log and suppress a background task's error. An outage takes one line, without a stack."""
     try:
-        yield
+        with _record_connection_failure(context):
+            yield
     except OUTAGE_ERRORS as error:
         logger.error("Task %s failed: %s", task_name, describe_outage(error))
     except Exception:
@@ -55,7 +57,17 @@ def commit_with_reconnect(context: Context, write_rows: Callable[[Session], Resu
 
     write_rows must be idempotent, because a commit can succeed and its reply be lost.
     """
-    with context.open_session() as session:
+    with _record_connection_failure(context), context.open_session() as session:
         result = write_rows(session)
         session.commit()
     return result
+
+
+@contextmanager
+def _record_connection_failure(context: Context) -> Iterator[None]:
+    try:
+        yield
+    except exc.OperationalError as error:
+        if error.orig is not None and error.orig.args[:1] == (CR_CONN_HOST_ERROR,):
+            context.database_status.unreachable_at = context.adapters.clock.get_time()
+        raise

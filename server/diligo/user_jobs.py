@@ -38,15 +38,15 @@ class ExhaustedLeasesError(Exception):
 UserJobT = TypeVar("UserJobT", bound=UserJob)
 
 
-async def run_next_job(
+async def run_in_background(
     executor: Executor,
-    run_next: Callable[[Context, ColumnElement[bool]], bool],
+    run_next_job: Callable[[Context, ColumnElement[bool]], bool],
     context: Context,
     condition: ColumnElement[bool],
 ) -> None:
-    """Call run_next for a request's background task. After an error, the worker takes the job."""
-    with log_task_errors(run_next.__name__):
-        await asyncio.get_running_loop().run_in_executor(executor, run_next, context, condition)
+    """Call run_next_job for a request's background task. After an error, a worker takes over."""
+    with log_task_errors(context, run_next_job.__name__):
+        await asyncio.get_running_loop().run_in_executor(executor, run_next_job, context, condition)
 
 
 def attempt_job(

@@ -79,5 +79,5 @@ def run_scheduler(
 
 def run_job(job: Job, context: Context) -> None:
     """Run job and log its failure. The next interval retries it."""
-    with log_task_errors(job.__name__):
+    with log_task_errors(context, job.__name__):
         job(context)

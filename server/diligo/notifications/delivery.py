@@ -36,7 +36,7 @@ def deliver_pending_pushes(context: Context) -> None:
 def deliver_next_push(context: Context, sender: PushSender) -> bool:
     """Make one attempt at the oldest message that is due. Return False if there is none."""
     with context.open_session() as session:
-        push = claim_job(session, PendingPush, context.adapters.clock.get_time(), LEASE_DURATION)
+        push = claim_job(session, context, PendingPush, LEASE_DURATION)
         session.commit()
     if push is None:
         return False

@@ -44,7 +44,7 @@ class EventPoller:
 
     async def poll_forever(self) -> None:
         while True:
-            with log_task_errors("poll_counters"):
+            with log_task_errors(self._context, "poll_counters"):
                 await self.poll_counters()
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 

@@ -27,9 +27,8 @@ logger = logging.getLogger(__name__)
 def deliver_next_report(context: Context, *conditions: ColumnElement[bool]) -> bool:
     """Deliver one claimable report that meets conditions. Return False if there is none."""
     with context.open_session() as session:
-        now = context.adapters.clock.get_time()
         claimed_report = claim_job(
-            session, Report, now, LEASE_DURATION, ~IS_UNFINISHED, *conditions
+            session, context, Report, LEASE_DURATION, ~IS_UNFINISHED, *conditions
         )
         session.commit()
     if claimed_report is None:

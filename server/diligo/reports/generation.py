@@ -25,8 +25,7 @@ IS_UNFINISHED = col(Report.state).in_([ReportState.QUEUED, ReportState.GENERATIN
 def generate_next_report(context: Context, *conditions: ColumnElement[bool]) -> bool:
     """Generate one claimable report that meets conditions. Return False if there is none."""
     with context.open_session() as session:
-        now = context.adapters.clock.get_time()
-        report = claim_job(session, Report, now, LEASE_DURATION, IS_UNFINISHED, *conditions)
+        report = claim_job(session, context, Report, LEASE_DURATION, IS_UNFINISHED, *conditions)
         if report is None:
             return False
         report.state = ReportState.GENERATING

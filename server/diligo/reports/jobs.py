@@ -12,7 +12,7 @@ from diligo.reports.delivery import deliver_next_report
 from diligo.reports.generation import FILE_KEY_PREFIX, generate_next_report
 from diligo.reports.models import Report
 from diligo.reports.word_file import to_word_path
-from diligo.user_jobs import run_next_job
+from diligo.user_jobs import run_in_background
 
 GENERATION_THREAD_COUNT = PROCESS_COUNT + 1
 DELIVERY_THREAD_COUNT = 8
@@ -26,8 +26,8 @@ _delivery_executor = ThreadPoolExecutor(DELIVERY_THREAD_COUNT, "report-delivery"
 async def process_report(context: Context, report_id: str) -> None:
     """Run the report's pending steps, unless another process has claimed them."""
     is_target = col(Report.id) == report_id
-    await run_next_job(_generation_executor, generate_next_report, context, is_target)
-    await run_next_job(_delivery_executor, deliver_next_report, context, is_target)
+    await run_in_background(_generation_executor, generate_next_report, context, is_target)
+    await run_in_background(_delivery_executor, deliver_next_report, context, is_target)
 
 
 def generate_pending_reports(context: Context) -> None:

@@ -19,13 +19,13 @@ def warm_up_renderer() -> None:
 
 
 def render_report_pdf(
-    snapshot_json: str, language: Language, report_id: str, kind: ReportKind = ReportKind.FULL
+    snapshot_json: str, language: Language, report_id: str, kind: ReportKind
 ) -> bytes:
     return render_pdf(_build_report(snapshot_json, language, report_id, kind))
 
 
 def render_report_word(
-    snapshot_json: str, language: Language, report_id: str, kind: ReportKind = ReportKind.FULL
+    snapshot_json: str, language: Language, report_id: str, kind: ReportKind
 ) -> bytes:
     return render_word(_build_report(snapshot_json, language, report_id, kind), language)
 

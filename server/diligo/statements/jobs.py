@@ -9,7 +9,7 @@ from diligo.context import Context
 from diligo.file_cleanup import delete_unreferenced_files
 from diligo.statements.models import FILE_KEY_PREFIX, Statement, build_file_keys
 from diligo.statements.processing import recognize_next_statement
-from diligo.user_jobs import run_next_job
+from diligo.user_jobs import run_in_background
 
 MAX_CONCURRENT_RECOGNITIONS = 2
 
@@ -20,7 +20,7 @@ _executor = ThreadPoolExecutor(MAX_CONCURRENT_RECOGNITIONS, "statement-recogniti
 async def process_statement(context: Context, statement_id: str) -> None:
     """Recognize the statement's files, unless another process has claimed them."""
     is_target = col(Statement.id) == statement_id
-    await run_next_job(_executor, recognize_next_statement, context, is_target)
+    await run_in_background(_executor, recognize_next_statement, context, is_target)
 
 
 def recognize_pending_statements(context: Context) -> None:

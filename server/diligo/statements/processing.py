@@ -31,8 +31,7 @@ PRELOADED_MODULES = (
 def recognize_next_statement(context: Context, *conditions: ColumnElement[bool]) -> bool:
     """Recognize one claimable statement that meets conditions. Return False if there is none."""
     with context.open_session() as session:
-        now = context.adapters.clock.get_time()
-        statement = claim_job(session, Statement, now, LEASE_DURATION, *conditions)
+        statement = claim_job(session, context, Statement, LEASE_DURATION, *conditions)
         if statement is None:
             return False
         statement.state = StatementState.RECOGNISING

@@ -4,8 +4,10 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
+from sqlalchemy.exc import OperationalError
 from sqlmodel import select
 
+from diligo.jobs import OUTAGE_GRACE_PERIOD
 from diligo.notifications.delivery import (
     LEASE_DURATION,
     RETRY_DELAYS,
@@ -14,6 +16,7 @@ from diligo.notifications.delivery import (
 )
 from diligo.notifications.models import PendingPush
 from diligo.notifications.outbox import MAX_TEXT_LENGTH, PushMessage, enqueue_pushes
+from diligo.worker import run_job
 from tests.outages import fail_next_commit
 
 
@@ -108,6 +111,24 @@ def test_message_sent_during_a_database_outage_is_not_repeated(context, enqueue_
     context.adapters.clock.advance(LEASE_DURATION)
 
     assert not deliver_next_push(context, sender)
+
+
+@pytest.mark.parametrize(("delay", "expected_count"), [(timedelta(), 0), (OUTAGE_GRACE_PERIOD, 1)])
+def test_expired_lease_is_kept_for_a_grace_period_after_an_outage(
+    context, adapters, enqueue_texts, delay, expected_count
+):
+    def fail_to_connect(_context):
+        raise OperationalError("", None, Exception(2003))
+
+    enqueue_texts("text")
+    with pytest.raises(SystemExit):
+        deliver_next_push(context, Mock(**{"send.side_effect": SystemExit}))
+    adapters.clock.advance(LEASE_DURATION)
+    run_job(fail_to_connect, context)
+
+    deliver_after(context, delay)
+
+    assert len(adapters.push.messages) == expected_count
 
 
 def test_outbox_is_emptied_without_a_push_adapter(context, adapters, session, enqueue_texts):

@@ -16,8 +16,10 @@ from tests.factories import insert_company
 
 
 @pytest.fixture(autouse=True)
-def shorten_poll_interval(monkeypatch):
+def set_intervals(monkeypatch):
     monkeypatch.setattr(poller, "POLL_INTERVAL_SECONDS", 0.02)
+    # On a slow machine, a heartbeat would arrive before the expected event.
+    monkeypatch.setattr(sockets, "HEARTBEAT_INTERVAL_SECONDS", 600)
 
 
 @pytest.fixture

@@ -19,7 +19,7 @@ from tests.statements.api.builders import CERTAIN_ITEM, build_recognition, raise
 
 def claim_without_running(context):
     with context.open_session() as session:
-        assert claim_job(session, Statement, context.adapters.clock.get_time(), LEASE_DURATION)
+        assert claim_job(session, context, Statement, LEASE_DURATION)
         session.commit()
 
 
