@@ -14,6 +14,7 @@ from diligo.admin.middleware import (
     BASE_URL,
     ConsoleDatabase,
     DatabaseSessionMiddleware,
+    OutageMiddleware,
     StaffMiddleware,
 )
 from diligo.admin.texts import create_lazy_text, get_text
@@ -54,7 +55,7 @@ def mount_console(app: FastAPI) -> None:
         index_view=create_overview(),
         auth_provider=StaffAuthProvider(),
         secret_key=compute_hmac(context.settings, "console-cookies"),
-        middlewares=[Middleware(StaffMiddleware, database=database)],
+        middlewares=[Middleware(OutageMiddleware), Middleware(StaffMiddleware, database=database)],
         i18n_config=I18nConfig(default_locale="zh", language_switcher=["zh", "en"]),
         timezone_config=None,
         export_config=ExportConfig(max_rows=MAX_STORED_REJECTED_ROWS),

@@ -1,6 +1,7 @@
 """What surrounds each console request: its account, body limit, headers and database session."""
 
 import asyncio
+import logging
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from typing import Any, TypeVar
@@ -12,11 +13,13 @@ from starlette.datastructures import MutableHeaders
 from starlette.middleware.base import BaseHTTPMiddleware, RequestResponseEndpoint
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.requests import Request
-from starlette.responses import Response
+from starlette.responses import PlainTextResponse, Response
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from diligo.admin.sessions import find_session_account
+from diligo.admin.texts import get_text
 from diligo.context import Context
+from diligo.outages import OUTAGE_ERRORS, describe_outage
 
 BASE_URL = "/admin"
 SESSION_COOKIE_NAME = "diligo_staff_session"
@@ -36,6 +39,8 @@ SECURITY_HEADERS = {
 
 Result = TypeVar("Result")
 
+logger = logging.getLogger(__name__)
+
 
 class ConsoleDatabase:
     """Lends the console at most MAX_CONNECTION_COUNT of the API's connection slots."""
@@ -54,6 +59,17 @@ class ConsoleDatabase:
             finally:
                 with CancelScope(shield=True):
                     await run_in_threadpool(session.close)
+
+
+class OutageMiddleware(BaseHTTPMiddleware):
+    """Answers 503. The API's error handlers do not apply to a mounted application."""
+
+    async def dispatch(self, request: Request, call_next: RequestResponseEndpoint) -> Response:
+        try:
+            return await call_next(request)
+        except OUTAGE_ERRORS as error:
+            logger.error(describe_outage(error))
+            return PlainTextResponse(get_text("error.unavailable"), 503, SECURITY_HEADERS)
 
 
 class StaffMiddleware:
