@@ -10,7 +10,16 @@ const commonConfig = {
   testMatch: ['**/__tests__/**/*.test.{js,jsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/src/testing/setup.js',
+    '<rootDir>/src/testing/failOnConsoleOutput.js',
+  ],
+  // Metro bundles these sources. In the prebuilt files, the worklets plugin misses the gesture callbacks.
+  moduleNameMapper: {
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: { '\\.mjs$': [transformer, babelOptions] },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@gorhom|@shopify|gifted-charts-core|immer|react-redux|@reduxjs|marked|github-slugger|standard-navigation))',
