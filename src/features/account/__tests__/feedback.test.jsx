@@ -62,7 +62,7 @@ test('omits a removed screenshot', async () => {
 
 test.each([
   ['blank', ' \n', 'Write your message'],
-  ['excessive', 'a'.repeat(MAX_FEEDBACK_LENGTH + 1), /^Use at most 2000/],
+  ['excessive', 'a'.repeat(MAX_FEEDBACK_LENGTH + 1), /^Use at most 2,000/],
 ])('rejects %s text at the field', async (description, text, message) => {
   const { server } = await renderForm({ text });
   await pressButton('Send feedback');

@@ -32,10 +32,14 @@ export function AccountHero({ user }) {
           )}
         </View>
         <View style={styles.texts}>
-          <AppText variant="title" color="heroText" numberOfLines={2}>
+          <AppText variant="title" color="heroText" numberOfLines={1}>
             {user.displayName || identifier}
           </AppText>
-          <AppText variant="bodySmall" color="heroTextSecondary">
+          <AppText
+            variant="bodySmall"
+            color="heroTextSecondary"
+            numberOfLines={1}
+          >
             {user.displayName
               ? identifier
               : t('joinedOn', { date: formatDate(user.createdAt) })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips, TextField } from '../../../components';
 import { useStyles } from '../../../theme';
-import { countCharacters } from '../../../utils';
+import { countCharacters, formatCount } from '../../../utils';
 import { FEEDBACK_CATEGORIES, MAX_FEEDBACK_LENGTH } from '../feedbackSchema';
 import { createStyles } from './FeedbackFields.styles';
 import { ScreenshotField } from './ScreenshotField';
@@ -18,8 +18,8 @@ export function FeedbackFields({ control, disabled }) {
     fieldState: { error },
   } = useController({ control, name: 'text' });
   const lengths = {
-    length: countCharacters(text.value),
-    maxLength: MAX_FEEDBACK_LENGTH,
+    length: formatCount(countCharacters(text.value)),
+    maxLength: formatCount(MAX_FEEDBACK_LENGTH),
   };
 
   return (

@@ -96,6 +96,7 @@ export function EditAccountScreen({ navigation, route }) {
             <TextField
               ref={field.ref}
               label={t(`${name}.label`)}
+              placeholder={t(`${name}.placeholder`)}
               hint={t(`${name}.hint`)}
               error={
                 fieldState.invalid &&

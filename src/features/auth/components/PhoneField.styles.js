@@ -21,6 +21,8 @@ export const createRegionListStyles = ({ colors, radii, typography }) => ({
   content: { backgroundColor: colors.backgroundCard },
   searchInput: {
     minWidth: 0,
+    fontFamily: typography.bodyLarge.fontFamily,
+    fontSize: typography.bodyLarge.fontSize,
     color: colors.textPrimary,
     borderColor: colors.borderControl,
     borderRadius: radii.input,
@@ -31,8 +33,8 @@ export const createRegionListStyles = ({ colors, radii, typography }) => ({
   },
   closeButtonText: { color: colors.textPrimary },
   sectionTitle: {
-    fontSize: typography.label.fontSize,
+    ...typography.label,
     color: colors.textSecondary,
   },
-  countryNotFoundMessage: { color: colors.textSecondary },
+  countryNotFoundMessage: { ...typography.body, color: colors.textSecondary },
 });

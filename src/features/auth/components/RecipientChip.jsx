@@ -21,12 +21,12 @@ export function RecipientChip({ method, identifier, onPress }) {
       onPress={onPress}
       style={styles.chip}
     >
-      <Icon size={16} color={colors.textBrand} />
+      <Icon size={16} color={colors.textBrand} style={styles.fixed} />
       <AppText variant="bodyStrong" style={styles.identifier}>
         {identifier}
       </AppText>
       <View style={styles.divider} />
-      <AppText variant="bodyStrong" color="textLink">
+      <AppText variant="bodyStrong" color="textLink" style={styles.fixed}>
         {t('verify.change')}
       </AppText>
     </Touchable>

@@ -10,13 +10,16 @@ import {
   QueryFallbackScreen,
   Screen,
   ScreenHeader,
+  Skeleton,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { radii } from '../../../theme';
 import { useFormatters } from '../../../utils';
 import { learningApi } from '../api/learningApi';
 import { StreamView } from '../components/live/StreamView';
 
 const POLLING_INTERVAL_MS = 10_000;
+const PLAYER_HEIGHT = 200;
 
 /** Opens the stream or replay, and polls until the session has one. */
 export function LiveSessionScreen({ navigation, route }) {
@@ -42,6 +45,7 @@ export function LiveSessionScreen({ navigation, route }) {
       <QueryFallbackScreen
         header={header}
         query={query}
+        skeleton={<Skeleton height={PLAYER_HEIGHT} radius={radii.card} />}
         notFound={{ title: t('live.notFound') }}
         offlineMessage={t('live.offline')}
       />
@@ -58,7 +62,11 @@ export function LiveSessionScreen({ navigation, route }) {
       header={
         <ScreenHeader
           title={session.title}
-          subtitle={t('live.speaker', { name: session.speaker })}
+          subtitle={
+            isOnline
+              ? t('live.speaker', { name: session.speaker })
+              : t('stream.offline')
+          }
           onBack={navigation.goBack}
           right={
             session.watchUrl && (

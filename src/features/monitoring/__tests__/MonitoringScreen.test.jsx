@@ -73,11 +73,11 @@ test('past alerts stay visible without watches', async () => {
 test('a change shows its event date and both values', async () => {
   await renderMonitoring({ alerts: [createAlert(7, { changes: CHANGES })] });
   await expectText('¥1 → ¥2');
-  await expectText('Dated 2025-02-20');
+  await expectText('Added · Dated 2025-02-20');
 });
 
 test.each([
-  ['Case 12', 'Case 12'],
+  ['Case 12', 'Litigation cases changed: Case 12'],
   [null, 'Litigation cases changed'],
 ])(
   'a change with the subject %s is titled "%s" instead of its summary',
@@ -92,7 +92,7 @@ test.each([
 
 test.each([
   [{ isHistorical: true }, 'Newly collected historical record'],
-  [{ eventDate: null }, 'Date not stated'],
+  [{ eventDate: null }, 'Added · Date not stated'],
 ])('an alert with %j is labelled', async (overrides, expectedLabel) => {
   await renderMonitoring({ alerts: [createAlert(7, overrides)] });
   await expectText(expectedLabel);
@@ -142,7 +142,7 @@ test('the sheet combines severity and dimension', async () => {
   const { server } = await renderMonitoring();
   await press('Filter');
   await press('Medium', 'checkbox');
-  await press('Dimension, Any');
+  await press('Type of record, Any');
   await press('Litigation cases', 'checkbox');
   await expectFilter(server, {
     dimensions: ['litigation'],
@@ -153,7 +153,7 @@ test('the sheet combines severity and dimension', async () => {
 test('the sheet offers only the dimensions that raise alerts', async () => {
   await renderMonitoring();
   await press('Filter');
-  await press('Dimension, Any');
+  await press('Type of record, Any');
   expect(await screen.findByRole('checkbox')).toHaveAccessibleName(
     'Litigation cases',
   );

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useStyles } from '../../../theme';
 import { useWatchActions } from '../hooks/useWatchActions';
 import { useWatchList } from '../hooks/useWatchList';
-import { styles } from './MonitorButton.styles';
+import { createStyles } from './MonitorButton.styles';
 
 /** Offers Monitor when the watch list failed to load: watching is idempotent. */
 export function MonitorButton({ creditCode }) {
   const { t } = useTranslation('monitoring');
+  const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const { data, isLoading } = useWatchList();
   const { watchCompany, unwatchCompany, isPending } = useWatchActions();

@@ -1,7 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '../../../theme';
-
-export const styles = StyleSheet.create({
-  button: { paddingHorizontal: spacing.xs, gap: 6 },
+export const createStyles = ({ spacing }) => ({
+  button: { paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,12 @@
 export const createStyles = ({ colors, radii, spacing }) => ({
-  strip: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  item: { minWidth: 58, alignItems: 'center', gap: 2, paddingTop: spacing.xs },
+  strip: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  item: {
+    minWidth: 58,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
   ring: {
     padding: 2,
     borderRadius: radii.card,

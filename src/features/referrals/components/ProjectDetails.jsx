@@ -11,7 +11,7 @@ export function ProjectDetails({ referral }) {
   const styles = useStyles(createStyles);
   const { formatExactMoney } = useFormatters();
   const rows = [
-    ['amountCny', formatExactMoney(referral.amountCny)],
+    ['fundingNeed', formatExactMoney(referral.amountCny)],
     ['industry', referral.industry],
     ['stage', t(`stages.${referral.stage}`)],
     ['companyCode', referral.companyCode],

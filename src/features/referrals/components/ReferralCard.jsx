@@ -20,7 +20,7 @@ export function ReferralCard({ referral, onPress }) {
     referral.projectName,
     referral.companyName,
     t(`statuses.${referral.status}`),
-    `${t('list.fundingNeed')} ${amountText}`,
+    `${t('fields.fundingNeed')} ${amountText}`,
     rewardText && `${t('reward.title')} ${rewardText}`,
   ];
   return (
@@ -34,7 +34,7 @@ export function ReferralCard({ referral, onPress }) {
       <RewardBanner referral={referral} />
       <View style={styles.footer}>
         <AppText variant="caption" color="textSecondary">
-          {t('list.fundingNeed')}
+          {t('fields.fundingNeed')}
         </AppText>
         <AppText variant="bodyStrong" style={styles.amount}>
           {amountText}

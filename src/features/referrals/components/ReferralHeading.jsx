@@ -26,11 +26,12 @@ export function ReferralHeading({ referral, numberOfLines }) {
         >
           {referral.companyName}
         </AppText>
+        <Tag
+          label={t(`statuses.${referral.status}`)}
+          tone={STATUS_TONES[referral.status]}
+          style={styles.status}
+        />
       </View>
-      <Tag
-        label={t(`statuses.${referral.status}`)}
-        tone={STATUS_TONES[referral.status]}
-      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 export const createStyles = ({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  status: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -1,1 +1,1 @@
-export const createStyles = ({ spacing }) => ({ field: { gap: spacing.xs } });
+export const createStyles = () => ({ field: { gap: 6 } });

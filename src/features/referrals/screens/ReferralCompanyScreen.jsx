@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ScreenHeader } from '../../../components';
+import { Notice, ScreenHeader } from '../../../components';
 import { CompanyPicker } from '../../search';
 
 export function ReferralCompanyScreen({ navigation }) {
@@ -16,6 +16,8 @@ export function ReferralCompanyScreen({ navigation }) {
       onSelect={company =>
         navigation.popTo('ReferralForm', { company }, { merge: true })
       }
-    />
+    >
+      <Notice message={t('form.searchHint')} />
+    </CompanyPicker>
   );
 }

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, renderScreen } from '../../../testing';
+import { createErrorResponse, renderApp, renderScreen } from '../../../testing';
 import { AddWatchesScreen } from '../screens/AddWatchesScreen';
 import { createEntry, createSummary, createWatch } from './fixtures';
 
@@ -114,4 +114,27 @@ test('offline, matching is disabled with an explanation', async () => {
   await fireEventAsync.changeText(await findField(), '名单');
   expect(screen.getByText(/Connect to match your list/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Find matches' })).toBeDisabled();
+});
+
+test('offline, a search result explains why it is not added', async () => {
+  const { setOnline } = await renderScreen(AddWatchesScreen, {
+    routes: { 'GET /companies': { items: [createSummary('砚川材料')] } },
+  });
+  await pressControl('radio', 'Search for one');
+  await fireEventAsync.changeText(screen.getByDisplayValue(''), '砚川');
+  await screen.findByRole('button', { name: /砚川材料/ });
+  await setOnline(false);
+  await pressControl('button', /砚川材料/);
+  expect(
+    await screen.findByText(/Connect to add this company/),
+  ).toBeOnTheScreen();
+});
+
+test('asks before discarding a pasted list', async () => {
+  await renderApp();
+  await pressControl('tab', 'Monitoring');
+  await pressControl('button', 'Add companies');
+  await fireEventAsync.changeText(await findField(), '名单');
+  await pressControl('button', 'Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

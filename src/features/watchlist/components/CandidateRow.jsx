@@ -1,11 +1,14 @@
+import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 
 import { CheckboxRow, CompanyTile, ListRow } from '../../../components';
+import { useTheme } from '../../../theme';
 import { useFormatters } from '../../../utils';
 
 /** `reason` says why `company` is offered. A watched company cannot be selected. */
 export function CandidateRow({ company, entryKey, reason, isWatched, batch }) {
   const { t } = useTranslation('watchlist');
+  const { colors } = useTheme();
   const { getLabel } = useFormatters();
   const { creditCode, name, province } = company;
   const facts = [
@@ -15,14 +18,23 @@ export function CandidateRow({ company, entryKey, reason, isWatched, batch }) {
   ];
   const rowProps = {
     title: name,
-    subtitle: [creditCode, facts.filter(Boolean).join(' · '), reason]
+    subtitle: [
+      creditCode,
+      facts.filter(Boolean).join(' · '),
+      isWatched ? t('groups.watched') : reason,
+    ]
       .filter(Boolean)
       .join('\n'),
     leading: <CompanyTile name={name} creditCode={creditCode} size={36} />,
   };
 
   if (isWatched)
-    return <ListRow value={t('monitoring:watch.tag')} {...rowProps} />;
+    return (
+      <ListRow
+        trailing={<Bell size={20} color={colors.textBrand} />}
+        {...rowProps}
+      />
+    );
   return (
     <CheckboxRow
       checked={Boolean(batch.findChoice(company, entryKey))}

@@ -2,23 +2,27 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   AppText,
   Button,
+  ChoiceChips,
   FieldError,
   OfflineBanner,
-  SegmentedControl,
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n';
+import { useStyles } from '../../../theme';
 import { useWatchExport } from '../hooks/useWatchExport';
+import { createStyles } from './ExportForm.styles';
 
 const DAY_COUNTS = [7, 30, 90, 180];
 const DEFAULT_DAY_COUNT = 30;
 
 export function ExportForm() {
   const { t } = useTranslation('watchlist');
+  const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const { exportFile, pendingAction, error } = useWatchExport(dayCount);
@@ -30,28 +34,27 @@ export function ExportForm() {
   });
 
   return (
-    <>
+    <View style={styles.form}>
       <AppText variant="bodySmall" color="textSecondary">
         {t('export.description')}
       </AppText>
-      <AppText variant="label">{t('export.period')}</AppText>
-      <SegmentedControl
+      <ChoiceChips
         label={t('export.period')}
-        options={DAY_COUNTS.map(value => ({
-          value,
-          label: t('export.days', { value }),
-        }))}
-        value={dayCount}
-        onChange={setDayCount}
+        values={DAY_COUNTS}
+        selectedValue={dayCount}
+        describeValue={value => t('export.days', { value })}
+        onSelect={setDayCount}
       />
       {!isOnline && <OfflineBanner message={t('export.offline')} />}
       <FieldError message={error && getErrorMessage(error, 'watchlist')} />
-      <Button icon={FileSpreadsheet} {...getButtonProps('openFile')} />
-      <Button
-        variant="secondary"
-        icon={Share}
-        {...getButtonProps('shareFile')}
-      />
-    </>
+      <View style={styles.actions}>
+        <Button icon={FileSpreadsheet} {...getButtonProps('openFile')} />
+        <Button
+          variant="secondary"
+          icon={Share}
+          {...getButtonProps('shareFile')}
+        />
+      </View>
+    </View>
   );
 }

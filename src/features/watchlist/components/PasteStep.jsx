@@ -11,9 +11,12 @@ import {
 } from '../../../components';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { getErrorMessage } from '../../../i18n';
+import { useStyles } from '../../../theme';
+import { createStyles } from './PasteStep.styles';
 
 export function PasteStep({ header, batch }) {
   const { t } = useTranslation('watchlist');
+  const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
   const { text, match, changeText, matchText } = batch;
 
@@ -53,6 +56,7 @@ export function PasteStep({ header, batch }) {
         error={match.error && getErrorMessage(match.error, 'watchlist')}
         value={text}
         onChangeText={changeText}
+        inputStyle={styles.input}
       />
     </Screen>
   );

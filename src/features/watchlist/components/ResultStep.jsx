@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   BottomActionBar,
   Button,
+  CompanyTile,
   ListGroup,
   ListRow,
   Notice,
@@ -11,7 +12,7 @@ import {
   SectionTitle,
 } from '../../../components';
 
-/** States what was added, and lists each company or entry that was not. */
+/** Lists each company or entry that was not added, then those that were. */
 export function ResultStep({ header, batch, onDone }) {
   const { t } = useTranslation('watchlist');
   const { choices, namesByCode, match, creation } = batch;
@@ -22,6 +23,23 @@ export function ResultStep({ header, batch, onDone }) {
       !choices.some(choice => choice.entryKey === key),
   );
 
+  const renderCompanies = creditCodes => (
+    <ListGroup>
+      {creditCodes.map(creditCode => {
+        const name = namesByCode.get(creditCode);
+        return (
+          <ListRow
+            key={creditCode}
+            leading={
+              <CompanyTile name={name} creditCode={creditCode} size={36} />
+            }
+            title={name}
+            subtitle={creditCode}
+          />
+        );
+      })}
+    </ListGroup>
+  );
   const footer = (
     <BottomActionBar>
       <Button label={t('common:actions.done')} onPress={onDone} />
@@ -46,15 +64,7 @@ export function ResultStep({ header, batch, onDone }) {
             title={t('monitoring:errors.watch_list_full')}
             message={t('result.overLimit', { total: overLimit.length })}
           />
-          <ListGroup>
-            {overLimit.map(code => (
-              <ListRow
-                key={code}
-                title={namesByCode.get(code)}
-                subtitle={code}
-              />
-            ))}
-          </ListGroup>
+          {renderCompanies(overLimit)}
         </>
       )}
       {unresolvedEntries.length > 0 && (
@@ -69,6 +79,12 @@ export function ResultStep({ header, batch, onDone }) {
               />
             ))}
           </ListGroup>
+        </>
+      )}
+      {added.length > 0 && (
+        <>
+          <SectionTitle title={t('result.watching')} />
+          {renderCompanies(added)}
         </>
       )}
     </Screen>

@@ -37,7 +37,7 @@ export function ReviewStep({ header, batch, watchList }) {
         <Tag
           key={section.group}
           tone={GROUP_TONES[section.group]}
-          label={`${t(`groups.${section.group}`)} ${section.entries.length}`}
+          label={`${t(`groups.${section.group}`)} · ${section.entries.length}`}
         />
       ))}
       {duplicateCount > 0 && (

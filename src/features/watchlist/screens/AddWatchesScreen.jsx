@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import {
   ConfirmDialog,
+  Notice,
   ScreenHeader,
   SegmentedControl,
+  showToast,
 } from '../../../components';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStyles } from '../../../theme';
 import { useWatchActions, useWatchList } from '../../monitoring';
 import { CompanyPicker } from '../../search';
@@ -21,6 +24,7 @@ const MODES = ['many', 'single'];
 export function AddWatchesScreen({ navigation }) {
   const { t } = useTranslation('watchlist');
   const styles = useStyles(createStyles);
+  const isOnline = useIsOnline();
   const { data: watchList } = useWatchList();
   const { watchCompany, isPending } = useWatchActions();
   const batch = useWatchBatch();
@@ -29,6 +33,10 @@ export function AddWatchesScreen({ navigation }) {
   const dialogProps = useDiscardGuard(hasUnsavedText);
 
   async function addCompany({ creditCode }) {
+    if (!isOnline) {
+      showToast({ type: 'info', message: t('add.offline') });
+      return;
+    }
     if (isPending || !(await watchCompany(creditCode))) return;
     if (hasUnsavedText) setMode('many');
     else navigation.goBack();
@@ -72,7 +80,11 @@ export function AddWatchesScreen({ navigation }) {
     if (batch.match.data)
       return <ReviewStep header={header} batch={batch} watchList={watchList} />;
     if (mode === 'single')
-      return <CompanyPicker header={header} onSelect={addCompany} />;
+      return (
+        <CompanyPicker header={header} onSelect={addCompany}>
+          <Notice message={t('add.searchHint')} />
+        </CompanyPicker>
+      );
     return <PasteStep header={header} batch={batch} />;
   }
 

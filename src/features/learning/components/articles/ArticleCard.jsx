@@ -11,7 +11,7 @@ export function ArticleCard({
   article,
   number,
   isFeatured,
-  showTrack,
+  isInBookmarks,
   onPress,
 }) {
   const styles = useStyles(createStyles);
@@ -45,7 +45,12 @@ export function ArticleCard({
               {article.summary}
             </AppText>
           )}
-          <ArticleFacts article={article} showTrack={showTrack} showProgress />
+          <ArticleFacts
+            article={article}
+            showTrack={isInBookmarks}
+            showCompletion
+            showBookmark={!isInBookmarks}
+          />
         </View>
         {cover && !isFeatured && (
           <ArticleImage isThumbnail image={cover} style={styles.thumbnail} />

@@ -10,8 +10,13 @@ import { useFormatters } from '../../../../utils';
 import { hasGallery, isCourse } from '../../tracks';
 import { createStyles } from './ArticleFacts.styles';
 
-/** An article's date and length. `showProgress` adds its bookmark and completion. */
-export function ArticleFacts({ article, showTrack, showProgress }) {
+/** An article's date and length. The flags add its track, completion and bookmark. */
+export function ArticleFacts({
+  article,
+  showTrack,
+  showCompletion,
+  showBookmark,
+}) {
   const { t } = useTranslation('learning');
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -32,10 +37,10 @@ export function ArticleFacts({ article, showTrack, showProgress }) {
       <AppText variant="caption" color="textSecondary" style={styles.text}>
         {facts.filter(Boolean).join(' · ')}
       </AppText>
-      {showProgress && article.completed && (
+      {showCompletion && article.completed && (
         <Tag tone="low" icon={Check} label={t('article.completed')} />
       )}
-      {showProgress && article.bookmarked && (
+      {showBookmark && article.bookmarked && (
         <View accessible role="img" aria-label={t('article.bookmarked')}>
           <BookmarkCheck size={16} color={colors.textBrand} />
         </View>

@@ -33,7 +33,7 @@ export function ArticleList({ source, emptyAction }) {
       article={item}
       number={isCourse(source) ? index + 1 : undefined}
       isFeatured={source === 'picture' && index === 0}
-      showTrack={source === BOOKMARKS}
+      isInBookmarks={source === BOOKMARKS}
       onPress={() => openArticle(item)}
     />
   );

@@ -2,12 +2,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 
 import {
   EmptyState,
   OfflineBanner,
   QueryFallbackScreen,
+  Screen,
   SectionTitle,
 } from '../../../../components';
 import { useCachedQuery } from '../../../../hooks/useCachedQuery';
@@ -41,16 +42,6 @@ export function LiveList() {
   if (!query.data) return <QueryFallbackScreen query={query} />;
 
   const sessions = query.data.items;
-  if (sessions.length === 0) {
-    return (
-      <EmptyState
-        icon={Radio}
-        title={t('empty.live.title')}
-        message={t('empty.live.message')}
-      />
-    );
-  }
-
   const notices = (
     <View>
       {query.cachedAt !== null && (
@@ -69,6 +60,19 @@ export function LiveList() {
       )}
     </View>
   );
+  if (sessions.length === 0) {
+    return (
+      <Screen scroll refreshControl={<RefreshControl {...refreshProps} />}>
+        {notices}
+        <EmptyState
+          icon={Radio}
+          title={t('empty.live.title')}
+          message={t('empty.live.message')}
+        />
+      </Screen>
+    );
+  }
+
   const renderSession = ({ item: session, index }) => (
     <View style={styles.item}>
       {session.state !== sessions[index - 1]?.state && (

@@ -23,7 +23,8 @@ export const createStyles = ({ colors, radii, spacing }) => ({
     paddingVertical: spacing.md,
   },
   body: { flex: 1, gap: 3 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  time: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   company: { flex: 1 },
   unreadDot: {
     width: 8,
@@ -31,13 +32,4 @@ export const createStyles = ({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.badgeFill,
   },
-  tags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    marginTop: 2,
-  },
-  changeType: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

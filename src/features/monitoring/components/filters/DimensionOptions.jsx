@@ -2,8 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../../api';
-import { ChoiceChips, ErrorState, SkeletonList } from '../../../../components';
+import {
+  ChoiceChips,
+  Divider,
+  ErrorState,
+  OfflineState,
+  SkeletonList,
+} from '../../../../components';
 import { useCachedQuery } from '../../../../hooks/useCachedQuery';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useFormatters } from '../../../../utils';
 import { useCatalogue } from '../../../companies';
 import { groupAlertDimensions } from '../../alertDimensions';
@@ -13,11 +20,13 @@ import { CheckboxChips } from './CheckboxChips';
 export function DimensionOptions({ selectedKeys, onToggle }) {
   const { t } = useTranslation('monitoring');
   const { getLabel } = useFormatters();
+  const isOnline = useIsOnline();
   const catalogue = useCatalogue();
   const settings = useCachedQuery(api.endpoints.getNotificationSettings);
   const [selectedTab, setSelectedTab] = useState('risk');
 
   const failedQuery = [catalogue, settings].find(query => query.error);
+  if (failedQuery && !isOnline) return <OfflineState />;
   if (failedQuery) {
     return (
       <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
@@ -49,8 +58,9 @@ export function DimensionOptions({ selectedKeys, onToggle }) {
         describeValue={describeTab}
         onSelect={setSelectedTab}
       />
+      <Divider />
       <CheckboxChips
-        label={t('filters.dimension')}
+        label={t('filters.chooseDimensions')}
         options={listDimensions(selectedTab).map(({ key, label }) => ({
           value: key,
           label: getLabel(label),

@@ -1,0 +1,4 @@
+export const createStyles = ({ spacing }) => ({
+  form: { gap: spacing.md },
+  actions: { gap: spacing.sm },
+});

@@ -1,0 +1,1 @@
+export const createStyles = () => ({ input: { minHeight: 200 } });
