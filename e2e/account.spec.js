@@ -1,9 +1,8 @@
 import { getText, openCompany, openTab, pressButton } from './support/actions';
 import { CLEAN_COMPANY } from './support/companies';
 import { expect, test } from './support/fixtures';
-
-const readLocalStorage = page =>
-  page.evaluate(() => JSON.stringify(localStorage));
+import { waitForResponseTo } from './support/responses';
+import { readLocalStorage } from './support/storage';
 
 test('deleting the account signs out and clears the phone', async ({
   app,
@@ -22,9 +21,10 @@ test('deleting the account signs out and clears the phone', async ({
 
   await expect(app.getByRole('button', { name: 'Send code' })).toBeVisible();
   await expect(getText(app, 'Your account has been deleted')).toBeVisible();
-  const storage = await readLocalStorage(app);
-  expect(storage).not.toContain(CLEAN_COMPANY.name);
-  expect(storage).not.toContain(email);
+  await expect
+    .poll(() => readLocalStorage(app))
+    .not.toContain(CLEAN_COMPANY.name);
+  await expect.poll(() => readLocalStorage(app)).not.toContain(email);
   const response = await api.get('/me', { failOnStatusCode: false });
   expect(response.status()).toBe(401);
 });
@@ -35,10 +35,9 @@ test('a notification group stays off after a restart', async ({ app }) => {
   });
   await openTab(app, 'Profile');
   await pressButton(app, 'Notifications');
-  await Promise.all([
-    app.waitForResponse(response => response.request().method() === 'PATCH'),
+  await waitForResponseTo(app, 'PATCH', /\/notification-settings$/, () =>
     groupSwitch.click(),
-  ]);
+  );
 
   await app.reload();
   await openTab(app, 'Profile');

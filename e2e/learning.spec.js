@@ -1,5 +1,6 @@
 import { getText, listItems, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { waitForResponseTo } from './support/responses';
 
 const pressCard = (page, title) =>
   page.getByRole('button').filter({ hasText: title }).last().click();
@@ -9,8 +10,11 @@ async function openLearningTab(page, name) {
   await openTab(page, name);
 }
 
-test('three of ten completed newcomer articles show 30%', async ({ app }) => {
+test('check 12: three of ten completed newcomer articles show 30%', async ({
+  app,
+}) => {
   await openLearningTab(app, 'Newcomer track');
+  await expect(getText(app, '0 of 10 completed')).toBeVisible();
   await expect(getText(app, '0%')).toBeVisible();
 
   for (const completedCount of [1, 2, 3]) {
@@ -23,13 +27,18 @@ test('three of ten completed newcomer articles show 30%', async ({ app }) => {
   }
 
   await expect(getText(app, '30%')).toBeVisible();
+  await expect(
+    app.getByRole('progressbar', { name: 'Newcomer track' }),
+  ).toHaveAttribute('aria-valuenow', '30');
 });
 
 test('a bookmarked article is listed in Bookmarks', async ({ api, app }) => {
   const [article] = await listItems(api, '/articles', { track: 'newcomer' });
   await openLearningTab(app, 'Newcomer track');
   await pressButton(app, /^Start: /);
-  await pressButton(app, 'Bookmark');
+  await waitForResponseTo(app, 'PATCH', /\/progress$/, () =>
+    pressButton(app, 'Bookmark'),
+  );
   await pressButton(app, 'Back');
 
   await pressButton(app, 'Bookmarks');
@@ -49,9 +58,13 @@ test('an opened explainer shows its next page offline', async ({
   await openLearningTab(app, 'Picture explainers');
   await pressCard(app, explainer.title);
   await expect(secondPage).toBeAttached();
+  await expect(
+    app.getByTestId('gallery').getByAltText(explainer.images[0].altText),
+  ).toBeAttached();
   await pressButton(app, 'Back');
 
   await app.context().setOffline(true);
+  await expect(getText(app, /^Offline – data as of/)).toBeVisible();
   await pressCard(app, explainer.title);
   await pressButton(app, 'Next picture');
 
@@ -62,9 +75,7 @@ test('an opened explainer shows its next page offline', async ({
 test('a reminder is kept after a reload', async ({ app }) => {
   const reminder = app.getByRole('switch').first();
   await pressButton(app, 'Live courses');
-  const response = app.waitForResponse(/\/reminder$/);
-  await reminder.click();
-  await response;
+  await waitForResponseTo(app, 'PUT', /\/reminder$/, () => reminder.click());
 
   await app.reload();
   await pressButton(app, 'Live courses');

@@ -1,6 +1,7 @@
 import { getText, listItems, pressButton } from './support/actions';
 import { CLEAN_COMPANY } from './support/companies';
 import { expect, test } from './support/fixtures';
+import { readLocalStorage } from './support/storage';
 
 const PROJECT_NAME = 'Coating line';
 
@@ -40,13 +41,15 @@ test('check 10: a 10-digit phone gets a field error, and the corrected referral 
 });
 
 test('a draft survives a restart until it is cleared', async ({ app }) => {
-  await fillForm(app, '138');
+  await fillForm(app, '137');
+  await expect.poll(() => readLocalStorage(app)).toMatch(/contactPhone\W+137/);
   await app.reload();
   await pressButton(app, 'Refer a project');
-  await expect(getInput(app, 'Contact phone')).toHaveValue('138');
+  await expect(getInput(app, 'Contact phone')).toHaveValue('137');
 
   await pressButton(app, 'Clear');
   await pressButton(app.getByRole('alertdialog'), 'Clear');
+  await expect(app.getByRole('alertdialog')).toBeHidden();
   await pressButton(app, 'Back');
   await pressButton(app, 'Refer a project');
   await expect(getInput(app, 'Project name')).toHaveValue('');
@@ -65,6 +68,7 @@ test('a submitted referral is edited to a company from search', async ({
     .getByPlaceholder('Company, credit code or person')
     .fill(CLEAN_COMPANY.creditCode);
   await pressButton(app, new RegExp(CLEAN_COMPANY.name));
+  await expect(getInput(app, 'Company')).toHaveValue(CLEAN_COMPANY.name);
   await pressButton(app, 'Save changes');
 
   await expect(getText(app, CLEAN_COMPANY.creditCode)).toBeVisible();
