@@ -33,10 +33,12 @@ def choose_columns(
         columns = [column for column in columns if "未审" not in column.header.text]
     if columns and all(column.header.period.year for column in columns):
         return _choose_by_date(columns, entries, heading, is_balance)
-    return _choose_by_role(columns, heading, is_balance)
+    return _choose_by_role(columns, entries, heading, is_balance)
 
 
-def _choose_by_role(columns: list[Column], heading: Period, is_balance: bool) -> ColumnChoice:
+def _choose_by_role(
+    columns: list[Column], entries: list[Entry], heading: Period, is_balance: bool
+) -> ColumnChoice:
     def find_columns(role: str | None) -> list[Column]:
         return [column for column in columns if column.header.role == role]
 
@@ -46,8 +48,10 @@ def _choose_by_role(columns: list[Column], heading: Period, is_balance: bool) ->
     if not current:
         return ColumnChoice(None, next(iter(prior), None), heading, is_ambiguous=True)
     header = current[0].header
-    period = header.period.complete(heading)
+    period = header.period.fill_missing_parts(heading)
     if header.role == "year_to_date":
+        if not period.month:
+            period = _infer_cumulative_period(period, columns, entries)
         period = period._replace(months=period.month)
         if find_columns("current") or find_columns("month"):
             # Beside a month or a quarter, only a cumulative prior column is comparable.
@@ -61,7 +65,8 @@ def _choose_by_role(columns: list[Column], heading: Period, is_balance: bool) ->
     elif is_balance:
         prior = [item for item in prior if "同期" not in item.header.text] or prior
     elif header.role == "month":
-        return _create_choice(current, prior, period._replace(months=1), is_ambiguous=True)
+        months = 3 if "季" in header.text else 1
+        return _create_choice(current, prior, period._replace(months=months), is_ambiguous=True)
     is_interim = not is_balance and (period.months or period.month or 12) < 12
     if is_interim and prior and re.match("[上去]年(?!同期|累计)", prior[0].header.text):
         # 上年金额 may be the whole of last year.
@@ -71,21 +76,41 @@ def _choose_by_role(columns: list[Column], heading: Period, is_balance: bool) ->
     return _create_choice(current, prior, period, is_unclear)
 
 
+def _infer_cumulative_period(period: Period, columns: list[Column], entries: list[Entry]) -> Period:
+    """period has no month. Beside monthly columns, the year to date need not be the whole year."""
+    monthly_periods = [
+        column.header.period.fill_missing_parts(period)
+        for column in columns
+        if column.header.role != "prior"
+        and column.header.period.month
+        and _has_nonzero_amount(column, entries)
+    ]
+    if monthly_periods:
+        return max(monthly_periods, key=lambda item: (item.year or 0, item.month))
+    is_monthly_form = any(column.header.role in ("month", "current") for column in columns)
+    return Period() if is_monthly_form else period
+
+
+def _has_nonzero_amount(column: Column, entries: list[Entry]) -> bool:
+    return any(amount.number != 0 for amount in filter(None, map(column.get_amount, entries)))
+
+
 def _choose_by_date(
     columns: list[Column], entries: list[Entry], heading: Period, is_balance: bool
 ) -> ColumnChoice:
     columns_by_end: dict[date, list[Column]] = {}
     for column in columns:
         end = _complete_period(column, columns, heading).get_end()
-        amounts = filter(None, map(column.get_amount, entries))
-        if end and any(amount.number != 0 for amount in amounts):
+        if end and _has_nonzero_amount(column, entries):
             columns_by_end.setdefault(end, []).append(column)
     if not columns_by_end:
         return ColumnChoice(None, None, heading, is_ambiguous=True)
     end = max(columns_by_end)
     current = _select_longest(columns_by_end[end])
-    year_ago = [day for day in columns_by_end if (day.year + 1, day.month) == (end.year, end.month)]
-    prior_ends, is_ambiguous = year_ago, False
+    year_earlier_ends = [
+        day for day in columns_by_end if (day.year + 1, day.month) == (end.year, end.month)
+    ]
+    prior_ends, is_ambiguous = year_earlier_ends, False
     if is_balance:
         year_ends = [date(end.year - 1, 12, 31), date(end.year, 1, 1)]
         prior_ends = [day for day in year_ends if day in columns_by_end and day != end]
@@ -93,7 +118,7 @@ def _choose_by_date(
             # The end of a financial year that is not the calendar year, or of the last quarter.
             prior_ends = [min(columns_by_end)]
             is_ambiguous = (end - prior_ends[0]).days < 150
-        prior_ends = prior_ends or year_ago
+        prior_ends = prior_ends or year_earlier_ends
     prior = _select_longest(columns_by_end[prior_ends[0]]) if prior_ends else []
     if not is_balance:
         is_ambiguous = _may_be_discrete(current[0], end, columns_by_end, entries)
@@ -129,7 +154,7 @@ def _complete_period(column: Column, columns: list[Column], heading: Period) -> 
     latest_year = max(other.header.period.year or 0 for other in columns)
     if has_months or heading.year not in (None, latest_year) or "年度" in column.header.text:
         heading = Period(months=heading.months)
-    return column.header.period.complete(heading)
+    return column.header.period.fill_missing_parts(heading)
 
 
 def _select_longest(columns: list[Column]) -> list[Column]:

@@ -110,5 +110,5 @@ def _inherit_months(column: Column, headers: dict[int, Header]) -> Column:
     if column.header.period.months or not spans or re.search("年[度报]", column.header.text):
         return column
     nearest = min(spans, key=lambda index: abs(index - column.indices[0]))
-    period = column.header.period.complete(headers[nearest].period)
+    period = column.header.period.fill_missing_parts(headers[nearest].period)
     return replace(column, header=replace(column.header, period=period))

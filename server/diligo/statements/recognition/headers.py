@@ -8,7 +8,7 @@ from typing import Literal
 from diligo.parsing.dates import parse_date
 from diligo.parsing.errors import InvalidValueError
 from diligo.statements.recognition.cells import PLAIN_NUMBER_PATTERN, compact_text, fold_text
-from diligo.statements.recognition.periods import Period, parse_period
+from diligo.statements.recognition.periods import BARE_MONTH_PATTERN, Period, parse_period
 from diligo.statements.recognition.titles import Scope, find_scope
 from diligo.statements.recognition.units import find_currency, find_unit
 
@@ -24,7 +24,7 @@ ROLE_PATTERNS: dict[Role, re.Pattern[str]] = {
         r"上年|去年|上期|上一?年度|(?:期初|年初)(?![至到])|prior|previous|opening|beginning|lastyear"
     ),
     "year_to_date": re.compile(r"累计|年初[至到]|yeartodate|ytd"),
-    "month": re.compile(r"本月(?!末)|当月|上月|本季"),
+    "month": re.compile(r"本月(?!末)|当月|上月|本季|^\d\d?月份?$"),
     "current": re.compile(
         r"期末|年末|月末|本期|本年|本报告期|当期|今年|current(?:year|period)|closing|ending|thisyear"
     ),
@@ -84,6 +84,8 @@ def is_header_cell(text: str) -> bool:
         not compact
         or len(compact) > MAX_PERIOD_CELL_LENGTH
         or re.search(r"\D:|公司.|报告$", compact)
+        # It may be one cell of the date 2024年 | 6月 | 30日.
+        or BARE_MONTH_PATTERN.fullmatch(compact)
     ):
         return False
     header = parse_header([text])
@@ -98,7 +100,7 @@ def list_header_cells(texts: list[str]) -> list[str]:
     return [text for text in texts if is_header_cell(text)]
 
 
-def spell_date(text: str) -> str:
+def normalize_date(text: str) -> str:
     """Return a date that is formatted as a number (45657, 20,241,231) as 2024-12-31."""
     text = re.sub(r"\.00?$", "", text)
     digits = re.sub(r"[,.\s]", "", text)

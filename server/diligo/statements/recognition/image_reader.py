@@ -12,7 +12,7 @@ from diligo.statements.recognition.layout import lay_out_words
 from diligo.statements.recognition.tables import CellTable
 
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
-SUPPORTED_SIGNATURE = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF....WEBP", re.DOTALL)
+SUPPORTED_SIGNATURE_PATTERN = re.compile(rb"\xff\xd8\xff|\x89PNG|RIFF....WEBP", re.DOTALL)
 MAX_IMAGE_PIXELS = 50_000_000
 # An A4 page at 250 dpi. More pixels cost memory and do not improve recognition.
 MAX_PAGE_PIXELS = 6_000_000
@@ -33,7 +33,7 @@ def recognize_page(image: Image.Image, page_number: int) -> list[CellTable]:
 def load_image(path: Path) -> Image.Image:
     """Decode path to RGB with its EXIF orientation applied. The header's size is checked first."""
     with path.open("rb") as stream:
-        if not SUPPORTED_SIGNATURE.match(stream.read(12)):
+        if not SUPPORTED_SIGNATURE_PATTERN.match(stream.read(12)):
             raise RecognitionError("unsupported_file", f"image format is not in {IMAGE_FORMATS}")
     try:
         with (

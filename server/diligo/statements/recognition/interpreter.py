@@ -113,8 +113,8 @@ def _read_headings(context: Context, headings: list[str]) -> None:
                 continue
             if CUMULATIVE_REPORT_PATTERN.search(folded_text):
                 period = period._replace(months=period.months or period.month)
-            if period.year == context.period.year or not period.year:
-                period = period.complete(context.period)
+            if None in (period.year, context.period.year) or period.year == context.period.year:
+                period = period.fill_missing_parts(context.period)
             context.period = period
 
 
@@ -165,8 +165,8 @@ def _list_kinds(codes: set[str], title: Title | None, table: CellTable) -> set[S
     if title.kind == "other":
         return set()
     # A sheet that is named after one statement may hold the others below it.
-    is_open = table.reader == "spreadsheet" and title.kind != "cash_flow_statement"
-    return kinds | {title.kind} if is_open else {title.kind}
+    may_hold_others = table.reader == "spreadsheet" and title.kind != "cash_flow_statement"
+    return kinds | {title.kind} if may_hold_others else {title.kind}
 
 
 def _create_rows(

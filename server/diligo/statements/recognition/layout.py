@@ -34,7 +34,7 @@ from diligo.statements.recognition.tables import Cell, CellTable, ReaderKind, Wo
 
 
 def lay_out_words(words: Sequence[Word], reader: ReaderKind, page_number: int) -> list[CellTable]:
-    """Returns a page's tables in reading order.
+    """Return a page's tables in reading order.
 
     A statement title or a change of columns starts a table. Statements side by side become
     separate tables, while the two sides of one balance sheet stay in one.
@@ -52,7 +52,7 @@ def lay_out_words(words: Sequence[Word], reader: ReaderKind, page_number: int) -
 
 
 def _split_panels(words: Sequence[Word]) -> list[list[Line]]:
-    """Returns the lines of each vertical panel that has statement titles of its own."""
+    """Return the lines of each vertical panel that has statement titles of its own."""
     lines = group_lines(words)
     titles = [word for line in lines for word in line if is_statement_title(word.text)]
     if len(titles) < 2:
@@ -104,7 +104,7 @@ def _split_at_column_changes(lines: list[Line]) -> Iterator[list[Line]]:
 
 
 def _has_column_conflict(line: Line, columns: list[Column]) -> bool:
-    """True if an amount of line spans two columns, or two of its amounts share one."""
+    """Return whether an amount of line spans two columns, or two of its amounts share one."""
     matches = [
         [column for column in columns if measure_overlap(word, column) > word.bottom - word.top]
         for word in line

@@ -32,7 +32,7 @@ class Column:
 
 
 def measure_overlap(word: Word, column: Column) -> float:
-    """Returns the shared width, or the distance as a negative number."""
+    """Return the shared width, or the distance as a negative number."""
     return min(word.right, column.right) - max(word.left, column.left)
 
 
@@ -69,7 +69,7 @@ def cluster_words(words: Sequence[Word]) -> list[list[Word]]:
 
 
 def find_value_columns(lines: Sequence[Line]) -> list[Column]:
-    """Returns the columns of amounts, notes and line numbers."""
+    """Return the columns of amounts, notes and line numbers."""
     data_lines = [line for line in lines if is_data_line(line)]
     values = [word for line in data_lines for word in line if _is_value(word)]
     labels = [word for line in data_lines for word in line if _is_label(word)]
@@ -79,7 +79,9 @@ def find_value_columns(lines: Sequence[Line]) -> list[Column]:
         center = (column.left + column.right) / 2
         crossing_count = sum(label.left < center < label.right for label in labels)
         # Numbering and footnote marks lie among the labels.
-        if crossing_count <= len(cluster) or any(is_formatted_amount(w.text) for w in cluster):
+        if crossing_count <= len(cluster) or any(
+            is_formatted_amount(word.text) for word in cluster
+        ):
             columns.append(column)
     return columns
 
@@ -113,7 +115,7 @@ def _build_value_column(words: Sequence[Word]) -> Column:
 
 
 def find_columns(lines: Sequence[Line]) -> list[Column]:
-    """Returns every column from left to right."""
+    """Return every column from left to right."""
     columns = find_value_columns(lines)
     if not columns:
         return _find_header_columns(lines)
@@ -130,7 +132,7 @@ def is_header_line(line: Line) -> bool:
 
 
 def _find_header_columns(lines: Sequence[Line]) -> list[Column]:
-    """Returns the columns of a block without amounts, such as a header that ends a page."""
+    """Return the columns of a block without amounts, such as a header that ends a page."""
     header_lines = [line for line in lines if is_header_line(line)]
     if not header_lines:
         return [Column(0, 0, is_label=True)]
@@ -193,7 +195,7 @@ def _find_label_columns(lines: Sequence[Line], value_columns: list[Column]) -> l
 
 
 def _find_blank_columns(line: Line, columns: list[Column]) -> list[Column]:
-    """Returns a column for each header in line that has no values below it."""
+    """Return a column for each header in line that has no values below it."""
     periods = [word for word in line if is_period_header(word.text)]
     headers = [word for word in line if is_reference_header(word.text)]
     blank_headers = [word for word in headers if not _has_reference_column(word, columns)]
@@ -232,7 +234,7 @@ def _has_reference_column(header: Word, columns: list[Column]) -> bool:
 
 
 def find_column_index(word: Word, columns: Sequence[Column]) -> int:
-    """Returns the index of the column whose cell contains word."""
+    """Return the index of the column whose cell contains word."""
     indexes = range(len(columns))
     if _is_label(word):
         for index in indexes:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from diligo.statements.recognition.layout_columns import Column, find_column_index, is_data_line
 from diligo.statements.recognition.layout_lines import Line, get_center_x
-from diligo.statements.recognition.layout_text import compact_text, is_reference_header
+from diligo.statements.recognition.layout_text import is_reference_header, normalize_word
 from diligo.statements.recognition.tables import Word
 
 # How far a header may be from the centre of its span, as a share of the column pitch.
@@ -30,12 +30,12 @@ def _get_amount_headers(line: Line, columns: Sequence[Column]) -> Line:
         for word in line
         if not columns[find_column_index(word, columns)].is_label
         and not is_reference_header(word.text)
-        and ":" not in compact_text(word.text)
+        and ":" not in normalize_word(word.text)
     ]
 
 
 def _copy_to_spans(headers: Line, subheaders: Line) -> list[Word]:
-    """Returns no copies unless headers are centred over spans that cover all subheaders."""
+    """Return no copies unless headers are centred over spans that cover all subheaders."""
     centers = [get_center_x(word) for word in subheaders]
     tolerance = MAX_CENTER_OFFSET * (centers[-1] - centers[0]) / (len(centers) - 1)
     copies: list[Word] = []

@@ -26,7 +26,7 @@ CURRENCY_SIGNS = frozenset(["$", "¥", "￥", "£", "€", "₹", "US$", "HK$"])
 
 
 def find_currency_sign(words: Sequence[Word]) -> str:
-    """Returns the sign that stands alone repeatedly, or "" if there is none or several."""
+    """Return the sign that stands alone repeatedly, or "" if there is none or several."""
     signs = [word.text for word in words if word.text in CURRENCY_SIGNS]
     return signs[0] if len(signs) > 1 and len(set(signs)) == 1 else ""
 
@@ -67,7 +67,7 @@ def remove_skew(words: Sequence[Word]) -> list[Word]:
 
 
 def group_lines(words: Sequence[Word]) -> list[Line]:
-    """Returns the lines from top to bottom, each with its phrases from left to right."""
+    """Return the lines from top to bottom, each with its phrases from left to right."""
     text_height = measure_text_height(words)
     lines: list[Line] = []
     center_sum = 0.0

@@ -10,14 +10,14 @@ from diligo.statements.recognition.tables import Word
 MAX_LINE_PITCH = 1.8
 MAX_EDGE_OFFSET = 0.5
 
-_COMPLETE_AMOUNT = re.compile(r"-?\d{1,3}(?:,\d{3})+(?:\.\d\d)?")
-_AMOUNT_HEAD = re.compile(r"-|-?\d{1,3}(?:,\d{3})*(?:,\d{0,3}|,\d{3}\.\d?)")
+COMPLETE_AMOUNT_PATTERN = re.compile(r"-?\d{1,3}(?:,\d{3})+(?:\.\d\d)?")
+AMOUNT_HEAD_PATTERN = re.compile(r"-|-?\d{1,3}(?:,\d{3})*(?:,\d{0,3}|,\d{3}\.\d?)")
 
 
 def join_wrapped_amounts(lines: list[Line]) -> list[Line]:
     lines = [list(line) for line in lines]
     for index, line in enumerate(lines):
-        for head in [word for word in line if _AMOUNT_HEAD.fullmatch(word.text)]:
+        for head in [word for word in line if AMOUNT_HEAD_PATTERN.fullmatch(word.text)]:
             # A vertically centred label is a line of its own between the two parts.
             for next_line in lines[index + 1 : index + 3]:
                 tail = next((word for word in next_line if _is_continuation(head, word)), None)
@@ -45,7 +45,7 @@ def _is_continuation(head: Word, tail: Word) -> bool:
     return (
         abs(head.right - tail.right) <= MAX_EDGE_OFFSET * text_height
         and get_center_y(tail) - get_center_y(head) <= MAX_LINE_PITCH * text_height
-        and _COMPLETE_AMOUNT.fullmatch(head.text + tail.text) is not None
+        and COMPLETE_AMOUNT_PATTERN.fullmatch(head.text + tail.text) is not None
     )
 
 

@@ -79,7 +79,7 @@ def create_line_items(
 
 
 def sort_reasons(reasons: set[ConfirmationReason]) -> tuple[ConfirmationReason, ...]:
-    """Return the gravest reason first."""
+    """Return the most severe reason first."""
     return tuple(reason for reason in REASON_FACTORS if reason in reasons)
 
 

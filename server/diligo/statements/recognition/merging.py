@@ -12,7 +12,7 @@ from diligo.statements.recognition.line_items import (
     create_line_items,
     sort_reasons,
 )
-from diligo.statements.recognition.printed_statements import PrintedStatement
+from diligo.statements.recognition.printed_statements import CURRENT, PrintedStatement
 from diligo.statements.recognition.results import (
     ConfirmationReason,
     ExcludedFile,
@@ -62,7 +62,7 @@ def select_sources(file_index: int, statements: list[PrintedStatement]) -> list[
             reasons.add("fallback_label")
         if statement.is_forecast:
             reasons.add("forecast")
-        if any(_is_rival(statement, other) for other in ranked):
+        if any(_is_conflicting(statement, other) for other in ranked):
             reasons.add("conflicting_values")
         labels = [normalize_label(row.label) for row in statement.rows if row.matches]
         if file_currency is None and all(map(str.isascii, labels)):
@@ -121,13 +121,16 @@ def _rank_statement(statement: PrintedStatement) -> tuple[bool, int, date, bool,
     )
 
 
-def _is_rival(statement: PrintedStatement, other: PrintedStatement) -> bool:
+def _is_conflicting(statement: PrintedStatement, other: PrintedStatement) -> bool:
     """Return whether nothing but size tells two statements apart, as for a sheet per subsidiary."""
     if other.kind != statement.kind or _rank_statement(other)[:4] != _rank_statement(statement)[:4]:
         return False
     shared_codes = statement.list_codes() & other.list_codes() & ACCOUNTS.keys()
     pairs = [(statement.find_row(code), other.find_row(code)) for code in shared_codes]
-    return any(row and rival and row.get_value(0) != rival.get_value(0) for row, rival in pairs)
+    return any(
+        row and other_row and row.get_value(CURRENT) != other_row.get_value(CURRENT)
+        for row, other_row in pairs
+    )
 
 
 def _select_compatible(sources: list[Source]) -> tuple[list[Source], list[ExcludedFile]]:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from diligo.statements.recognition.layout_text import compact_text, is_statement_title
+from diligo.statements.recognition.layout_text import is_statement_title, normalize_word
 
 MAX_CONTINUATION_PAGES = 4
 MAX_SELECTED_PAGES = 60
@@ -18,12 +18,12 @@ STATEMENT_PATTERNS = {
     "cash_flow": re.compile(r"[现現]金|cash", re.I),
     "income": re.compile(r"利[润潤]|[损損]益|收益|income|operations|earnings|profit", re.I),
 }
-_AMOUNT = re.compile(r"\d(?:,\d{3}|\.\d\d)[\d,.]*+(?!%)|\d{5,}")
-_TITLE_HINT = re.compile(r"表|sheet|statement|account", re.I)
-_NOTES_HEADING = re.compile(
+AMOUNT_PATTERN = re.compile(r"\d(?:,\d{3}|\.\d\d)[\d,.]*+(?!%)|\d{5,}")
+TITLE_HINT_PATTERN = re.compile(r"表|sheet|statement|account", re.I)
+NOTES_HEADING_PATTERN = re.compile(
     r".{0,12}(?:[报報]表附[注註]|公司(?:的)?基本情[况況])(?:\(续\))?|notesto.{0,50}", re.I
 )
-_TOTAL_LABEL = re.compile(
+TOTAL_LABEL_PATTERN = re.compile(
     r"流[动動][资資负負][产產债債](?:合[计計]|[总總][额額])|[营營][业業]利[润潤]|利[润潤][总總][额額]"
     r"|活[动動][现現]金流[入出]小[计計]|total current|gross profit",
     re.I,
@@ -43,16 +43,26 @@ class PageSummary:
 
 def summarize_page(text: str) -> PageSummary:
     lines = [line for line in text.splitlines() if line.strip()]
-    titles = [compact_text(line) for line in lines if _TITLE_HINT.search(line) and _has_title(line)]
+    titles = [
+        normalize_word(line)
+        for line in lines
+        if TITLE_HINT_PATTERN.search(line) and _has_title(line)
+    ]
     kinds = [_classify_title(title) for title in titles]
-    prose_count = sum(len(line) > PROSE_LINE_LENGTH and not _AMOUNT.search(line) for line in lines)
+    prose_count = sum(
+        len(line) > PROSE_LINE_LENGTH and not AMOUNT_PATTERN.search(line) for line in lines
+    )
     return PageSummary(
         statement_kinds=frozenset(kind for kind in kinds if kind),
         ends_statements=None in kinds
-        or any(_NOTES_HEADING.fullmatch(compact_text(line)) for line in lines if len(line) < 80),
-        amount_count=len(_AMOUNT.findall(text)),
+        or any(
+            NOTES_HEADING_PATTERN.fullmatch(normalize_word(line))
+            for line in lines
+            if len(line) < 80
+        ),
+        amount_count=len(AMOUNT_PATTERN.findall(text)),
         is_prose=prose_count > len(lines) / 2,
-        has_total_label=bool(_TOTAL_LABEL.search(text)),
+        has_total_label=bool(TOTAL_LABEL_PATTERN.search(text)),
     )
 
 
@@ -68,7 +78,7 @@ def _classify_title(title: str) -> str | None:
 
 
 def continues_statement(previous: PageSummary, page: PageSummary) -> bool:
-    """True if page may hold further rows of the statement on the page before it."""
+    """Return whether page may hold further rows of the statement on the page before it."""
     if previous.ends_statements and not previous.statement_kinds:
         return False
     if page.ends_statements or page.is_prose:
@@ -77,7 +87,7 @@ def continues_statement(previous: PageSummary, page: PageSummary) -> bool:
 
 
 def select_statement_pages(pages: Sequence[PageSummary]) -> list[int]:
-    """Returns the indexes of the titled statements' pages and of their continuations."""
+    """Return the indexes of the titled statements' pages and of their continuations."""
     if len(pages) <= SHORT_DOCUMENT_PAGES:
         return list(range(len(pages)))
     selected: set[int] = set()
@@ -94,7 +104,7 @@ def select_statement_pages(pages: Sequence[PageSummary]) -> list[int]:
 
 
 def _find_statement_range(pages: Sequence[PageSummary], start: int) -> range:
-    """Returns an empty range for a title without amounts, as in a table of contents."""
+    """Return an empty range for a title without amounts, as in a table of contents."""
     end = start + 1
     while end < min(len(pages), start + 1 + MAX_CONTINUATION_PAGES) and continues_statement(
         pages[end - 1], pages[end]

@@ -28,7 +28,7 @@ PASSWORD_ERRORS = (pypdfium2.raw.FPDF_ERR_PASSWORD, pypdfium2.raw.FPDF_ERR_SECUR
 
 
 def read_pdf(path: Path) -> list[CellTable]:
-    """Returns the tables of the statement pages in page order, or raises RecognitionError."""
+    """Return the tables of the statement pages in page order, or raises RecognitionError."""
     _check_trailer(path)
     try:
         with closing(pypdfium2.PdfDocument(path)) as document:
@@ -52,8 +52,10 @@ def _read_document(document: pypdfium2.PdfDocument) -> list[CellTable]:
         raise RecognitionError(
             "too_many_pages", f"The PDF has {len(document)} pages; the limit is {MAX_PAGE_COUNT}"
         )
-    summaries, scan_indexes = _survey_pages(document)
-    text_indexes = [i for i in select_statement_pages(summaries) if i not in scan_indexes]
+    summaries, scan_indexes = _summarize_pages(document)
+    text_indexes = [
+        index for index in select_statement_pages(summaries) if index not in scan_indexes
+    ]
     tables = [table for index in text_indexes for table in _read_text_page(document, index)]
     kinds = {kind for index in text_indexes for kind in summaries[index].statement_kinds}
     if scan_indexes and not kinds >= {"balance", "income"}:
@@ -61,8 +63,8 @@ def _read_document(document: pypdfium2.PdfDocument) -> list[CellTable]:
     return sorted(tables, key=lambda table: table.page_number)
 
 
-def _survey_pages(document: pypdfium2.PdfDocument) -> tuple[list[PageSummary], list[int]]:
-    """Returns each page's summary, and the indexes of the pages that need OCR."""
+def _summarize_pages(document: pypdfium2.PdfDocument) -> tuple[list[PageSummary], list[int]]:
+    """Return each page's summary, and the indexes of the pages that need OCR."""
     summaries = []
     scan_indexes = []
     for index in range(len(document)):
@@ -76,7 +78,7 @@ def _survey_pages(document: pypdfium2.PdfDocument) -> tuple[list[PageSummary], l
 
 
 def _is_garbled(text: str) -> bool:
-    """True if a font lacks a Unicode mapping, which gives control and private-use characters."""
+    """Return whether text has the unprintable characters of a font without a Unicode mapping."""
     characters = "".join(text[:500].split())
     return sum(not character.isprintable() for character in characters) > len(characters) / 5
 

@@ -25,7 +25,7 @@ class _Character(NamedTuple):
 
 
 def extract_words(text_page: pypdfium2.PdfTextPage) -> list[Word]:
-    """Returns the words in the page's dominant direction, which leaves out slanted watermarks."""
+    """Return the words in the page's dominant direction, which leaves out slanted watermarks."""
     characters = _read_characters(text_page)
     angle_counts = Counter(character.angle for character in characters if character.text.strip())
     right_angles = [angle for angle, _ in angle_counts.most_common() if angle % 90 == 0]
@@ -48,7 +48,7 @@ def extract_words(text_page: pypdfium2.PdfTextPage) -> list[Word]:
 
 
 def is_text_invisible(text_page: pypdfium2.PdfTextPage) -> bool:
-    """True if most characters are not drawn, as in the text that a scanner's OCR adds."""
+    """Return whether most characters are not drawn, as in the text that a scanner's OCR adds."""
     indexes = range(0, min(text_page.count_chars(), MAX_CHARACTER_COUNT), 10)
     text_objects = [pypdfium2.raw.FPDFText_GetTextObject(text_page, index) for index in indexes]
     modes = [pypdfium2.raw.FPDFTextObj_GetTextRenderMode(item) for item in text_objects if item]

@@ -19,20 +19,27 @@ MONTH_NAME_PATTERN = re.compile(
 )
 YEAR_PATTERN = re.compile(rf"{YEAR}(?!\d|[,.]\d)")
 DATE_PATTERN = re.compile(
-    rf"{YEAR}(?:[-/.年]第?(\d\d?)(?![\d季])(?:[-/.月](\d\d?))?|(\d\d)(\d\d)?(?!\d))"
+    rf"{YEAR}(?:(?:[-/.年]|年度(?=第?\d\d?[月期]))第?(\d\d?)(?![\d季])"
+    # In 2025.07-2025.09, the second year's 20 is not a day.
+    r"(?:[-/.月](?!(?:19|20)\d\d[-/.年])(\d\d?))?|(\d\d)(\d\d)?(?!\d))"
 )
+SHORT_YEAR_PATTERN = re.compile(r"(?<![\d.])([12]\d年(?:度|第?\d\d?[-~至月期]))")
+# 2025.01-06 is January to June: a date has the same separator twice.
+DOTTED_RANGE_PATTERN = re.compile(rf"{YEAR}\.(\d\d?[-~至]\d\d?)(?![\d./-])")
+BARE_MONTH_PATTERN = re.compile(r"第?(\d\d?)(?:期|月份?)")
+MONTH_FIELD_PATTERN = re.compile(r"(?:期间|月份):?第?(\d\d?)(?![\d年季个./-])")
 MONTH_DAY_PATTERN = re.compile(r"(\d\d?)月(\d\d?)日")
 MONTH_RANGE_PATTERN = re.compile(r"(?<![\d-])(\d\d?)[月期]?[-—–~至到]+(\d\d?)[月期]")
 CHINESE_NUMBER_PATTERN = re.compile(
     "[〇零一二三四五六七八九]{4}(?=年)|(?:[二三]?十[一二三四五六七八九]?|[一二三四五六七八九])(?=[月日])"
 )
-YEAR_LAST_DATE_PATTERN = re.compile(r"\d\d?[-/.]\d\d?[-/.]\d{4}")
+YEAR_LAST_DATE_PATTERN = re.compile(r"(?<!\d)\d\d?[-/.]\d\d?[-/.]\d{4}")
 # Reports are cumulative, so each name gives the last month.
 REPORT_MONTHS = {
-    "[一1]季|q1": 3,
-    "半年|中报|中期|h1|[二2]季|q2": 6,
-    "[三3]季|q3": 9,
-    "[四4]季|q4": 12,
+    "[一1]季|季度:1|q1": 3,
+    "半年|中报|中期|h1|[二2]季|季度:2|q2": 6,
+    "[三3]季|季度:3|q3": 9,
+    "[四4]季|季度:4|q4": 12,
 }
 DURATION_MONTHS = {
     "(?:十二|12)个月|twelvemonths|years?ended|止年度": 12,
@@ -58,11 +65,11 @@ class Period(NamedTuple):
         last_day = calendar.monthrange(self.year, month)[1]
         return date(self.year, month, min(self.day or last_day, last_day))
 
-    def complete(self, heading: "Period") -> "Period":
+    def fill_missing_parts(self, heading: "Period") -> "Period":
         """Take the missing parts from the heading above the table."""
         months = self.months or heading.months
         if self.month:
-            return self._replace(months=months)
+            return self._replace(year=self.year or heading.year, months=months)
         return Period(self.year or heading.year, heading.month, heading.day, months)
 
 
@@ -71,6 +78,7 @@ def parse_period(text: str) -> Period:
     spaced_text, compact = fold_text(text), compact_text(text)
     if "年" in compact and not re.search(r"\d{4}", compact):
         compact = CHINESE_NUMBER_PATTERN.sub(_convert_number, compact)
+    compact = DOTTED_RANGE_PATTERN.sub(r"\1年\2月", SHORT_YEAR_PATTERN.sub(r"20\1", compact))
     months = _find_first(DURATION_MONTHS, compact)
     range_end = re.split(r"至|\bto\b", spaced_text)[-1]
     if year_last_date := _parse_year_last_date(range_end):
@@ -92,6 +100,9 @@ def parse_period(text: str) -> Period:
     if (match := MONTH_NAME_PATTERN.search(range_end)) and (day or year):
         month = MONTH_NAMES.index(match[1]) + 1
         return Period(year, month, (int(day[0]) or None) if day else None, months)
+    match = BARE_MONTH_PATTERN.fullmatch(compact) or MONTH_FIELD_PATTERN.search(compact)
+    if match and 1 <= int(match[1]) <= 12:
+        return Period(year, int(match[1]), None, months)
     return Period(year, _find_first(REPORT_MONTHS, compact) if year else None, None, months)
 
 

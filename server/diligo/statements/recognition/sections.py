@@ -18,7 +18,7 @@ from diligo.statements.recognition.headers import (
     FIELD_PATTERN,
     is_label_header,
     list_header_cells,
-    spell_date,
+    normalize_date,
 )
 from diligo.statements.recognition.labels import (
     LabelMatch,
@@ -122,7 +122,7 @@ def _read_texts(row: Row) -> dict[int, str]:
     texts = {column: cell.text for column, cell in enumerate(row) if fold_text(cell.text)}
     first_text = next(iter(texts.values()), "")
     if len(texts) > 1 and is_label_header(first_text):
-        return {column: spell_date(text) for column, text in texts.items()}
+        return {column: normalize_date(text) for column, text in texts.items()}
     if len(texts) == 1 and compact_text(first_text).startswith("项目"):
         # Above a page break, no amounts show where the header's columns are.
         return dict(enumerate(HEADER_SEPARATOR_PATTERN.split(first_text)))
@@ -133,7 +133,9 @@ def _has_fields(texts: list[str]) -> bool:
     """Return whether the row is a line of named fields, whose dates head no columns."""
     texts = [compact_text(text) for text in texts]
     return any(map(FIELD_PATTERN.search, texts)) or any(
-        OTHER_DATE_PATTERN.match(name) and value[:1].isdigit() for name, value in pairwise(texts)
+        (OTHER_DATE_PATTERN.match(name) and value[:1].isdigit())
+        or (name.endswith(("期间", "月份")) and len(value) <= 2 and value.isdigit())
+        for name, value in pairwise(texts)
     )
 
 

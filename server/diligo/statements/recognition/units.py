@@ -38,9 +38,9 @@ def find_unit(text: str) -> int | None:
     """Return the multiplier that text states, such as 10000 for 单位:万元."""
     if match := ENGLISH_UNIT_PATTERN.search(text):
         return int(10 ** ENGLISH_EXPONENTS.get(match[1], 0))
-    compact_text = text.replace(" ", "")
+    unspaced_text = text.replace(" ", "")
     for pattern in CHINESE_UNIT_PATTERNS:
-        match = pattern.search(compact_text)
+        match = pattern.search(unspaced_text)
         # 美元 alone names a currency, whose multiplier may stand elsewhere.
         if match and (any(match.groups()) or not re.fullmatch(r"\W*[美港欧日]元\W*", match[0])):
             characters = "".join(filter(None, match.groups()))

@@ -8,14 +8,14 @@ from typing import NamedTuple
 
 from diligo.statements.recognition.tables import Word
 
-# A repaired or malformed amount is a guess, which the user has to confirm.
-GUESS_CONFIDENCE = 0.6
+# A repaired or malformed amount is uncertain, so the user has to confirm it.
+UNCERTAIN_CONFIDENCE = 0.6
 # Distances between character centres, in text heights.
 CELL_GAP = 1.6
 HALF_CHARACTER_WIDTH = 0.3
 
 # Each alternative ends where a rule, but little or no white space, separates two cells.
-CELL_END = re.compile(
+CELL_END_PATTERN = re.compile(
     r"""
     \d,\d{3}\.\d\d (?=[-(]?\d{1,3}(,\d{3})+\.\d\d)                     # amount, amount
     | \d(,\d{3}|\.\d\d)\)? (?![万亿千百元年月日]) (?=[\u4e00-\u9fff])   # amount, label
@@ -24,13 +24,13 @@ CELL_END = re.compile(
     """,
     re.VERBOSE,
 )
-AMOUNT = re.compile(r"[$¥]?(?P<prefix>[-(S]*)(?P<number>\d[\d,.]*\d|\d)(?P<suffix>[),.]*)")
-WELL_FORMED_NUMBER = re.compile(
+AMOUNT_PATTERN = re.compile(r"[$¥]?(?P<prefix>[-(S]*)(?P<number>\d[\d,.]*\d|\d)(?P<suffix>[),.]*)")
+WELL_FORMED_NUMBER_PATTERN = re.compile(
     r"(0|[1-9]\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d\d)+,\d{3})(\.\d+)?"
 )
-GROUPED_NUMBER = re.compile(r"([1-9]\d{0,2}(?:[,.]+\d{3})+)(?:[,.]+(\d\d))?")
-DECIMALS_OF_GROUPED_AMOUNT = re.compile(r"[-(]?[\d,]+,\d{3}\.?(\d*)\)?")
-LOOKALIKES = str.maketrans("—–−一~‐Oo。", "------00.")
+GROUPED_NUMBER_PATTERN = re.compile(r"([1-9]\d{0,2}(?:[,.]+\d{3})+)(?:[,.]+(\d\d))?")
+DECIMALS_OF_GROUPED_AMOUNT_PATTERN = re.compile(r"[-(]?[\d,]+,\d{3}\.?(\d*)\)?")
+HOMOGLYPHS = str.maketrans("—–−一~‐Oo。", "------00.")
 RULE_CHARACTERS = "|丨｜"
 SEPARATORS = ",.，。"
 
@@ -62,20 +62,20 @@ def split_into_words(characters: list[Character], box: Word) -> list[Word]:
 
 
 def repair_amounts(words: list[Word]) -> list[Word]:
-    """Normalise the signs and separators of a page's amounts, and mark the doubtful ones."""
+    """Normalise the signs and separators of a page's amounts, and mark the uncertain ones."""
     words = [_repair_amount(word) for word in words]
-    matches = [DECIMALS_OF_GROUPED_AMOUNT.fullmatch(word.text) for word in words]
+    matches = [DECIMALS_OF_GROUPED_AMOUNT_PATTERN.fullmatch(word.text) for word in words]
     usual_decimal_count = mode([len(match[1]) for match in matches if match] or [0])
     # The recogniser can drop a final digit and still be confident of the others.
     return [
-        _mark_as_guess(word) if match and len(match[1]) != usual_decimal_count else word
+        _mark_as_uncertain(word) if match and len(match[1]) != usual_decimal_count else word
         for word, match in zip(words, matches, strict=True)
     ]
 
 
 def _find_cell_starts(characters: list[Character], aspect_ratio: float) -> list[int]:
     text = "".join(character.text[0] for character in characters)
-    starts = {match.end() for match in CELL_END.finditer(text)}
+    starts = {match.end() for match in CELL_END_PATTERN.finditer(text)}
     for index, (previous, current) in enumerate(pairwise(characters), start=1):
         gap = (current.position - previous.position) * aspect_ratio
         separates_numbers = current.follows_space and re.fullmatch(
@@ -103,26 +103,30 @@ def _repair_amount(word: Word) -> Word:
     if suffix and not prefix and number.isdigit() and len(number) < 3:
         # List numbering, such as "1." or "2)".
         return word
-    is_guess = "S" in prefix or bool(re.search(r"\d \d", word.text))
-    if grouped := GROUPED_NUMBER.fullmatch(number):
+    is_uncertain = "S" in prefix or bool(re.search(r"\d \d", word.text))
+    if grouped := GROUPED_NUMBER_PATTERN.fullmatch(number):
         integer, decimals = grouped.groups()
         repaired = re.sub(r"[,.]+", ",", integer) + (f".{decimals}" if decimals else "")
-        is_guess |= repaired != number
+        is_uncertain |= repaired != number
         number = repaired
     if "(" in prefix or ")" in suffix:
-        is_guess |= (prefix, suffix) != ("(", ")")
+        is_uncertain |= (prefix, suffix) != ("(", ")")
         text = f"({number})"
     else:
-        is_guess |= bool(suffix)
+        is_uncertain |= bool(suffix)
         text = f"-{number}" if "-" in prefix else number
     word = word._replace(text=text)
-    return _mark_as_guess(word) if is_guess or not WELL_FORMED_NUMBER.fullmatch(number) else word
+    return (
+        _mark_as_uncertain(word)
+        if is_uncertain or not WELL_FORMED_NUMBER_PATTERN.fullmatch(number)
+        else word
+    )
 
 
 def _match_amount(text: str) -> re.Match[str] | None:
-    normalized = unicodedata.normalize("NFKC", text).translate(LOOKALIKES)
-    return AMOUNT.fullmatch(normalized.replace(" ", ""))
+    normalized = unicodedata.normalize("NFKC", text).translate(HOMOGLYPHS)
+    return AMOUNT_PATTERN.fullmatch(normalized.replace(" ", ""))
 
 
-def _mark_as_guess(word: Word) -> Word:
-    return word._replace(confidence=min(word.confidence, GUESS_CONFIDENCE))
+def _mark_as_uncertain(word: Word) -> Word:
+    return word._replace(confidence=min(word.confidence, UNCERTAIN_CONFIDENCE))

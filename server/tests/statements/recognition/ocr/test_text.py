@@ -1,7 +1,7 @@
 import pytest
 
 from diligo.statements.recognition.ocr.text import (
-    GUESS_CONFIDENCE,
+    UNCERTAIN_CONFIDENCE,
     Character,
     repair_amounts,
     split_into_words,
@@ -109,10 +109,10 @@ def test_unambiguous_text_keeps_its_confidence(text, expected):
     ],
 )
 def test_repaired_or_malformed_amount_is_a_guess(text, expected):
-    assert repair_texts(text) == [(expected, GUESS_CONFIDENCE)]
+    assert repair_texts(text) == [(expected, UNCERTAIN_CONFIDENCE)]
 
 
 def test_amount_with_other_decimals_than_its_page_is_a_guess():
     repaired = repair_texts("1,250.00", "7,400.35", "9,310.1")
 
-    assert [confidence for _, confidence in repaired] == [1.0, 1.0, GUESS_CONFIDENCE]
+    assert [confidence for _, confidence in repaired] == [1.0, 1.0, UNCERTAIN_CONFIDENCE]
