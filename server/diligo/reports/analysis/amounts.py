@@ -36,7 +36,7 @@ class Total:
             for money in self.sums
         )
 
-    def describe(self, capital: Money | None = None) -> LocalizedText:
+    def describe_sums(self, capital: Money | None = None) -> LocalizedText:
         """Return a clause that starts with its own punctuation."""
         if not self.sums:
             return compose_text("total.unknown")

@@ -5,7 +5,12 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from diligo.reports.analysis.evidence import Fact, sort_newest_first
-from diligo.reports.analysis.phrases import EMPTY_TEXT, compose_text, load_templates
+from diligo.reports.analysis.phrases import (
+    EMPTY_TEXT,
+    compose_optional_text,
+    compose_text,
+    load_templates,
+)
 from diligo.reports.schemas import FindingSeverity
 from diligo.schemas import LocalizedText
 
@@ -14,7 +19,8 @@ from diligo.schemas import LocalizedText
 class Observation:
     """The templates <key>.title, <key>.text and, optionally, <key>.question word it.
 
-    Besides values they may use {count}, the number of facts, and {dated}, their latest date.
+    Besides values they may use {count}, the number of facts, {dated}, their latest date, and
+    {undated}, a sentence that counts the cases without a date.
     """
 
     key: str
@@ -45,7 +51,12 @@ class Observation:
         return compose_text(key, value=latest_date)
 
     def _compose_part(self, part: str) -> LocalizedText:
-        defaults = {"count": len(self.facts), "dated": self._date_clause}
+        undated_count = sum(fact.event_date is None for fact in self.facts)
+        defaults = {
+            "count": len(self.facts),
+            "dated": self._date_clause,
+            "undated": compose_optional_text("undated", undated_count),
+        }
         return compose_text(f"{self.key}.{part}", **defaults | self.values)
 
 

@@ -8,20 +8,20 @@ from tests.factories import insert_records
 
 @pytest.fixture
 def add_record(session, company):
-    def add(dimension, record_count=1, **payload):
+    def insert_company_records(dimension, record_count=1, **payload):
         return insert_records(session, company, dimension, record_count, **payload)[0]
 
-    return add
+    return insert_company_records
 
 
 @pytest.fixture
 def get_snapshot(session, company):
-    def get(subject=company, groups=tuple(Tab), now=START_TIME):
+    def build_committed_snapshot(subject=company, groups=tuple(Tab), now=START_TIME):
         snapshot = build_snapshot(session, subject.credit_code, list(groups), now)
         session.commit()
         return snapshot
 
-    return get
+    return build_committed_snapshot
 
 
 @pytest.fixture

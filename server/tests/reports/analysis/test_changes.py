@@ -9,6 +9,9 @@ from tests.reports.analysis.builders import create_money
         ("法定代表人变更", "2025-03-02", {"representative_change"}),
         ("法定代表人变更", "2025-03-01", set()),
         ("财务负责人变更", "2026-01-01", set()),
+        ("法定代表人联系电话变更", "2026-01-01", set()),
+        ("法定代表人住所变更", "2026-01-01", set()),
+        ("法律文书送达地址变更", "2026-01-01", set()),
         ("住所变更", "2026-01-01", {"address_change"}),
         ("电子邮件地址变更", "2026-01-01", set()),
         ("实际控制人变更", "2026-01-01", {"controller_change"}),
@@ -68,3 +71,22 @@ def test_a_reduction_notice_states_both_amounts(add_record, get_findings):
     )
 
     assert "由500万元减至100万元" in get_findings()["capital_reduction_notice"].text.zh
+
+
+def test_a_change_to_the_same_value_is_no_finding(add_record, get_findings):
+    add_record(
+        "change_history",
+        change_item="法定代表人变更",
+        value_before="顾青",
+        value_after="顾青",
+        changed_on="2026-01-01",
+    )
+
+    assert "representative_change" not in get_findings()
+
+
+def test_a_transfer_without_both_stakes_is_one_shareholder_change(add_record, get_findings):
+    add_record("equity_changes", ratio_after="80", changed_on="2026-01-01")
+    add_record("equity_changes", ratio_before="80", changed_on="2026-01-01")
+
+    assert get_findings()["shareholder_change"].record_count == 1

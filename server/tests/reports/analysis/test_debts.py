@@ -131,3 +131,23 @@ def test_a_serious_violation_is_not_attributed_to_the_market_regulator(add_recor
 
     expected_text = 'The company is listed for serious violations ("拖欠工资").'
     assert get_findings()["serious_violations"].text.en == expected_text
+
+
+def test_a_year_without_an_amount_hides_no_insurance_arrears(add_record, get_findings):
+    add_record("social_insurance", report_year=2024, arrears_amount=create_money(700))
+    add_record("social_insurance", report_year=2025)
+
+    assert "2024, show arrears of ¥700" in get_findings()["insurance_arrears"].text.en
+
+
+def test_a_year_without_a_grade_hides_no_poor_tax_rating(add_record, get_findings):
+    add_record("tax_ratings", rating_year=2024, rating="D")
+    add_record("tax_ratings", rating_year=2025)
+
+    assert "for 2024, is D" in get_findings()["poor_tax_rating"].text.en
+
+
+def test_a_penalty_without_an_amount_is_not_called_a_fine(add_record, get_findings):
+    add_record("administrative_penalties")
+
+    assert get_findings()["penalties"].text.en == "The company has 1 published penalty."

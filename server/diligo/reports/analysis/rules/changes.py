@@ -6,15 +6,21 @@ from decimal import Decimal
 from diligo.companies.schemas import Money
 from diligo.parsing.errors import InvalidValueError
 from diligo.parsing.numbers import parse_amount
-from diligo.reports.analysis.evidence import Evidence, Fact
+from diligo.reports.analysis.evidence import Evidence, Fact, remove_duplicates
 from diligo.reports.analysis.observations import Observations, cite_facts
 from diligo.reports.analysis.phrases import compose_text, format_percentage
 
-REPRESENTATIVE_PATTERN = re.compile("法定代表人|^负责人|^法人(代表)?变更|执行事务合伙人")
-ADDRESS_PATTERN = re.compile("住所|(?<!邮箱)(?<!邮件)地址|经营场所|营业场所")
+REPRESENTATIVE_PATTERN = re.compile(
+    "(?:法定代表人|^负责人|执行事务合伙人)(?!住所|地址)|^法人(?:代表)?变更"
+)
+ADDRESS_PATTERN = re.compile("^(?!股东|投资人|法定代表人|负责人).*(?:住所|地址|经营场所|营业场所)")
 CONTROLLER_PATTERN = re.compile("实际控制人|控股股东")
 SHAREHOLDER_PATTERN = re.compile("股东|投资人|股权")
 CAPITAL_PATTERN = re.compile("注册资本|注册资金")
+# Such an item changes a party's contact details or documents, and not the party or the address.
+DETAIL_PATTERN = re.compile(
+    "(?:联系|通讯|送达|邮箱|邮件)地址|(?:人|股东)的?(?:联系|移动|固定|电话|手机|证件|身份证)"
+)
 UNIT_PATTERN = re.compile("[万亿元]")
 # A source may append the difference in brackets, such as (-75%).
 DIFFERENCE_PATTERN = re.compile("[(（][^)）]*%[)）]")
@@ -41,12 +47,10 @@ def find_representative_change(evidence: Evidence) -> Observations:
 
 
 def find_control_change(evidence: Evidence) -> Observations:
-    transfers = [
-        fact
-        for fact in evidence.get_facts("equity_changes")
-        if evidence.is_recent(fact, 1) and _is_majority_transfer(fact)
+    recent_transfers = [
+        fact for fact in evidence.get_facts("equity_changes") if evidence.is_recent(fact, 1)
     ]
-    if transfers:
+    if transfers := list(filter(_is_majority_transfer, recent_transfers)):
         payload = transfers[0].payload
         yield from cite_facts(
             "majority_change",
@@ -60,9 +64,11 @@ def find_control_change(evidence: Evidence) -> Observations:
     elif changes := _select_changes(evidence, CONTROLLER_PATTERN):
         yield from cite_facts("controller_change", "medium", changes, **_get_values(changes[0]))
     else:
-        yield from cite_facts(
-            "shareholder_change", "low", _select_changes(evidence, SHAREHOLDER_PATTERN)
+        # The seller and the buyer of one transfer each have a record.
+        changes = _select_changes(evidence, SHAREHOLDER_PATTERN) or remove_duplicates(
+            recent_transfers, lambda fact: fact.event_date
         )
+        yield from cite_facts("shareholder_change", "low", changes)
 
 
 def find_address_change(evidence: Evidence) -> Observations:
@@ -114,8 +120,16 @@ def _select_changes(
     return [
         fact
         for fact in evidence.get_facts("change_history")
-        if pattern.search(fact.title) and evidence.is_recent(fact, year_count)
+        if pattern.search(fact.title)
+        and not DETAIL_PATTERN.search(fact.title)
+        and evidence.is_recent(fact, year_count)
+        and not _is_unchanged(fact)
     ]
+
+
+def _is_unchanged(change: Fact) -> bool:
+    before = change.payload.get("value_before")
+    return before is not None and before == change.payload.get("value_after")
 
 
 def _get_values(change: Fact) -> dict[str, object]:

@@ -10,6 +10,7 @@ from diligo.reports.analysis.evidence import (
     sort_newest_first,
 )
 from diligo.reports.analysis.observations import Observation, Observations, cite_facts
+from diligo.reports.analysis.phrases import EMPTY_TEXT, compose_text
 
 # In order of precedence: a terminated enforcement states what is still unpaid.
 ENFORCEMENT_DIMENSIONS = ("terminated_enforcements", "enforcements", "dishonest_debtors")
@@ -54,7 +55,7 @@ def find_enforcement_total(evidence: Evidence) -> Observations:
         "high" if is_high else "medium",
         "enforcements" if "enforcements" in dimensions else cases[0].dimension,
         cases,
-        {"total": total.describe(capital)},
+        {"total": total.describe_sums(capital)},
     )
 
 
@@ -62,7 +63,7 @@ def find_listings(evidence: Evidence) -> Observations:
     for key, fields in LISTING_AMOUNT_FIELDS.items():
         if facts := evidence.get_adverse_facts(key):
             severity = get_catalogue()[key].red_flag_level or "medium"
-            total = sum_amounts(facts, *fields).describe()
+            total = sum_amounts(facts, *fields).describe_sums()
             yield from cite_facts(key, severity, facts, total=total, title=facts[0].title)
 
 
@@ -78,12 +79,14 @@ def find_tax_arrears(evidence: Evidence) -> Observations:
         if (balance := fact.get_money("arrears_balance")) is None or balance.amount > 0
     ]
     total = sum_amounts(unpaid_notices, "arrears_balance")
-    yield from cite_facts("tax_arrears", "medium", unpaid_notices, total=total.describe())
+    yield from cite_facts("tax_arrears", "medium", unpaid_notices, total=total.describe_sums())
 
 
 def find_insurance_arrears(evidence: Evidence) -> Observations:
-    """Arrears are cumulative, so only the latest reported year counts."""
-    facts = evidence.get_facts("social_insurance")
+    """Arrears are cumulative, so only the latest year that publishes an amount counts."""
+    facts = [
+        fact for fact in evidence.get_facts("social_insurance") if "arrears_amount" in fact.payload
+    ]
     year = max((fact.payload.get("report_year", 0) for fact in facts), default=0)
     unpaid_facts = [
         fact
@@ -92,12 +95,12 @@ def find_insurance_arrears(evidence: Evidence) -> Observations:
         and (arrears := fact.get_money("arrears_amount"))
         and arrears.amount > 0
     ]
-    total = sum_amounts(unpaid_facts, "arrears_amount").describe()
+    total = sum_amounts(unpaid_facts, "arrears_amount").describe_sums()
     yield from cite_facts("insurance_arrears", "medium", unpaid_facts, total=total, year=str(year))
 
 
 def find_tax_rating(evidence: Evidence) -> Observations:
-    ratings = evidence.get_facts("tax_ratings")
+    ratings = [fact for fact in evidence.get_facts("tax_ratings") if "rating" in fact.payload]
     if not ratings:
         return
     latest = max(ratings, key=lambda fact: fact.payload.get("rating_year", 0))
@@ -122,5 +125,12 @@ def find_penalties(evidence: Evidence) -> Observations:
     facts.sort(key=lambda fact: "amount" not in fact.payload)
     penalties = sort_newest_first(remove_duplicates(facts, get_decision_number))
     is_repeated = sum(evidence.is_recent(fact, 1) for fact in penalties) > 1
-    total = sum_amounts(penalties, "amount").describe()
-    yield from cite_facts("penalties", "medium" if is_repeated else "low", penalties, total=total)
+    total = sum_amounts(penalties, "amount")
+    # A penalty without an amount may be a warning or an order, and not a fine.
+    fines = compose_text("penalties.fines", count=len(penalties), total=total.describe_sums())
+    yield from cite_facts(
+        "penalties",
+        "medium" if is_repeated else "low",
+        penalties,
+        fines=fines if total.sums else EMPTY_TEXT,
+    )

@@ -23,7 +23,7 @@ def find_equity_freezes(evidence: Evidence) -> Observations:
         total = sum_amounts(stakes, "amount")
         is_high = total.reaches_percentage(capital, MATERIAL_PERCENTAGE)
         yield from cite_facts(
-            key, "high" if is_high else "medium", freezes, total=total.describe(capital)
+            key, "high" if is_high else "medium", freezes, total=total.describe_sums(capital)
         )
 
 
@@ -38,7 +38,7 @@ def find_equity_pledges(evidence: Evidence) -> Observations:
             own_equity.append(fact)
     yield from _compare_with_capital(evidence, "pledged_equity", own_equity)
     yield from cite_facts(
-        "pledged_holdings", "low", holdings, total=sum_amounts(holdings, "amount").describe()
+        "pledged_holdings", "low", holdings, total=sum_amounts(holdings, "amount").describe_sums()
     )
 
 
@@ -49,7 +49,7 @@ def find_stock_pledges(evidence: Evidence) -> Observations:
         if not evidence.is_own_name(fact, "pledgee")
     ]
     yield from cite_facts(
-        "stock_pledges", "low", pledges, total=sum_amounts(pledges, "market_value").describe()
+        "stock_pledges", "low", pledges, total=sum_amounts(pledges, "market_value").describe_sums()
     )
 
 
@@ -88,7 +88,7 @@ def _compare_with_capital(
         key,
         "low" if is_small else "medium",
         facts,
-        total=total.describe(evidence.registered_capital),
+        total=total.describe_sums(evidence.registered_capital),
         **values,
     )
 

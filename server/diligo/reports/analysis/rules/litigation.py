@@ -29,7 +29,7 @@ def find_cases_as_defendant(evidence: Evidence) -> Observations:
         "defendant_cases",
         "medium" if is_material else "low",
         cases,
-        total=total.describe(capital),
+        total=total.describe_sums(capital),
         cause=_describe_main_cause(cases),
     )
 
@@ -37,11 +37,12 @@ def find_cases_as_defendant(evidence: Evidence) -> Observations:
 def find_lending_disputes(evidence: Evidence) -> Observations:
     cases = [
         fact
-        for fact in _select_cases(evidence, CompanyRole.RESPONDENT) + _select_open_cases(evidence)
+        for fact in _select_cases(evidence, CompanyRole.RESPONDENT)
+        + _select_open_cases(evidence, CompanyRole.RESPONDENT)
         if LENDING_CAUSE_PATTERN.search(fact.payload.get("cause", ""))
     ]
     yield from cite_facts(
-        "lending_disputes", "medium", cases, total=sum_amounts(cases, "amount").describe()
+        "lending_disputes", "medium", cases, total=sum_amounts(cases, "amount").describe_sums()
     )
 
 
@@ -54,37 +55,14 @@ def find_litigation_trend(evidence: Evidence) -> Observations:
 
 
 def find_pending_cases(evidence: Evidence) -> Observations:
-    cases = _select_open_cases(evidence)
+    cases = _select_open_cases(evidence, CompanyRole.RESPONDENT)
     key = "pending_cases" if evidence.is_checked("litigation") else "new_cases"
     yield from cite_facts(key, "medium" if len(cases) >= MIN_RISING_CASE_COUNT else "low", cases)
 
 
-def _select_open_cases(evidence: Evidence) -> list[Fact]:
-    """Return the cases against the company of the last 12 months that have no judgment."""
-    judged_numbers = set(map(get_case_number, evidence.get_facts("litigation"))) - {""}
-    facts = evidence.get_facts("case_filings", "court_hearings") + [
-        fact
-        for fact in evidence.get_facts("court_notices")
-        if SUMMONS_PATTERN.search(fact.get_normalized_text("notice_type"))
-    ]
-    closed_numbers = {
-        get_case_number(fact)
-        for fact in facts
-        if fact.get_normalized_text("status") in ("结案", "已结案")
-    }
-    excluded_numbers = judged_numbers | closed_numbers
-    open_facts = [
-        fact
-        for fact in facts
-        if fact.company_role == CompanyRole.RESPONDENT
-        and evidence.is_recent(fact, 1)
-        and get_case_number(fact) not in excluded_numbers
-    ]
-    return remove_duplicates(open_facts, get_case_number)
-
-
 def find_cases_of_unknown_role(evidence: Evidence) -> Observations:
     cases = _select_cases(evidence, CompanyRole.UNKNOWN)
+    cases += _select_open_cases(evidence, CompanyRole.UNKNOWN)
     is_frequent = len(cases) >= MIN_FREQUENT_CASE_COUNT
     yield from cite_facts("unknown_role_cases", "medium" if is_frequent else "low", cases)
 
@@ -95,7 +73,7 @@ def find_cases_as_plaintiff(evidence: Evidence) -> Observations:
         "plaintiff_cases",
         "low",
         cases,
-        total=sum_amounts(cases, "amount").describe(),
+        total=sum_amounts(cases, "amount").describe_sums(),
         cause=_describe_main_cause(cases),
     )
 
@@ -108,6 +86,35 @@ def _select_cases(evidence: Evidence, role: CompanyRole) -> list[Fact]:
         if fact.company_role == role
         and (fact.event_date is None or evidence.is_recent(fact, WINDOW_YEARS))
     ]
+
+
+def _select_open_cases(evidence: Evidence, role: CompanyRole) -> list[Fact]:
+    """Return the cases of the last 12 months that have no judgment."""
+    judged_numbers = set(map(get_case_number, evidence.get_facts("litigation")))
+    facts = evidence.get_facts("case_filings", "court_hearings") + [
+        fact
+        for fact in evidence.get_facts("court_notices")
+        if SUMMONS_PATTERN.search(fact.get_normalized_text("notice_type"))
+    ]
+    closed_numbers = {get_case_number(fact) for fact in facts if _is_closed(fact)}
+    excluded_numbers = judged_numbers | closed_numbers
+    if role == CompanyRole.UNKNOWN:
+        # Another record of the same case may state the role.
+        excluded_numbers |= {get_case_number(fact) for fact in facts if fact.company_role != role}
+    excluded_numbers.discard("")
+    open_facts = [
+        fact
+        for fact in facts
+        if fact.company_role == role
+        and not _is_closed(fact)
+        and evidence.is_recent(fact, 1)
+        and get_case_number(fact) not in excluded_numbers
+    ]
+    return remove_duplicates(open_facts, get_case_number)
+
+
+def _is_closed(fact: Fact) -> bool:
+    return fact.get_normalized_text("status") in ("结案", "已结案")
 
 
 def _describe_main_cause(cases: list[Fact]) -> LocalizedText:

@@ -17,7 +17,6 @@ from diligo.schemas import LocalizedText
 REGISTRATION = "business_registration"
 LOW_PAID_IN_PERCENTAGE = 50
 VERY_LOW_PAID_IN_PERCENTAGE = 20
-HIGH_DEBT_PERCENTAGE = 85
 ANNUAL_REPORT_YEAR_COUNT = 3
 EXPIRY_NOTICE_PERIOD = timedelta(days=90)
 EXPIRY_FIELDS = {"qualification_certificates": "expires_on", "administrative_licenses": "valid_to"}
@@ -74,39 +73,6 @@ def find_paid_in_capital(evidence: Evidence) -> Observations:
         )
     elif percentage >= 100 and evidence.is_checked(REGISTRATION):
         yield from cite_facts("fully_paid_capital", "favorable", facts, capital=capital)
-
-
-def find_weak_finances(evidence: Evidence) -> Observations:
-    statements = [
-        (period_end, fact)
-        for fact in evidence.get_facts("financial_summaries", "annual_reports")
-        if (period_end := _get_period_end(fact))
-        and fact.get_money("total_assets", "net_profit")
-        and period_end >= subtract_years(evidence.today, 3)
-    ]
-    if not statements:
-        return
-    day, latest = max(statements, key=lambda statement: statement[0])
-    assets, profit = latest.get_money("total_assets"), latest.get_money("net_profit")
-    percentage = sum_amounts([latest], "total_liabilities").get_percentage(
-        assets if assets and assets.amount > 0 else None
-    )
-    # Banks and insurers, section J, run on such leverage.
-    is_financial = (evidence.profile.industry_code or "").startswith("J")
-    if percentage and (
-        percentage > 100 or (percentage >= HIGH_DEBT_PERCENTAGE and not is_financial)
-    ):
-        yield from cite_facts(
-            "high_leverage",
-            "high" if percentage > 100 else "medium",
-            [latest],
-            day=day,
-            assets=assets,
-            percentage=format_percentage(percentage),
-        )
-    if profit and profit.amount < 0:
-        loss = profit.model_copy(update={"amount": -profit.amount})
-        yield from cite_facts("net_loss", "medium", [latest], day=day, loss=loss)
 
 
 def find_missing_annual_reports(evidence: Evidence) -> Observations:
@@ -193,15 +159,6 @@ def find_clean_record(evidence: Evidence) -> Observations:
 def _list_labels(keys: list[str], conjunction_key: str) -> LocalizedText:
     return enumerate_values(
         [lowercase_initial(get_catalogue()[key].label) for key in keys], conjunction_key
-    )
-
-
-def _get_period_end(fact: Fact) -> date | None:
-    year = fact.payload.get("report_year", 0)
-    return (
-        date(year, 12, 31)
-        if date.min.year <= year <= date.max.year
-        else fact.get_date("period_end")
     )
 
 

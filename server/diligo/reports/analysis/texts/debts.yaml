@@ -130,8 +130,8 @@ tax_arrears.question:
 
 insurance_arrears.title: {en: Social-insurance arrears, zh: 欠缴社保}
 insurance_arrears.text:
-  en: "The latest social-insurance figures, for {year}, show arrears{total}."
-  zh: "最近一期（{year}年度）社保信息显示累计欠缴，金额{total}。"
+  en: "The latest published social-insurance balances, for {year}, show arrears{total}."
+  zh: "最近一期公示金额的（{year}年度）社保信息显示累计欠缴，金额{total}。"
 insurance_arrears.question:
   en: "Have the social-insurance arrears been paid, and are wages up to date?"
   zh: "欠缴的社保费是否已补缴？是否存在拖欠工资？"
@@ -151,8 +151,9 @@ top_tax_rating.text:
 
 penalties.title: {en: Administrative penalties, zh: 行政处罚}
 penalties.text:
-  en: "The company has {count:# published penalty|# published penalties}, with {count:a fine|fines}{total}{dated}."
-  zh: "该企业有公示期内的行政处罚{count}项，罚款{total}{dated}。"
+  en: "The company has {count:# published penalty|# published penalties}{fines}{dated}."
+  zh: "该企业有公示期内的行政处罚{count}项{fines}{dated}。"
+penalties.fines: {en: ", with {count:a fine|fines}{total}", zh: "，罚款{total}"}
 penalties.question:
-  en: "Have the fines been paid and the violations corrected? Provide receipts and proof of correction."
-  zh: "罚款是否已缴纳、违法事项是否已整改？请提供缴款凭证及整改验收材料。"
+  en: "Have any fines been paid and the violations corrected? Provide receipts and proof of correction."
+  zh: "如有罚款是否已缴纳？违法事项是否已整改？请提供缴款凭证及整改验收材料。"

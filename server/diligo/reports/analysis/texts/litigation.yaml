@@ -1,15 +1,15 @@
 defendant_cases.title: {en: Lawsuits as defendant, zh: 被诉案件}
 defendant_cases.text:
-  en: "In the last 3 years the company was the defendant in {count:# case|# cases}{cause}, with {count:a claim|claims}{total}, whatever the outcome."
-  zh: "近3年作为被告的案件{count}件{cause}，涉诉金额{total}，未区分胜败诉。"
+  en: "In the last 3 years the company was the defendant in {count:# case|# cases}{cause}, with {count:a claim|claims}{total}, whatever the outcome.{undated}"
+  zh: "近3年作为被告的案件{count}件{cause}，涉诉金额{total}，未区分胜败诉。{undated}"
 defendant_cases.question:
   en: "Which of the cases against the company did it lose, and have those judgments been paid?"
   zh: "被诉案件中哪些已败诉？判决义务是否已履行完毕？"
 
 lending_disputes.title: {en: Lawsuits over borrowing, zh: 融资类被诉案件}
 lending_disputes.text:
-  en: "{count:One case against the company in the last 3 years concerns|# cases against the company in the last 3 years concern} loans, bills or guarantees, with {count:a claim|claims}{total}{dated}."
-  zh: "近3年被诉案件中有{count}件涉及借款、票据或担保等融资纠纷，涉诉金额{total}{dated}。"
+  en: "{count:One case against the company in the last 3 years concerns|# cases against the company in the last 3 years concern} loans, bills or guarantees, with {count:a claim|claims}{total}{dated}.{undated}"
+  zh: "近3年被诉案件中有{count}件涉及借款、票据或担保等融资纠纷，涉诉金额{total}{dated}。{undated}"
 lending_disputes.question:
   en: "Is any borrowing overdue? Provide a current credit report and a list of all debts, private loans included."
   zh: "目前是否存在逾期融资？请提供最新企业征信报告及全部融资明细（含民间借贷）。"
@@ -40,16 +40,16 @@ new_cases.question:
 
 unknown_role_cases.title: {en: Lawsuits with an unclear role, zh: 诉讼地位不明的案件}
 unknown_role_cases.text:
-  en: "The records do not show the company's side in {count:# case|# cases} of the last 3 years, so the totals leave {count:it|them} out."
-  zh: "近3年有{count}件案件无法判断该企业的诉讼地位，未计入涉诉金额。"
+  en: "The records do not show the company's side in {count:# case|# cases} of the last 3 years, so the totals leave {count:it|them} out.{undated}"
+  zh: "近3年有{count}件案件无法判断该企业的诉讼地位，未计入涉诉金额。{undated}"
 unknown_role_cases.question:
   en: "Was the company the plaintiff or the defendant in the cases where its role is not published?"
   zh: "诉讼地位不明的案件中，企业是原告还是被告？"
 
 plaintiff_cases.title: {en: Lawsuits as plaintiff, zh: 主动起诉案件}
 plaintiff_cases.text:
-  en: "In the last 3 years the company brought {count:# case|# cases}{cause}, with {count:a claim|claims}{total}, which {count:is|are} not counted as its debt."
-  zh: "近3年作为原告的案件{count}件{cause}，涉诉金额{total}，不计为该企业的债务风险。"
+  en: "In the last 3 years the company brought {count:# case|# cases}{cause}, with {count:a claim|claims}{total}, which {count:is|are} not counted as its debt.{undated}"
+  zh: "近3年作为原告的案件{count}件{cause}，涉诉金额{total}，不计为该企业的债务风险。{undated}"
 plaintiff_cases.question:
   en: "How much of what the company sued for has been collected, and how much is provided for as bad debt?"
   zh: "起诉款项已收回多少？是否已计提坏账准备？"

@@ -13,6 +13,7 @@ separator.or: {en: " or ", zh: 或}
 separator.sentence: {en: " ", zh: ""}
 dated.single: {en: ", dated {value}", zh: "，记录日期为{value}"}
 dated.latest: {en: ", the latest dated {value}", zh: "，最近记录日期为{value}"}
+undated: {en: " This includes {value:# case|# cases} without a date.", zh: "其中{value}件未公示日期，已一并计入。"}
 
 level.low: {en: low risk, zh: 低风险}
 level.medium: {en: medium risk, zh: 中风险}

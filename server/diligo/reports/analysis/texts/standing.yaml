@@ -59,22 +59,6 @@ fully_paid_capital.text:
   en: "The registered capital of {capital} is published as fully paid in."
   zh: "公示信息显示，注册资本{capital}已全部实缴。"
 
-high_leverage.title: {en: High leverage, zh: 资产负债率偏高}
-high_leverage.text:
-  en: "At {day} the company reported liabilities of {percentage} of its assets of {assets}."
-  zh: "据企业披露，截至{day}资产总额{assets}，资产负债率为{percentage}。"
-high_leverage.question:
-  en: "Which liabilities fall due in the next 12 months, and how will they be met?"
-  zh: "未来12个月到期的债务有哪些？偿债资金如何安排？"
-
-net_loss.title: {en: Reported loss, zh: 经营亏损}
-net_loss.text:
-  en: "The company reported a net loss of {loss} for the period ended {day}."
-  zh: "据企业披露，截至{day}的报告期净亏损{loss}。"
-net_loss.question:
-  en: "What caused the loss, and has it continued? Provide the latest accounts."
-  zh: "亏损的原因是什么？目前是否仍在亏损？请提供最近一期财务报表。"
-
 missing_annual_reports.title: {en: Missing annual report, zh: 年报缺失}
 missing_annual_reports.text:
   en: "As of {day} no annual report was found for {years}, although the deadline of 30 June has passed."
