@@ -1,15 +1,20 @@
 """The members of a ZIP archive, as streams."""
 
+import math
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path, PurePosixPath
 from typing import IO
 from zipfile import ZipFile, ZipInfo
 
+from charset_normalizer import from_bytes
+
 from diligo.parsing.errors import UnreadableFileError
 
 ENCRYPTED_FLAG = 0x1
 UTF_8_NAME_FLAG = 0x800
+# Without the UTF-8 flag, macOS writes a name in UTF-8 and Chinese Windows in GB18030.
+NAME_ENCODINGS = ["utf_8", "gb18030"]
 WORKBOOK_MANIFEST = "[Content_Types].xml"
 # Resource forks, hidden files and Excel's lock files.
 SYSTEM_NAME_PREFIXES = ("__MACOSX", "._", ".DS_Store", "~$", "Thumbs.db", "desktop.ini")
@@ -42,11 +47,13 @@ def open_member(path: Path, entry: ZipInfo) -> Iterator[IO[bytes]]:
 
 
 def _decode_name(entry: ZipInfo) -> str:
-    """Without the UTF-8 flag, macOS writes a name in UTF-8 and Chinese Windows in GB18030."""
     if entry.flag_bits & UTF_8_NAME_FLAG:
         return entry.filename
     name_bytes = entry.orig_filename.encode("cp437")
-    try:
-        return name_bytes.decode()
-    except UnicodeDecodeError:
-        return name_bytes.decode("gb18030", errors="replace")
+    # The default threshold rejects short text with many symbols, which a file name may be.
+    name = from_bytes(name_bytes, cp_isolation=NAME_ENCODINGS, threshold=math.inf).best()
+    if name is None:
+        raise UnreadableFileError(
+            f"the member name {entry.filename!r} is not UTF-8 or GB18030; extract the archive first"
+        )
+    return str(name)

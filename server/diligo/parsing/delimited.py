@@ -10,12 +10,23 @@ from itertools import islice
 from diligo.parsing.sheets import Row, Sheet
 
 DELIMITERS = ",\t;|"
+FULL_WIDTH_COMMA = "，"
 SAMPLE_ROW_COUNT = 50
 
 
 def open_delimited_text(name: str, read_lines: Callable[[], Iterator[str]], sample: str) -> Sheet:
-    delimiter = max(DELIMITERS, key=partial(_score_delimiter, sample.splitlines(keepends=True)))
+    lines = sample.splitlines(keepends=True)
+    delimiter = max(_list_delimiters(lines), key=partial(_score_delimiter, lines))
     return Sheet(name, partial(_read_rows, read_lines, delimiter))
+
+
+def _list_delimiters(lines: list[str]) -> str:
+    """A full-width comma is punctuation within a cell if any line has only other delimiters."""
+    has_other_delimiter = any(
+        FULL_WIDTH_COMMA not in line and not set(DELIMITERS).isdisjoint(line)
+        for line in lines[:SAMPLE_ROW_COUNT]
+    )
+    return DELIMITERS if has_other_delimiter else DELIMITERS + FULL_WIDTH_COMMA
 
 
 def _score_delimiter(lines: list[str], delimiter: str) -> int:

@@ -21,6 +21,13 @@ def write_archive(directory, members):
     return directory / "input.zip"
 
 
+def write_unflagged_archive(directory, name_bytes):
+    placeholder = "Q" * len(name_bytes)
+    path = write_archive(directory, {f"{placeholder}.csv": HOLDER_TEXT})
+    path.write_bytes(path.read_bytes().replace(placeholder.encode(), name_bytes))
+    return path
+
+
 def test_percent_and_date_cells_are_read_as_displayed(tmp_path):
     rows = [["股东名单"], [], HOLDER_HEADER, ["澄川贸易", "王磊", 0.355, date(2018, 4, 28)]]
     assert read_values(write_xlsx(tmp_path, rows, number_formats={"C4": "0%"})) == [HOLDER]
@@ -81,14 +88,27 @@ def test_an_archive_gives_each_member_in_its_own_format(tmp_path):
     assert read_values(write_archive(tmp_path, members)) == [HOLDER, HOLDER]
 
 
+@pytest.mark.parametrize("name", ["股东", "【★】股东（1）—副本"])
 @pytest.mark.parametrize("encoding", ["gb18030", "utf-8"])
-def test_a_chinese_member_name_without_the_utf_8_flag_is_decoded(tmp_path, encoding):
-    name_bytes = "股东".encode(encoding)
-    placeholder = "Q" * len(name_bytes)
-    path = write_archive(tmp_path, {f"{placeholder}.csv": HOLDER_TEXT})
-    path.write_bytes(path.read_bytes().replace(placeholder.encode(), name_bytes))
+def test_a_chinese_member_name_without_the_utf_8_flag_is_decoded(tmp_path, encoding, name):
+    path = write_unflagged_archive(tmp_path, name.encode(encoding))
     (table,), _ = open_tables(path, ImportOptions())
-    assert (table.sheet.name, read_values(path)) == ("input.zip/股东.csv", [HOLDER])
+    assert (table.sheet.name, read_values(path)) == (f"input.zip/{name}.csv", [HOLDER])
+
+
+def test_a_member_name_in_another_encoding_is_refused(tmp_path):
+    with pytest.raises(ImportRefusedError, match="not UTF-8 or GB18030"):
+        read_values(write_unflagged_archive(tmp_path, "café".encode("cp437")))
+
+
+def test_full_width_commas_separate_cells(tmp_path):
+    assert read_values(write_text(tmp_path, HOLDER_TEXT.replace(",", "，"))) == [HOLDER]
+
+
+def test_full_width_commas_within_a_cell_are_text(tmp_path):
+    shareholder = "，".join("甲乙丙丁戊己庚辛壬癸")
+    path = write_text(tmp_path, HOLDER_TEXT.replace("王磊", shareholder))
+    assert read_values(path) == [HOLDER | {"shareholder": shareholder}]
 
 
 def test_a_member_in_another_format_is_reported(tmp_path):
