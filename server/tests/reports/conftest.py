@@ -1,3 +1,4 @@
+import pypdfium2
 import pytest
 
 from diligo.reports.schemas import ReportRequest
@@ -44,3 +45,13 @@ def queued_report_id(context, user, company):
 @pytest.fixture
 def list_files(settings):
     return lambda: list(settings.storage_directory.glob("reports/*"))
+
+
+@pytest.fixture
+def read_pages(client, create_report):
+    def read_pdf_pages(**fields):
+        content = client.get(create_report(**fields)["fileUrl"]).content
+        with pypdfium2.PdfDocument(content) as pdf:
+            return [" ".join(page.get_textpage().get_text_range().split()) for page in pdf]
+
+    return read_pdf_pages

@@ -1,7 +1,6 @@
 from io import BytesIO
 
 import docx
-import pypdfium2
 import pytest
 
 from diligo.reports.jobs import generate_pending_reports
@@ -98,15 +97,24 @@ def test_the_kind_and_the_statement_require_each_other(post_report, fields):
     ],
 )
 def test_the_pdf_shows_positions_gaps_calculations_and_the_trend(
-    client, create_report, fields, language, expected_texts
+    read_pages, fields, language, expected_texts
 ):
-    content = client.get(create_report(language=language, **fields)["fileUrl"]).content
+    text = " ".join(read_pages(language=language, **fields))
 
-    with pypdfium2.PdfDocument(content) as pdf:
-        text = " ".join(page.get_textpage().get_text_range() for page in pdf)
     for expected_text in [*expected_texts, "200.00 ÷ 100.00", "7,654,321.00"]:
         assert expected_text in text
     assert "[U+" not in text
+
+
+def test_a_calculation_with_a_missing_item_shows_no_placeholder(read_pages, fields):
+    text = " ".join(read_pages(**fields))
+
+    assert "Missing: " in text
+    assert "?" not in text
+
+
+def test_the_short_contents_share_a_page_with_the_first_chapter(read_pages, fields):
+    assert read_pages(**fields)[2].count("Warning signs") == 2
 
 
 def test_the_word_file_lists_the_quartiles(client, create_report, fields):

@@ -2,7 +2,6 @@ import re
 from decimal import Decimal
 from string import Formatter
 
-import pypdfium2
 import pytest
 
 from diligo.companies.catalogue import get_catalogue
@@ -18,16 +17,6 @@ from tests.factories import (
     insert_records,
     remove_record,
 )
-
-
-@pytest.fixture
-def read_pages(client, create_report):
-    def read(**fields):
-        content = client.get(create_report(**fields)["fileUrl"]).content
-        with pypdfium2.PdfDocument(content) as pdf:
-            return [" ".join(page.get_textpage().get_text_range().split()) for page in pdf]
-
-    return read
 
 
 @pytest.mark.parametrize(

@@ -35,7 +35,7 @@ timeline.total:
   en: "Records: {count:,}, leaving out cases that the company brought."
   zh: "共 {count:,} 条，不含企业作为原告的案件。"
 timeline.earlier: {en: "Before the first year shown: {count:,}.", zh: "其中 {count:,} 条早于图示年度。"}
-timeline.undated: {en: "Without a past date: {count:,}.", zh: "其中 {count:,} 条无发生日期。"}
+timeline.undated: {en: "Undated or still to come: {count:,}.", zh: "其中 {count:,} 条无日期或日期未到。"}
 timeline.events: {en: The most severe and recent are below., zh: 下表列示较严重及较近期的事项。}
 timeline.date: {en: Date, zh: 日期}
 timeline.severity: {en: Severity, zh: 程度}

@@ -101,7 +101,7 @@ sources.dimension_count: {en: Dimensions, zh: 覆盖维度数}
 gaps.unchecked: {en: What was not checked, zh: 未核查事项}
 gaps.unchecked_note:
   en: No source has fully checked the company in these dimensions. This does not mean that it has no records.
-  zh: 以下维度暂无数据源覆盖该企业，不代表该企业不存在相关记录。
+  zh: 以下维度暂无数据源完整核查该企业，不代表该企业不存在相关记录。
 gaps.none: {en: Every dimension in this report was checked., zh: 本报告所列维度均已核查。}
 gaps.stale: {en: What is out of date, zh: 数据已过期事项}
 gaps.stale_note:

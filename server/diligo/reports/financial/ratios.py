@@ -63,13 +63,7 @@ def build_comparison(ratios: list[Ratio], translator: Translator) -> QuartileCha
 def build_calculations(ratios: list[Ratio], translator: Translator) -> ItemList:
     items = []
     for number, ratio in enumerate(ratios, start=1):
-        amounts = {operand.key: _format_operand(operand.value) for operand in ratio.operands}
-        notes = [
-            Text(
-                f"{translator.get_label(ratio.formula)} = {ratio.expression.format(**amounts)}",
-                "muted",
-            )
-        ]
+        notes = [Text(_describe_calculation(ratio, translator), "muted")]
         if remarks := translator.join_sentences(map(translator.get_label, ratio.remarks)):
             notes.append(Text(remarks, "medium" if ratio.is_unreliable else "muted"))
         title = translator.get_text(
@@ -81,8 +75,12 @@ def build_calculations(ratios: list[Ratio], translator: Translator) -> ItemList:
     return ItemList(items)
 
 
-def _format_operand(amount: Decimal | None) -> str:
-    return "?" if amount is None else format_amount(amount)
+def _describe_calculation(ratio: Ratio, translator: Translator) -> str:
+    formula = translator.get_label(ratio.formula)
+    if any(operand.value is None for operand in ratio.operands):
+        return formula
+    amounts = {operand.key: format_amount(operand.value) for operand in ratio.operands}
+    return f"{formula} = {ratio.expression.format(**amounts)}"
 
 
 def _describe_value(ratio: Ratio, translator: Translator) -> Text:

@@ -16,7 +16,8 @@ MARKER_WIDTH = 20
 TAG_WIDTH = 56
 
 HEADER_STYLE = TextStyle(TABLE_FONT_SIZE, WHITE, is_bold=True)
-DETAIL_STYLE = TextStyle(7.5, GREY)
+LABEL_STYLE = TextStyle(8.5)
+NOTE_STYLE = TextStyle(7.5, GREY)
 
 
 def get_text_style(text: Text, size: float) -> TextStyle:
@@ -87,9 +88,9 @@ def lay_out_table(table: Table) -> TextGrid:
     offsets = list(accumulate(widths, initial=CELL_PADDING))
 
     def create_cell(index: int, text: str, style: TextStyle) -> Cell:
-        # Spare width follows a column's content, which keeps numbers clear of the next column.
-        is_last = index == len(widths) - 1
-        width = widths[index] if is_last else min(widths[index], content_widths[index])
+        # Before a left-aligned column, spare width follows the content and keeps the two apart.
+        is_full_width = index == len(widths) - 1 or table.columns[index + 1].is_numeric
+        width = widths[index] if is_full_width else min(widths[index], content_widths[index])
         width -= 2 * CELL_PADDING
         return Cell(text, style, offsets[index], width, table.columns[index].is_numeric)
 
@@ -112,12 +113,12 @@ def _lay_out_details(details: tuple[str, ...], left: float) -> list[Line]:
     lines: list[Line] = []
     x = CONTENT_WIDTH
     for detail in details:
-        for index, text in enumerate(wrap_text(detail, DETAIL_STYLE, CONTENT_WIDTH - left)):
-            width = measure_text(text, DETAIL_STYLE)
+        for index, text in enumerate(wrap_text(detail, NOTE_STYLE, CONTENT_WIDTH - left)):
+            width = measure_text(text, NOTE_STYLE)
             if index > 0 or x + width > CONTENT_WIDTH:
                 lines.append([])
                 x = left
-            lines[-1].append(TextRun(x, text, DETAIL_STYLE))
+            lines[-1].append(TextRun(x, text, NOTE_STYLE))
             x += width + GUTTER
     return lines
 

@@ -4,8 +4,7 @@ from reportlab.platypus import Flowable
 
 from diligo.reports.document import Paragraph, QuartileBand, QuartileChart, Text
 from diligo.reports.pdf import theme
-from diligo.reports.pdf.blocks import get_text_style, lay_out_paragraph
-from diligo.reports.pdf.charts import LABEL_STYLE, NOTE_STYLE
+from diligo.reports.pdf.blocks import LABEL_STYLE, NOTE_STYLE, get_text_style, lay_out_paragraph
 from diligo.reports.pdf.typography import measure_text, wrap_text
 
 LEGEND_HEIGHT = 22

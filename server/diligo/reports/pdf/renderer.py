@@ -33,7 +33,8 @@ from diligo.reports.document import (
     Table,
     TimelineChart,
 )
-from diligo.reports.pdf import blocks, charts, theme
+from diligo.reports.pdf import blocks, theme
+from diligo.reports.pdf.chain_chart import ChainFlowable
 from diligo.reports.pdf.navigation import (
     Bookmark,
     ChapterTitle,
@@ -47,13 +48,17 @@ from diligo.reports.pdf.pages import (
     draw_header_and_footer,
 )
 from diligo.reports.pdf.quartile_chart import QuartileFlowable
+from diligo.reports.pdf.ring_chart import RingFlowable
 from diligo.reports.pdf.risk_panel import RiskPanelFlowable
+from diligo.reports.pdf.timeline_chart import TimelineFlowable
 from diligo.reports.pdf.typography import REGULAR_FONT, register_fonts
 
 # With less height left on the page, a chapter or a heading starts on the next one.
 MIN_CHAPTER_HEIGHT = 260
 MIN_HEADING_HEIGHT = 150
 MAX_UNSPLIT_SECTION_HEIGHT = 220
+# Shorter contents share their page with the first chapter.
+MIN_CONTENTS_PAGE_HEIGHT = 240
 CHAPTER_SPACING = 30
 HEADING_SPACING = 16
 SUMMARY_HEADING_SPACING = 12
@@ -128,13 +133,15 @@ def _build_story(document: Document, page_numbers: dict[str, int]) -> list[Flowa
                     body.append(create_bookmark(block.text, 1))
             body.append(flowables[index])
 
+    contents = [ChapterTitle(document.contents_title), *lay_out_contents(destinations)]
+    is_contents_page = sum(item.height for item in contents) >= MIN_CONTENTS_PAGE_HEIGHT
     return [
         PageBreak(),
         summary_bookmark,
         _fit_to_page(summary),
         PageBreak(),
-        _fit_to_page([ChapterTitle(document.contents_title), *lay_out_contents(destinations)]),
-        PageBreak(),
+        _fit_to_page(contents),
+        PageBreak() if is_contents_page else Spacer(0, CHAPTER_SPACING),
         *body,
     ]
 
@@ -182,11 +189,11 @@ def _lay_out_block(block: Block) -> Flowable:
         case ItemList():
             return blocks.lay_out_items(block)
         case RingChart():
-            return charts.RingFlowable(block)
+            return RingFlowable(block)
         case ChainChart():
-            return charts.ChainFlowable(block)
+            return ChainFlowable(block)
         case TimelineChart():
-            return charts.TimelineFlowable(block)
+            return TimelineFlowable(block)
         case QuartileChart():
             return QuartileFlowable(block)
         case _:
