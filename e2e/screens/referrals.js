@@ -158,3 +158,14 @@ defineScreen('referral-detail-rewarded', {
   open: pressReferral,
   getContent: getDescription,
 });
+
+defineScreen('referral-edit', {
+  prepare: ({ api }) => createReferral(api),
+  navigate: async context => {
+    await openReferrals(context);
+    await pressReferral(context);
+  },
+  open: ({ page, t }) => pressButton(page, t('referrals:detail.edit')),
+  getContent: ({ page, t }) => getText(page, t('referrals:form.save')),
+  contentHeight: 1100,
+});
