@@ -23,10 +23,15 @@ async function getResult(httpClient, config) {
   }
 }
 
-/** RTK Query's base query. Resolves to `{data}` or `{error: {status, code}}`. */
+/**
+ * RTK Query's base query. Resolves to `{data}` or `{error: {status, code}}`.
+ * `revokesToken` marks a request whose own effect can expire the session before
+ * its response arrives; its success is then still reported.
+ */
 export async function sendRequest(
   { body, headers, ...request },
   { dispatch, getState, extra, signal },
+  { revokesToken = false } = {},
 ) {
   const accessToken = selectAccessToken(getState());
   const result = await getResult(extra.httpClient, {
@@ -40,6 +45,7 @@ export async function sendRequest(
     },
   });
 
+  if (revokesToken && !result.error) return result;
   // A response to an earlier session must not reach the store or the disk.
   if (accessToken !== selectAccessToken(getState())) {
     return { error: CANCELLED_ERROR };

@@ -7,6 +7,7 @@ import {
   within,
 } from '@testing-library/react-native';
 
+import { sessionExpired } from '../../../store/slices/sessionSlice';
 import { createErrorResponse, renderApp, TEST_USER } from '../../../testing';
 
 jest.mock('@gorhom/bottom-sheet', () =>
@@ -227,6 +228,19 @@ describe('deleting the account', () => {
       TEST_USER.email,
     );
     expect(services.files.clear).toHaveBeenCalled();
+  });
+
+  test('is confirmed when the revoked token ends the session before the response', async () => {
+    const { server, store } = await openConfirmation(null);
+    server.routes['DELETE /me'] = () => {
+      store.dispatch(sessionExpired());
+      return null;
+    };
+    await pressButton('Delete');
+
+    expect(
+      await screen.findByText('Your account has been deleted'),
+    ).toBeOnTheScreen();
   });
 
   test('keeps the session and the files after a failure', async () => {
