@@ -46,7 +46,7 @@ export { Skeleton } from './states/Skeleton';
 export { SkeletonList } from './states/SkeletonList';
 export { CompanyStatusTag, WarningLabel } from './tags/CompanyStatusTag';
 export { CountBadge } from './tags/CountBadge';
-export { getRiskTone, RiskLevelTag } from './tags/RiskLevelTag';
+export { getRiskTone, isElevatedRisk, RiskLevelTag } from './tags/RiskLevelTag';
 export { Tag } from './tags/Tag';
 export { UnreadBadge } from './tags/UnreadBadge';
 export { AccentTitle } from './text/AccentTitle';

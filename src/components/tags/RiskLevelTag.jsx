@@ -17,6 +17,8 @@ export function getRiskTone(level) {
   return level in LEVEL_ICONS ? level : 'neutral';
 }
 
+export const isElevatedRisk = level => level === 'medium' || level === 'high';
+
 export function RiskLevelTag({ level, style }) {
   const { t } = useTranslation();
   const knownLevel = level in LEVEL_ICONS ? level : 'incomplete';

@@ -10,6 +10,7 @@ import {
   createMonitoringRoutes,
   createWatch,
 } from '../../../testing/monitoringFixtures';
+import { lightTheme } from '../../../theme';
 import { useRecordCompanyView } from '../../companies';
 import { HomeScreen } from '../screens/HomeScreen';
 
@@ -100,6 +101,11 @@ describe('unread alerts', () => {
       ),
     });
 
+  const renderTile = watch =>
+    renderScreen(HomeScreen, {
+      routes: createMonitoringRoutes({ watches: [watch] }),
+    });
+
   test('every company with unread alerts has a tile', async () => {
     await renderScreen(HomeScreen, { routes: createRoutes(5) });
     await pressButton('Show all 5');
@@ -113,14 +119,39 @@ describe('unread alerts', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a tile with several alerts says that it shows only the latest', async () => {
-    const unreadAlerts = [createAlert(1), createAlert(2)];
-    await renderScreen(HomeScreen, {
-      routes: createMonitoringRoutes({
-        watches: [createWatch({ unreadAlerts })],
-      }),
-    });
-    expect(await screen.findByText(/^Latest: /)).toBeOnTheScreen();
+  test('a tile with several alerts counts those that it does not name', async () => {
+    await renderTile(
+      createWatch({ unreadAlerts: [createAlert(2), createAlert(1)] }),
+    );
+    expect(
+      await screen.findByText('Latest: Litigation cases · Added (+1 more)'),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['alone', 'low', []],
+    ['after another alert', 'neutral', [createAlert(1, { severity: 'high' })]],
+  ])(
+    'a resolved record %s has the tone %s',
+    async (description, expectedTone, earlierAlerts) => {
+      const resolution = createAlert(2, {
+        changeType: 'removed',
+        removalReason: 'resolved',
+      });
+      await renderTile(
+        createWatch({ unreadAlerts: [resolution, ...earlierAlerts] }),
+      );
+      expect(await screen.findByText(/· Removed/)).toHaveStyle({
+        color: lightTheme.tones[expectedTone].text,
+      });
+    },
+  );
+
+  test("a tile shows its company's elevated risk level", async () => {
+    const watch = createWatch({ unreadAlerts: [createAlert(1)] });
+    watch.company.riskLevel = 'high';
+    await renderTile(watch);
+    expect(await screen.findByText('High risk')).toBeOnTheScreen();
   });
 
   test('a failed request does not read as no alerts', async () => {

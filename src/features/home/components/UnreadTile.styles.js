@@ -3,6 +3,7 @@ export const createStyles = ({ colors, radii, spacing }) => ({
   fullWidth: { flexBasis: '100%' },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  riskLevel: { alignSelf: 'flex-start' },
   change: {
     flexGrow: 1,
     flexDirection: 'row',

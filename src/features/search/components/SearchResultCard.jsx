@@ -6,6 +6,7 @@ import {
   CompanyFacts,
   CompanyStatusTag,
   CompanyTile,
+  isElevatedRisk,
   RiskLevelTag,
   Tag,
 } from '../../../components';
@@ -16,8 +17,6 @@ import { summarizeRisk } from '../riskSummary';
 import { HighlightedText } from './HighlightedText';
 import { RiskLine } from './RiskLine';
 import { createStyles } from './SearchResultCard.styles';
-
-const ELEVATED_LEVELS = ['medium', 'high'];
 
 function MatchReason({ match, spellsName }) {
   const { t } = useTranslation('search');
@@ -57,7 +56,7 @@ export function SearchResultCard({ company, descriptions, onPress }) {
               warning={company.hasStatusWarning ? company.statusText : null}
             />
             {company.province && <Tag label={getLabel(company.province)} />}
-            {ELEVATED_LEVELS.includes(company.riskLevel) && (
+            {isElevatedRisk(company.riskLevel) && (
               <RiskLevelTag level={company.riskLevel} />
             )}
             <MonitoredTag creditCode={company.creditCode} />
