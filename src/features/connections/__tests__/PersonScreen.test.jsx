@@ -67,7 +67,7 @@ test('an unidentified person gets a caveat instead of company counts', async () 
   expect(
     await screen.findByText(/may have roles in other companies/),
   ).toBeOnTheScreen();
-  expect(screen.queryByText('1 company')).toBeNull();
+  expect(screen.queryByText('Companies by role')).toBeNull();
 });
 
 test('the counts of a truncated list are minimums', async () => {

@@ -28,6 +28,7 @@ function RoleCounts({ groups, isMinimum }) {
   });
   return (
     <Card>
+      <SectionTitle title={t('person.countsTitle')} />
       <FactsStrip facts={facts} />
     </Card>
   );
