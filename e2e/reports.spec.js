@@ -11,6 +11,7 @@ import {
   DAILY_REPORT_LIMIT,
   exhaustReportQuota,
   setMailFailure,
+  skipImminentQuotaReset,
 } from './support/reports';
 
 async function generateReport(page, company) {
@@ -38,7 +39,13 @@ test('check 4: a report is generated, e-mailed and listed', async ({
   ).toBeVisible();
 });
 
-test('check 5: the 21st report of a day is refused', async ({ app, api }) => {
+test('check 5: the 21st report of a day is refused', async ({
+  app,
+  api,
+  control,
+}) => {
+  test.slow();
+  await skipImminentQuotaReset(api, control, test.info().timeout);
   await exhaustReportQuota(api, CLEAN_COMPANY);
   // With the quota known, the app would disable Generate before the server could refuse.
   await app.route('**/reports/quota', route => route.abort());

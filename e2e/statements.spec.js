@@ -2,6 +2,9 @@ import { getText, openCompany, pressButton } from './support/actions';
 import { CLEAN_COMPANY } from './support/companies';
 import { expect, test } from './support/fixtures';
 
+// A row of the sliding sheet that moves during a press receives no click.
+test.use({ reducedMotion: 'reduce' });
+
 const getAnalyseButton = page =>
   page.getByRole('button', { name: 'Analyse', exact: true });
 const getAmountInput = (page, code) =>

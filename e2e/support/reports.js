@@ -28,6 +28,18 @@ export async function createReport(api, company, fields) {
   return response.json();
 }
 
+/** Advances the server's clock past the quota's daily reset if that is within `durationMs`. */
+export async function skipImminentQuotaReset(api, control, durationMs) {
+  const advanceClock = seconds =>
+    control.post('/dev/clock/advance', { data: { seconds } });
+  const { time } = await (await advanceClock(0)).json();
+  const { resetsAt } = await (await api.get('/reports/quota')).json();
+  const remainingMs = Date.parse(resetsAt) - Date.parse(time);
+  if (remainingMs < durationMs) {
+    await advanceClock(Math.ceil(remainingMs / 1000));
+  }
+}
+
 export async function exhaustReportQuota(api, company) {
   for (let index = 0; index < DAILY_REPORT_LIMIT; index += 1) {
     await api.post('/reports', {

@@ -16,6 +16,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// A toast's timer could otherwise hide it before a slow test has found it.
+jest.mock('react-native-toast-message', () => {
+  const toastModule = jest.requireActual('react-native-toast-message');
+  const Toast = toastModule.default;
+  const { show } = Toast;
+  Toast.show = options => show({ ...options, autoHide: false });
+  return toastModule;
+});
 
 configure({ asyncUtilTimeout: 10_000 });
 

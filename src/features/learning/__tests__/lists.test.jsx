@@ -20,6 +20,8 @@ const renderTab = (tab, response, options) =>
     ...options,
   });
 
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
 test('selecting a tab lists its track', async () => {
   await renderTab(undefined, ({ params }) => ({
     items: [createArticle({ title: `About ${params.track}` })],
@@ -55,7 +57,8 @@ test('a completed track has nothing to continue', async () => {
 });
 
 test("only today's explainer is tagged", async () => {
-  const publishedAt = new Date().toISOString();
+  const publishedAt = '2026-03-02T04:00:00Z';
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(publishedAt));
   await renderTab('picture', {
     items: [
       createArticle({ track: 'picture', publishedAt }),
@@ -103,7 +106,6 @@ test.each([
 
     clock.mockReturnValue(startTime + seconds * 1000);
     await setAppState('active');
-    clock.mockRestore();
 
     expect(server.getRequests('GET /articles')).toHaveLength(expectedCount);
   },
