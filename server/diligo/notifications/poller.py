@@ -1,6 +1,7 @@
 """Reads the event counters for all WebSockets of one API process."""
 
 import asyncio
+import random
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -14,6 +15,10 @@ from diligo.outages import log_task_errors
 
 POLL_INTERVAL_SECONDS = 1.0
 TOKEN_BATCH_SIZE = 1000
+# An import alerts many users at once, and each app refetches. A poll updates only a share of
+# them, so that their requests arrive over several seconds.
+UPDATED_SHARE_PER_POLL = 0.2
+MIN_UPDATES_PER_POLL = 3
 
 Counters = dict[EventTopic, int]
 
@@ -26,6 +31,10 @@ class Subscription:
     # None before the first poll, and once the token has expired or was revoked.
     counters: Counters | None = None
     changed: asyncio.Event = field(default_factory=asyncio.Event)
+
+    def update(self, counters: Counters | None) -> None:
+        self.counters = counters
+        self.changed.set()
 
 
 class EventPoller:
@@ -54,11 +63,18 @@ class EventPoller:
             return
         token_ids = [subscription.token_id for subscription in subscriptions]
         counters_by_token = await asyncio.to_thread(self._load_counters, token_ids)
+        changes = []
         for subscription in subscriptions:
             counters = counters_by_token.get(subscription.token_id)
-            if counters is None or counters != subscription.counters:
-                subscription.counters = counters
-                subscription.changed.set()
+            if counters is None or subscription.counters is None:
+                subscription.update(counters)
+            elif counters != subscription.counters:
+                changes.append((subscription, counters))
+        # The next polls find the remaining changes again.
+        update_count = max(MIN_UPDATES_PER_POLL, int(len(changes) * UPDATED_SHARE_PER_POLL))
+        random.shuffle(changes)
+        for subscription, counters in changes[:update_count]:
+            subscription.update(counters)
 
     def _load_counters(self, token_ids: Sequence[str]) -> dict[str, Counters]:
         """Return the user's counters for each of token_ids that is valid."""

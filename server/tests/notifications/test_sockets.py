@@ -8,7 +8,7 @@ from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
 
 from diligo.app import create_app
-from diligo.auth.tokens import TOKEN_LIFETIME
+from diligo.auth.tokens import TOKEN_LIFETIME, decode_token_id, issue_token
 from diligo.notifications import poller, sockets
 from diligo.notifications.events import publish_event
 from diligo.notifications.models import EventTopic
@@ -143,3 +143,25 @@ def test_one_statement_serves_all_subscriptions_and_holds_no_connection(context)
         asyncio.run(event_poller.poll_counters())
 
         assert (len(statements), context.engine.pool.checkedout()) == (1, 0)
+
+
+@pytest.fixture
+def poll_after_event(context, session, user):
+    """Subscribe ten times and publish an event. Yield a poll that counts the updated ones."""
+    event_poller = poller.EventPoller(context)
+    token_id = decode_token_id(context, issue_token(session, context, user.id))
+    session.commit()
+    with ExitStack() as stack:
+        subscriptions = [stack.enter_context(event_poller.subscribe(token_id)) for _ in range(10)]
+
+        def poll():
+            asyncio.run(event_poller.poll_counters())
+            return sum(item.counters[EventTopic.ALERTS] for item in subscriptions)
+
+        poll()
+        commit_event(session, EventTopic.ALERTS, user)
+        yield poll
+
+
+def test_simultaneous_events_are_spread_over_several_polls(poll_after_event):
+    assert [poll_after_event() for _ in range(4)] == [3, 6, 9, 10]
