@@ -1,6 +1,6 @@
 """The risk score, red flags and level. docs/risk.md states the rules."""
 
-from diligo.companies.catalogue import get_catalogue, get_risk_keys, get_score_rules
+from diligo.companies.catalogue import get_catalogue, get_score_rules
 from diligo.companies.coverage import CoverageByDimension
 from diligo.companies.models import Company, CompanyRole, CompanyStatus
 from diligo.companies.risk_counts import RiskCounts
@@ -95,10 +95,10 @@ def _find_red_flags(company: Company, counts: RiskCounts) -> list[RedFlag]:
                 dimension="business_registration", level="high", record_count=1, text=status_text
             )
         )
-    for key in filter(counts.current.__contains__, get_risk_keys()):
-        dimension, roles = get_catalogue()[key], counts.current[key]
-        if dimension.red_flag_level is None:
+    for key, dimension in get_catalogue().items():
+        if key not in counts.current or dimension.red_flag_level is None:
             continue
+        roles = counts.current[key]
         if record_count := roles[CompanyRole.RESPONDENT] + roles[CompanyRole.UNKNOWN]:
             noun = "record" if record_count == 1 else "records"
             text = LocalizedText(
