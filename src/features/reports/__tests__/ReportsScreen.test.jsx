@@ -90,6 +90,14 @@ test('deletes a report after confirmation', async () => {
   expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
 });
 
+test('a swipe reveals the action that asks to delete', async () => {
+  await renderList(createPage([createReport()]));
+  await fireEventAsync(await findRow(), 'swipeableOpenStartDrag');
+  await pressButton(/^Delete/);
+
+  expect(screen.getByText('Delete this report?')).toBeOnTheScreen();
+});
+
 test('sends no request when the deletion is cancelled', async () => {
   const { server } = await renderList(createPage([createReport()]));
   await requestDeletion();
