@@ -32,6 +32,8 @@ logger = logging.getLogger(__name__)
 # Python's default of 700 collects dozens of times while a request loads thousands of links.
 GC_ALLOCATION_THRESHOLD = 50_000
 SIGNAL_POLL_SECONDS = 0.2
+# uvicorn kills an API process that answers no ping in this time, even one that is still starting.
+HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 
 def create_production_adapters(settings: Settings) -> Adapters:
@@ -102,6 +104,7 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         host=host,
         port=port,
         workers=worker_count,
+        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_SECONDS,
         forwarded_allow_ips=settings.forwarded_allow_ips,
         # A path names the company that a user looks at.
         access_log=False,

@@ -16,6 +16,12 @@ from tests.local_servers import find_free_port, run_smtp_server
 
 TIMEOUT_SECONDS = 180
 EMAIL = "officer@example.com"
+# By default, uvicorn kills each of two API processes that has not started within 10 s.
+SLOW_START_MODULE = """
+import sys, time
+if "--multiprocessing-fork" in sys.orig_argv:
+    time.sleep(12)
+"""
 
 
 @contextmanager
@@ -93,6 +99,14 @@ def test_only_a_trusted_proxy_names_the_client(environment, inbox, proxies, expe
         )
 
     assert response.status_code == expected_status
+
+
+def test_api_processes_survive_a_slow_start(environment, engine, tmp_path):
+    (tmp_path / "sitecustomize.py").write_text(SLOW_START_MODULE)
+    environment["PYTHONPATH"] = str(tmp_path)
+
+    with run_server(environment, "--workers", "2") as (client, _process):
+        assert client.get("/health/ready").status_code == 200
 
 
 def test_api_processes_exit_with_a_killed_parent(environment, engine):
