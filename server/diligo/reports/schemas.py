@@ -2,7 +2,7 @@
 
 import datetime as dt
 from enum import StrEnum
-from typing import Literal, Self
+from typing import Any, Literal, Self
 
 from pydantic import EmailStr, Field, model_validator
 
@@ -48,6 +48,14 @@ class ReportCompany(CompanySummary):
     source: str
     as_of: dt.date
     head_office: HeadOffice | None
+
+    @model_validator(mode="before")
+    @classmethod
+    def add_missing_is_branch(cls, data: Any) -> Any:
+        """A snapshot is never rewritten, and an older one has head_office but no is_branch."""
+        if isinstance(data, dict) and "head_office" in data:
+            return {"is_branch": data["head_office"] is not None} | data
+        return data
 
 
 class ReportDimension(DimensionDescription):

@@ -1,5 +1,7 @@
+import json
 from datetime import timedelta
 
+from diligo.reports.models import StoredSnapshot
 from tests.constants import TODAY
 from tests.factories import (
     SCORE_INPUTS,
@@ -19,6 +21,17 @@ def test_a_snapshot_does_not_follow_the_registry(session, company, create_report
     report = create_report()
 
     insert_record(session, company, "enforcements")
+
+    assert get_report(report["id"]) == report
+
+
+def test_a_snapshot_stored_without_is_branch_opens(session, create_report, get_report):
+    report = create_report()
+    stored_snapshot = session.get_one(StoredSnapshot, report["id"])
+    content = json.loads(stored_snapshot.content)
+    del content["company"]["is_branch"]
+    stored_snapshot.content = json.dumps(content)
+    session.commit()
 
     assert get_report(report["id"]) == report
 
