@@ -6,6 +6,8 @@ import pymysql
 import sqlalchemy as sa
 from pymysql.constants.CR import CR_SERVER_LOST
 
+from benchmarks.loopback import wait_until
+
 
 @contextmanager
 def disable_storage(settings):
@@ -38,3 +40,6 @@ def kill_connection(connection):
     connection_id = connection.scalar(sa.select(sa.func.connection_id()))
     with connection.engine.connect() as other_connection:
         other_connection.exec_driver_sql(f"KILL {connection_id:d}")
+        # KILL returns before the connection's thread has released them.
+        query = sa.text("SELECT COUNT(*) FROM information_schema.processlist WHERE id = :id")
+        wait_until(lambda: other_connection.scalar(query, {"id": connection_id}) == 0)

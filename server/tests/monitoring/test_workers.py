@@ -10,7 +10,7 @@ import sqlalchemy as sa
 from pymysql.constants.ER import LOCK_DEADLOCK
 from pymysql.err import OperationalError
 
-from benchmarks.harness import wait_until
+from benchmarks.loopback import wait_until
 from diligo.monitoring import fan_out
 from diligo.monitoring.jobs import process_alerts
 from diligo.monitoring.models import Alert

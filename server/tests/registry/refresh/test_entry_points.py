@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 import yaml
 
-from benchmarks.harness import wait_until
+from benchmarks.loopback import wait_until
 from diligo.command_errors import CommandError
 from diligo.companies.models import Source
 from diligo.registry.refresh.configuration import load_sources
