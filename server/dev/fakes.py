@@ -83,9 +83,10 @@ class FakePushSender:
 
 @dataclass
 class InlineRunner:
-    """Runs a task in the calling thread, without limits. replacement runs instead, if set."""
+    """Runs a task in the calling thread, without limits."""
 
-    replacement: Callable[..., Any] | None = None
+    # Maps a task's function to the one that runs instead.
+    replacements: dict[Callable[..., Any], Callable[..., Any]] = field(default_factory=dict)
 
     def start(self, preloaded_modules: Sequence[str]) -> None:
         pass
@@ -93,7 +94,8 @@ class InlineRunner:
     def run_task(
         self, limits: TaskLimits, function: Callable[..., ResultT], *arguments: Any
     ) -> ResultT:
-        return (self.replacement or function)(*arguments)
+        task: Callable[..., ResultT] = self.replacements.get(function, function)
+        return task(*arguments)
 
 
 @dataclass

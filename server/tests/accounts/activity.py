@@ -7,6 +7,7 @@ from sqlmodel import SQLModel
 
 from diligo.learning.models import Article, LiveSession, Track
 from diligo.monitoring.jobs import process_alerts
+from diligo.statements.recognition.recognizer import recognize_files
 from tests.constants import START_TIME
 from tests.feedback.builders import build_image, post_feedback
 from tests.monitoring.harness import Monitor
@@ -30,7 +31,9 @@ class Activity:
         self.context = context
         self.monitor = Monitor(context, None)
         self.monitor.import_records("business_registration", [{"name": FIRST_NAME}])
-        context.adapters.isolated_runner.replacement = lambda _paths: build_recognition()
+        context.adapters.isolated_runner.replacements[recognize_files] = lambda _paths: (
+            build_recognition()
+        )
         self.article = Article(
             slug="basics", track=Track.NEWCOMER, published_at=START_TIME, title_en="Basics"
         )

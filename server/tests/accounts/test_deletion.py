@@ -12,6 +12,7 @@ from diligo.auth.dependencies import CurrentTokenId, get_current_user
 from diligo.auth.hashing import hash_identifier
 from diligo.auth.identifiers import parse_identifier
 from diligo.dependencies import ContextDep, SessionDep
+from diligo.statements.recognition.recognizer import recognize_files
 from tests.accounts.activity import CONTACT_PHONE
 from tests.responses import get_error
 from tests.statements.api.builders import build_recognition
@@ -143,7 +144,7 @@ def test_recognition_in_flight_leaves_nothing(activity, adapters, client, delete
         delete_account()
         return build_recognition()
 
-    adapters.isolated_runner.replacement = recognize_after_deletion
+    adapters.isolated_runner.replacements[recognize_files] = recognize_after_deletion
 
     activity.build_requests(client)["upload"]().raise_for_status()
 

@@ -4,6 +4,7 @@ from io import BytesIO
 import pytest
 from openpyxl import load_workbook
 
+from diligo.monitoring.export.workbook import write_workbook
 from diligo.monitoring.models import Alert, AlertEvent
 from tests.constants import START_TIME, TODAY
 from tests.factories import SCORE_INPUTS, cover_company, insert_company, insert_record
@@ -126,7 +127,7 @@ def test_file_is_written_in_a_process_without_a_connection(client, context, adap
         connection_counts.append(context.engine.pool.checkedout())
         return b""
 
-    adapters.isolated_runner.replacement = record_connection_count
+    adapters.isolated_runner.replacements[write_workbook] = record_connection_count
 
     client.get("/watches/export")
 

@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from fastapi import UploadFile
 
+from diligo.statements.recognition.recognizer import recognize_files
 from diligo.statements.uploads import queue_statement
 from tests.constants import START_TIME
 from tests.factories import insert_company
@@ -16,7 +17,7 @@ def company(session):
 
 @pytest.fixture
 def runner(adapters):
-    adapters.isolated_runner.replacement = lambda _paths: build_recognition()
+    adapters.isolated_runner.replacements[recognize_files] = lambda _paths: build_recognition()
     return adapters.isolated_runner
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from diligo.statements.models import Statement
+from diligo.statements.recognition.recognizer import recognize_files
 from diligo.statements.schemas import StatementState
 from tests.factories import insert_company
 from tests.responses import get_error
@@ -108,7 +109,7 @@ def test_edited_item_keeps_its_source_text_and_is_not_confirmed(upload_statement
 def test_unit_is_assumed_until_it_changes(
     runner, upload_statement, put_statement, unit, is_assumed
 ):
-    runner.replacement = lambda _paths: build_recognition(is_unit_assumed=True)
+    runner.replacements[recognize_files] = lambda _paths: build_recognition(is_unit_assumed=True)
 
     assert put_statement(upload_statement()["id"], unit=unit).json()["isUnitAssumed"] is is_assumed
 

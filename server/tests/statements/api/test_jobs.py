@@ -12,6 +12,7 @@ from diligo.statements.jobs import delete_unreferenced_statement_files, recogniz
 from diligo.statements.models import LineItem, RecognizedLineItem, Statement
 from diligo.statements.processing import LEASE_DURATION
 from diligo.statements.recognition.errors import RecognitionError
+from diligo.statements.recognition.recognizer import recognize_files
 from diligo.statements.recognition.results import ExcludedFile
 from diligo.statements.recognized_content import format_period
 from tests.statements.api.builders import CERTAIN_ITEM, build_recognition, raise_error
@@ -48,14 +49,16 @@ def test_recognized_statement_is_in_review(upload_statement):
 
 def test_excluded_files_are_reported(runner, upload_statement):
     excluded_files = [ExcludedFile(0, "different_period")]
-    runner.replacement = lambda _paths: build_recognition(excluded_files=excluded_files)
+    runner.replacements[recognize_files] = lambda _paths: build_recognition(
+        excluded_files=excluded_files
+    )
 
     assert upload_statement()["excludedFiles"] == [{"index": 0, "code": "different_period"}]
 
 
 def test_amount_beyond_the_column_range_is_unreadable(runner, upload_statement):
     line_items = [replace(CERTAIN_ITEM, value=Decimal("1e40"))]
-    runner.replacement = lambda _paths: build_recognition(line_items=line_items)
+    runner.replacements[recognize_files] = lambda _paths: build_recognition(line_items=line_items)
 
     (item,) = upload_statement()["lineItems"]
 
@@ -90,7 +93,7 @@ def test_period_is_set_only_for_year_to_date_figures(period_end, period_months, 
     ],
 )
 def test_failure_keeps_the_statement_with_its_reason(runner, upload_statement, error, code, detail):
-    runner.replacement = raise_error(error)
+    runner.replacements[recognize_files] = raise_error(error)
 
     statement = upload_statement()
 
@@ -101,13 +104,15 @@ def test_failure_keeps_the_statement_with_its_reason(runner, upload_statement, e
 @pytest.mark.parametrize(("code", "expected"), [("cash", "2024FY"), ("revenue", None)])
 def test_date_alone_sets_the_period_only_without_flows(runner, upload_statement, code, expected):
     line_items = [replace(CERTAIN_ITEM, code=code)]
-    runner.replacement = lambda _paths: build_recognition(line_items=line_items, period_months=None)
+    runner.replacements[recognize_files] = lambda _paths: build_recognition(
+        line_items=line_items, period_months=None
+    )
 
     assert upload_statement()["period"] == expected
 
 
 def test_unexpected_error_message_is_not_logged(runner, upload_statement, caplog):
-    runner.replacement = raise_error(ValueError("confidential"))
+    runner.replacements[recognize_files] = raise_error(ValueError("confidential"))
 
     upload_statement()
 
@@ -116,7 +121,7 @@ def test_unexpected_error_message_is_not_logged(runner, upload_statement, caplog
 
 
 def test_failed_statement_can_be_typed(runner, upload_statement, put_statement):
-    runner.replacement = raise_error(TimeoutError())
+    runner.replacements[recognize_files] = raise_error(TimeoutError())
 
     statement = put_statement(upload_statement()["id"], {"code": "cash", "value": "1"}).json()
 
@@ -137,7 +142,7 @@ def test_running_job_holds_no_connection(context, session, runner, queued_statem
         connection_counts.append(context.engine.pool.checkedout())
         return build_recognition()
 
-    runner.replacement = count_connections
+    runner.replacements[recognize_files] = count_connections
     recognize_pending_statements(context)
 
     assert connection_counts == [0]
@@ -171,7 +176,7 @@ def test_job_with_a_replaced_lease_stores_nothing(
         claim_without_running(context)
         return build_recognition()
 
-    runner.replacement = lose_lease
+    runner.replacements[recognize_files] = lose_lease
     recognize_pending_statements(context)
 
     assert get_statement(queued_statement_id)["lineItems"] == []
@@ -192,7 +197,7 @@ def test_deletion_during_recognition_leaves_nothing(
         client.delete(f"/statements/{queued_statement_id}")
         return build_recognition()
 
-    runner.replacement = delete_statement
+    runner.replacements[recognize_files] = delete_statement
     recognize_pending_statements(context)
 
     assert session.exec(select(Statement)).all() == session.exec(select(LineItem)).all() == []

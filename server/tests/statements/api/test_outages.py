@@ -3,6 +3,7 @@ from sqlmodel import select
 from diligo.statements.jobs import recognize_pending_statements
 from diligo.statements.models import Statement, UploadUsage
 from diligo.statements.recognition.errors import RecognitionError
+from diligo.statements.recognition.recognizer import recognize_files
 from diligo.user_jobs import OUTAGE_RETRY_DELAY
 from tests.outages import disable_storage, fail_next_commit
 from tests.responses import get_error
@@ -24,10 +25,12 @@ def test_refused_upload_stores_nothing_and_uses_no_quota(settings, session, post
 def test_statement_is_recognized_after_a_storage_outage(
     context, settings, runner, queued_statement_id, get_statement
 ):
-    runner.replacement = raise_error(RecognitionError("damaged_file", "the file is unreadable"))
+    runner.replacements[recognize_files] = raise_error(
+        RecognitionError("damaged_file", "the file is unreadable")
+    )
     with disable_storage(settings):
         recognize_pending_statements(context)
-    runner.replacement = lambda _paths: build_recognition()
+    runner.replacements[recognize_files] = lambda _paths: build_recognition()
     context.adapters.clock.advance(OUTAGE_RETRY_DELAY)
 
     recognize_pending_statements(context)
@@ -40,6 +43,6 @@ def test_result_is_stored_after_its_commit_lost_the_connection(context, runner, 
         fail_next_commit(context.engine)
         return build_recognition()
 
-    runner.replacement = recognize_files
+    runner.replacements.clear()
 
     assert upload_statement()["state"] == "review"

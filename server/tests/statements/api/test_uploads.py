@@ -7,6 +7,7 @@ import pytest
 
 from diligo.auth.tokens import revoke_user_tokens
 from diligo.auth.uploads import FORM_OVERHEAD_BYTES
+from diligo.statements.recognition.recognizer import recognize_files
 from diligo.statements.uploads import MAX_FILE_COUNT, MAX_UPLOAD_BYTES
 from tests.responses import get_error
 from tests.statements.api.builders import build_recognition
@@ -43,7 +44,7 @@ def test_files_reach_recognition_in_request_order(runner, post_files):
         contents.extend(path.read_bytes() for path in paths)
         return build_recognition()
 
-    runner.replacement = record_contents
+    runner.replacements[recognize_files] = record_contents
     response = post_files(("b.jpg", b"first"), ("a.jpg", b"second"))
 
     assert (response.status_code, response.json()["state"]) == (201, "uploaded")
