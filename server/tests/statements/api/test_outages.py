@@ -39,10 +39,10 @@ def test_statement_is_recognized_after_a_storage_outage(
 
 
 def test_result_is_stored_after_its_commit_lost_the_connection(context, runner, upload_statement):
-    def recognize_files(_paths):
+    def recognize_and_fail_commit(_paths):
         fail_next_commit(context.engine)
         return build_recognition()
 
-    runner.replacements.clear()
+    runner.replacements[recognize_files] = recognize_and_fail_commit
 
     assert upload_statement()["state"] == "review"
